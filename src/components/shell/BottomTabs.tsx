@@ -1,0 +1,55 @@
+import { usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge, withUnread } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { useKeyboardOpen } from '@/hooks/keyboard';
+import { destinationsFor, isCurrent, type Badges, type ShellRole } from './destinations';
+
+export function BottomTabs({ role, badges }: { role: ShellRole; badges: Badges }): ReactElement | null {
+  const pathname = usePathname();
+  const { bottom } = useSafeAreaInsets();
+  const typing = useKeyboardOpen();
+  if (typing) return null;
+  return (
+    <View
+      role="navigation"
+      aria-label="Main"
+      className="flex-row border-t border-line bg-page"
+      style={{ paddingBottom: bottom }}
+    >
+      {destinationsFor(role, 'tab').map((tab) => {
+        const current = isCurrent(tab, pathname);
+        const tone = current ? 'accent' : 'muted';
+        const unread = tab.badge && badges[tab.badge];
+        return (
+          <Tap
+            key={tab.href}
+            href={tab.href}
+            aria-label={withUnread(tab.label, unread)}
+            aria-current={current ? 'page' : undefined}
+            className="min-h-[58px] flex-1 items-center justify-center gap-1 pt-1"
+          >
+            {current && <View className="absolute top-0 h-[3px] w-8 rounded-b-full bg-accent-text" />}
+            <View>
+              <Icon icon={tab.icon} size={22} tone={tone} />
+              <Badge count={unread} className="absolute -top-1.5 left-3.5" />
+            </View>
+            <Text
+              variant="caption"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              className="font-heading"
+            >
+              {tab.label}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import '../../../global.css';
+import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
+import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
+import { SourceSans3_400Regular } from '@expo-google-fonts/source-sans-3/400Regular';
+import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
+import { useFonts } from 'expo-font';
+import { DarkTheme, ThemeProvider } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { AccentProvider } from '@/components/ui/AccentProvider';
+import { Hosts } from '@/components/ui/Hosts';
+import { colors, type Side } from '@/lib/theme';
+
+const navigationTheme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    background: colors.page,
+    card: colors.page,
+    border: colors.line,
+    text: colors.ink,
+  },
+};
+
+export function RootFrame({ side, children }: { side: Side; children: ReactNode }): ReactElement | null {
+  const [loaded, failure] = useFonts({
+    Outfit_600SemiBold,
+    Outfit_700Bold,
+    SourceSans3_400Regular,
+    SourceSans3_600SemiBold,
+  });
+  // The system's font is better than no app.
+  const ready = loaded || failure !== null;
+  useEffect(() => {
+    if (ready) void hideAsync();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style="light" />
+      <AccentProvider side={side} className="flex-1 bg-page">
+        {/* Once, at the root, where it needs no offset for the bars around a screen. */}
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          {children}
+        </KeyboardAvoidingView>
+        <Hosts />
+      </AccentProvider>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,56 @@
+import { usePathname } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Badge, withUnread } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { Menu } from '@/components/ui/Menu';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { destinationsFor, isCurrent, type Badges, type ShellRole } from './destinations';
+
+/** What the mark, the bell, the avatar and "More" take of the bar. */
+const RESERVED_WIDTH = 360;
+const LINK_WIDTH = 81;
+
+export function TopLinks({ role, badges }: { role: ShellRole; badges: Badges }): ReactElement {
+  const pathname = usePathname();
+  const { width, fontScale } = useWindowDimensions();
+  const links = destinationsFor(role, 'tab', 'link');
+  const room = Math.floor((width - RESERVED_WIDTH) / (LINK_WIDTH * fontScale));
+  const more = links.slice(room);
+  const moreTone = more.some((link) => isCurrent(link, pathname)) ? 'accent' : 'muted';
+  return (
+    <View role="navigation" aria-label="Main" className="flex-row items-center">
+      {links.slice(0, room).map((link) => {
+        const current = isCurrent(link, pathname);
+        const unread = link.badge && badges[link.badge];
+        return (
+          <Tap
+            key={link.href}
+            href={link.href}
+            aria-label={withUnread(link.label, unread)}
+            aria-current={current ? 'page' : undefined}
+            className="h-11 flex-row items-center gap-1.5 rounded-xl px-3 hover:bg-white/5"
+          >
+            <Text variant="label" tone={current ? 'ink' : 'muted'} className="font-heading">
+              {link.label}
+            </Text>
+            <Badge count={unread} />
+            {current && (
+              <View className="absolute -bottom-2.5 left-3 right-3 h-[3px] rounded-t-full bg-accent-text" />
+            )}
+          </Tap>
+        );
+      })}
+      {more.length > 0 && (
+        <Menu label="More" items={more} className="px-3">
+          <Text variant="label" tone={moreTone} className="font-heading">
+            More
+          </Text>
+          <Icon icon={ChevronDown} size={14} tone={moreTone} />
+        </Menu>
+      )}
+    </View>
+  );
+}

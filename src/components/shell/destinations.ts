@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Building from 'lucide-react-native/icons/building';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Clock from 'lucide-react-native/icons/clock';
+import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Send from 'lucide-react-native/icons/send';
+import Settings from 'lucide-react-native/icons/settings';
+import Shield from 'lucide-react-native/icons/shield';
+import User from 'lucide-react-native/icons/user';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+
+export type ShellRole = 'talent' | 'recruiter' | 'admin';
+
+export interface Badges {
+  notices: number;
+  messages: number;
+}
+
+/** A tab is always on show; a link is on a desktop, and in the menu on a phone; the rest are in the menu. */
+type Place = 'tab' | 'link' | 'menu';
+
+export interface Destination {
+  label: string;
+  href: string;
+  icon: LucideIcon;
+  place: Place;
+  roles: ShellRole[];
+  badge?: keyof Badges;
+}
+
+const talent: ShellRole[] = ['talent'];
+const staff: ShellRole[] = ['recruiter', 'admin'];
+const all = [...talent, ...staff];
+
+const destinations: Destination[] = [
+  { label: 'Home', href: '/', icon: House, place: 'tab', roles: all },
+  { label: 'Jobs', href: '/jobs', icon: Briefcase, place: 'tab', roles: all },
+  { label: 'Work', href: '/work', icon: Clock, place: 'tab', roles: talent },
+  { label: 'Events', href: '/events', icon: Calendar, place: 'tab', roles: talent },
+  { label: 'Talent', href: '/talent', icon: UserSearch, place: 'tab', roles: staff },
+  { label: 'Approvals', href: '/approvals', icon: ClipboardCheck, place: 'tab', roles: staff },
+  { label: 'Messages', href: '/messages', icon: MessageCircle, place: 'tab', roles: all, badge: 'messages' },
+  { label: 'Applications', href: '/applications', icon: Send, place: 'link', roles: talent },
+  { label: 'Earnings', href: '/earnings', icon: Wallet, place: 'link', roles: talent },
+  { label: 'Assignments', href: '/assignments', icon: ClipboardList, place: 'link', roles: staff },
+  { label: 'Reports', href: '/reports', icon: ChartColumn, place: 'link', roles: staff },
+  { label: 'Pools', href: '/pools', icon: Users, place: 'link', roles: all },
+  { label: 'Events', href: '/events', icon: Calendar, place: 'link', roles: staff },
+  { label: 'News', href: '/news', icon: Newspaper, place: 'link', roles: all },
+  { label: 'Payroll', href: '/payroll', icon: Banknote, place: 'link', roles: staff },
+  { label: 'Redeployment', href: '/redeployment', icon: Repeat, place: 'link', roles: staff },
+  { label: 'Profile', href: '/profile', icon: User, place: 'menu', roles: talent },
+  { label: 'Company', href: '/company', icon: Building, place: 'menu', roles: staff },
+  { label: 'Moderation', href: '/moderation', icon: Shield, place: 'menu', roles: ['admin'] },
+  { label: 'Settings', href: '/settings', icon: Settings, place: 'menu', roles: all },
+];
+
+export function destinationsFor(role: ShellRole, ...places: Place[]): Destination[] {
+  return destinations.filter(({ roles, place }) => roles.includes(role) && places.includes(place));
+}
+
+export function isCurrent({ href }: Destination, pathname: string): boolean {
+  const area = pathname.split('/')[1] ?? '';
+  // A job's board has an address of its own, but is reached from Jobs.
+  return href === `/${area === 'board' ? 'jobs' : area}`;
+}

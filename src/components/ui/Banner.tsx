@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { cn } from '@/lib/cn';
+import { tints, type Tone } from '@/lib/theme';
+import { Button, type Action } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const icons: Partial<Record<Tone, LucideIcon>> = { good: CircleCheck, warn: TriangleAlert, bad: CircleAlert };
+
+interface Props {
+  message: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: Action;
+  className?: string;
+}
+
+export function Banner({ message, tone = 'info', icon, action, className }: Props): ReactElement {
+  const { surface, ink } = tints[tone];
+  return (
+    <View
+      role={tone === 'bad' ? 'alert' : 'status'}
+      aria-live="polite"
+      className={cn(
+        'min-h-11 flex-row items-center gap-3 rounded-xl border py-1.5 pl-3 pr-1.5',
+        surface,
+        className,
+      )}
+    >
+      <Icon icon={icon ?? icons[tone] ?? Info} tone={ink} />
+      <Text variant="small" tone="ink" className="flex-1 py-1">
+        {message}
+      </Text>
+      {action && <Button variant="secondary" small {...action} />}
+    </View>
+  );
+}

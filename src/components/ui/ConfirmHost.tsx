@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useQuestion } from '@/stores/confirm';
+import { Button } from './Button';
+import { ModalFrame } from './ModalFrame';
+import { Text } from './Text';
+
+export function ConfirmHost(): ReactElement | null {
+  const question = useQuestion((state) => state.open);
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
+  return (
+    <ModalFrame label={title} onClose={() => answer(false)} className="items-center justify-center p-4">
+      <View className="w-full max-w-sm gap-2 rounded-3xl border border-line bg-field p-6">
+        <Text variant="heading">{title}</Text>
+        {!!message && <Text tone="soft">{message}</Text>}
+        <View className="mt-4 flex-row flex-wrap gap-2">
+          <Button label={cancelLabel} variant="secondary" className="grow" onPress={() => answer(false)} />
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            className="grow"
+            onPress={() => answer(true)}
+          />
+        </View>
+      </View>
+    </ModalFrame>
+  );
+}

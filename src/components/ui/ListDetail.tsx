@@ -1,0 +1,44 @@
+import { Slot, usePathname } from 'expo-router';
+import { createContext, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '@/hooks/layout';
+import { cn } from '@/lib/cn';
+
+/** True for a detail whose list is on show, which then needs no way back. */
+export const BesideListContext = createContext(false);
+
+interface Props {
+  /** The list's own address, such as `/jobs`. Any address under it is a detail. */
+  path: string;
+  list: ReactNode;
+}
+
+/** An area's layout. Its index route shows only beside the list, while nothing is chosen. */
+export function ListDetail({ path, list }: Props): ReactElement {
+  const { isWide } = useLayout();
+  const pathname = usePathname();
+  const atDetail = pathname.startsWith(`${path}/`);
+  // Remembered, so that nothing shifts while another screen opens over the area.
+  const [detailOpen, setDetailOpen] = useState(atDetail);
+  if ((atDetail || pathname === path) && atDetail !== detailOpen) setDetailOpen(atDetail);
+  const covered = detailOpen && !isWide;
+  return (
+    <View className="w-full max-w-7xl flex-1 flex-row self-center bg-page">
+      {/* A covered list keeps its size, and so its scroll position. */}
+      <View
+        aria-hidden={covered}
+        className={cn(
+          isWide ? 'w-[420px] border-r border-line' : 'flex-1',
+          covered && 'absolute inset-0 opacity-0 web:invisible',
+        )}
+      >
+        {list}
+      </View>
+      <View className={cn('flex-1 bg-page', !isWide && !detailOpen && 'hidden')}>
+        <BesideListContext value={isWide}>
+          <Slot />
+        </BesideListContext>
+      </View>
+    </View>
+  );
+}

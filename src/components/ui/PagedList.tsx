@@ -1,0 +1,88 @@
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, FlatList, Platform, RefreshControl, View } from 'react-native';
+import { cn } from '@/lib/cn';
+import { colors } from '@/lib/theme';
+import { Banner } from './Banner';
+import { ColumnContext } from './column';
+import { isUnavailable } from './ErrorState';
+import { failureOf, Loadable, type Read } from './Loadable';
+import { scrolling } from './scrolling';
+
+/** An infinite query whose pages are flattened. A plain query for an array fits too. */
+export interface PagedRead<T> extends Read<readonly T[]> {
+  hasNextPage?: boolean;
+  fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
+}
+
+interface Props<T> {
+  query: PagedRead<T>;
+  keyOf: (item: T) => string;
+  renderItem: (item: T, index: number) => ReactElement;
+  /** Scrolls with the list, and stays through loading and failure. */
+  header?: ReactNode;
+  empty: ReactNode;
+  /** No gap between items: for rows rather than cards. */
+  flush?: boolean;
+}
+
+export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }: Props<T>): ReactElement {
+  const column = useContext(ColumnContext);
+  const [pulled, setPulled] = useState(false);
+  const items = isUnavailable(query.error) ? [] : (query.data ?? []);
+  const failure = failureOf(query);
+
+  function refresh(): void {
+    setPulled(true);
+    void query.refetch().finally(() => setPulled(false));
+  }
+
+  async function loadMore(): Promise<void> {
+    if (!query.hasNextPage) return;
+    // While a fetch is under way, this call only waits for it. Cancelling it would keep stale rows.
+    if (query.fetchStatus === 'fetching') await query.fetchNextPage?.({ cancelRefetch: false });
+    await query.fetchNextPage?.({ cancelRefetch: false });
+  }
+
+  function footer(): ReactElement | null {
+    if (items.length === 0 || !query.hasNextPage) return null;
+    if (failure)
+      return (
+        <Banner
+          tone="warn"
+          message="The rest did not load."
+          action={{ label: 'Load more', onPress: loadMore }}
+          className="mt-2"
+        />
+      );
+    return <ActivityIndicator aria-label="Loading more" color={colors.muted} className="p-4" />;
+  }
+
+  return (
+    <FlatList
+      {...scrolling}
+      className="flex-1"
+      contentContainerClassName={cn('pb-6 pt-1', column)}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <View className={cn(!flush && 'pb-2')}>{renderItem(item, index)}</View>
+      )}
+      initialNumToRender={20}
+      windowSize={5}
+      onEndReachedThreshold={1}
+      onEndReached={failure ? undefined : () => void loadMore()}
+      refreshControl={
+        Platform.OS === 'web' ? undefined : (
+          <RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.muted} />
+        )
+      }
+      ListHeaderComponent={
+        <View className={cn('gap-3', (!!header || failure) && 'pb-3')}>
+          {header}
+          <Loadable query={query}>{(loaded) => loaded.length === 0 && empty}</Loadable>
+        </View>
+      }
+      ListFooterComponent={footer()}
+    />
+  );
+}

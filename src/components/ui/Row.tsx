@@ -1,0 +1,61 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { cn } from '@/lib/cn';
+import { Icon } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Text } from './Text';
+
+interface Props extends Pick<TapProps, 'href' | 'onPress' | 'className'> {
+  title: string;
+  subtitle?: string | null;
+  leading?: ReactNode;
+  /** Text or a pill: it is pressed with the row. */
+  trailing?: ReactNode;
+  /** Buttons or a menu: they sit beside the row's own target, not in it. */
+  actions?: ReactNode;
+  selected?: boolean;
+}
+
+export function Row({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  actions,
+  selected,
+  href,
+  onPress,
+  className,
+}: Props): ReactElement {
+  const look = 'min-h-14 flex-1 flex-row items-center gap-3 rounded-xl p-2';
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+  return (
+    <View className={cn('flex-row items-center gap-2 rounded-xl', selected && 'bg-accent/15', className)}>
+      {href || onPress ? (
+        <Tap href={href} onPress={onPress} aria-current={selected} className={cn(look, 'hover:bg-white/5')}>
+          {content}
+          {!trailing && !actions && <Icon icon={ChevronRight} />}
+        </Tap>
+      ) : (
+        <View className={look}>{content}</View>
+      )}
+      {actions}
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import type { Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '@/hooks/page-title';
+import { cn } from '@/lib/cn';
+import { goBack } from '@/lib/go-back';
+import { ColumnContext } from './column';
+import { IconButton } from './IconButton';
+import { BesideListContext } from './ListDetail';
+import { Main } from './Main';
+import { Text } from './Text';
+import { Wash } from './Wash';
+import { scrolling } from './scrolling';
+
+const widths = { readable: 'max-w-3xl', wide: 'max-w-7xl', full: '' };
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Shows a back button. This is where it leads when there is no history. */
+  back?: Href;
+  actions?: ReactNode;
+  width?: keyof typeof widths;
+  /** `list` when the child is a `PagedList` or a paged `Table`; `fixed` for a padded body that does not scroll. */
+  body?: 'scroll' | 'list' | 'fixed';
+  /** Pinned under the body: the main button, last. */
+  footer?: ReactNode;
+  wash?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  back,
+  actions,
+  width = 'readable',
+  body = 'scroll',
+  footer,
+  wash,
+  children,
+}: Props): ReactElement {
+  usePageTitle(title);
+  const insets = useSafeAreaInsets();
+  const besideList = useContext(BesideListContext);
+  const column = cn('w-full self-center px-4 md:px-6', widths[width]);
+  return (
+    <Main
+      className="flex-1 bg-page"
+      style={{
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      {wash && <Wash />}
+      <View className={cn('min-h-[60px] flex-row items-center gap-2 py-2 md:min-h-[76px]', column)}>
+        {!!back && !besideList && (
+          <IconButton label="Back" icon={ArrowLeft} onPress={() => goBack(back)} className="-ml-2" />
+        )}
+        <View className="flex-1">
+          <Text variant="title" numberOfLines={1}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="small" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions}
+      </View>
+      {body === 'scroll' && (
+        <ScrollView
+          {...scrolling}
+          className="flex-1"
+          contentContainerClassName={cn('gap-4 pb-8 pt-1', column)}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {body === 'list' && (
+        <ColumnContext value={column}>
+          <View className="flex-1">{children}</View>
+        </ColumnContext>
+      )}
+      {body === 'fixed' && (
+        <ColumnContext value="">
+          <View className={cn('flex-1 gap-3', column)}>{children}</View>
+        </ColumnContext>
+      )}
+      {!!footer && (
+        <View className="border-t border-line">
+          <View className={cn('gap-2 py-3 md:flex-row md:items-center md:justify-end', column)}>
+            {footer}
+          </View>
+        </View>
+      )}
+    </Main>
+  );
+}

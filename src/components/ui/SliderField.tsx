@@ -1,0 +1,66 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { useAccent } from '@/hooks/accent';
+import { colors } from '@/lib/theme';
+import { bindField, type InputProps } from './bind-field';
+import { FieldFrame } from './FieldFrame';
+import { webKeys } from './web-keys';
+
+interface Props extends InputProps<number> {
+  min?: number;
+  max: number;
+  step?: number;
+  format?: (value: number) => string;
+}
+
+export function SliderBox({
+  min = 0,
+  max,
+  step = 1,
+  format = String,
+  value,
+  onChange,
+  disabled,
+  ...frame
+}: Props): ReactElement {
+  const accent = useAccent();
+  const current = value ?? min;
+  const moveBy = (steps: number) => (): void =>
+    onChange(Math.min(max, Math.max(min, current + steps * step)));
+  const keys = webKeys({
+    ArrowRight: moveBy(1),
+    ArrowUp: moveBy(1),
+    ArrowLeft: moveBy(-1),
+    ArrowDown: moveBy(-1),
+    PageUp: moveBy(10),
+    PageDown: moveBy(-10),
+    Home: moveBy(-Infinity),
+    End: moveBy(Infinity),
+  });
+  return (
+    <FieldFrame {...frame} aside={format(current)}>
+      <Slider
+        aria-label={frame.label}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={current}
+        aria-valuetext={format(current)}
+        tabIndex={0}
+        {...(!disabled && keys)}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        value={current}
+        onValueChange={onChange}
+        disabled={disabled}
+        tapToSeek
+        minimumTrackTintColor={accent.fill}
+        maximumTrackTintColor={colors.edge}
+        thumbTintColor={colors.ink}
+        style={{ minHeight: 44, borderRadius: 12 }}
+      />
+    </FieldFrame>
+  );
+}
+
+export const SliderField = bindField(SliderBox);

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { cn } from '@/lib/cn';
+import type { InkTone } from '@/lib/theme';
+
+const variants = {
+  display: 'font-display text-[32px] leading-[40px] text-ink',
+  title: 'font-display text-2xl text-ink',
+  heading: 'font-heading text-xl text-ink',
+  subheading: 'font-heading text-[17px] leading-6 text-ink',
+  figure: 'font-display text-2xl text-ink',
+  body: 'font-body text-base text-ink',
+  strong: 'font-strong text-base text-ink',
+  small: 'font-body text-sm text-muted',
+  label: 'font-strong text-sm text-soft',
+  caption: 'font-body text-xs text-muted',
+  overline: 'font-heading text-xs uppercase tracking-[1.4px] text-muted',
+};
+
+const tones: Record<InkTone, string> = {
+  ink: 'text-ink',
+  soft: 'text-soft',
+  muted: 'text-muted',
+  accent: 'text-accent-text',
+  onAccent: 'text-accent-on',
+  good: 'text-good',
+  warn: 'text-warn',
+  bad: 'text-bad',
+  info: 'text-info',
+  coral: 'text-coral',
+};
+
+type Variant = keyof typeof variants;
+
+const levels: Partial<Record<Variant, number>> = { display: 1, title: 1, heading: 2 };
+
+interface Props extends TextProps {
+  variant?: Variant;
+  tone?: InkTone;
+  /** Makes any variant a heading of this level. */
+  level?: number;
+}
+
+export function Text({
+  variant = 'body',
+  tone,
+  level = levels[variant],
+  className,
+  ...rest
+}: Props): ReactElement {
+  const heading = level ? ({ role: 'heading', 'aria-level': level } as const) : undefined;
+  return (
+    <NativeText {...heading} className={cn(variants[variant], tone && tones[tone], className)} {...rest} />
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnounce } from '@/hooks/announce';
+import { dismissToast, useToasts, type Toast } from '@/stores/toast';
+import { Banner } from './Banner';
+
+const BRIEF_MS = 4000;
+const LONG_MS = 8000;
+
+function ToastCard({ toast }: { toast: Toast }): ReactElement {
+  const { message, tone = 'good', action } = toast;
+  useAnnounce(message);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => dismissToast(toast.message),
+      toast.action || toast.tone === 'bad' ? LONG_MS : BRIEF_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function act(): unknown {
+    dismissToast(message);
+    return action?.onPress();
+  }
+
+  return (
+    <View
+      pointerEvents={action ? 'auto' : 'none'}
+      className="w-full max-w-md rounded-xl bg-field"
+      style={{ boxShadow: '0 8px 32px #000' }}
+    >
+      <Banner message={message} tone={tone} action={action && { label: action.label, onPress: act }} />
+    </View>
+  );
+}
+
+/** At the top, where it covers neither the main button, the tabs nor the keyboard. */
+export function ToastHost(): ReactElement {
+  const shown = useToasts((state) => state.shown);
+  const { top } = useSafeAreaInsets();
+  return (
+    <View
+      aria-live="polite"
+      pointerEvents="box-none"
+      className="absolute left-0 right-0 items-center gap-2 px-4 pt-1.5 md:pt-[72px]"
+      style={{ top }}
+    >
+      {shown.map((toast) => (
+        <ToastCard key={toast.message} toast={toast} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import dayjs from 'dayjs';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import { getLocales } from 'expo-localization';
+
+dayjs.extend(relativeTime);
+
+type Instant = string | Date;
+
+const locale = getLocales()[0].languageTag;
+
+/** An Intl formatter is slow to build, and a table asks for the same one in every row. */
+function remembered<Options, Format>(build: (options: Options) => Format): (options: Options) => Format {
+  const built = new Map<string, Format>();
+  return (options) => {
+    const key = JSON.stringify(options);
+    const format = built.get(key) ?? build(options);
+    built.set(key, format);
+    return format;
+  };
+}
+
+const dates = remembered((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options));
+const numbers = remembered((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
+
+const dayStyles = {
+  short: { day: 'numeric', month: 'short' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const clock = { hour: 'numeric', minute: '2-digit' } as const;
+
+/** A calendar day, `YYYY-MM-DD`. It is both read and written in UTC, so no zone can shift it. */
+export function formatDate(
+  day: string,
+  style: keyof typeof dayStyles | Intl.DateTimeFormatOptions = 'medium',
+): string {
+  const options = typeof style === 'string' ? dayStyles[style] : style;
+  return dates({ ...options, timeZone: 'UTC' }).format(new Date(day));
+}
+
+export function formatDateRange(from: string, to: string | null): string {
+  if (!to) return `From ${formatDate(from)}`;
+  if (from === to) return formatDate(from);
+  // Hermes has no `formatRange`.
+  return `${formatDate(from, dayjs(from).isSame(to, 'year') ? 'short' : 'medium')} – ${formatDate(to)}`;
+}
+
+export function formatWeekday(day: string, weekday: 'narrow' | 'short' | 'long' = 'short'): string {
+  return formatDate(day, { weekday });
+}
+
+export function formatTime(instant: Instant, timeZone?: string): string {
+  return dates({ ...clock, timeZone }).format(new Date(instant));
+}
+
+/** A day and time on the reader's clock, or in `timeZone`, which is then named. */
+export function formatInstant(instant: Instant, timeZone?: string): string {
+  const day = dayjs().isSame(instant, 'year') ? dayStyles.weekday : dayStyles.medium;
+  return dates({ ...day, ...clock, timeZone, timeZoneName: timeZone ? 'short' : undefined }).format(
+    new Date(instant),
+  );
+}
+
+export function formatRelative(instant: Instant): string {
+  return dayjs().diff(instant, 'minute') === 0 ? 'just now' : dayjs(instant).fromNow();
+}
+
+export function formatCount(count: number): string {
+  return numbers({ maximumFractionDigits: 2 }).format(count);
+}
+
+export function formatHours(hours: string | number): string {
+  return `${formatCount(Number(hours))} h`;
+}
+
+export function formatMoney(amount: string | number, currency: string): string {
+  // Amounts have two decimals in every currency, and rounding them to whole yen would hide some.
+  const digits = Number.isInteger(Number(amount)) ? undefined : 2;
+  return numbers({ style: 'currency', currency, minimumFractionDigits: digits }).format(Number(amount));
+}
+
+/** The count with its noun: "1 job", "1,200 people". */
+export function plural(count: number, one: string, many = `${one}s`): string {
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
+}

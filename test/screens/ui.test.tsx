@@ -1,0 +1,144 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { expect, jest, test } from '@jest/globals';
+import { ApiError } from '@shoal/core/errors';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { router, Stack } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { AppShell } from '@/components/shell/AppShell';
+import { RootFrame } from '@/components/shell/RootFrame';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { Loadable } from '@/components/ui/Loadable';
+import { NumberField } from '@/components/ui/NumberField';
+import { Screen } from '@/components/ui/Screen';
+import { SelectField } from '@/components/ui/SelectField';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useLeaveGuard } from '@/hooks/leave-guard';
+
+const press = (name: string | RegExp, role = 'button') =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+
+test('a button ignores presses until its work is done', async () => {
+  let finish = () => {};
+  const save = jest.fn(() => new Promise<void>((resolve) => (finish = resolve)));
+  render(<Button label="Save" onPress={save} />);
+
+  await press('Save');
+  await press('Save');
+  expect(save).toHaveBeenCalledTimes(1);
+
+  await act(async () => finish());
+  await press('Save');
+  expect(save).toHaveBeenCalledTimes(2);
+});
+
+test('fields show their errors, and hand the form typed values', async () => {
+  const schema = z.object({
+    title: z.string().min(1, 'Enter a title.'),
+    openings: z.number().default(1),
+    currency: z.string(),
+    end: z.string().nullable(),
+  });
+  const save = jest.fn();
+  function Form() {
+    const { control, handleSubmit } = useForm({
+      resolver: zodResolver(schema),
+      defaultValues: { title: '', currency: 'EUR', end: '2027-03-01' },
+    });
+    return (
+      <>
+        <TextField control={control} name="title" label="Title" />
+        <NumberField control={control} name="openings" label="Openings" />
+        <SelectField
+          control={control}
+          name="currency"
+          label="Currency"
+          options={['EUR', 'GBP'].map((value) => ({ value, label: value }))}
+        />
+        <DateField control={control} name="end" label="End" clearable />
+        <Button label="Save" onPress={handleSubmit((values) => save(values))} />
+      </>
+    );
+  }
+  render(<Form />);
+
+  await press('Save');
+  screen.getByRole('alert', { name: 'Enter a title.' });
+  screen.getByText('Mar 1, 2027');
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Rigger');
+  fireEvent.changeText(screen.getByLabelText('Openings'), '3');
+  await press('Currency: EUR');
+  await press('GBP', 'radio');
+  await press('Clear End');
+  await press('Save');
+  expect(save.mock.calls).toEqual([[{ title: 'Rigger', openings: 3, currency: 'GBP', end: null }]]);
+});
+
+test('a sheet with unsaved changes asks before it closes', async () => {
+  const close = jest.fn();
+  render(
+    <Sheet open dirty title="Log time" onClose={close}>
+      {null}
+    </Sheet>,
+  );
+
+  await press('Close');
+  await press('Keep editing');
+  expect(close).not.toHaveBeenCalled();
+
+  await press('Close');
+  await press('Discard');
+  expect(close).toHaveBeenCalledTimes(1);
+});
+
+test('a failed read keeps cached data, unless access to it has gone', () => {
+  const failedWith = (status: number) => (
+    <Loadable
+      query={{
+        data: 'Rigger',
+        error: new ApiError(status, 'No answer.'),
+        fetchStatus: 'idle',
+        refetch: async () => {},
+      }}
+    >
+      {(title) => <Text>{title}</Text>}
+    </Loadable>
+  );
+  render(failedWith(503));
+  screen.getByText('Rigger');
+  screen.getByRole('button', { name: 'Try again' });
+
+  screen.rerender(failedWith(404));
+  screen.getByText('Not available');
+  expect(screen.queryByText('Rigger')).toBeNull();
+});
+
+test('an editor inside the shell asks before it is left', async () => {
+  function Editor() {
+    useLeaveGuard(true);
+    return <Screen title="Edit" back="/" />;
+  }
+  const app = renderRouter({
+    _layout: () => (
+      <RootFrame side="talent">
+        <AppShell role="talent" name="Ada Okoye" badges={{ notices: 0, messages: 2 }} onSignOut={() => {}}>
+          <Stack screenOptions={{ headerShown: false }} />
+        </AppShell>
+      </RootFrame>
+    ),
+    index: () => <Screen title="Today" />,
+    edit: Editor,
+  });
+  await screen.findByRole('link', { name: 'Messages, 2 unread' });
+
+  act(() => router.push('/edit'));
+  await press('Back');
+  expect(app.getPathname()).toBe('/edit');
+  await press('Discard');
+  await waitFor(() => expect(app.getPathname()).toBe('/'));
+});
