@@ -6,13 +6,8 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { PartsProvider, type AppParts } from '@/lib/parts';
 
-// Expo makes the mode lazy where the config asks for async routes, which splits the web build by route.
-const routes = require.context(
-  '../app',
-  true,
-  /\.tsx$/,
-  process.env.EXPO_ROUTER_IMPORT_MODE as 'sync' | 'lazy',
-);
+// Lazy exactly where app.config.ts turns async routes on, which splits the web build by route.
+const routes = require.context('../app', true, /\.tsx$/, process.env.EXPO_OS === 'web' ? 'lazy' : 'sync');
 
 export function startApp(parts: AppParts): void {
   void preventAutoHideAsync();

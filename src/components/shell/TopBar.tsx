@@ -4,7 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar } from '@/components/ui/Avatar';
+import { Avatar, initials } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
@@ -48,7 +48,7 @@ export function TopBar({ role, name, badges, onSignOut }: TopBarProps): ReactEle
         <View className="flex-1">{!isPhone && <TopLinks role={role} badges={badges} />}</View>
         <IconButton label="Inbox" icon={Bell} href="/inbox" badge={badges.notices} />
         <Menu
-          label="Account menu"
+          label={`Account menu, ${initials(name)}`}
           className="px-1.5"
           items={[...places, { label: 'Sign out', icon: LogOut, onPress: onSignOut }]}
           header={

@@ -6,7 +6,7 @@ import { Text } from './Text';
 
 const tones: Tone[] = ['accent', 'coral', 'info', 'good', 'warn'];
 
-function initials(name: string): string {
+export function initials(name: string): string {
   const letters = name
     .trim()
     .split(/\s+/)

@@ -52,7 +52,7 @@ export function Button({
       style={primary && !small ? glow(accent.fill) : undefined}
       className={cn(
         'flex-row items-center justify-center gap-2 rounded-xl py-1',
-        small ? 'min-h-11 min-w-11 px-3 md:min-h-9' : 'min-h-12 px-5 md:min-h-11',
+        small ? 'min-h-11 min-w-11 px-3 md:min-h-9' : 'min-h-12 px-5 md:min-h-11 md:min-w-28',
         surface,
         className,
       )}

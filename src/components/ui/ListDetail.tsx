@@ -34,7 +34,7 @@ export function ListDetail({ path, list }: Props): ReactElement {
       >
         {list}
       </View>
-      <View className={cn('flex-1 bg-page', !isWide && !detailOpen && 'hidden')}>
+      <View className={cn('flex-1 justify-center bg-page', !isWide && !detailOpen && 'hidden')}>
         <BesideListContext value={isWide}>
           <Slot />
         </BesideListContext>

@@ -1,5 +1,6 @@
+import { BlurView } from 'expo-blur';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SideContext } from '@/hooks/accent';
 import { cn } from '@/lib/cn';
@@ -10,12 +11,21 @@ export interface ModalFrameProps {
   onClose: () => void;
   /** Leaves the page behind undimmed. */
   clear?: boolean;
+  /** Another dialog is open above this one. Phones hide the lower one from screen readers by themselves. */
+  covered?: boolean;
   className?: string;
   children: ReactNode;
 }
 
 /** A modal is drawn outside the root view, so it needs its own accent, safe area and room for the keyboard. */
-export function ModalFrame({ label, onClose, clear, className, children }: ModalFrameProps): ReactElement {
+export function ModalFrame({
+  label,
+  onClose,
+  clear,
+  covered,
+  className,
+  children,
+}: ModalFrameProps): ReactElement {
   const side = useContext(SideContext);
   return (
     <Modal
@@ -24,6 +34,7 @@ export function ModalFrame({ label, onClose, clear, className, children }: Modal
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
     >
       <SafeAreaProvider>
@@ -34,11 +45,14 @@ export function ModalFrame({ label, onClose, clear, className, children }: Modal
               aria-hidden
               onStartShouldSetResponder={() => true}
               onResponderRelease={(event) => {
+                // Or a browser follows the touch with a click on whatever was behind.
                 event.preventDefault();
                 onClose();
               }}
-              className={cn('absolute inset-0', !clear && 'bg-black/70')}
-            />
+              className={cn('absolute inset-0', !clear && 'bg-black/60')}
+            >
+              {!clear && <BlurView tint="dark" intensity={12} style={StyleSheet.absoluteFill} />}
+            </View>
             {children}
           </AccentProvider>
         </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { addLayer } from '@/stores/layers';
+import { useQuestion } from '@/stores/confirm';
+import { addLayer, useLayers } from '@/stores/layers';
 import { Hosts } from './Hosts';
 import { ModalFrame, type ModalFrameProps } from './ModalFrame';
 
@@ -7,8 +8,10 @@ import { ModalFrame, type ModalFrameProps } from './ModalFrame';
 export function Overlay({ children, ...frame }: ModalFrameProps): ReactElement {
   const layer = useId();
   useEffect(() => addLayer(layer), [layer]);
+  const below = useLayers(({ ids }) => ids.slice(0, -1).includes(layer));
+  const asking = useQuestion(({ open }) => open !== null);
   return (
-    <ModalFrame {...frame}>
+    <ModalFrame {...frame} covered={below || asking}>
       {children}
       <Hosts layer={layer} />
     </ModalFrame>

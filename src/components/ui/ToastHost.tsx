@@ -27,7 +27,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   return (
     <View
       pointerEvents={action ? 'auto' : 'none'}
-      className="w-full max-w-md rounded-xl bg-field"
+      className="w-full max-w-sm rounded-xl bg-field"
       style={{ boxShadow: '0 8px 32px #000' }}
     >
       <Banner message={message} tone={tone} action={action && { label: action.label, onPress: act }} />
@@ -35,7 +35,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-/** At the top, where it covers neither the main button, the tabs nor the keyboard. */
+/** At the top of a phone and in a desktop's corner, so that it never covers the main button. */
 export function ToastHost(): ReactElement {
   const shown = useToasts((state) => state.shown);
   const { top } = useSafeAreaInsets();
@@ -43,7 +43,7 @@ export function ToastHost(): ReactElement {
     <View
       aria-live="polite"
       pointerEvents="box-none"
-      className="absolute left-0 right-0 items-center gap-2 px-4 pt-1.5 md:pt-[72px]"
+      className="absolute bottom-0 left-0 right-0 items-center gap-2 px-4 py-1.5 md:items-start md:justify-end md:p-6"
       style={{ top }}
     >
       {shown.map((toast) => (

@@ -19,7 +19,7 @@ export function Toggle({
     <FieldFrame label={label} hideLabel error={error} className={className}>
       <Tap
         role="switch"
-        aria-label={label}
+
         aria-checked={!!value}
         disabled={disabled}
         onPress={() => onChange(!value)}

@@ -18,7 +18,7 @@ export interface InputProps<V> {
   disabled?: boolean;
   className?: string;
   value: V | null | undefined;
-  onChange(value: V): void;
+  onChange: (value: V) => void;
   onBlur?: () => void;
   /** Lets a form move focus to its first error. */
   focusRef?: (input: unknown) => void;
