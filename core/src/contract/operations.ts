@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { nothing } from './fields';
+import type { Routes } from './route';
+
+export const operationRoutes = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answer 200 once the database does',
+    access: 'anyone',
+    input: nothing,
+    output: z.object({ status: z.literal('ok') }),
+  },
+} satisfies Routes;

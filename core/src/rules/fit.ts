@@ -1,0 +1,94 @@
+import { matchKey } from './text';
+
+export const FIT_POINTS = { skills: 70, availability: 20, location: 10 } as const;
+
+export interface RequiredSkill {
+  name: string;
+  min_level: number;
+}
+
+/** What a job, or a search without one, asks for. With no city, everyone is in the right place. */
+export interface Requirements {
+  skills: readonly RequiredSkill[];
+  start_date: string;
+  city: string | null;
+  remote: boolean;
+}
+
+export interface Candidate {
+  skills: readonly { name: string; level: number }[];
+  certifications: readonly { name: string; expires_on: string | null }[];
+  available_from: string | null;
+  city: string;
+  remote_ok: boolean;
+}
+
+export interface SkillFit extends RequiredSkill {
+  /** The level that the person listed, if any. */
+  level: number | null;
+  certified: boolean;
+}
+
+export const AVAILABILITY_FITS = ['in_time', 'late', 'unknown'] as const;
+export const LOCATION_FITS = ['same_city', 'remote', 'anywhere', 'elsewhere'] as const;
+
+export interface Fit {
+  score: number;
+  matched: SkillFit[];
+  missing: SkillFit[];
+  availability: (typeof AVAILABILITY_FITS)[number];
+  location: (typeof LOCATION_FITS)[number];
+}
+
+/** All that a score depends on. */
+export interface FitFacts {
+  required: number;
+  met: number;
+  available: boolean;
+  located: boolean;
+}
+
+export function fitScore({ required, met, available, located }: FitFacts): number {
+  const skills = required === 0 ? FIT_POINTS.skills : (FIT_POINTS.skills * met) / required;
+  return Math.round(skills) + (available ? FIT_POINTS.availability : 0) + (located ? FIT_POINTS.location : 0);
+}
+
+/** A certification is valid through its expiry day. */
+export function isExpired(certification: { expires_on: string | null }, today: string): boolean {
+  return certification.expires_on !== null && certification.expires_on < today;
+}
+
+function availabilityFit(job: Requirements, person: Candidate): Fit['availability'] {
+  if (person.available_from === null) return 'unknown';
+  return person.available_from <= job.start_date ? 'in_time' : 'late';
+}
+
+function locationFit(job: Requirements, person: Candidate): Fit['location'] {
+  if (job.city === null) return 'anywhere';
+  if (person.city !== '' && matchKey(job.city) === matchKey(person.city)) return 'same_city';
+  return job.remote && person.remote_ok ? 'remote' : 'elsewhere';
+}
+
+export function assessFit(job: Requirements, person: Candidate, today: string): Fit {
+  const levels = new Map(person.skills.map(({ name, level }) => [matchKey(name), level]));
+  const valid = person.certifications.filter((certification) => !isExpired(certification, today));
+  const certifiedIn = new Set(valid.map(({ name }) => matchKey(name)));
+
+  const matched: SkillFit[] = [];
+  const missing: SkillFit[] = [];
+  for (const { name, min_level } of job.skills) {
+    const key = matchKey(name);
+    const skill = { name, min_level, level: levels.get(key) ?? null, certified: certifiedIn.has(key) };
+    (skill.certified || (skill.level ?? 0) >= min_level ? matched : missing).push(skill);
+  }
+
+  const availability = availabilityFit(job, person);
+  const location = locationFit(job, person);
+  const score = fitScore({
+    required: job.skills.length,
+    met: matched.length,
+    available: availability === 'in_time',
+    located: location !== 'elsewhere',
+  });
+  return { score, matched, missing, availability, location };
+}
