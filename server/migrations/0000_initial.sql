@@ -1,0 +1,298 @@
+CREATE TYPE "public"."role" AS ENUM('talent', 'recruiter', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."entry_status" AS ENUM('draft', 'submitted', 'approved', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."expense_category" AS ENUM('travel', 'meals', 'lodging', 'equipment', 'other');--> statement-breakpoint
+CREATE TYPE "public"."job_status" AS ENUM('draft', 'open', 'filled', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."notice_topic" AS ENUM('jobs', 'pools', 'assignments', 'entries', 'events', 'news', 'messages', 'account');--> statement-breakpoint
+CREATE TYPE "public"."stage" AS ENUM('sourced', 'interested', 'shortlisted', 'offered', 'hired', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."member_status" AS ENUM('invited', 'requested', 'member', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."employment_status" AS ENUM('employed', 'unemployed', 'contracting', 'student');--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_agent" text DEFAULT '' NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"last_used_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"address_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"wrong_tries" integer DEFAULT 0 NOT NULL,
+	"requested_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"role" "role",
+	"company_id" uuid,
+	"display_name" text DEFAULT '' NOT NULL,
+	"name_key" text DEFAULT '' NOT NULL,
+	"city" text DEFAULT '' NOT NULL,
+	"city_key" text DEFAULT '' NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"push_token" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "only_staff_have_a_company" CHECK ((company_id is not null) = coalesce(role <> 'talent', false))
+);
+--> statement-breakpoint
+CREATE TABLE "assignments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"job_id" uuid NOT NULL,
+	"talent_id" uuid NOT NULL,
+	"approver_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"hourly_rate" numeric NOT NULL,
+	"currency" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "assignments_talent_id_job_id_unique" UNIQUE("talent_id","job_id"),
+	CONSTRAINT "dates_in_order" CHECK (start_date <= end_date)
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"logo_url" text,
+	"time_zone" text NOT NULL,
+	"currency" text NOT NULL,
+	"week_starts_on" smallint DEFAULT 1 NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invitations_email_company_id_unique" UNIQUE("email","company_id")
+);
+--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"entered_by" uuid NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"status" "entry_status" DEFAULT 'draft' NOT NULL,
+	"reject_reason" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"submitted_at" timestamp with time zone,
+	"decided_at" timestamp with time zone,
+	"decided_by" uuid,
+	"spent_on" date NOT NULL,
+	"amount" numeric NOT NULL,
+	"currency" text NOT NULL,
+	"category" "expense_category" NOT NULL,
+	"receipt_url" text,
+	CONSTRAINT "expenses_entered_by_client_id_unique" UNIQUE("entered_by","client_id"),
+	CONSTRAINT "amount_in_range" CHECK (amount > 0 and amount <= 100000)
+);
+--> statement-breakpoint
+CREATE TABLE "time_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"entered_by" uuid NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"status" "entry_status" DEFAULT 'draft' NOT NULL,
+	"reject_reason" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"submitted_at" timestamp with time zone,
+	"decided_at" timestamp with time zone,
+	"decided_by" uuid,
+	"work_date" date NOT NULL,
+	"hours" numeric(4, 2) NOT NULL,
+	CONSTRAINT "time_entries_entered_by_client_id_unique" UNIQUE("entered_by","client_id"),
+	CONSTRAINT "hours_in_a_day" CHECK (hours > 0 and hours <= 24)
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"url" text PRIMARY KEY NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"content_type" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "job_pools" (
+	"job_id" uuid NOT NULL,
+	"pool_id" uuid NOT NULL,
+	CONSTRAINT "job_pools_job_id_pool_id_pk" PRIMARY KEY("job_id","pool_id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_skills" (
+	"job_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"min_level" smallint NOT NULL,
+	"position" smallint NOT NULL,
+	CONSTRAINT "job_skills_job_id_name_key_pk" PRIMARY KEY("job_id","name_key")
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"city" text NOT NULL,
+	"city_key" text NOT NULL,
+	"remote" boolean NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"openings" integer NOT NULL,
+	"filled" integer DEFAULT 0 NOT NULL,
+	"status" "job_status" DEFAULT 'draft' NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "filled_within_openings" CHECK (openings >= 1 and filled between 0 and openings)
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notices_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"batch" uuid NOT NULL,
+	"topic" "notice_topic" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"link" text NOT NULL,
+	"needs_action" boolean DEFAULT false NOT NULL,
+	"once" text,
+	"about_user_id" uuid,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"read_at" timestamp with time zone,
+	CONSTRAINT "notices_user_id_seq_pk" PRIMARY KEY("user_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "pipeline_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"job_id" uuid NOT NULL,
+	"talent_id" uuid NOT NULL,
+	"stage" "stage" NOT NULL,
+	"known_to_talent" boolean DEFAULT false NOT NULL,
+	"score_at_hire" smallint,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "pipeline_entries_talent_id_job_id_unique" UNIQUE("talent_id","job_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "pool_members" (
+	"pool_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" "member_status" NOT NULL,
+	"was_removed" boolean DEFAULT false NOT NULL,
+	"joined_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "pool_members_user_id_pool_id_pk" PRIMARY KEY("user_id","pool_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pools" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"city" text NOT NULL,
+	"city_key" text NOT NULL,
+	"is_open" boolean NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "certifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"issuer" text NOT NULL,
+	"expires_on" date,
+	"file_url" text
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"employment_status" "employment_status" NOT NULL,
+	"headline" text DEFAULT '' NOT NULL,
+	"available_from" date,
+	"hours_per_week" smallint NOT NULL,
+	"remote_ok" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "skills" (
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"level" smallint NOT NULL,
+	CONSTRAINT "skills_user_id_name_key_pk" PRIMARY KEY("user_id","name_key"),
+	CONSTRAINT "level_in_range" CHECK (level between 1 and 5)
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_talent_id_users_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "companies" ADD CONSTRAINT "companies_logo_url_files_url_fk" FOREIGN KEY ("logo_url") REFERENCES "public"."files"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "companies" ADD CONSTRAINT "companies_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_receipt_url_files_url_fk" FOREIGN KEY ("receipt_url") REFERENCES "public"."files"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_pools" ADD CONSTRAINT "job_pools_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_pools" ADD CONSTRAINT "job_pools_pool_id_pools_id_fk" FOREIGN KEY ("pool_id") REFERENCES "public"."pools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_skills" ADD CONSTRAINT "job_skills_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pipeline_entries" ADD CONSTRAINT "pipeline_entries_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pipeline_entries" ADD CONSTRAINT "pipeline_entries_talent_id_users_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pool_members" ADD CONSTRAINT "pool_members_pool_id_pools_id_fk" FOREIGN KEY ("pool_id") REFERENCES "public"."pools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pool_members" ADD CONSTRAINT "pool_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pools" ADD CONSTRAINT "pools_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certifications" ADD CONSTRAINT "certifications_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certifications" ADD CONSTRAINT "certifications_file_url_files_url_fk" FOREIGN KEY ("file_url") REFERENCES "public"."files"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "skills" ADD CONSTRAINT "skills_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id") WHERE company_id is not null;--> statement-breakpoint
+CREATE INDEX "assignments_company_id_end_date_id_index" ON "assignments" USING btree ("company_id","end_date","id");--> statement-breakpoint
+CREATE INDEX "assignments_job_id_index" ON "assignments" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "assignments_approver_id_index" ON "assignments" USING btree ("approver_id");--> statement-breakpoint
+CREATE INDEX "expenses_assignment_id_spent_on_index" ON "expenses" USING btree ("assignment_id","spent_on");--> statement-breakpoint
+CREATE INDEX "expenses_company_id_spent_on_index" ON "expenses" USING btree ("company_id","spent_on");--> statement-breakpoint
+CREATE INDEX "expenses_receipt_url_index" ON "expenses" USING btree ("receipt_url") WHERE receipt_url is not null;--> statement-breakpoint
+CREATE INDEX "time_entries_assignment_id_work_date_index" ON "time_entries" USING btree ("assignment_id","work_date");--> statement-breakpoint
+CREATE INDEX "time_entries_company_id_work_date_index" ON "time_entries" USING btree ("company_id","work_date");--> statement-breakpoint
+CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "job_pools_pool_id_job_id_index" ON "job_pools" USING btree ("pool_id","job_id");--> statement-breakpoint
+CREATE INDEX "jobs_company_id_created_at_id_index" ON "jobs" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notices_batch_index" ON "notices" USING btree ("batch");--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_once_user_id_index" ON "notices" USING btree ("once","user_id") WHERE once is not null;--> statement-breakpoint
+CREATE INDEX "notices_about_user_id_index" ON "notices" USING btree ("about_user_id") WHERE about_user_id is not null;--> statement-breakpoint
+CREATE INDEX "pipeline_entries_job_id_stage_updated_at_id_index" ON "pipeline_entries" USING btree ("job_id","stage","updated_at","id");--> statement-breakpoint
+CREATE INDEX "pool_members_pool_id_status_joined_at_user_id_index" ON "pool_members" USING btree ("pool_id","status","joined_at","user_id");--> statement-breakpoint
+CREATE INDEX "pools_company_id_index" ON "pools" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "pools_city_key_index" ON "pools" USING btree ("city_key");--> statement-breakpoint
+CREATE INDEX "certifications_user_id_index" ON "certifications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "certifications_name_key_index" ON "certifications" USING btree ("name_key");--> statement-breakpoint
+CREATE INDEX "certifications_file_url_index" ON "certifications" USING btree ("file_url") WHERE file_url is not null;--> statement-breakpoint
+CREATE INDEX "skills_name_key_level_user_id_index" ON "skills" USING btree ("name_key","level","user_id");

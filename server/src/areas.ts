@@ -1,0 +1,26 @@
+import { accountsArea } from './accounts/routes';
+import { assignmentsArea } from './assignments/routes';
+import { companiesArea } from './companies/routes';
+import { entriesArea } from './entries/routes';
+import { filesArea } from './files/routes';
+import { jobsArea } from './jobs/routes';
+import { noticesArea } from './notices/routes';
+import { operationsArea } from './operations/routes';
+import { pipelineArea } from './pipeline/routes';
+import type { Area } from './platform/area';
+import { poolsArea } from './pools/routes';
+import { profilesArea } from './profiles/routes';
+
+export const areas: Area[] = [
+  accountsArea,
+  assignmentsArea,
+  companiesArea,
+  entriesArea,
+  filesArea,
+  jobsArea,
+  noticesArea,
+  operationsArea,
+  pipelineArea,
+  poolsArea,
+  profilesArea,
+];

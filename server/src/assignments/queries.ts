@@ -1,0 +1,75 @@
+import type { Assignment } from '@shoal/core/contract/assignments';
+import type { Page } from '@shoal/core/contract/fields';
+import { found } from '@shoal/core/errors';
+import { assignmentStatus } from '@shoal/core/rules/assignments';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import type { Staff, Talent } from '../accounts/caller';
+import { nameOf } from '../accounts/queries';
+import { companies } from '../companies/schema';
+import { jobs } from '../jobs/schema';
+import type { Db } from '../platform/db/connect';
+import { keyset, toPage } from '../platform/db/keyset';
+import { assignments } from './schema';
+
+export function assignmentVisibleTo(caller: Talent | Staff): SQL {
+  return caller.role === 'talent'
+    ? eq(assignments.talent_id, caller.id)
+    : eq(assignments.company_id, caller.company_id);
+}
+
+const latestEndFirst = keyset('desc', assignments.end_date, assignments.id);
+
+export async function pageOfAssignments(
+  db: Db,
+  where: SQL | undefined,
+  { cursor, limit }: { cursor?: string | null; limit: number },
+  now: Date,
+): Promise<Page<Assignment>> {
+  const rows = await db
+    .select({
+      ...getTableColumns(assignments),
+      job_title: jobs.title,
+      company_name: companies.name,
+      week_starts_on: companies.week_starts_on,
+      talent_name: nameOf(assignments.talent_id),
+      approver_name: nameOf(assignments.approver_id),
+      position: latestEndFirst.position,
+    })
+    .from(assignments)
+    .innerJoin(jobs, eq(jobs.id, assignments.job_id))
+    .innerJoin(companies, eq(companies.id, assignments.company_id))
+    .where(and(where, latestEndFirst.after(cursor)))
+    .orderBy(...latestEndFirst.order)
+    .limit(limit + 1);
+  const withStatus = rows.map((row) => ({ ...row, status: assignmentStatus(row, now) }));
+  return toPage(withStatus, limit);
+}
+
+export async function findAssignment(
+  db: Db,
+  caller: Talent | Staff,
+  id: string,
+  now: Date,
+): Promise<Assignment> {
+  const { items } = await pageOfAssignments(
+    db,
+    and(eq(assignments.id, id), assignmentVisibleTo(caller)),
+    { limit: 1 },
+    now,
+  );
+  return found(items[0], 'assignment');
+}
+
+/** Whatever changes an assignment's entries or dates takes this lock first, so that rules over several rows hold. */
+export async function lockAssignment(
+  tx: Db,
+  caller: Talent | Staff,
+  id: string,
+): Promise<typeof assignments.$inferSelect> {
+  const [assignment] = await tx
+    .select()
+    .from(assignments)
+    .where(and(eq(assignments.id, id), assignmentVisibleTo(caller)))
+    .for('no key update');
+  return found(assignment, 'assignment');
+}

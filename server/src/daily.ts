@@ -1,0 +1,4 @@
+import { withProductionParts } from './production';
+import { runDailyJob } from './server';
+
+await withProductionParts(runDailyJob);

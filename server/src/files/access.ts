@@ -1,0 +1,61 @@
+import { invalid } from '@shoal/core/errors';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Caller, Staff, Talent } from '../accounts/caller';
+import { companies } from '../companies/schema';
+import { entryVisibleTo } from '../entries/access';
+import { expenses } from '../entries/schema';
+import type { Db } from '../platform/db/connect';
+import { isAnyOf } from '../platform/db/sql';
+import { profileVisibleTo } from '../profiles/access';
+import { certifications } from '../profiles/schema';
+import { files } from './schema';
+
+interface Attachment {
+  column: PgColumn;
+  /** Whether the caller may see the row that holds the file. */
+  visibleTo: (caller: Talent | Staff) => SQL;
+}
+
+/** Every column that can hold a file. */
+export const ATTACHMENTS: Attachment[] = [
+  {
+    column: companies.logo_url,
+    visibleTo: (caller) => (caller.role === 'talent' ? sql`true` : eq(companies.id, caller.company_id)),
+  },
+  {
+    column: certifications.file_url,
+    visibleTo: (caller) => profileVisibleTo(caller, certifications.user_id),
+  },
+  { column: expenses.receipt_url, visibleTo: (caller) => entryVisibleTo(caller, expenses) },
+];
+
+export function fileVisibleTo(caller: Caller): SQL | undefined {
+  const own = eq(files.uploader_id, caller.id);
+  if (!caller.role) return own;
+  const throughRecords = ATTACHMENTS.map(
+    ({ column, visibleTo }) =>
+      sql`exists (select from ${column.table} where ${column} = ${files.url} and ${visibleTo(caller)})`,
+  );
+  return or(own, ...throughRecords);
+}
+
+type Urls = (string | null | undefined)[];
+
+/** Only its uploader can attach a file. What the record `held` before may stay, whoever uploaded it. */
+export async function checkAttachable(
+  tx: Db,
+  caller: Caller,
+  field: string,
+  urls: Urls,
+  held: Urls = [],
+): Promise<void> {
+  const added = [...new Set(urls)].filter((url) => url && !held.includes(url));
+  if (added.length === 0) return;
+  const own = await tx
+    .select({ url: files.url })
+    .from(files)
+    .where(and(isAnyOf(files.url, added), eq(files.uploader_id, caller.id)))
+    .for('key share');
+  if (own.length < added.length) throw invalid('Attach a file that you have uploaded.', field);
+}

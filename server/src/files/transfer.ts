@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { FILE_TYPES, FILE_URL_PREFIX, type fileRoutes } from '@shoal/core/contract/files';
+import { found, invalid, tooLarge } from '@shoal/core/errors';
+import { LIMITS } from '@shoal/core/limits';
+import { and, eq } from 'drizzle-orm';
+import { fileTypeFromBuffer } from 'file-type';
+import sharp from 'sharp';
+import type { Handler } from '../platform/area';
+import { only } from '../platform/db/sql';
+import { fileVisibleTo } from './access';
+import { files } from './schema';
+
+const LONGEST_SIDE = 3000;
+
+// Each image is seen once, so a cache would only hold memory.
+sharp.cache(false);
+
+/** Turns a photo upright. Writing it again drops its EXIF, and with it the place where it was taken. */
+async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
+  const damaged = (): never => {
+    throw invalid('This image is damaged. Take or save it again.', 'file');
+  };
+  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(damaged);
+  if (width * height > LIMITS.imagePixels)
+    throw tooLarge(`An image can have at most ${LIMITS.imagePixels / 1e6} megapixels.`);
+  return sharp(bytes, { autoOrient: true, failOn: 'truncated' })
+    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .toBuffer()
+    .catch(damaged);
+}
+
+export const uploadFile: Handler<typeof fileRoutes.upload> = async ({ db, fileStore, caller, upload }) => {
+  const detected = await fileTypeFromBuffer(upload.bytes);
+  const content_type = FILE_TYPES.find((type) => type === detected?.mime);
+  if (!content_type) throw invalid('Choose a JPEG, PNG, WebP or PDF file.', 'file');
+
+  const id = randomUUID();
+  await fileStore.put(id, content_type === 'application/pdf' ? upload.bytes : await cleanPhoto(upload.bytes));
+  return only(
+    await db
+      .insert(files)
+      .values({ url: FILE_URL_PREFIX + id, uploader_id: caller.id, content_type })
+      .returning(),
+  );
+};
+
+export const downloadFile: Handler<typeof fileRoutes.download> = async (
+  { db, fileStore, caller },
+  { id },
+) => {
+  const [file] = await db
+    .select()
+    .from(files)
+    .where(and(eq(files.url, FILE_URL_PREFIX + id), fileVisibleTo(caller)));
+  const contentType = found(file, 'file').content_type;
+  return { name: `${id}.${contentType.split('/')[1]}`, contentType, body: await fileStore.read(id) };
+};

@@ -1,0 +1,8 @@
+import { pipelineRoutes } from '@shoal/core/contract/pipeline';
+import { type Area, implement } from '../platform/area';
+import { hire } from './hiring';
+import { addToPipeline } from './sourcing';
+
+export const pipelineArea: Area = {
+  endpoints: implement(pipelineRoutes, { add: addToPipeline, hire }),
+};

@@ -1,0 +1,61 @@
+import type { Readable } from 'node:stream';
+import type { Parsed, Route, Routes } from '@shoal/core/contract/route';
+import type { z } from 'zod';
+import type { CallerFor } from '../accounts/caller';
+import type { Runtime } from './parts';
+import type { Task } from './tasks/task';
+
+export interface Upload {
+  name: string;
+  bytes: Buffer;
+}
+
+export interface FileReply {
+  /** Ours, never a user's text, since it goes into a header. */
+  name: string;
+  body: Readable | string;
+  contentType?: string;
+}
+
+export interface Context<R extends Route = Route> extends Runtime {
+  caller: CallerFor<R['access']>;
+  now: Date;
+  /** The zone of the caller's device, when it sent one. */
+  deviceZone?: string;
+  userAgent: string;
+  networkAddress: string;
+  upload: R extends { uploadLimit: number } ? Upload : unknown;
+}
+
+export type Result<R extends Route> = R['output'] extends z.ZodType ? z.input<R['output']> : FileReply;
+
+/** Runs once the caller's role is checked and the input is parsed. */
+export type Handler<R extends Route> = (context: Context<R>, input: Parsed<R>) => Promise<Result<R>>;
+
+export interface Endpoint {
+  route: Route;
+  handle: (context: Context, input: object) => Promise<unknown>;
+}
+
+/** A step of the daily job. It may run at any time, any number of times, and in two processes at once. */
+export type DailyStep = (runtime: Runtime) => Promise<void>;
+
+/** All that one area of the product adds to the server. */
+export interface Area {
+  endpoints: Endpoint[];
+  tasks?: Task<never>[];
+  daily?: DailyStep[];
+  /** Sets up the area's Socket.IO listeners, once in each process. */
+  listen?: (runtime: Runtime) => void;
+}
+
+/** Pairs each route with its handler. The types demand one for every route. */
+export function implement<R extends Routes>(
+  routes: R,
+  handlers: { [Name in keyof R]: Handler<R[Name]> },
+): Endpoint[] {
+  return Object.entries(routes).map(([name, route]) => ({
+    route,
+    handle: handlers[name] as Endpoint['handle'],
+  }));
+}

@@ -1,0 +1,44 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** The database, or a transaction on it. */
+export type Db = PgDatabase<NodePgQueryResultHKT>;
+
+export interface Database {
+  db: Db;
+  connections: pg.Pool;
+}
+
+const MOST_PREPARED_STATEMENTS = 1000;
+const statementNames = new Map<string, string>();
+
+function named(query: pg.QueryConfig): pg.QueryConfig {
+  if (!statementNames.has(query.text) && statementNames.size < MOST_PREPARED_STATEMENTS) {
+    statementNames.set(query.text, `shoal_${statementNames.size}`);
+  }
+  return { ...query, name: query.name ?? statementNames.get(query.text) };
+}
+
+/** Names each statement that has parameters, so that PostgreSQL parses it once a connection and can keep its plan. */
+class PreparingClient extends pg.Client {
+  override query = ((query: string | pg.QueryConfig, values?: unknown, callback?: unknown): unknown => {
+    const prepare = typeof query === 'object' && Array.isArray(values) && values.length > 0;
+    return super.query(...([prepare ? named(query) : query, values, callback] as unknown as [string]));
+  }) as pg.Client['query'];
+}
+
+export function connect(config: pg.PoolConfig, log: Logger): Database {
+  const connections = new pg.Pool({
+    Client: PreparingClient,
+    connectionTimeoutMillis: 10_000,
+    // Compiling a plan takes longer than any of our queries.
+    options: '-c jit=off -c TimeZone=UTC -c DateStyle=ISO',
+    ...config,
+  });
+  // Without these listeners a lost connection would end the process. The pool opens another when it needs one.
+  const warn = (error: Error): void => log.warn({ reason: error.message }, 'lost a database connection');
+  connections.on('error', warn).on('connect', (client) => client.on('error', warn));
+  return { db: drizzle(connections), connections };
+}

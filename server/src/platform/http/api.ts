@@ -1,0 +1,61 @@
+import { pipeline } from 'node:stream/promises';
+import { parseInput } from '@shoal/core/contract/parse';
+import { isDownload, type Route, takesJsonBody } from '@shoal/core/contract/route';
+import { notFound } from '@shoal/core/errors';
+import { checkAccess } from '@shoal/core/rules/access';
+import { isTimeZone } from '@shoal/core/rules/dates';
+import { type Request, type RequestHandler, type Response, Router } from 'express';
+import { findCaller } from '../../accounts/caller';
+import type { Endpoint, FileReply } from '../area';
+import type { Runtime } from '../parts';
+import { readJson, readUpload } from './body';
+
+function bearerToken(request: Request): string {
+  return /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '';
+}
+
+async function sendFile(response: Response, file: FileReply, contentType: string): Promise<void> {
+  response.attachment(file.name).type(file.contentType ?? contentType);
+  if (typeof file.body === 'string') response.send(file.body);
+  else await pipeline(file.body, response);
+}
+
+/** The caller is checked before the body is read, so a stranger cannot make the server hold an upload. */
+function serve(runtime: Runtime, { route, handle }: Endpoint): RequestHandler {
+  return async (request, response) => {
+    const now = runtime.clock();
+    const caller = route.access === 'anyone' ? null : await findCaller(runtime.db, bearerToken(request), now);
+    checkAccess(route.access, caller);
+
+    const fields = takesJsonBody(route) ? await readJson(request, response) : request.query;
+    const input = parseInput(route, { ...fields, ...request.params });
+    const zone = request.get('Time-Zone');
+    const result = await handle(
+      {
+        ...runtime,
+        caller,
+        now,
+        deviceZone: zone && isTimeZone(zone) ? zone : undefined,
+        userAgent: request.get('User-Agent') ?? '',
+        networkAddress: request.ip ?? '',
+        upload: route.uploadLimit && (await readUpload(request, response, route.uploadLimit)),
+      },
+      input,
+    );
+
+    response.set('Cache-Control', 'no-store');
+    if (isDownload(route.output)) await sendFile(response, result as FileReply, route.output.contentType);
+    else response.json(route.output.parse(result));
+  };
+}
+
+export function apiRouter(runtime: Runtime, endpoints: Endpoint[]): Router {
+  const router = Router();
+  for (const endpoint of endpoints) {
+    const { method, path } = endpoint.route;
+    router[method.toLowerCase() as Lowercase<Route['method']>](path, serve(runtime, endpoint));
+  }
+  return router.use(() => {
+    throw notFound('route');
+  });
+}

@@ -1,0 +1,26 @@
+import type { RequestHandler } from 'express';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { FileStore } from '../files/store';
+import type { Settings } from '../settings';
+import type { Db } from './db/connect';
+import type { Mailer } from './mail/mailer';
+import type { Io } from './realtime/io';
+
+/** What an entry point hands to the server. */
+export interface Parts {
+  settings: Settings;
+  mailer: Mailer;
+  fileStore: FileStore;
+  clock: () => Date;
+  log: Logger;
+  /** Answers everything outside the API and Socket.IO. */
+  site?: RequestHandler;
+}
+
+/** The parts, with the connections that the server opened from them. */
+export interface Runtime extends Parts {
+  db: Db;
+  connections: Pool;
+  io: Io;
+}

@@ -1,0 +1,18 @@
+import { bigint, bigserial, customType, integer, pgTable, varchar } from 'drizzle-orm/pg-core';
+import { instantOfInsert } from './db/columns';
+
+// Tables whose shape a library sets.
+
+export const rateLimits = pgTable('rate_limits', {
+  key: varchar({ length: 255 }).primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+export const socketAttachments = pgTable('socket_io_attachments', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  created_at: instantOfInsert(),
+  payload: bytea(),
+});

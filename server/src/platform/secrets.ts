@@ -1,0 +1,16 @@
+import { createHash, createHmac, randomBytes } from 'node:crypto';
+import type { Settings } from '../settings';
+
+export function randomToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** A random token is too long to guess, so its hash needs no key and outlives a change of `APP_SECRET`. */
+export function tokenHash(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+/** For what could be guessed from its plain hash, such as a code or an address. */
+export function keyedHash(settings: Settings, purpose: string, value: string): string {
+  return createHmac('sha256', settings.APP_SECRET).update(`${purpose}\0${value}`).digest('base64url');
+}

@@ -1,0 +1,34 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from '../db/connect';
+import type { Runtime } from '../parts';
+
+/** Work for the job queue. It is tried again until it succeeds, so it must be safe to run twice. */
+export interface Task<Payload> {
+  name: string;
+  /** Lower runs first. */
+  priority?: number;
+  run: (runtime: Runtime, payload: Payload) => Promise<void>;
+}
+
+interface Schedule {
+  runAt?: Date;
+  /** Replaces a waiting job of this task that has the same key. */
+  key?: string;
+}
+
+/** Give it the transaction of the cause, so that the two commit together. */
+export async function enqueue<Payload>(
+  db: Db,
+  task: Task<Payload>,
+  payload: Payload,
+  schedule: Schedule = {},
+): Promise<void> {
+  await db.execute(sql`
+    select from graphile_worker.add_job(
+      ${task.name}::text,
+      ${JSON.stringify(payload)}::json,
+      run_at => ${schedule.runAt ?? null}::timestamptz,
+      job_key => ${schedule.key === undefined ? null : `${task.name}:${schedule.key}`}::text,
+      priority => ${task.priority ?? 0}::int
+    )`);
+}
