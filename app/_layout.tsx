@@ -1,0 +1,25 @@
+import { isStaff } from '@shoal/core/rules/access';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CacheProvider } from '@/components/accounts/CacheProvider';
+import { RootFrame } from '@/components/shell/RootFrame';
+import { LineProvider } from '@/hooks/live';
+import { useSession } from '@/stores/session';
+
+export default function RootLayout(): ReactElement | null {
+  const restored = useSession((state) => state.restored);
+  const user = useSession(({ session }) => session?.user);
+  if (!restored) return null;
+  return (
+    <CacheProvider userId={user?.id}>
+      <LineProvider>
+        <RootFrame side={isStaff(user?.role) ? 'staff' : 'talent'}>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(app)" />
+            <Stack.Screen name="(modals)" options={{ animation: 'slide_from_bottom' }} />
+          </Stack>
+        </RootFrame>
+      </LineProvider>
+    </CacheProvider>
+  );
+}

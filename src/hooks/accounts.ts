@@ -1,0 +1,26 @@
+import { accountRoutes } from '@shoal/core/contract/accounts';
+import { useEffect } from 'react';
+import { endSession, rememberUser, useSession } from '@/stores/session';
+import { useApi } from './api';
+import { useLineEvent } from './live';
+import { useRead } from './reads';
+
+/** Keeps the stored user as the server has them. */
+export function useCurrentAccount(): void {
+  const { data, isFetchedAfterMount, refetch } = useRead(accountRoutes.me, {});
+  useEffect(() => {
+    if (data && isFetchedAfterMount) rememberUser(data);
+  }, [data, isFetchedAfterMount]);
+  // The server drops the line of a session that it has ended, and asking is how we find out.
+  useLineEvent('disconnect', () => void refetch());
+}
+
+/** Signs this device out at once, even if the server cannot be told. */
+export function useSignOut(): () => void {
+  const api = useApi();
+  const token = useSession(({ session }) => session?.access_token);
+  return () => {
+    api.call(accountRoutes.signOut, {}).catch(() => undefined);
+    if (token) endSession(token);
+  };
+}

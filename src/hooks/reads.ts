@@ -1,0 +1,66 @@
+import type { Page } from '@shoal/core/contract/fields';
+import { type JsonRoute, type Reply, type Route, routeName, type Sent } from '@shoal/core/contract/route';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { z } from 'zod';
+import { useApi } from './api';
+
+export type ListRoute = Route & { output: z.ZodType<Page<unknown>> };
+export type ItemOf<R extends ListRoute> = Reply<R>['items'][number];
+export type CachedPages<Item> = InfiniteData<Page<Item>, string | null>;
+
+/** Every cache key comes from its route. `all` matches each read of that route. */
+export const keys = {
+  all: (route: Route): QueryKey => [routeName(route)],
+  read: <R extends Route>(route: R, input: Partial<Sent<R>>): QueryKey => [routeName(route), 'read', input],
+  pages: <R extends Route>(route: R, input: Partial<Sent<R>>): QueryKey => [routeName(route), 'pages', input],
+};
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Shows the last input's result while the next loads, as a search does between keystrokes. */
+  keepPrevious?: boolean;
+}
+
+export function useRead<R extends JsonRoute>(
+  route: R,
+  input: Sent<R>,
+  options: ReadOptions = {},
+): UseQueryResult<Reply<R>> {
+  const api = useApi();
+  return useQuery({
+    queryKey: keys.read(route, input),
+    queryFn: () => api.call(route, input),
+    enabled: options.enabled,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+function flatten<Item>({ pages }: CachedPages<Item>): Item[] {
+  return pages.flatMap(({ items }) => items);
+}
+
+/** A list, a page at a time. Its `data` is the items loaded so far. */
+export function usePages<R extends ListRoute>(
+  route: R,
+  input: Sent<R>,
+  options: ReadOptions = {},
+): UseInfiniteQueryResult<ItemOf<R>[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: keys.pages(route, input),
+    queryFn: ({ pageParam }): Promise<Page<ItemOf<R>>> => api.call(route, { ...input, cursor: pageParam }),
+    initialPageParam: null as string | null,
+    getNextPageParam: ({ next_cursor }) => next_cursor,
+    select: flatten,
+    enabled: options.enabled,
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  });
+}

@@ -1,0 +1,67 @@
+import type { DownloadRoute, JsonRoute, Reply, Route, Sent } from '@shoal/core/contract/route';
+import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
+import { handOver } from '@/services/local-files';
+import { useApi } from './api';
+import { type CachedPages, type ItemOf, keys, type ListRoute } from './reads';
+
+interface WriteOptions<R extends JsonRoute> {
+  /** Shows the result in the cache before the reply. A refusal puts back what was there. */
+  optimistic?: (cache: QueryClient, input: Sent<R>) => void;
+  /** The reads to refresh afterwards. By default all that are on screen, so that none is forgotten. */
+  refresh?: Route[];
+}
+
+/** Gives the way to take the change back. */
+function change(cache: QueryClient, apply: () => void): () => void {
+  const before = cache.getQueriesData({});
+  apply();
+  const changed = before.filter(([key, data]) => cache.getQueryData(key) !== data);
+  // A read that began earlier would paint over the change.
+  for (const [queryKey] of changed) void cache.cancelQueries({ queryKey, exact: true });
+  return () => changed.forEach(([key, data]) => cache.setQueryData(key, data));
+}
+
+/** A function that calls the route and rejects with its refusal. A button or a form shows that by itself. */
+export function useWrite<R extends JsonRoute>(
+  route: R,
+  options: WriteOptions<R> = {},
+): (input: Sent<R>) => Promise<Reply<R>> {
+  const api = useApi();
+  const cache = useQueryClient();
+  const { optimistic, refresh } = options;
+  const mutationKey = keys.all(route);
+  return useMutation({
+    mutationKey,
+    mutationFn: (input: Sent<R>) => api.call(route, input),
+    onMutate: (input) => optimistic && change(cache, () => optimistic(cache, input)),
+    onError: (_error, _input, takeBack) => takeBack?.(),
+    onSettled: () => {
+      // A refresh now would undo, for a moment, the like writes that are still under way.
+      if (cache.isMutating({ mutationKey }) > 1) return;
+      for (const queryKey of refresh?.map(keys.all) ?? [[]]) void cache.invalidateQueries({ queryKey });
+    },
+  }).mutateAsync;
+}
+
+/** Rewrites each cached page of the lists whose input includes `input`. */
+export function patchPages<R extends ListRoute>(
+  cache: QueryClient,
+  route: R,
+  input: Partial<Sent<R>>,
+  patch: (items: ItemOf<R>[], pageIndex: number) => ItemOf<R>[],
+): void {
+  cache.setQueriesData<CachedPages<ItemOf<R>>>(
+    { queryKey: keys.pages(route, input) },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, index) => ({ ...page, items: patch(page.items, index) })),
+      },
+  );
+}
+
+/** A function that fetches the route's file and gives it to the user. */
+export function useDownload<R extends DownloadRoute>(route: R): (input: Sent<R>) => Promise<void> {
+  const api = useApi();
+  return async (input) => handOver(await api.download(route, input));
+}

@@ -1,0 +1,23 @@
+import { type ComponentType, createContext, type ReactElement, type ReactNode, use } from 'react';
+import type { ApiClient } from '@/services/api-client';
+import type { LiveLine } from '@/services/live-line';
+
+/** What an entry point hands to the app. */
+export interface AppParts {
+  api: (token: string | null) => ApiClient;
+  line: (token: string) => LiveLine;
+  /** Shown under the sign-in form. */
+  SignInFooter?: ComponentType;
+}
+
+const PartsContext = createContext<AppParts | null>(null);
+
+export function PartsProvider({ parts, children }: { parts: AppParts; children: ReactNode }): ReactElement {
+  return <PartsContext value={parts}>{children}</PartsContext>;
+}
+
+export function useParts(): AppParts {
+  const parts = use(PartsContext);
+  if (!parts) throw new Error('The app was started without its parts.');
+  return parts;
+}

@@ -1,0 +1,20 @@
+import { io } from 'socket.io-client';
+import type { LiveLine } from './live-line';
+
+export function socketLine(serverUrl: string, token: string): LiveLine {
+  const socket = io(serverUrl, {
+    auth: { token },
+    transports: ['websocket'],
+    autoConnect: false,
+    forceNew: true,
+    reconnectionDelayMax: 15_000,
+  });
+  return {
+    open: () => void socket.connect(),
+    close: () => void socket.disconnect(),
+    on(event: string, listener) {
+      socket.on(event, listener);
+      return () => void socket.off(event, listener);
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import type { Session, User } from '@shoal/core/contract/accounts';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { secretStorage } from '@/lib/secret-storage';
+
+interface SessionState {
+  session: Session | null;
+  /** The stored session has been read, or there was none. */
+  restored: boolean;
+  /** Where the user was going when they were sent to sign in. */
+  destination: string;
+}
+
+/** The user is stored with the token, so that the app starts signed in without a connection. */
+export const useSession = create<SessionState>()(
+  persist((): SessionState => ({ session: null, restored: false, destination: '/' }), {
+    name: 'shoal.session',
+    storage: createJSONStorage(() => secretStorage),
+    partialize: ({ session }) => ({ session }),
+    onRehydrateStorage: () => (): void => void useSession.setState({ restored: true }),
+  }),
+);
+
+export function startSession(session: Session): void {
+  useSession.setState({ session });
+}
+
+/** Takes the token that has ended, because a late reply to an old session must not end a new one. */
+export function endSession(token: string): void {
+  if (useSession.getState().session?.access_token === token)
+    useSession.setState({ session: null, destination: '/' });
+}
+
+export function rememberUser(user: User): void {
+  useSession.setState(({ session }) =>
+    session?.user.id === user.id ? { session: { ...session, user } } : {},
+  );
+}
+
+export function rememberDestination(destination: string): void {
+  useSession.setState({ destination });
+}
+
+/** For what is rendered behind `SignedIn`. */
+export function useUser(): User {
+  const user = useSession(({ session }) => session?.user);
+  if (!user) throw new Error('Nobody is signed in.');
+  return user;
+}
