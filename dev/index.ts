@@ -1,4 +1,5 @@
 import { startApp } from '../src/start-app';
 import { realParts } from '../src/services/real-parts';
+import { TestLogins } from './client/TestLogins';
 
-startApp(realParts());
+startApp({ ...realParts(), SignInFooter: TestLogins });

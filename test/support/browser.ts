@@ -1,0 +1,65 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { expect as expectOfPage } from '@playwright/test';
+import axe from 'axe-core';
+import { afterAll, onTestFinished } from 'vitest';
+import { launchChromium } from '../../tools/chromium';
+import { ROOT, startProduction } from '../../tools/production';
+import { castFor } from './cast';
+import { prepareSite } from './site';
+
+const PATIENCE_MS = 20_000;
+
+export const expect = expectOfPage.configure({ timeout: PATIENCE_MS });
+
+export const PHONE = { viewport: { width: 390, height: 844 } };
+export const DESKTOP = { viewport: { width: 1280, height: 800 } };
+
+/** The production build on an empty database, and Chromium, for one test file. */
+export async function openShoal(settings = {}) {
+  const site = await prepareSite();
+  const showWarning = (line) => JSON.parse(line).level >= 40 && console.warn(line);
+  const [server, browser] = await Promise.all([
+    startProduction({ ...site.settings, ...settings }, showWarning),
+    launchChromium(),
+  ]);
+  afterAll(() => Promise.all([browser.close(), server.stop()]));
+
+  /** A device of its own, signed in as `person` if one is given. An uncaught error on it fails the test. */
+  async function open(person, path, device = DESKTOP) {
+    const session = person && { access_token: person.token, user: person.user };
+    const localStorage = [
+      { name: 'shoal.session', value: JSON.stringify({ state: { session }, version: 0 }) },
+    ];
+    const context = await browser.newContext({
+      baseURL: server.url,
+      locale: 'en-GB',
+      timezoneId: 'UTC',
+      reducedMotion: 'reduce',
+      serviceWorkers: 'block',
+      storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+      ...device,
+    });
+    context.setDefaultTimeout(PATIENCE_MS);
+    const errors = [];
+    context.on('weberror', (failure) => errors.push(failure.error().stack));
+    onTestFinished(async () => {
+      await context.close();
+      expect(errors).toEqual([]);
+    });
+    const page = await context.newPage();
+    await page.goto(path);
+    return page;
+  }
+
+  const env = { ...process.env, ...site.settings, PUBLIC_URL: server.url };
+  const runDailyJob = () => promisify(execFile)('npm', ['run', 'daily'], { cwd: ROOT, env });
+
+  return { ...castFor(server.url, site), open, runDailyJob };
+}
+
+export async function expectAccessible(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run());
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join('\n')}`)).toEqual([]);
+}

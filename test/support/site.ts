@@ -1,0 +1,27 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll } from 'vitest';
+import { openMailbox } from '../../tools/mailbox';
+import { query, scratchDatabase } from '../../tools/postgres';
+
+/** All that a server needs around it: an empty database, an SMTP server and a folder. They go when the file ends. */
+export async function prepareSite() {
+  const database = await scratchDatabase('test');
+  const mailbox = await openMailbox();
+  const folder = await mkdtemp(join(tmpdir(), 'shoal-files-'));
+  afterAll(() =>
+    Promise.all([database.drop(), mailbox.close(), rm(folder, { recursive: true, force: true })]),
+  );
+  return {
+    mailbox,
+    query: (text, values?) => query(database.url, text, values),
+    settings: {
+      DATABASE_URL: database.url,
+      SMTP_URL: mailbox.url,
+      MAIL_FROM: 'Shoal <shoal@example.com>',
+      APP_SECRET: 'a secret that only the tests ever use',
+      FILES_DIR: folder,
+    },
+  };
+}
