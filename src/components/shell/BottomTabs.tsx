@@ -34,10 +34,7 @@ export function BottomTabs({ role, badges }: { role: ShellRole; badges: Badges }
             className="min-h-[58px] flex-1 items-center justify-center gap-1 pt-1"
           >
             {current && <View className="absolute top-0 h-[3px] w-8 rounded-b-full bg-accent-text" />}
-            <View>
-              <Icon icon={tab.icon} size={22} tone={tone} />
-              <Badge count={unread} className="absolute -top-1.5 left-3.5" />
-            </View>
+            <Icon icon={tab.icon} size={22} tone={tone} />
             <Text
               variant="caption"
               tone={tone}
@@ -47,6 +44,7 @@ export function BottomTabs({ role, badges }: { role: ShellRole; badges: Badges }
             >
               {tab.label}
             </Text>
+            <Badge count={unread} className="absolute left-1/2 top-1 ml-1" />
           </Tap>
         );
       })}

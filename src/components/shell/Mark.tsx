@@ -4,7 +4,7 @@ import { accents, colors } from '@/lib/theme';
 
 const fish =
   'M12 0C8-6.2-1-6.4-6.5-1.3L-12-4.8-10.3 0-12 4.8-6.5 1.3C-1 6.4 8 6.2 12 0ZM7.7-.8a1.1 1.1 0 1 0-2.2 0 1.1 1.1 0 1 0 2.2 0Z';
-const places = ['translate(41 32) scale(1.15)', 'translate(25 20.5)', 'translate(25 43.5)'];
+const places = ['translate(44 32) scale(1.1)', 'translate(24 20)', 'translate(24 44)'];
 
 /** Three fish that rise together. */
 export function Mark({ size = 32 }: { size?: number }): ReactElement {
