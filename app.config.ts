@@ -29,6 +29,7 @@ export function describeApp(root: string): ExpoConfig {
       blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
     },
     web: { bundler: 'metro', output: 'single', favicon: asset('favicon'), themeColor: page },
+    extra: { serverUrl: process.env.PUBLIC_URL },
     plugins: [
       ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
       ['expo-splash-screen', { image: asset('splash'), imageWidth: 120, backgroundColor: page }],

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { ApiError } from '@shoal/core/errors';
+import { toast } from '@/stores/toast';
 
 /** Busy, and deaf to further presses, until the promise that `action` returns has settled. */
 export function useBusyPress(action?: () => unknown): [busy: boolean, press: () => void] {
@@ -18,13 +19,14 @@ export function useBusyPress(action?: () => unknown): [busy: boolean, press: () 
     if (!(result instanceof Promise)) return;
     running.current = true;
     setBusy(true);
-    void result.catch(rethrowUnlessShown).finally(finish);
+    void result.catch(showRefusal).finally(finish);
   }
 
   return [busy, press];
 }
 
-/** The data layer has told the user of a failed request. Anything else is a bug, and must surface. */
-export function rethrowUnlessShown(error: unknown): void {
+/** A refusal is for the user to read. Anything else is a bug, and must surface. */
+export function showRefusal(error: unknown): void {
   if (!(error instanceof ApiError)) throw error;
+  toast(error.message, { tone: 'bad' });
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { LayoutRectangle, View } from 'react-native';
-import { rethrowUnlessShown } from '@/hooks/busy-press';
+import { showRefusal } from '@/hooks/busy-press';
 import { cn } from '@/lib/cn';
 import { Icon } from './Icon';
 import { MenuList, type MenuItem } from './MenuList';
@@ -32,7 +32,7 @@ export function Menu({ label, items, header, className, children }: Props): Reac
   function choose({ href, onPress }: MenuItem): void {
     setOpen(false);
     if (href) router.navigate(href);
-    Promise.resolve(onPress?.()).catch(rethrowUnlessShown);
+    Promise.resolve(onPress?.()).catch(showRefusal);
   }
 
   return (
