@@ -184,6 +184,24 @@ CREATE TABLE "pipeline_entries" (
 	CONSTRAINT "pipeline_entries_talent_id_job_id_unique" UNIQUE("talent_id","job_id")
 );
 --> statement-breakpoint
+CREATE TABLE "pipeline_moves" (
+	"entry_id" uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "pipeline_moves_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"from_stage" "stage",
+	"stage" "stage" NOT NULL,
+	"moved_by" uuid NOT NULL,
+	"moved_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "pipeline_moves_entry_id_seq_pk" PRIMARY KEY("entry_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "pipeline_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -265,6 +283,10 @@ ALTER TABLE "jobs" ADD CONSTRAINT "jobs_company_id_companies_id_fk" FOREIGN KEY 
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pipeline_entries" ADD CONSTRAINT "pipeline_entries_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pipeline_entries" ADD CONSTRAINT "pipeline_entries_talent_id_users_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pipeline_moves" ADD CONSTRAINT "pipeline_moves_entry_id_pipeline_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."pipeline_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pipeline_moves" ADD CONSTRAINT "pipeline_moves_moved_by_users_id_fk" FOREIGN KEY ("moved_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pipeline_notes" ADD CONSTRAINT "pipeline_notes_entry_id_pipeline_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."pipeline_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pipeline_notes" ADD CONSTRAINT "pipeline_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pool_members" ADD CONSTRAINT "pool_members_pool_id_pools_id_fk" FOREIGN KEY ("pool_id") REFERENCES "public"."pools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pool_members" ADD CONSTRAINT "pool_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pools" ADD CONSTRAINT "pools_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -289,6 +311,9 @@ CREATE INDEX "notices_batch_index" ON "notices" USING btree ("batch");--> statem
 CREATE UNIQUE INDEX "notices_once_user_id_index" ON "notices" USING btree ("once","user_id") WHERE once is not null;--> statement-breakpoint
 CREATE INDEX "notices_about_user_id_index" ON "notices" USING btree ("about_user_id") WHERE about_user_id is not null;--> statement-breakpoint
 CREATE INDEX "pipeline_entries_job_id_stage_updated_at_id_index" ON "pipeline_entries" USING btree ("job_id","stage","updated_at","id");--> statement-breakpoint
+CREATE INDEX "pipeline_moves_moved_by_index" ON "pipeline_moves" USING btree ("moved_by");--> statement-breakpoint
+CREATE INDEX "pipeline_notes_entry_id_created_at_id_index" ON "pipeline_notes" USING btree ("entry_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "pipeline_notes_author_id_index" ON "pipeline_notes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "pool_members_pool_id_status_joined_at_user_id_index" ON "pool_members" USING btree ("pool_id","status","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "pools_company_id_index" ON "pools" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "pools_city_key_index" ON "pools" USING btree ("city_key");--> statement-breakpoint

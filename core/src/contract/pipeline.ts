@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { checkTerms } from '../rules/assignments';
 import { STAGES } from '../rules/stages';
 import { assignment, assignmentTerms } from './assignments';
-import { byId, byRule, id, instant } from './fields';
+import { byId, byRule, id, ids, instant } from './fields';
 import type { Routes } from './route';
 
 export const pipelineEntry = z.object({
@@ -21,6 +21,14 @@ export const pipelineRoutes = {
     access: 'staff',
     input: byId.extend({ talent_id: id }),
     output: pipelineEntry,
+  },
+  addMany: {
+    method: 'POST',
+    path: '/jobs/:id/pipeline/additions',
+    summary: "Add many people to a job's pipeline; those already in it stay where they are",
+    access: 'staff',
+    input: byId.extend({ talent_ids: ids().min(1) }),
+    output: z.object({ added: z.number() }),
   },
   hire: {
     method: 'POST',

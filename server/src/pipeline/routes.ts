@@ -1,8 +1,8 @@
 import { pipelineRoutes } from '@shoal/core/contract/pipeline';
 import { type Area, implement } from '../platform/area';
 import { hire } from './hiring';
-import { addToPipeline } from './sourcing';
+import { addManyToPipeline, addToPipeline } from './sourcing';
 
 export const pipelineArea: Area = {
-  endpoints: implement(pipelineRoutes, { add: addToPipeline, hire }),
+  endpoints: implement(pipelineRoutes, { add: addToPipeline, addMany: addManyToPipeline, hire }),
 };

@@ -1,8 +1,18 @@
 import { STAGES } from '@shoal/core/rules/stages';
-import { boolean, index, pgEnum, pgTable, smallint, unique } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  unique,
+} from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
 import { jobs } from '../jobs/schema';
-import { instantOfInsert, owner, primaryId } from '../platform/db/columns';
+import { instantOfInsert, owner, primaryId, reference } from '../platform/db/columns';
 
 export const stage = pgEnum('stage', STAGES);
 
@@ -23,4 +33,31 @@ export const pipelineEntries = pgTable(
     unique().on(table.talent_id, table.job_id),
     index().on(table.job_id, table.stage, table.updated_at, table.id),
   ],
+);
+
+export const pipelineMoves = pgTable(
+  'pipeline_moves',
+  {
+    entry_id: owner(() => pipelineEntries.id),
+    seq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    /** Null for the move that made the entry. */
+    from_stage: stage(),
+    stage: stage().notNull(),
+    moved_by: reference(() => users.id),
+    moved_at: instantOfInsert(),
+  },
+  (table) => [primaryKey({ columns: [table.entry_id, table.seq] }), index().on(table.moved_by)],
+);
+
+/** What staff write about a candidate. Talent never see it. */
+export const pipelineNotes = pgTable(
+  'pipeline_notes',
+  {
+    id: primaryId(),
+    entry_id: owner(() => pipelineEntries.id),
+    author_id: reference(() => users.id),
+    body: text().notNull(),
+    created_at: instantOfInsert(),
+  },
+  (table) => [index().on(table.entry_id, table.created_at, table.id), index().on(table.author_id)],
 );
