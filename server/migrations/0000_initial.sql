@@ -50,6 +50,8 @@ CREATE TABLE "assignments" (
 	"start_date" date NOT NULL,
 	"end_date" date NOT NULL,
 	"hourly_rate" numeric NOT NULL,
+	"rates" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"overtime" jsonb,
 	"currency" text NOT NULL,
 	"time_zone" text NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,

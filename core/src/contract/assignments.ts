@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ASSIGNMENT_STATUSES } from '../rules/assignments';
 import { byId, date, decimal, id, page, paging, timeZone, typedNumber } from './fields';
 import { currency } from './money';
+import { datedRate, overtime } from './pay-terms';
 import type { Routes } from './route';
 
 export const assignment = z.object({
@@ -16,7 +17,10 @@ export const assignment = z.object({
   approver_name: z.string(),
   start_date: z.string(),
   end_date: z.string(),
+  /** The rate agreed at the hire. `rateOn` gives the one that holds on a date. */
   hourly_rate: decimal,
+  rates: z.array(datedRate),
+  overtime: overtime.nullable(),
   currency: z.string(),
   time_zone: z.string(),
   week_starts_on: z.number(),

@@ -1,5 +1,6 @@
+import type { DatedRate, Overtime } from '@shoal/core/rules/pay';
 import { sql } from 'drizzle-orm';
-import { check, date, index, numeric, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { check, date, index, jsonb, numeric, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
 import { companies } from '../companies/schema';
 import { jobs } from '../jobs/schema';
@@ -17,6 +18,8 @@ export const assignments = pgTable(
     end_date: date().notNull(),
     /** With no scale of its own, the column keeps the currency's decimals as they were written. */
     hourly_rate: numeric().notNull(),
+    rates: jsonb().$type<DatedRate[]>().notNull().default([]),
+    overtime: jsonb().$type<Overtime>(),
     currency: text().notNull(),
     time_zone: text().notNull(),
     created_at: instantOfInsert(),
