@@ -1,5 +1,6 @@
 import type { Page } from '@shoal/core/contract/fields';
 import { type JsonRoute, type Reply, type Route, routeName, type Sent } from '@shoal/core/contract/route';
+import { LIMITS } from '@shoal/core/limits';
 import {
   type InfiniteData,
   keepPreviousData,
@@ -9,6 +10,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { z } from 'zod';
 import { useApi } from './api';
 
@@ -63,4 +65,16 @@ export function usePages<R extends ListRoute>(
     enabled: options.enabled,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
+}
+
+/** Every item of a short list, for a picker. */
+export function useWholeList<R extends ListRoute>(route: R, input: Sent<R>): ItemOf<R>[] {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = usePages(route, {
+    ...input,
+    limit: LIMITS.largestPage,
+  });
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return data ?? [];
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MEMBER_STATUSES } from '../rules/membership';
-import { byId, city, id, instant, page, paging, text } from './fields';
+import { byId, city, flag, id, instant, page, paging, text } from './fields';
 import type { Routes } from './route';
 
 export const pool = z.object({
@@ -30,8 +30,22 @@ export const poolRoutes = {
     path: '/pools',
     summary: "List your company's pools or, as talent, your own and those in a city",
     access: 'any-role',
-    input: z.object({ city: city.optional(), ...paging }),
+    input: z.object({
+      city: city.optional(),
+      own: flag
+        .optional()
+        .describe('For talent: only the pools that they are in or asked to join, or only the others'),
+      ...paging,
+    }),
     output: page(listedPool),
+  },
+  get: {
+    method: 'GET',
+    path: '/pools/:id',
+    summary: 'Read a pool',
+    access: 'any-role',
+    input: byId,
+    output: listedPool,
   },
   create: {
     method: 'POST',

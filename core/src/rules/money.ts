@@ -10,7 +10,9 @@ export interface Money {
   amount: string;
 }
 
-const DECIMALS = new Map(currencies.data.map(({ code, digits }) => [code, digits]));
+export const CURRENCIES = currencies.data;
+
+const DECIMALS = new Map(CURRENCIES.map(({ code, digits }) => [code, digits]));
 
 export function isCurrency(code: string): boolean {
   return DECIMALS.has(code);

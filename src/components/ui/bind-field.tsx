@@ -24,6 +24,9 @@ export interface InputProps<V> {
   focusRef?: (input: unknown) => void;
 }
 
+/** For an input that has a usual label. */
+export type PresetInputProps<V> = Omit<InputProps<V>, 'label'> & { label?: string };
+
 type BoundField<P> = <Values extends FieldValues, Context, Output>(
   props: Omit<P, 'value' | 'onChange' | 'onBlur' | 'error' | 'focusRef'> & {
     control: Control<Values, Context, Output>;
