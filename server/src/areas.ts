@@ -4,6 +4,7 @@ import { companiesArea } from './companies/routes';
 import { entriesArea } from './entries/routes';
 import { filesArea } from './files/routes';
 import { jobsArea } from './jobs/routes';
+import { messagesArea } from './messages/routes';
 import { noticesArea } from './notices/routes';
 import { operationsArea } from './operations/routes';
 import { pipelineArea } from './pipeline/routes';
@@ -18,6 +19,7 @@ export const areas: Area[] = [
   entriesArea,
   filesArea,
   jobsArea,
+  messagesArea,
   noticesArea,
   operationsArea,
   pipelineArea,
