@@ -1,4 +1,5 @@
 CREATE TYPE "public"."role" AS ENUM('talent', 'recruiter', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."entry_action" AS ENUM('created', 'changed', 'submitted', 'recalled', 'approved', 'rejected', 'undone');--> statement-breakpoint
 CREATE TYPE "public"."entry_status" AS ENUM('draft', 'submitted', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."expense_category" AS ENUM('travel', 'meals', 'lodging', 'equipment', 'other');--> statement-breakpoint
 CREATE TYPE "public"."job_status" AS ENUM('draft', 'open', 'filled', 'closed');--> statement-breakpoint
@@ -78,6 +79,26 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_email_company_id_unique" UNIQUE("email","company_id")
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_entries" (
+	"entered_by" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"entry" jsonb NOT NULL,
+	CONSTRAINT "deleted_entries_entered_by_client_id_kind_pk" PRIMARY KEY("entered_by","client_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "entry_history" (
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "entry_history_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"time_entry_id" uuid,
+	"expense_id" uuid,
+	"action" "entry_action" NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"detail" text,
+	CONSTRAINT "about_one_entry" CHECK (num_nonnulls(time_entry_id, expense_id) = 1)
+);
+--> statement-breakpoint
 CREATE TABLE "expenses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"assignment_id" uuid NOT NULL,
@@ -117,6 +138,12 @@ CREATE TABLE "time_entries" (
 	"hours" numeric(4, 2) NOT NULL,
 	CONSTRAINT "time_entries_entered_by_client_id_unique" UNIQUE("entered_by","client_id"),
 	CONSTRAINT "hours_in_a_day" CHECK (hours > 0 and hours <= 24)
+);
+--> statement-breakpoint
+CREATE TABLE "weeks_not_worked" (
+	"assignment_id" uuid NOT NULL,
+	"week_start" date NOT NULL,
+	CONSTRAINT "weeks_not_worked_assignment_id_week_start_pk" PRIMARY KEY("assignment_id","week_start")
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -314,11 +341,16 @@ ALTER TABLE "assignments" ADD CONSTRAINT "assignments_approver_id_users_id_fk" F
 ALTER TABLE "companies" ADD CONSTRAINT "companies_logo_url_files_url_fk" FOREIGN KEY ("logo_url") REFERENCES "public"."files"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_entries" ADD CONSTRAINT "deleted_entries_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_entries" ADD CONSTRAINT "deleted_entries_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_history" ADD CONSTRAINT "entry_history_time_entry_id_time_entries_id_fk" FOREIGN KEY ("time_entry_id") REFERENCES "public"."time_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entry_history" ADD CONSTRAINT "entry_history_expense_id_expenses_id_fk" FOREIGN KEY ("expense_id") REFERENCES "public"."expenses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_receipt_url_files_url_fk" FOREIGN KEY ("receipt_url") REFERENCES "public"."files"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weeks_not_worked" ADD CONSTRAINT "weeks_not_worked_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_pools" ADD CONSTRAINT "job_pools_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_pools" ADD CONSTRAINT "job_pools_pool_id_pools_id_fk" FOREIGN KEY ("pool_id") REFERENCES "public"."pools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -352,6 +384,9 @@ CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id") WHER
 CREATE INDEX "assignments_company_id_end_date_id_index" ON "assignments" USING btree ("company_id","end_date","id");--> statement-breakpoint
 CREATE INDEX "assignments_job_id_index" ON "assignments" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "assignments_approver_id_index" ON "assignments" USING btree ("approver_id");--> statement-breakpoint
+CREATE INDEX "deleted_entries_assignment_id_index" ON "deleted_entries" USING btree ("assignment_id");--> statement-breakpoint
+CREATE INDEX "entry_history_time_entry_id_index" ON "entry_history" USING btree ("time_entry_id") WHERE time_entry_id is not null;--> statement-breakpoint
+CREATE INDEX "entry_history_expense_id_index" ON "entry_history" USING btree ("expense_id") WHERE expense_id is not null;--> statement-breakpoint
 CREATE INDEX "expenses_assignment_id_spent_on_index" ON "expenses" USING btree ("assignment_id","spent_on");--> statement-breakpoint
 CREATE INDEX "expenses_company_id_spent_on_index" ON "expenses" USING btree ("company_id","spent_on");--> statement-breakpoint
 CREATE INDEX "expenses_receipt_url_index" ON "expenses" USING btree ("receipt_url") WHERE receipt_url is not null;--> statement-breakpoint

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { checkAmount, ENTRY_STATUSES, EXPENSE_CATEGORIES } from '../rules/entries';
-import { byId, byRule, date, decimal, id, optionalText, typedNumber } from './fields';
+import { byId, byRule, date, decimal, id, optionalText, page, paging, typedNumber } from './fields';
 import { fileUrl } from './files';
 import { currency, hours } from './money';
 import type { Routes } from './route';
@@ -10,6 +10,10 @@ const entry = z.object({
   assignment_id: id,
   client_id: id,
   entered_by: id,
+  entered_by_name: z
+    .string()
+    .nullable()
+    .describe('The member of staff who entered it, or null if the talent did'),
   note: z.string(),
   status: z.enum(ENTRY_STATUSES),
   reject_reason: z.string().nullable(),
@@ -27,9 +31,34 @@ export const expense = entry.extend({
 });
 export type Expense = z.output<typeof expense>;
 
+export type Entry = TimeEntry | Expense;
+
 const newEntry = z.object({ assignment_id: id, client_id: id, note: optionalText(500).optional() });
 
+const entryFilter = z.object({
+  assignment_id: id.optional(),
+  from: date.optional(),
+  to: date.optional(),
+  ...paging,
+});
+
 export const entryRoutes = {
+  listTime: {
+    method: 'GET',
+    path: '/time-entries',
+    summary: 'List hours, the latest day first; staff see no drafts',
+    access: 'any-role',
+    input: entryFilter,
+    output: page(timeEntry),
+  },
+  listExpenses: {
+    method: 'GET',
+    path: '/expenses',
+    summary: 'List expenses, the latest day first; staff see no drafts',
+    access: 'any-role',
+    input: entryFilter,
+    output: page(expense),
+  },
   addTime: {
     method: 'POST',
     path: '/time-entries',

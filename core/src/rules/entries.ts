@@ -10,7 +10,23 @@ export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 export const EXPENSE_CATEGORIES = ['travel', 'meals', 'lodging', 'equipment', 'other'] as const;
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
+/** What can happen to an entry. `undone` takes an approval back. */
+export const ENTRY_ACTIONS = [
+  'created',
+  'changed',
+  'submitted',
+  'recalled',
+  'approved',
+  'rejected',
+  'undone',
+] as const;
+export type EntryAction = (typeof ENTRY_ACTIONS)[number];
+
 export const RECEIPT_THRESHOLD = 25;
+
+export function dateOf(entry: { work_date: string } | { spent_on: string }): string {
+  return 'work_date' in entry ? entry.work_date : entry.spent_on;
+}
 
 export function isEditable(status: EntryStatus): boolean {
   return status === 'draft' || status === 'rejected';

@@ -8,6 +8,7 @@ import { checkAttachable } from '../files/access';
 import type { Handler } from '../platform/area';
 import { only } from '../platform/db/sql';
 import type { EntryTable } from './access';
+import { expenseFields, timeEntryFields } from './queries';
 import { expenses, timeEntries } from './schema';
 
 type Origin = Pick<EntryTable['$inferInsert'], 'company_id' | 'entered_by' | 'status' | 'submitted_at'>;
@@ -26,7 +27,7 @@ export const addTime: Handler<typeof entryRoutes.addTime> = ({ db, caller, now, 
   db.transaction(async (tx) => {
     const assignment = await lockAssignment(tx, caller, input.assignment_id);
     const [stored] = await tx
-      .select()
+      .select(timeEntryFields)
       .from(timeEntries)
       .where(sentBefore(timeEntries, caller, input.client_id));
     if (stored) return stored;
@@ -41,7 +42,7 @@ export const addTime: Handler<typeof entryRoutes.addTime> = ({ db, caller, now, 
       await tx
         .insert(timeEntries)
         .values({ ...input, ...origin(caller, assignment.company_id, now) })
-        .returning(),
+        .returning(timeEntryFields),
     );
   });
 
@@ -49,7 +50,7 @@ export const addExpense: Handler<typeof entryRoutes.addExpense> = ({ db, caller,
   db.transaction(async (tx) => {
     const assignment = await lockAssignment(tx, caller, input.assignment_id);
     const [stored] = await tx
-      .select()
+      .select(expenseFields)
       .from(expenses)
       .where(sentBefore(expenses, caller, input.client_id));
     if (stored) return stored;
@@ -61,6 +62,6 @@ export const addExpense: Handler<typeof entryRoutes.addExpense> = ({ db, caller,
       await tx
         .insert(expenses)
         .values({ ...input, ...origin(caller, assignment.company_id, now) })
-        .returning(),
+        .returning(expenseFields),
     );
   });

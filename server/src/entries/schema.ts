@@ -1,12 +1,27 @@
-import { ENTRY_STATUSES, EXPENSE_CATEGORIES } from '@shoal/core/rules/entries';
+import type { Entry } from '@shoal/core/contract/entries';
+import { ENTRY_ACTIONS, ENTRY_STATUSES, EXPENSE_CATEGORIES } from '@shoal/core/rules/entries';
 import { sql } from 'drizzle-orm';
-import { check, date, index, numeric, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  check,
+  date,
+  index,
+  jsonb,
+  numeric,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
 import { assignments } from '../assignments/schema';
 import { files } from '../files/schema';
-import { instant, instantOfInsert, primaryId, reference } from '../platform/db/columns';
+import { instant, instantOfInsert, owner, primaryId, reference } from '../platform/db/columns';
 
 export const entryStatus = pgEnum('entry_status', ENTRY_STATUSES);
+export const entryAction = pgEnum('entry_action', ENTRY_ACTIONS);
 export const expenseCategory = pgEnum('expense_category', EXPENSE_CATEGORIES);
 
 const entryColumns = {
@@ -56,4 +71,50 @@ export const expenses = pgTable(
       .where(sql`receipt_url is not null`),
     check('amount_in_range', sql`amount > 0 and amount <= 100000`),
   ],
+);
+
+/** What happened to an entry after it was made. Its making is read from the entry itself, which keeps saving quick. */
+export const entryHistory = pgTable(
+  'entry_history',
+  {
+    seq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    time_entry_id: uuid().references(() => timeEntries.id, { onDelete: 'cascade' }),
+    expense_id: uuid().references(() => expenses.id, { onDelete: 'cascade' }),
+    action: entryAction().notNull(),
+    actor_id: uuid().notNull(),
+    at: instant().notNull(),
+    /** The reason for a decision, or what a change was. */
+    detail: text(),
+  },
+  (table) => [
+    index()
+      .on(table.time_entry_id)
+      .where(sql`time_entry_id is not null`),
+    index()
+      .on(table.expense_id)
+      .where(sql`expense_id is not null`),
+    check('about_one_entry', sql`num_nonnulls(time_entry_id, expense_id) = 1`),
+  ],
+);
+
+/** Answers a repeated `client_id` once its entry is deleted, so that a late retry cannot bring the entry back. */
+export const deletedEntries = pgTable(
+  'deleted_entries',
+  {
+    entered_by: reference(() => users.id),
+    client_id: uuid().notNull(),
+    kind: text({ enum: ['time', 'expense'] }).notNull(),
+    assignment_id: owner(() => assignments.id),
+    entry: jsonb().$type<Entry>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.entered_by, table.client_id, table.kind] }),
+    index().on(table.assignment_id),
+  ],
+);
+
+export const weeksNotWorked = pgTable(
+  'weeks_not_worked',
+  { assignment_id: owner(() => assignments.id), week_start: date().notNull() },
+  (table) => [primaryKey({ columns: [table.assignment_id, table.week_start] })],
 );

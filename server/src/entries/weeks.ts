@@ -4,6 +4,7 @@ import { and, between, eq, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { findAssignment, lockAssignment } from '../assignments/queries';
 import type { Handler } from '../platform/area';
 import type { EntryTable } from './access';
+import { expenseFields, timeEntryFields } from './queries';
 import { expenses, timeEntries } from './schema';
 
 export const submitWeek: Handler<typeof entryRoutes.submitWeek> = ({ db, caller, now }, { id, week_of }) =>
@@ -20,11 +21,11 @@ export const submitWeek: Handler<typeof entryRoutes.submitWeek> = ({ db, caller,
         .update(timeEntries)
         .set(submitted)
         .where(drafts(timeEntries, timeEntries.work_date))
-        .returning(),
+        .returning(timeEntryFields),
       expenses: await tx
         .update(expenses)
         .set(submitted)
         .where(drafts(expenses, expenses.spent_on))
-        .returning(),
+        .returning(expenseFields),
     };
   });

@@ -1,0 +1,18 @@
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { subquery } from '../platform/db/sql';
+import type { EntryTable } from './access';
+import { expenses, timeEntries } from './schema';
+
+/** The name of the member of staff who made an entry, or null if the talent did. */
+export function enteredByName(table: EntryTable): SQL<string | null> {
+  return subquery(sql`
+    select author.display_name from assignments worked, users author
+    where worked.id = ${table.assignment_id} and worked.talent_id <> ${table.entered_by}
+      and author.id = ${table.entered_by}`);
+}
+
+export const timeEntryFields = {
+  ...getTableColumns(timeEntries),
+  entered_by_name: enteredByName(timeEntries),
+};
+export const expenseFields = { ...getTableColumns(expenses), entered_by_name: enteredByName(expenses) };

@@ -1,0 +1,66 @@
+import type { Expense, TimeEntry } from '@shoal/core/contract/entries';
+import { dateOf } from '@shoal/core/rules/entries';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { formatDate, formatHours, formatMoney } from '@/lib/format';
+import { categories } from './categories';
+import { EntryStatusPill } from './EntryStatusPill';
+
+type Figures =
+  Pick<TimeEntry, 'work_date' | 'hours'> | Pick<Expense, 'spent_on' | 'amount' | 'currency' | 'category'>;
+
+/** "7.5 h", or "€18.40 · Meals". */
+export function entryTitle(entry: Figures): string {
+  return 'hours' in entry
+    ? formatHours(entry.hours)
+    : `${formatMoney(entry.amount, entry.currency)} · ${categories[entry.category].label}`;
+}
+
+interface Props {
+  entry: Figures & Pick<TimeEntry, 'note' | 'status' | 'reject_reason' | 'entered_by_name'>;
+  /** For a row under a heading that gives its day. */
+  hideDate?: boolean;
+  /** In place of the status. */
+  trailing?: ReactNode;
+  actions?: ReactNode;
+  onPress?: () => void;
+}
+
+export function EntryRow({
+  entry,
+  hideDate,
+  trailing = <EntryStatusPill status={entry.status} />,
+  ...row
+}: Props): ReactElement {
+  const details = [
+    !hideDate && formatDate(dateOf(entry), 'weekday'),
+    entry.entered_by_name && `Entered by ${entry.entered_by_name}`,
+    entry.note,
+  ];
+  return (
+    <View>
+      <Row
+        title={entryTitle(entry)}
+        subtitle={details.filter(Boolean).join(' · ')}
+        leading={
+          'hours' in entry ? (
+            <IconTile icon={Clock} size={36} />
+          ) : (
+            <IconTile icon={categories[entry.category].icon} tone="coral" size={36} />
+          )
+        }
+        trailing={trailing}
+        {...row}
+      />
+      {entry.status === 'rejected' && (
+        <Text variant="small" tone="bad" className="pb-2 pl-14 pr-2">
+          {entry.reject_reason}
+        </Text>
+      )}
+    </View>
+  );
+}
