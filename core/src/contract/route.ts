@@ -8,6 +8,8 @@ export interface Download {
   contentType: string;
 }
 
+export const csv: Download = { contentType: 'text/csv' };
+
 /** One operation of the API. Validation, the client, the OpenAPI document and the access tests all read this. */
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
