@@ -381,6 +381,7 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "skills" ADD CONSTRAINT "skills_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id") WHERE company_id is not null;--> statement-breakpoint
+CREATE INDEX "cities_by_prefix" ON "users" USING btree (city_key collate "C");--> statement-breakpoint
 CREATE INDEX "assignments_company_id_end_date_id_index" ON "assignments" USING btree ("company_id","end_date","id");--> statement-breakpoint
 CREATE INDEX "assignments_job_id_index" ON "assignments" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "assignments_approver_id_index" ON "assignments" USING btree ("approver_id");--> statement-breakpoint
@@ -413,4 +414,5 @@ CREATE INDEX "pools_city_key_index" ON "pools" USING btree ("city_key");--> stat
 CREATE INDEX "certifications_user_id_index" ON "certifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "certifications_name_key_index" ON "certifications" USING btree ("name_key");--> statement-breakpoint
 CREATE INDEX "certifications_file_url_index" ON "certifications" USING btree ("file_url") WHERE file_url is not null;--> statement-breakpoint
-CREATE INDEX "skills_name_key_level_user_id_index" ON "skills" USING btree ("name_key","level","user_id");
+CREATE INDEX "skills_name_key_level_user_id_index" ON "skills" USING btree ("name_key","level","user_id");--> statement-breakpoint
+CREATE INDEX "skills_by_prefix" ON "skills" USING btree (name_key collate "C");

@@ -17,3 +17,8 @@ export function keepBytes(bytes: ArrayBuffer, name: string, type: string): Local
 export function handOver(file: LocalFile): Promise<void> {
   return shareAsync(file.uri, { mimeType: file.type, dialogTitle: file.name });
 }
+
+export function releaseBytes({ uri }: LocalFile): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}

@@ -14,3 +14,8 @@ export function handOver(file: LocalFile): Promise<void> {
   Object.assign(document.createElement('a'), { href: file.uri, download: file.name }).click();
   return Promise.resolve();
 }
+
+/** Frees what `keepBytes` holds. */
+export function releaseBytes(file: LocalFile): void {
+  URL.revokeObjectURL(file.uri);
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { city, date, id, nothing, optionalText, personName, text, wholeNumber } from './fields';
+import { byId, city, date, id, nothing, optionalText, personName, text, wholeNumber } from './fields';
 import { fileUrl } from './files';
 import type { Routes } from './route';
 import { skillLevel, skillList, skillName } from './skills';
@@ -29,6 +29,11 @@ export const profile = z.object({
   ),
 });
 export type Profile = z.output<typeof profile>;
+export type Certification = Profile['certifications'][number];
+
+/** All that members of a pool see of each other. */
+const peer = profile.pick({ user_id: true, display_name: true, headline: true, city: true });
+export type Peer = z.output<typeof peer>;
 
 const certificationInput = z.object({
   name: skillName,
@@ -36,6 +41,9 @@ const certificationInput = z.object({
   expires_on: date.nullable().default(null),
   file_url: fileUrl.nullable().default(null),
 });
+
+const typedSoFar = z.object({ q: text(100) });
+const spellings = z.object({ names: z.array(z.string()) });
 
 export const profileRoutes = {
   mine: {
@@ -67,5 +75,30 @@ export const profileRoutes = {
         .describe('Left out, they stay as they are'),
     }),
     output: profile,
+  },
+  get: {
+    method: 'GET',
+    path: '/talent/:id',
+    summary:
+      'Read what you may see of a person: staff get the profile, pool members the name, headline and city',
+    access: 'any-role',
+    input: byId,
+    output: z.union([profile, peer]),
+  },
+  suggestSkills: {
+    method: 'GET',
+    path: '/suggestions/skills',
+    summary: 'Complete a skill with spellings that are already in use',
+    access: 'signed-in',
+    input: typedSoFar,
+    output: spellings,
+  },
+  suggestCities: {
+    method: 'GET',
+    path: '/suggestions/cities',
+    summary: 'Complete a city with spellings that are already in use',
+    access: 'signed-in',
+    input: typedSoFar,
+    output: spellings,
   },
 } satisfies Routes;

@@ -39,6 +39,7 @@ export const users = pgTable(
     index()
       .on(table.company_id)
       .where(sql`company_id is not null`),
+    index('cities_by_prefix').on(sql`city_key collate "C"`),
     check('only_staff_have_a_company', sql`(company_id is not null) = coalesce(role <> 'talent', false)`),
   ],
 );

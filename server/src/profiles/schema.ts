@@ -37,6 +37,7 @@ export const skills = pgTable(
   (table) => [
     primaryKey({ columns: [table.user_id, table.name_key] }),
     index().on(table.name_key, table.level, table.user_id),
+    index('skills_by_prefix').on(sql`name_key collate "C"`),
     check('level_in_range', sql`level between 1 and 5`),
   ],
 );

@@ -1,0 +1,93 @@
+import { FILE_TYPES } from '@shoal/core/contract/files';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { bindField, type InputProps } from '@/components/ui/bind-field';
+import { Button } from '@/components/ui/Button';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { useUpload } from '@/hooks/files';
+import type { LocalFile } from '@/services/api-client';
+import { toApiError } from '@/services/api-error';
+import { pickDocument, pickPhoto } from '@/services/pickers';
+import { StoredFile } from './StoredFile';
+
+const KINDS = {
+  image: {
+    verb: 'Choose an image',
+    icon: ImagePlus,
+    pick: (): Promise<LocalFile | null> => pickPhoto('gallery'),
+  },
+  document: {
+    verb: 'Attach a file',
+    icon: Paperclip,
+    pick: (): Promise<LocalFile | null> => pickDocument([...FILE_TYPES, 'image/heic']),
+  },
+};
+
+interface Props extends InputProps<string | null> {
+  /** A document is a PDF or an image. */
+  kind?: keyof typeof KINDS;
+}
+
+/** Uploads a file as soon as it is picked. Its value is the stored file's address. */
+export function UploadBox({
+  kind = 'document',
+  value,
+  onChange,
+  error,
+  disabled,
+  ...frame
+}: Props): ReactElement {
+  const { verb, icon, pick } = KINDS[kind];
+  const { send, progress } = useUpload();
+  const [refusal, setRefusal] = useState<string>();
+  const action = value ? 'Replace' : verb;
+
+  async function choose(): Promise<void> {
+    setRefusal(undefined);
+    try {
+      const file = await pick();
+      if (file) onChange(await send(file));
+    } catch (failure) {
+      setRefusal(toApiError(failure).message);
+    }
+  }
+
+  return (
+    <FieldFrame {...frame} error={refusal ?? error}>
+      <View className="flex-row items-center gap-2">
+        {!!value && <StoredFile url={value} label={frame.label} />}
+        <Button
+          variant="secondary"
+          small
+          label={action}
+          aria-label={`${action}: ${frame.label}`}
+          icon={icon}
+          disabled={disabled}
+          onPress={choose}
+        />
+        {!!value && progress === null && (
+          <IconButton
+            label={`Remove: ${frame.label}`}
+            icon={X}
+            disabled={disabled}
+            onPress={() => onChange(null)}
+          />
+        )}
+        {progress !== null && (
+          <>
+            <ProgressBar label="Uploading" value={progress} max={1} className="flex-1" />
+            <Text variant="small">{`${Math.round(progress * 100)}%`}</Text>
+          </>
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export const UploadField = bindField(UploadBox);

@@ -1,0 +1,59 @@
+import type { Peer, Profile } from '@shoal/core/contract/profiles';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Laptop from 'lucide-react-native/icons/laptop';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { formatHours } from '@/lib/format';
+import type { Tone } from '@/lib/theme';
+import { today } from '@/lib/today';
+import { availabilityLabel, STATUS_LABELS } from './labels';
+
+function availabilityTone(from: string | null): Tone {
+  if (from === null) return 'warn';
+  return from <= today() ? 'good' : 'info';
+}
+
+/** Who a person is and, where the reader may know it, when and how they can work. */
+export function Identity({
+  person,
+  children,
+}: {
+  person: Peer | Profile;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <Card className="gap-4 md:p-6">
+      <View className="flex-row items-center gap-4">
+        <Avatar name={person.display_name} size={64} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="heading">{person.display_name}</Text>
+          {!!person.headline && <Text tone="soft">{person.headline}</Text>}
+          {!!person.city && <Fact icon={MapPin}>{person.city}</Fact>}
+        </View>
+      </View>
+      {'skills' in person && (
+        <View className="flex-row flex-wrap gap-2">
+          <Pill
+            icon={CalendarCheck}
+            tone={availabilityTone(person.available_from)}
+            label={availabilityLabel(person.available_from)}
+          />
+          <Pill tone="accent" label={STATUS_LABELS[person.employment_status]} />
+          <Pill icon={Clock} label={`${formatHours(person.hours_per_week)} a week`} />
+          <Pill
+            icon={person.remote_ok ? Laptop : MapPin}
+            label={person.remote_ok ? 'Open to remote' : 'On site only'}
+          />
+        </View>
+      )}
+      {!!children && <View className="flex-row flex-wrap gap-2">{children}</View>}
+    </Card>
+  );
+}

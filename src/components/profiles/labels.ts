@@ -1,0 +1,26 @@
+import type { Profile } from '@shoal/core/contract/profiles';
+import { formatDate } from '@/lib/format';
+import { today } from '@/lib/today';
+
+const LEVEL_NAMES = ['Beginner', 'Basic', 'Competent', 'Advanced', 'Expert'];
+
+export const LEVELS = LEVEL_NAMES.map((_, index) => index + 1);
+
+/** The level that a skill has until its owner sets another. */
+export const USUAL_LEVEL = 3;
+
+export function levelName(level: number): string {
+  return LEVEL_NAMES[level - 1] ?? '';
+}
+
+export const STATUS_LABELS: Record<Profile['employment_status'], string> = {
+  employed: 'Employed',
+  unemployed: 'Between jobs',
+  contracting: 'Contracting',
+  student: 'Student',
+};
+
+export function availabilityLabel(from: string | null): string {
+  if (from === null) return 'No available-from date';
+  return from <= today() ? 'Available now' : `Available from ${formatDate(from)}`;
+}

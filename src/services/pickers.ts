@@ -1,0 +1,46 @@
+import { invalid } from '@shoal/core/errors';
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+import type { LocalFile } from './api-client';
+import { offerSettings } from './permissions';
+import { preparePhoto } from './photos';
+
+const PHOTO_SOURCES = {
+  camera: { what: 'the camera', ask: requestCameraPermissionsAsync, launch: launchCameraAsync },
+  gallery: { what: 'your photos', ask: requestMediaLibraryPermissionsAsync, launch: launchImageLibraryAsync },
+};
+
+export type PhotoSource = keyof typeof PHOTO_SOURCES;
+
+/** A photo that is ready to upload. Null when the user backs out, or refuses access and has been offered the settings. */
+export async function pickPhoto(source: PhotoSource): Promise<LocalFile | null> {
+  const { what, ask, launch } = PHOTO_SOURCES[source];
+  if (!(await ask()).granted) {
+    await offerSettings(what);
+    return null;
+  }
+  const { assets } = await launch({ mediaTypes: ['images'] }).catch(() => {
+    throw invalid(`No picture came from ${what}. Try again.`);
+  });
+  const photo = assets?.[0];
+  if (!photo) return null;
+  return preparePhoto({
+    uri: photo.uri,
+    name: photo.fileName ?? 'photo',
+    type: photo.mimeType ?? 'image/jpeg',
+  });
+}
+
+/** A file of one of these media types, or null when the user backs out. */
+export async function pickDocument(types: readonly string[]): Promise<LocalFile | null> {
+  const { assets } = await getDocumentAsync({ type: [...types], base64: false });
+  const picked = assets?.[0];
+  if (!picked) return null;
+  const file = { uri: picked.uri, name: picked.name, type: picked.mimeType || 'application/octet-stream' };
+  return file.type.startsWith('image/') ? preparePhoto(file) : file;
+}
