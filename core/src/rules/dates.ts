@@ -65,3 +65,8 @@ export function isTimeZone(name: string): boolean {
     return false;
   }
 }
+
+/** For notices and refusals, whose reader's locale the server does not know: "9 Mar 2026" reads one way everywhere. */
+export function spellDate(date: string): string {
+  return dayjs.utc(date).format('D MMM YYYY');
+}

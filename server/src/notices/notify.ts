@@ -49,3 +49,8 @@ export function broadcast(db: Db, audience: SQLWrapper, notice: NoticeText): Pro
     sql`(${audience}) audience, json_to_record(${JSON.stringify(notice)}::json) as notice(${TYPES})`,
   );
 }
+
+/** Notices that the database words by itself: `query` gives a column for every field of `NoticeFor`. */
+export function notifyFrom(db: Db, query: SQLWrapper): Promise<number> {
+  return write(db, sql`(${query}) notice`);
+}
