@@ -2,6 +2,7 @@ CREATE TYPE "public"."role" AS ENUM('talent', 'recruiter', 'admin');--> statemen
 CREATE TYPE "public"."entry_action" AS ENUM('created', 'changed', 'submitted', 'recalled', 'approved', 'rejected', 'undone');--> statement-breakpoint
 CREATE TYPE "public"."entry_status" AS ENUM('draft', 'submitted', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."expense_category" AS ENUM('travel', 'meals', 'lodging', 'equipment', 'other');--> statement-breakpoint
+CREATE TYPE "public"."rsvp_answer" AS ENUM('going', 'maybe', 'no');--> statement-breakpoint
 CREATE TYPE "public"."job_status" AS ENUM('draft', 'open', 'filled', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."notice_topic" AS ENUM('jobs', 'pools', 'assignments', 'entries', 'events', 'news', 'messages', 'account');--> statement-breakpoint
 CREATE TYPE "public"."stage" AS ENUM('sourced', 'interested', 'shortlisted', 'offered', 'hired', 'rejected');--> statement-breakpoint
@@ -146,6 +147,37 @@ CREATE TABLE "weeks_not_worked" (
 	CONSTRAINT "weeks_not_worked_assignment_id_week_start_pk" PRIMARY KEY("assignment_id","week_start")
 );
 --> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"pool_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"starts_on" date NOT NULL,
+	"ends_on" date NOT NULL,
+	"venue" text NOT NULL,
+	"city" text NOT NULL,
+	"city_key" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"radius_km" smallint NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"cancelled_at" timestamp with time zone,
+	CONSTRAINT "ends_after_start" CHECK (ends_at > starts_at),
+	CONSTRAINT "radius_in_range" CHECK (radius_km between 1 and 200)
+);
+--> statement-breakpoint
+CREATE TABLE "rsvps" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"answer" "rsvp_answer" NOT NULL,
+	"answered_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "rsvps_user_id_event_id_pk" PRIMARY KEY("user_id","event_id")
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"url" text PRIMARY KEY NOT NULL,
 	"uploader_id" uuid NOT NULL,
@@ -225,6 +257,32 @@ CREATE TABLE "threads" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "threads_member_ids_unique" UNIQUE("member_ids"),
 	CONSTRAINT "two_members_in_order" CHECK (cardinality(member_ids) = 2 and member_ids[1] < member_ids[2])
+);
+--> statement-breakpoint
+CREATE TABLE "news_pools" (
+	"post_id" uuid NOT NULL,
+	"pool_id" uuid NOT NULL,
+	CONSTRAINT "news_pools_post_id_pool_id_pk" PRIMARY KEY("post_id","pool_id")
+);
+--> statement-breakpoint
+CREATE TABLE "news_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"image_url" text,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"reached" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"published_at" timestamp with time zone,
+	"listed_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "drafts_are_not_pinned" CHECK (published_at is not null or not pinned)
+);
+--> statement-breakpoint
+CREATE TABLE "news_reads" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "news_reads_user_id_post_id_pk" PRIMARY KEY("user_id","post_id")
 );
 --> statement-breakpoint
 CREATE TABLE "notices" (
@@ -351,6 +409,10 @@ ALTER TABLE "expenses" ADD CONSTRAINT "expenses_receipt_url_files_url_fk" FOREIG
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "weeks_not_worked" ADD CONSTRAINT "weeks_not_worked_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_pool_id_pools_id_fk" FOREIGN KEY ("pool_id") REFERENCES "public"."pools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_pools" ADD CONSTRAINT "job_pools_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_pools" ADD CONSTRAINT "job_pools_pool_id_pools_id_fk" FOREIGN KEY ("pool_id") REFERENCES "public"."pools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -365,6 +427,12 @@ ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_users_id_fk"
 ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_other_id_users_id_fk" FOREIGN KEY ("other_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_started_by_users_id_fk" FOREIGN KEY ("started_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_pools" ADD CONSTRAINT "news_pools_post_id_news_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."news_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_pools" ADD CONSTRAINT "news_pools_pool_id_pools_id_fk" FOREIGN KEY ("pool_id") REFERENCES "public"."pools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_posts" ADD CONSTRAINT "news_posts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_posts" ADD CONSTRAINT "news_posts_image_url_files_url_fk" FOREIGN KEY ("image_url") REFERENCES "public"."files"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_reads" ADD CONSTRAINT "news_reads_post_id_news_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."news_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_reads" ADD CONSTRAINT "news_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pipeline_entries" ADD CONSTRAINT "pipeline_entries_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pipeline_entries" ADD CONSTRAINT "pipeline_entries_talent_id_users_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -393,6 +461,9 @@ CREATE INDEX "expenses_company_id_spent_on_index" ON "expenses" USING btree ("co
 CREATE INDEX "expenses_receipt_url_index" ON "expenses" USING btree ("receipt_url") WHERE receipt_url is not null;--> statement-breakpoint
 CREATE INDEX "time_entries_assignment_id_work_date_index" ON "time_entries" USING btree ("assignment_id","work_date");--> statement-breakpoint
 CREATE INDEX "time_entries_company_id_work_date_index" ON "time_entries" USING btree ("company_id","work_date");--> statement-breakpoint
+CREATE INDEX "events_pool_id_ends_on_starts_on_index" ON "events" USING btree ("pool_id","ends_on","starts_on");--> statement-breakpoint
+CREATE INDEX "events_company_id_index" ON "events" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "rsvps_event_id_answer_answered_at_user_id_index" ON "rsvps" USING btree ("event_id","answer","answered_at","user_id");--> statement-breakpoint
 CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "job_pools_pool_id_job_id_index" ON "job_pools" USING btree ("pool_id","job_id");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_created_at_id_index" ON "jobs" USING btree ("company_id","created_at","id");--> statement-breakpoint
@@ -401,6 +472,10 @@ CREATE INDEX "thread_members_user_id_active_at_thread_id_index" ON "thread_membe
 CREATE INDEX "thread_members_unread" ON "thread_members" USING btree ("user_id") WHERE unread_count > 0;--> statement-breakpoint
 CREATE INDEX "threads_started_by_created_at_index" ON "threads" USING btree ("started_by","created_at");--> statement-breakpoint
 CREATE INDEX "threads_company_id_index" ON "threads" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "news_pools_pool_id_post_id_index" ON "news_pools" USING btree ("pool_id","post_id");--> statement-breakpoint
+CREATE INDEX "news_posts_company_id_pinned_listed_at_id_index" ON "news_posts" USING btree ("company_id","pinned","listed_at","id");--> statement-breakpoint
+CREATE INDEX "news_posts_image_url_index" ON "news_posts" USING btree ("image_url") WHERE image_url is not null;--> statement-breakpoint
+CREATE INDEX "news_reads_post_id_index" ON "news_reads" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "notices_batch_index" ON "notices" USING btree ("batch");--> statement-breakpoint
 CREATE UNIQUE INDEX "notices_once_user_id_index" ON "notices" USING btree ("once","user_id") WHERE once is not null;--> statement-breakpoint
 CREATE INDEX "notices_about_user_id_index" ON "notices" USING btree ("about_user_id") WHERE about_user_id is not null;--> statement-breakpoint

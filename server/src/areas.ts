@@ -2,9 +2,11 @@ import { accountsArea } from './accounts/routes';
 import { assignmentsArea } from './assignments/routes';
 import { companiesArea } from './companies/routes';
 import { entriesArea } from './entries/routes';
+import { eventsArea } from './events/routes';
 import { filesArea } from './files/routes';
 import { jobsArea } from './jobs/routes';
 import { messagesArea } from './messages/routes';
+import { newsArea } from './news/routes';
 import { noticesArea } from './notices/routes';
 import { operationsArea } from './operations/routes';
 import { pipelineArea } from './pipeline/routes';
@@ -17,9 +19,11 @@ export const areas: Area[] = [
   assignmentsArea,
   companiesArea,
   entriesArea,
+  eventsArea,
   filesArea,
   jobsArea,
   messagesArea,
+  newsArea,
   noticesArea,
   operationsArea,
   pipelineArea,

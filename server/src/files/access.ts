@@ -5,6 +5,8 @@ import type { Caller, Staff, Talent } from '../accounts/caller';
 import { companies } from '../companies/schema';
 import { entryVisibleTo } from '../entries/access';
 import { expenses } from '../entries/schema';
+import { postVisibleTo } from '../news/queries';
+import { newsPosts } from '../news/schema';
 import type { Db } from '../platform/db/connect';
 import { isAnyOf } from '../platform/db/sql';
 import { profileVisibleTo } from '../profiles/access';
@@ -28,6 +30,7 @@ export const ATTACHMENTS: Attachment[] = [
     visibleTo: (caller) => profileVisibleTo(caller, certifications.user_id),
   },
   { column: expenses.receipt_url, visibleTo: (caller) => entryVisibleTo(caller, expenses) },
+  { column: newsPosts.image_url, visibleTo: postVisibleTo },
 ];
 
 export function fileVisibleTo(caller: Caller): SQL | undefined {

@@ -1,0 +1,59 @@
+import type { eventRoutes } from '@shoal/core/contract/events';
+import { invalid } from '@shoal/core/errors';
+import type { Answer } from '@shoal/core/rules/events';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { users } from '../accounts/schema';
+import type { Handler } from '../platform/area';
+import { keyset, toPage } from '../platform/db/keyset';
+import { only } from '../platform/db/sql';
+import { type EventRow, eventVisibleTo, findEvent } from './queries';
+import { rsvps } from './schema';
+
+const latestFirst = keyset('desc', rsvps.answered_at, rsvps.user_id);
+
+export const answerEvent: Handler<typeof eventRoutes.rsvp> = async ({ db, caller, now }, { id, answer }) => {
+  // The lock makes a cancellation wait for this answer, so that its notice cannot miss the caller.
+  const { rowCount } = await db.execute(sql`
+    insert into rsvps (event_id, user_id, answer, answered_at)
+    select id, ${caller.id}::uuid, ${answer}::rsvp_answer, ${now}::timestamptz from events
+    where id = ${id} and cancelled_at is null and ${eventVisibleTo(caller)} for share of events
+    on conflict (user_id, event_id) do update set answer = excluded.answer, answered_at = excluded.answered_at`);
+  if (rowCount) return { event_id: id, user_id: caller.id, answer };
+  await findEvent(db, caller, id);
+  throw invalid('This event has been cancelled.');
+};
+
+/** The answer of someone who has left the pool no longer counts. */
+function answersTo(event: EventRow): SQL {
+  return sql`rsvps.event_id = ${event.id} and exists (
+    select from pool_members where user_id = rsvps.user_id and pool_id = ${event.pool_id} and status = 'member')`;
+}
+
+const countOf = (answer: Answer): SQL<number> => sql`(count(*) filter (where answer = ${answer}))::int`;
+
+export const countTurnout: Handler<typeof eventRoutes.turnout> = async ({ db, caller }, { id }) => {
+  const event = await findEvent(db, caller, id);
+  const counts = { going: countOf('going'), maybe: countOf('maybe'), no: countOf('no') };
+  return only(await db.select(counts).from(rsvps).where(answersTo(event)));
+};
+
+export const listAttendees: Handler<typeof eventRoutes.attendees> = async (
+  { db, caller },
+  { id, answer, cursor, limit },
+) => {
+  const event = await findEvent(db, caller, id);
+  const rows = await db
+    .select({
+      user_id: users.id,
+      display_name: users.display_name,
+      city: users.city,
+      answered_at: rsvps.answered_at,
+      position: latestFirst.position,
+    })
+    .from(rsvps)
+    .innerJoin(users, eq(users.id, rsvps.user_id))
+    .where(and(answersTo(event), eq(rsvps.answer, answer), latestFirst.after(cursor)))
+    .orderBy(...latestFirst.order)
+    .limit(limit + 1);
+  return toPage(rows, limit);
+};

@@ -1,0 +1,86 @@
+import type { eventRoutes } from '@shoal/core/contract/events';
+import { addDays, dateIn } from '@shoal/core/rules/dates';
+import { and, eq, gt, gte, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import ical, { ICalEventStatus } from 'ical-generator';
+import type { Staff, Talent } from '../accounts/caller';
+import { users } from '../accounts/schema';
+import type { Handler } from '../platform/area';
+import { toPage } from '../platform/db/keyset';
+import { answerOf, eventVisibleTo, findEvent, selectEvents, soonestFirst } from './queries';
+import { inRadius } from './radius';
+import { events } from './schema';
+
+/** An event that talent may go to stays on their calendar, wherever it is and even once it is cancelled. */
+function onCalendarOf(caller: Talent | Staff, everywhere: boolean): SQL | undefined {
+  if (caller.role !== 'talent') return undefined;
+  const near = everywhere
+    ? sql`true`
+    : sql`(select ${inRadius(users, events)} from users where users.id = ${caller.id})`;
+  return sql`((${events.cancelled_at} is null and ${near}) or ${answerOf(caller)} <> 'no')`;
+}
+
+function stillToCome(now: Date): SQL | undefined {
+  // The first bound is for the index: no zone is more than a day behind UTC.
+  return and(
+    gte(events.ends_on, addDays(dateIn('UTC', now), -1)),
+    gt(events.ends_at, now),
+    isNull(events.cancelled_at),
+  );
+}
+
+export const listEvents: Handler<typeof eventRoutes.list> = async (
+  { db, caller, now },
+  { from, to, pool_id, everywhere, answer, cursor, limit },
+) => {
+  const where = and(
+    onCalendarOf(caller, everywhere),
+    from ? gte(events.ends_on, from) : stillToCome(now),
+    to ? lte(events.starts_on, to) : undefined,
+    pool_id ? eq(events.pool_id, pool_id) : undefined,
+    answer && eq(answerOf(caller), answer),
+    soonestFirst.after(cursor),
+  );
+  return toPage(await selectEvents(db, caller, where, { limit: limit + 1 }), limit);
+};
+
+export const countByDay: Handler<typeof eventRoutes.days> = async (
+  { db, caller },
+  { month_of, everywhere },
+) => {
+  const first = sql`date_trunc('month', ${month_of}::timestamp)::date`;
+  const last = sql`(${first} + interval '1 month - 1 day')::date`;
+  const where = and(
+    eventVisibleTo(caller),
+    onCalendarOf(caller, everywhere),
+    gte(events.ends_on, first),
+    lte(events.starts_on, last),
+  );
+  const { rows } = await db.execute<{ date: string; events: number }>(sql`
+    select day::date::text as date, count(*)::int as events
+    from events, generate_series(greatest(starts_on, ${first})::timestamp, least(ends_on, ${last}), '1 day') as day
+    where ${where} group by day order by day`);
+  return { days: rows };
+};
+
+export const readEvent: Handler<typeof eventRoutes.get> = ({ db, caller }, { id }) =>
+  findEvent(db, caller, id);
+
+export const writeCalendarFile: Handler<typeof eventRoutes.calendarFile> = async (
+  { db, caller, now },
+  { id },
+) => {
+  const event = await findEvent(db, caller, id);
+  const calendar = ical({ prodId: { company: 'Shoal', product: 'Shoal' } });
+  calendar.createEvent({
+    id,
+    sequence: event.revision,
+    stamp: now,
+    start: event.starts_at,
+    end: event.ends_at,
+    summary: event.title,
+    description: event.description || null,
+    location: { title: `${event.venue}, ${event.city}`, geo: { lat: event.lat, lon: event.lng } },
+    status: event.cancelled_at ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+  });
+  return { name: 'event.ics', body: `${calendar.toString()}\r\n` };
+};

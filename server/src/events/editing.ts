@@ -1,0 +1,77 @@
+import type { eventRoutes } from '@shoal/core/contract/events';
+import type { Parsed } from '@shoal/core/contract/route';
+import { invalid, stale } from '@shoal/core/errors';
+import { daysOf } from '@shoal/core/rules/events';
+import { eq } from 'drizzle-orm';
+import type { Handler } from '../platform/area';
+import type { Db } from '../platform/db/connect';
+import { cityColumns } from '../platform/db/match-keys';
+import { only } from '../platform/db/sql';
+import { enqueue } from '../platform/tasks/task';
+import { findOwnPool } from '../pools/access';
+import { announceChange, announceEvent } from './announcing';
+import { type EventRow, findEvent, type SeenEvent } from './queries';
+import { events } from './schema';
+
+const PLACE = ['city_key', 'lat', 'lng'] as const;
+const CIRCLE = [...PLACE, 'radius_km'] as const;
+const SHOWN = [...PLACE, 'title', 'description', 'starts_at', 'ends_at', 'venue'] as const;
+
+type Fields = Omit<Parsed<typeof eventRoutes.create>, 'pool_id'>;
+type Columns = Omit<EventRow, 'id' | 'company_id' | 'pool_id' | 'revision' | 'cancelled_at'>;
+
+function toColumns(fields: Fields, usualZone: string): Columns {
+  const time_zone = fields.time_zone ?? usualZone;
+  return {
+    ...fields,
+    ...cityColumns(fields.city),
+    ...daysOf(fields, time_zone),
+    time_zone,
+    starts_at: new Date(fields.starts_at),
+    ends_at: new Date(fields.ends_at),
+  };
+}
+
+async function revise(tx: Db, event: SeenEvent, changes: Partial<EventRow>): Promise<SeenEvent> {
+  const revised = { ...changes, revision: event.revision + 1 };
+  await tx.update(events).set(revised).where(eq(events.id, event.id));
+  return { ...event, ...revised };
+}
+
+export const createEvent: Handler<typeof eventRoutes.create> = ({ db, caller }, { pool_id, ...fields }) =>
+  db.transaction(async (tx) => {
+    const { company_id } = await findOwnPool(tx, caller, pool_id);
+    const { id } = only(
+      await tx
+        .insert(events)
+        .values({ ...toColumns(fields, caller.company_zone), company_id, pool_id })
+        .returning({ id: events.id }),
+    );
+    await enqueue(tx, announceEvent, { id });
+    return findEvent(tx, caller, id);
+  });
+
+export const updateEvent: Handler<typeof eventRoutes.update> = (
+  { db, caller },
+  { id, revision, ...fields },
+) =>
+  db.transaction(async (tx) => {
+    const event = await findEvent(tx, caller, id, { lock: true });
+    if (event.cancelled_at) throw invalid('A cancelled event cannot be changed.');
+    if (revision !== undefined && revision !== event.revision) {
+      throw stale('Someone else has changed this event. Open it again to see their changes.');
+    }
+    const columns = toColumns(fields, event.time_zone);
+    const differs = (name: keyof Columns): boolean => columns[name].valueOf() !== event[name].valueOf();
+    if (SHOWN.some(differs)) await enqueue(tx, announceChange, { id });
+    if (CIRCLE.some(differs)) await enqueue(tx, announceEvent, { id });
+    return revise(tx, event, columns);
+  });
+
+export const cancelEvent: Handler<typeof eventRoutes.cancel> = ({ db, caller, now }, { id }) =>
+  db.transaction(async (tx) => {
+    const event = await findEvent(tx, caller, id, { lock: true });
+    if (event.cancelled_at) return event;
+    await enqueue(tx, announceChange, { id });
+    return revise(tx, event, { cancelled_at: now });
+  });

@@ -1,0 +1,59 @@
+import type { eventRoutes } from '@shoal/core/contract/events';
+import { EARTH_RADIUS_KM, roundReach } from '@shoal/core/rules/radius';
+import { matchKey } from '@shoal/core/rules/text';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { users } from '../accounts/schema';
+import type { Handler } from '../platform/area';
+import { only } from '../platform/db/sql';
+import { findOwnPool } from '../pools/access';
+
+/** Each part is a column, an expression or a value. */
+interface Place {
+  lat: SQLWrapper | number | null;
+  lng: SQLWrapper | number | null;
+  city_key: SQLWrapper | string;
+}
+
+type Circle = Place & { radius_km: SQLWrapper | number };
+
+/** `isInRadius` of core, as SQL. A property test holds the two together. */
+export function inRadius(member: Place, circle: Circle): SQL {
+  const haversine = (part: 'lat' | 'lng'): SQL =>
+    // Rounded, because PostgreSQL refuses to square a number so small that the result underflows.
+    sql`sin(radians(round((${circle[part]}::float8 - ${member[part]}::float8) * 1e12) / 1e12) / 2) ^ 2`;
+  const narrowing = sql`cosd(${member.lat}::float8) * cosd(${circle.lat}::float8)`;
+  const chord = sql`sqrt(${haversine('lat')} + ${narrowing} * ${haversine('lng')})`;
+  return sql`case
+    when ${member.lat}::float8 is null or ${member.lng}::float8 is null
+    then ${member.city_key}::text = ${circle.city_key}::text
+    else ${2 * EARTH_RADIUS_KM}::float8 * asin(least(1, ${chord})) <= ${circle.radius_km}::int
+  end`;
+}
+
+export function membersWhere(poolId: string, condition: SQL): SQL {
+  return sql`
+    select users.id as user_id from pool_members join users on users.id = pool_members.user_id
+    where pool_members.pool_id = ${poolId} and pool_members.status = 'member' and ${condition}`;
+}
+
+const CELLS_PER_DEGREE = 50;
+
+const onGrid = (degrees: SQLWrapper): SQL =>
+  sql`(round(${degrees} * ${CELLS_PER_DEGREE}) / ${CELLS_PER_DEGREE})`;
+
+/**
+ * A rounded count still steps as one member crosses the circle's edge, which would give their home away.
+ * So members are counted as if they stood on a grid of about 2 km.
+ */
+export const estimateReach: Handler<typeof eventRoutes.reach> = async (
+  { db, caller },
+  { pool_id, ...circle },
+) => {
+  await findOwnPool(db, caller, pool_id);
+  const blurred = { lat: onGrid(users.lat), lng: onGrid(users.lng), city_key: users.city_key };
+  const inside = membersWhere(pool_id, inRadius(blurred, { ...circle, city_key: matchKey(circle.city) }));
+  const { rows } = await db.execute<{ members: number }>(
+    sql`select count(*)::int as members from (${inside}) inside`,
+  );
+  return { members: roundReach(only(rows).members) };
+};

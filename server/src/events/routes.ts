@@ -1,0 +1,24 @@
+import { eventRoutes } from '@shoal/core/contract/events';
+import { type Area, implement } from '../platform/area';
+import { announceChange, announceEvent } from './announcing';
+import { answerEvent, countTurnout, listAttendees } from './answers';
+import { countByDay, listEvents, readEvent, writeCalendarFile } from './calendar';
+import { cancelEvent, createEvent, updateEvent } from './editing';
+import { estimateReach } from './radius';
+
+export const eventsArea: Area = {
+  endpoints: implement(eventRoutes, {
+    list: listEvents,
+    days: countByDay,
+    reach: estimateReach,
+    create: createEvent,
+    get: readEvent,
+    update: updateEvent,
+    cancel: cancelEvent,
+    rsvp: answerEvent,
+    turnout: countTurnout,
+    attendees: listAttendees,
+    calendarFile: writeCalendarFile,
+  }),
+  tasks: [announceEvent, announceChange],
+};

@@ -1,0 +1,49 @@
+import type { PoolEvent } from '@shoal/core/contract/events';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { hasEnded, whenOf } from '@/lib/event-time';
+import { ANSWER_LOOKS } from './answers';
+import { DateTile } from './DateTile';
+
+interface Props {
+  event: PoolEvent;
+  selected?: boolean;
+  /** What the calendar beside the event is to show. By default, the event's month. */
+  params?: Record<string, string | undefined>;
+}
+
+export function EventTeaser({
+  event,
+  selected,
+  params = { month: event.starts_on.slice(0, 7) },
+}: Props): ReactElement {
+  const cancelled = event.cancelled_at !== null;
+  const status = cancelled
+    ? ({ label: 'Cancelled', tone: 'bad' } as const)
+    : event.answer && ANSWER_LOOKS[event.answer];
+  return (
+    <Card
+      href={{ pathname: `/events/${event.id}`, params }}
+      selected={selected}
+      className="flex-row gap-3 p-3"
+    >
+      <DateTile day={event.starts_on} faded={cancelled || hasEnded(event)} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-start gap-2">
+          <Text variant="subheading" numberOfLines={2} className="flex-1">
+            {event.title}
+          </Text>
+          {status && <Pill {...status} />}
+        </View>
+        <Fact icon={Clock}>{whenOf(event)}</Fact>
+        <Fact icon={MapPin}>{`${event.venue}, ${event.city}`}</Fact>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { NewsPost } from '@shoal/core/contract/news';
+import Pin from 'lucide-react-native/icons/pin';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { formatRelative } from '@/lib/format';
+import { addressOfPost } from './address';
+
+export function PostTeaser({ post, selected }: { post: NewsPost; selected?: boolean }): ReactElement {
+  return (
+    <Card href={addressOfPost(post)} selected={selected} className="gap-1">
+      <View className="flex-row items-center gap-2">
+        <Text variant="small" numberOfLines={1} className="flex-1">
+          {`${post.company_name} · ${post.published_at ? formatRelative(post.published_at) : 'Draft'}`}
+        </Text>
+        {post.pinned && <Pill label="Pinned" icon={Pin} />}
+        {post.unread && <Pill label="New" tone="accent" />}
+      </View>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-1">
+          <Text variant="subheading" numberOfLines={2}>
+            {post.title}
+          </Text>
+          <Text variant="small" tone="soft" numberOfLines={2}>
+            {post.body.slice(0, 300).replace(/\s+/g, ' ')}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
