@@ -213,7 +213,12 @@ CREATE TABLE "jobs" (
 	"openings" integer NOT NULL,
 	"filled" integer DEFAULT 0 NOT NULL,
 	"status" "job_status" DEFAULT 'draft' NOT NULL,
+	"skills" json NOT NULL,
+	"needs" text[] NOT NULL,
+	"search_key" text NOT NULL,
+	"contact_id" uuid,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"published_at" timestamp with time zone,
 	CONSTRAINT "filled_within_openings" CHECK (openings >= 1 and filled between 0 and openings)
 );
 --> statement-breakpoint
@@ -418,6 +423,7 @@ ALTER TABLE "job_pools" ADD CONSTRAINT "job_pools_job_id_jobs_id_fk" FOREIGN KEY
 ALTER TABLE "job_pools" ADD CONSTRAINT "job_pools_pool_id_pools_id_fk" FOREIGN KEY ("pool_id") REFERENCES "public"."pools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "job_skills" ADD CONSTRAINT "job_skills_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_contact_id_users_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -467,6 +473,10 @@ CREATE INDEX "rsvps_event_id_answer_answered_at_user_id_index" ON "rsvps" USING 
 CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "job_pools_pool_id_job_id_index" ON "job_pools" USING btree ("pool_id","job_id");--> statement-breakpoint
 CREATE INDEX "jobs_company_id_created_at_id_index" ON "jobs" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "jobs_company_id_status_created_at_id_index" ON "jobs" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "open_jobs_by_need" ON "jobs" USING gin ("needs") WITH (fastupdate=false) WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "open_jobs_by_need_count" ON "jobs" USING btree ("company_id",cardinality(needs)) WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "jobs_contact_id_index" ON "jobs" USING btree ("contact_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "thread_members_user_id_active_at_thread_id_index" ON "thread_members" USING btree ("user_id","active_at","thread_id");--> statement-breakpoint
 CREATE INDEX "thread_members_unread" ON "thread_members" USING btree ("user_id") WHERE unread_count > 0;--> statement-breakpoint

@@ -1,10 +1,24 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { checkPeriod } from '../rules/dates';
-import { JOB_STATUSES } from '../rules/stages';
-import { byId, byRule, city, date, id, ids, optionalText, text, wholeNumber } from './fields';
+import { APPLICATION_STATUSES, JOB_STATUSES, STAGES } from '../rules/stages';
+import {
+  byId,
+  byRule,
+  city,
+  date,
+  flag,
+  id,
+  ids,
+  instant,
+  optionalText,
+  page,
+  paging,
+  text,
+  wholeNumber,
+} from './fields';
 import type { Routes } from './route';
-import { requiredSkill, requiredSkills } from './skills';
+import { fit, requiredSkill, requiredSkills } from './skills';
 
 export const job = z.object({
   id,
@@ -23,6 +37,41 @@ export const job = z.object({
 });
 export type Job = z.output<typeof job>;
 
+const funnel = z.record(z.enum(STAGES), z.number());
+export type Funnel = z.output<typeof funnel>;
+
+const forItsReader = {
+  company_name: z.string(),
+  fit: fit.optional().describe('For talent'),
+  application: z
+    .enum(APPLICATION_STATUSES)
+    .nullish()
+    .describe('For talent: where they stand, if they applied'),
+  funnel: funnel.optional().describe('For staff: how many people are at each stage'),
+};
+
+const listedJob = job.omit({ description: true, pool_ids: true, skills: true }).extend(forItsReader);
+export type ListedJob = z.output<typeof listedJob>;
+
+const named = z.object({ id, name: z.string() });
+
+const jobDetail = job.extend({
+  ...forItsReader,
+  published_at: instant.nullable(),
+  pools: z.array(named).describe('Those of its pools that the caller is in'),
+  contact: named.nullable(),
+});
+export type JobDetail = z.output<typeof jobDetail>;
+
+const jobFilters = z.object({
+  q: optionalText(100).optional().describe('Words of the title, city, skills or description'),
+  pool_id: id.optional(),
+  city: city.optional(),
+  remote: flag.optional(),
+  status: z.enum(JOB_STATUSES).optional().describe('For staff; talent see only open jobs'),
+});
+export type JobFilters = z.output<typeof jobFilters>;
+
 const jobFields = z.object({
   title: text(120),
   description: optionalText(10_000),
@@ -33,9 +82,26 @@ const jobFields = z.object({
   openings: wholeNumber(1, 10_000),
   skills: requiredSkills,
   pool_ids: ids(LIMITS.targetPools),
+  contact_id: id.optional().describe('The colleague whom talent write to; by default the author'),
 });
 
 export const jobRoutes = {
+  list: {
+    method: 'GET',
+    path: '/jobs',
+    summary: "List your company's jobs, newest first or, as talent, the open jobs of your pools by fit",
+    access: 'any-role',
+    input: jobFilters.extend(paging),
+    output: page(listedJob),
+  },
+  get: {
+    method: 'GET',
+    path: '/jobs/:id',
+    summary: 'Read a job',
+    access: 'any-role',
+    input: byId,
+    output: jobDetail,
+  },
   create: {
     method: 'POST',
     path: '/jobs',

@@ -48,9 +48,28 @@ export interface FitFacts {
   located: boolean;
 }
 
-export function fitScore({ required, met, available, located }: FitFacts): number {
-  const skills = required === 0 ? FIT_POINTS.skills : (FIT_POINTS.skills * met) / required;
-  return Math.round(skills) + (available ? FIT_POINTS.availability : 0) + (located ? FIT_POINTS.location : 0);
+export type FitPoints = Record<keyof typeof FIT_POINTS, number>;
+
+export function fitPoints({ required, met, available, located }: FitFacts): FitPoints {
+  return {
+    skills: required === 0 ? FIT_POINTS.skills : Math.round((FIT_POINTS.skills * met) / required),
+    availability: available ? FIT_POINTS.availability : 0,
+    location: located ? FIT_POINTS.location : 0,
+  };
+}
+
+export function fitScore(facts: FitFacts): number {
+  const { skills, availability, location } = fitPoints(facts);
+  return skills + availability + location;
+}
+
+export function factsOf({ matched, missing, availability, location }: Omit<Fit, 'score'>): FitFacts {
+  return {
+    required: matched.length + missing.length,
+    met: matched.length,
+    available: availability === 'in_time',
+    located: location !== 'elsewhere',
+  };
 }
 
 /** A certification is valid through its expiry day. */
@@ -84,11 +103,6 @@ export function assessFit(job: Requirements, person: Candidate, today: string): 
 
   const availability = availabilityFit(job, person);
   const location = locationFit(job, person);
-  const score = fitScore({
-    required: job.skills.length,
-    met: matched.length,
-    available: availability === 'in_time',
-    located: location !== 'elsewhere',
-  });
+  const score = fitScore(factsOf({ matched, missing, availability, location }));
   return { score, matched, missing, availability, location };
 }

@@ -2,11 +2,12 @@ import type { jobRoutes } from '@shoal/core/contract/jobs';
 import { invalid } from '@shoal/core/errors';
 import { eq } from 'drizzle-orm';
 import type { Handler } from '../platform/area';
-import { cityColumns, nameColumns } from '../platform/db/match-keys';
+import { nameColumns } from '../platform/db/match-keys';
 import { only } from '../platform/db/sql';
 import { checkOwnPools } from '../pools/access';
 import { findOwnJob } from './queries';
 import { jobPools, jobs, jobSkills } from './schema';
+import { searchColumns } from './search-columns';
 
 export const createJob: Handler<typeof jobRoutes.create> = (
   { db, caller },
@@ -17,7 +18,13 @@ export const createJob: Handler<typeof jobRoutes.create> = (
     const job = only(
       await tx
         .insert(jobs)
-        .values({ ...fields, ...cityColumns(fields.city), company_id: caller.company_id })
+        .values({
+          ...fields,
+          ...searchColumns({ ...fields, skills }),
+          skills,
+          company_id: caller.company_id,
+          contact_id: caller.id,
+        })
         .returning(),
     );
     const skillRows = skills.map(({ name, min_level }, position) => ({

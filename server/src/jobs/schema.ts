@@ -1,3 +1,4 @@
+import type { RequiredSkill } from '@shoal/core/rules/fit';
 import { JOB_STATUSES } from '@shoal/core/rules/stages';
 import { sql } from 'drizzle-orm';
 import {
@@ -6,14 +7,17 @@ import {
   date,
   index,
   integer,
+  json,
   pgEnum,
   pgTable,
   primaryKey,
   smallint,
   text,
+  uuid,
 } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/schema';
 import { companies } from '../companies/schema';
-import { instantOfInsert, owner, primaryId } from '../platform/db/columns';
+import { instant, instantOfInsert, owner, primaryId } from '../platform/db/columns';
 import { pools } from '../pools/schema';
 
 export const jobStatus = pgEnum('job_status', JOB_STATUSES);
@@ -33,10 +37,28 @@ export const jobs = pgTable(
     openings: integer().notNull(),
     filled: integer().notNull().default(0),
     status: jobStatus().notNull().default('draft'),
+    /** As they were typed, so that a list reads them with the row. `job_skills` has them for joins. */
+    skills: json().$type<RequiredSkill[]>().notNull(),
+    /** The same as skill-at-level tokens, by which a person's jobs are found. */
+    needs: text().array().notNull(),
+    /** The match key of all the job's words. */
+    search_key: text().notNull(),
+    /** Whom talent write to. An admin stands in for a contact who has left. */
+    contact_id: uuid().references(() => users.id, { onDelete: 'set null' }),
     created_at: instantOfInsert(),
+    published_at: instant(),
   },
   (table) => [
     index().on(table.company_id, table.created_at, table.id),
+    index().on(table.company_id, table.status, table.created_at, table.id),
+    index('open_jobs_by_need')
+      .using('gin', table.needs)
+      .with({ fastupdate: false })
+      .where(sql`status = 'open'`),
+    index('open_jobs_by_need_count')
+      .on(table.company_id, sql`cardinality(needs)`)
+      .where(sql`status = 'open'`),
+    index().on(table.contact_id),
     check('filled_within_openings', sql`openings >= 1 and filled between 0 and openings`),
   ],
 );

@@ -1,0 +1,47 @@
+import type { ListedJob } from '@shoal/core/contract/jobs';
+import type { Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { formatCount, plural } from '@/lib/format';
+import { FitScore } from './FitScore';
+import { FitSummary } from './FitSummary';
+import { FunnelBar } from './FunnelBar';
+import { APPLICATION_PILLS, JOB_STATUS_PILLS } from './job-words';
+import { JobFacts } from './JobFacts';
+
+interface Props {
+  job: ListedJob;
+  href?: Href;
+  selected?: boolean;
+}
+
+/** A job with its fit for talent, and with its funnel for staff. */
+export function JobCard({ job, href = `/jobs/${job.id}`, selected }: Props): ReactElement {
+  const { fit, funnel, application } = job;
+  return (
+    <Card href={href} selected={selected} className="gap-2.5">
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">
+          <Text variant="subheading" numberOfLines={2}>
+            {job.title}
+          </Text>
+          <View className="min-h-6 flex-row items-center gap-2">
+            <Text variant="small" tone="soft" numberOfLines={1} className="shrink">
+              {funnel
+                ? `${formatCount(job.filled)} of ${plural(job.openings, 'opening')} filled`
+                : job.company_name}
+            </Text>
+            {application && <Pill {...APPLICATION_PILLS[application]} />}
+          </View>
+        </View>
+        {fit ? <FitScore score={fit.score} /> : <Pill {...JOB_STATUS_PILLS[job.status]} />}
+      </View>
+      <JobFacts job={job} />
+      {fit && <FitSummary fit={fit} />}
+      {funnel && job.status !== 'draft' && <FunnelBar funnel={funnel} />}
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import { jobRoutes } from '@shoal/core/contract/jobs';
+import type { JobStatus } from '@shoal/core/rules/stages';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import { type ReactElement, useState } from 'react';
+import { bindField, type InputProps } from '@/components/ui/bind-field';
+import { PagedList } from '@/components/ui/PagedList';
+import { PickerButton } from '@/components/ui/PickerButton';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { usePages, useRead } from '@/hooks/reads';
+import { formatDateRange } from '@/lib/format';
+import { describePlace, JOB_STATUS_PILLS } from './job-words';
+
+interface Props extends InputProps<string | null> {
+  /** Offers only the jobs with this status. */
+  status?: JobStatus;
+  placeholder?: string;
+  clearable?: boolean;
+}
+
+function JobChoices({ status, value, onChange }: Pick<Props, 'status' | 'value' | 'onChange'>): ReactElement {
+  const [q, setQ] = useState('');
+  const jobs = usePages(jobRoutes.list, { status, q }, { keepPrevious: true });
+  return (
+    <PagedList
+      flush
+      query={jobs}
+      keyOf={({ id }) => id}
+      header={<SearchBox label="Search jobs" value={q} onChange={setQ} />}
+      empty={<Text tone="muted">{q ? 'No job matches that.' : 'There is no job to choose yet.'}</Text>}
+      renderItem={(job) => (
+        <Row
+          title={job.title}
+          subtitle={`${describePlace(job)} · ${formatDateRange(job.start_date, job.end_date)}`}
+          trailing={!status && <Pill {...JOB_STATUS_PILLS[job.status]} />}
+          selected={job.id === value}
+          onPress={() => onChange(job.id)}
+        />
+      )}
+    />
+  );
+}
+
+/** Chooses one of the company's jobs. The value is its id. */
+export function JobBox({
+  status,
+  clearable,
+  placeholder = 'Choose a job',
+  value,
+  onChange,
+  ...field
+}: Props): ReactElement {
+  const [open, setOpen] = useState(false);
+  const chosen = useRead(jobRoutes.get, { id: value ?? '' }, { enabled: !!value });
+  const title = chosen.data?.title ?? (chosen.error ? 'Unknown job' : 'Loading…');
+
+  function choose(id: string | null): void {
+    setOpen(false);
+    onChange(id);
+  }
+
+  return (
+    <>
+      <PickerButton
+        {...field}
+        icon={Briefcase}
+        text={value ? title : undefined}
+        placeholder={placeholder}
+        onOpen={() => setOpen(true)}
+        onClear={clearable ? () => onChange(null) : undefined}
+      />
+      <Sheet open={open} title={field.label} scroll={false} onClose={() => setOpen(false)}>
+        <JobChoices status={status} value={value} onChange={choose} />
+      </Sheet>
+    </>
+  );
+}
+
+export const JobField = bindField(JobBox);

@@ -1,0 +1,45 @@
+import type { SkillFit } from '@shoal/core/rules/fit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { cn } from '@/lib/cn';
+
+const LEVELS = [1, 2, 3, 4, 5];
+
+interface Props {
+  skill: SkillFit;
+  met: boolean;
+  description: string;
+}
+
+/** The levels held are solid, and those still needed are outlined. */
+export function SkillFitLine({ skill, met, description }: Props): ReactElement {
+  const held = Math.max(skill.level ?? 0, skill.certified ? skill.min_level : 0);
+
+  function look(level: number): string {
+    if (level <= held) return met ? 'bg-good' : 'bg-warn';
+    return level <= skill.min_level ? 'border border-warn' : 'bg-raised';
+  }
+
+  return (
+    <View role="listitem" className="flex-row items-center gap-3">
+      <View aria-hidden className="w-9 flex-row items-end justify-between">
+        {LEVELS.map((level) => (
+          <View
+            key={level}
+            className={cn('w-[5px] rounded-sm', look(level))}
+            style={{ height: 6 + level * 3 }}
+          />
+        ))}
+      </View>
+      <View className="flex-1">
+        <Text variant="label" tone="ink">
+          {skill.name}
+        </Text>
+        <Text variant="small">{description}</Text>
+      </View>
+      <Pill label={met ? 'Matched' : 'Missing'} tone={met ? 'good' : 'warn'} />
+    </View>
+  );
+}
