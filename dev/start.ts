@@ -53,6 +53,8 @@ async function develop({ lan, reset }: { lan?: boolean; reset?: boolean }): Prom
     ['start', 'dev', '--port', String(bundlerPort), '--host', lan ? 'lan' : 'localhost'],
     {
       PUBLIC_URL: settings.PUBLIC_URL,
+      // Only a phone needs Expo's QR code, and the debugger that it downloads.
+      EXPO_UNSTABLE_HEADLESS: String(!lan),
     },
   );
   const bundlerEnded = once(bundler, 'exit');

@@ -27,6 +27,7 @@ CREATE TABLE "sign_in_codes" (
 --> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" integer GENERATED ALWAYS AS IDENTITY (sequence name "users_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"email" text,
 	"role" "role",
 	"company_id" uuid,
@@ -39,6 +40,7 @@ CREATE TABLE "users" (
 	"push_token" text,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"deleted_at" timestamp with time zone,
+	CONSTRAINT "users_seq_unique" UNIQUE("seq"),
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "only_staff_have_a_company" CHECK ((company_id is not null) = coalesce(role <> 'talent', false))
 );
@@ -395,6 +397,25 @@ CREATE TABLE "skills" (
 	CONSTRAINT "level_in_range" CHECK (level between 1 and 5)
 );
 --> statement-breakpoint
+CREATE TABLE "search_backlog" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "search_backlog_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_people" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"seq" integer NOT NULL,
+	"terms" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_postings" (
+	"term" text collate "C" NOT NULL,
+	"block" integer NOT NULL,
+	"bits" bit(32768) NOT NULL,
+	"people" integer GENERATED ALWAYS AS (bit_count(bits)) STORED,
+	CONSTRAINT "search_postings_term_block_pk" PRIMARY KEY("term","block")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -456,6 +477,7 @@ ALTER TABLE "skills" ADD CONSTRAINT "skills_user_id_profiles_user_id_fk" FOREIGN
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id") WHERE company_id is not null;--> statement-breakpoint
 CREATE INDEX "cities_by_prefix" ON "users" USING btree (city_key collate "C");--> statement-breakpoint
+CREATE INDEX "users_name_words_index" ON "users" USING gin (array_to_tsvector(array_remove(regexp_split_to_array(name_key, '[ -]'), '')));--> statement-breakpoint
 CREATE INDEX "assignments_company_id_end_date_id_index" ON "assignments" USING btree ("company_id","end_date","id");--> statement-breakpoint
 CREATE INDEX "assignments_job_id_index" ON "assignments" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "assignments_approver_id_index" ON "assignments" USING btree ("approver_id");--> statement-breakpoint
@@ -500,4 +522,5 @@ CREATE INDEX "certifications_user_id_index" ON "certifications" USING btree ("us
 CREATE INDEX "certifications_name_key_index" ON "certifications" USING btree ("name_key");--> statement-breakpoint
 CREATE INDEX "certifications_file_url_index" ON "certifications" USING btree ("file_url") WHERE file_url is not null;--> statement-breakpoint
 CREATE INDEX "skills_name_key_level_user_id_index" ON "skills" USING btree ("name_key","level","user_id");--> statement-breakpoint
-CREATE INDEX "skills_by_prefix" ON "skills" USING btree (name_key collate "C");
+CREATE INDEX "skills_by_prefix" ON "skills" USING btree (name_key collate "C");--> statement-breakpoint
+CREATE INDEX "search_postings_term_people_index" ON "search_postings" USING btree ("term","people");

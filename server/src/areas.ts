@@ -13,6 +13,7 @@ import { pipelineArea } from './pipeline/routes';
 import type { Area } from './platform/area';
 import { poolsArea } from './pools/routes';
 import { profilesArea } from './profiles/routes';
+import { searchArea } from './search/routes';
 
 export const areas: Area[] = [
   accountsArea,
@@ -29,4 +30,5 @@ export const areas: Area[] = [
   pipelineArea,
   poolsArea,
   profilesArea,
+  searchArea,
 ];

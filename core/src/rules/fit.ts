@@ -2,6 +2,9 @@ import { matchKey } from './text';
 
 export const FIT_POINTS = { skills: 70, availability: 20, location: 10 } as const;
 
+/** From this score, a member is told of a new job. */
+export const GOOD_FIT = 70;
+
 export interface RequiredSkill {
   name: string;
   min_level: number;
@@ -70,6 +73,26 @@ export function factsOf({ matched, missing, availability, location }: Omit<Fit, 
     available: availability === 'in_time',
     located: location !== 'elsewhere',
   };
+}
+
+export interface FitTier {
+  score: number;
+  ways: FitFacts[];
+}
+
+/** Each score that a job with this many skills can give, best first, with the ways to earn it. */
+export function fitTiers(required: number): FitTier[] {
+  const tiers = new Map<number, FitFacts[]>();
+  for (let met = 0; met <= required; met++) {
+    for (const available of [true, false]) {
+      for (const located of [true, false]) {
+        const facts = { required, met, available, located };
+        const score = fitScore(facts);
+        tiers.set(score, [...(tiers.get(score) ?? []), facts]);
+      }
+    }
+  }
+  return [...tiers].map(([score, ways]) => ({ score, ways })).sort((a, b) => b.score - a.score);
 }
 
 /** A certification is valid through its expiry day. */

@@ -20,6 +20,8 @@ export const users = pgTable(
   'users',
   {
     id: primaryId(),
+    /** Counts people in the order that they came. It is their place in the search index. */
+    seq: integer().generatedAlwaysAsIdentity().unique(),
     /** Null for a person who cannot sign in: one whom a company imported, or who deleted their account. */
     email: text().unique(),
     role: role(),
@@ -40,6 +42,10 @@ export const users = pgTable(
       .on(table.company_id)
       .where(sql`company_id is not null`),
     index('cities_by_prefix').on(sql`city_key collate "C"`),
+    index('users_name_words_index').using(
+      'gin',
+      sql`array_to_tsvector(array_remove(regexp_split_to_array(name_key, '[ -]'), ''))`,
+    ),
     check('only_staff_have_a_company', sql`(company_id is not null) = coalesce(role <> 'talent', false)`),
   ],
 );

@@ -10,6 +10,12 @@ import { sessions, users } from './schema';
 
 const LONGEST_USER_AGENT = 300;
 
+/** Looks first, because an insert uses up a `seq` even when it conflicts. */
+async function accountOf(db: Db, email: string): Promise<typeof users.$inferSelect> {
+  const [known] = await db.select().from(users).where(eq(users.email, email));
+  return known ?? only(await db.insert(users).values({ email }).returning());
+}
+
 /** For an address that has been proved. The first time, it makes the account. */
 export async function openSession(
   db: Db,
@@ -17,13 +23,7 @@ export async function openSession(
   userAgent: string,
   now: Date,
 ): Promise<Result<typeof accountRoutes.verifyCode>> {
-  const user = only(
-    await db
-      .insert(users)
-      .values({ email })
-      .onConflictDoUpdate({ target: users.email, set: { email } })
-      .returning(),
-  );
+  const user = await accountOf(db, email);
   const token = randomToken();
   await db.insert(sessions).values({
     user_id: user.id,

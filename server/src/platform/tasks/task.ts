@@ -7,6 +7,8 @@ export interface Task<Payload> {
   name: string;
   /** Lower runs first. */
   priority?: number;
+  /** Also runs by itself at these times, in crontab's notation. */
+  cron?: string;
   run: (runtime: Runtime, payload: Payload) => Promise<void>;
 }
 

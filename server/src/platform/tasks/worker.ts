@@ -16,9 +16,17 @@ export async function runDailySteps(runtime: Runtime, areas: Area[]): Promise<vo
   for (const step of areas.flatMap((area) => area.daily ?? [])) await step(runtime);
 }
 
-function options(runtime: Runtime, areas: Area[]): RunnerOptions {
-  const daily: Task<never> = { name: 'daily', run: () => runDailySteps(runtime, areas) };
-  const tasks = [daily, ...areas.flatMap((area) => area.tasks ?? [])];
+function tasksOf(areas: Area[]): Task<never>[] {
+  // Every hour, because a day begins at a different hour in each company's zone.
+  const daily: Task<never> = {
+    name: 'daily',
+    cron: '5 * * * *',
+    run: (runtime) => runDailySteps(runtime, areas),
+  };
+  return [daily, ...areas.flatMap((area) => area.tasks ?? [])];
+}
+
+function options(runtime: Runtime, tasks: Task<never>[]): RunnerOptions {
   return {
     pgPool: runtime.connections,
     logger: workerLogger(runtime.log),
@@ -33,14 +41,13 @@ function options(runtime: Runtime, areas: Area[]): RunnerOptions {
 }
 
 export function startWorker(runtime: Runtime, areas: Area[]): Promise<Runner> {
-  // Every hour, because a day begins at a different hour in each company's zone.
-  return run({
-    ...options(runtime, areas),
-    concurrency: WORKER_CONCURRENCY,
-    crontab: '5 * * * * daily ?fill=1h&max=3',
-  });
+  const tasks = tasksOf(areas);
+  const crontab = tasks
+    .flatMap(({ cron, name }) => (cron ? `${cron} ${name} ?max=3&jobKey=${name}` : []))
+    .join('\n');
+  return run({ ...options(runtime, tasks), concurrency: WORKER_CONCURRENCY, crontab });
 }
 
 export function runWaitingJobs(runtime: Runtime, areas: Area[]): Promise<void> {
-  return runOnce(options(runtime, areas));
+  return runOnce(options(runtime, tasksOf(areas)));
 }

@@ -1,0 +1,69 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from '../platform/db/connect';
+import type { Task } from '../platform/tasks/task';
+import { backlog, BLOCK_SIZE } from './schema';
+import { termsOfPerson } from './terms';
+
+const BATCH = 20_000;
+const SIZE = sql.raw(String(BLOCK_SIZE));
+
+/** One statement, so that it takes a change off the backlog exactly when it can see that change. */
+const indexBatch = sql`
+  with taken as (
+    delete from search_backlog where id = any(array(select id from search_backlog order by id limit ${sql.raw(String(BATCH))}))
+    returning user_id
+  ), changed as materialized (
+    select user_id, coalesce(now.seq, was.seq) as seq, now.terms, was.terms as old_terms
+    from (select distinct user_id from taken) person
+    left join lateral (select seq, terms from search_people where user_id = person.user_id limit 1) was on true
+    left join lateral (
+      select users.seq, ${termsOfPerson} as terms
+      from users join profiles on profiles.user_id = users.id where users.id = person.user_id limit 1
+    ) now on true
+  ), remembered as (
+    insert into search_people (user_id, seq, terms)
+    select user_id, seq, terms from changed where terms is not null
+    on conflict (user_id) do update set terms = excluded.terms
+  ), forgotten as (
+    delete from search_people where user_id = any(array(select user_id from changed where terms is null))
+  ), flipped as (
+    insert into search_postings (term, block, bits)
+    select term collate "C", seq / ${SIZE}, bit_or(set_bit(0::bit(${SIZE}), seq % ${SIZE}, 1))
+    from changed, lateral (select term from unnest(terms || old_terms) term group by term having count(*) = 1) differing
+    group by 1, 2
+    on conflict (term, block) do update set bits = search_postings.bits # excluded.bits
+    returning term, people
+  )
+  select array(select term from flipped where people = 0) as emptied`;
+
+async function oldestAndNewest(
+  db: Db,
+): Promise<{ oldest: number | null; newest: number | null } | undefined> {
+  const [ends] = await db
+    .select({ oldest: sql`min(id)`.mapWith(Number), newest: sql`max(id)`.mapWith(Number) })
+    .from(backlog);
+  return ends;
+}
+
+/** Takes in every change that was committed before the call. Each search begins with this, so none is ever stale. */
+export async function refreshIndex(db: Db): Promise<void> {
+  let ends = await oldestAndNewest(db);
+  const last = ends?.newest ?? 0;
+  while (ends?.oldest && ends.oldest <= last) {
+    await db.transaction(async (tx) => {
+      await tx.execute(sql`select pg_advisory_xact_lock(hashtext('shoal search index'))`);
+      const { rows } = await tx.execute<{ emptied: string[] }>(indexBatch);
+      await tx.execute(
+        sql`delete from search_postings where term = any(${sql.param(rows[0]?.emptied)}) and people = 0`,
+      );
+    });
+    ends = await oldestAndNewest(db);
+  }
+}
+
+/** Keeps the backlog short, so that a search seldom finds any. */
+export const refreshSearchIndex: Task<never> = {
+  name: 'refresh_search_index',
+  cron: '* * * * *',
+  run: ({ db }) => refreshIndex(db),
+};

@@ -1,0 +1,43 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  bit,
+  customType,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+/** People are indexed in blocks of this many, by their `seq`. */
+export const BLOCK_SIZE = 32_768;
+
+/** Terms are looked up by range, so they sort by their bytes whatever the database's locale. */
+const term = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
+
+/** For one term and one block of people, a bit for each who has it. */
+export const postings = pgTable(
+  'search_postings',
+  {
+    term: term().notNull(),
+    block: integer().notNull(),
+    bits: bit({ dimensions: BLOCK_SIZE }).notNull(),
+    people: integer().generatedAlwaysAs(sql`bit_count(bits)`),
+  },
+  (table) => [primaryKey({ columns: [table.term, table.block] }), index().on(table.term, table.people)],
+);
+
+/** The terms that the postings hold for each person, so that a change flips only the bits that differ. */
+export const indexedPeople = pgTable('search_people', {
+  user_id: uuid().primaryKey(),
+  seq: integer().notNull(),
+  terms: text().array().notNull(),
+});
+
+/** People who have changed since they were indexed. Triggers fill it, so no writer can forget to. */
+export const backlog = pgTable('search_backlog', {
+  id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+  user_id: uuid().notNull(),
+});
