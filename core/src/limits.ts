@@ -20,4 +20,9 @@ export const LIMITS = {
   wrongTriesPerCode: 5,
   wrongTriesDaily: 20,
   newThreadsDaily: 50,
+  messageCharacters: 4000,
+  messagesPerMinute: 600,
+  phoneCodesDaily: 5,
+  /** A badge shows "99+" from here on, so counting further is wasted. */
+  unreadCounted: 100,
 } as const;

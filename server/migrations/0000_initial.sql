@@ -4,6 +4,7 @@ CREATE TYPE "public"."entry_status" AS ENUM('draft', 'submitted', 'approved', 'r
 CREATE TYPE "public"."expense_category" AS ENUM('travel', 'meals', 'lodging', 'equipment', 'other');--> statement-breakpoint
 CREATE TYPE "public"."rsvp_answer" AS ENUM('going', 'maybe', 'no');--> statement-breakpoint
 CREATE TYPE "public"."job_status" AS ENUM('draft', 'open', 'filled', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."notice_channel" AS ENUM('alert', 'email');--> statement-breakpoint
 CREATE TYPE "public"."notice_topic" AS ENUM('jobs', 'pools', 'assignments', 'entries', 'events', 'news', 'messages', 'account');--> statement-breakpoint
 CREATE TYPE "public"."stage" AS ENUM('sourced', 'interested', 'shortlisted', 'offered', 'hired', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'requested', 'member', 'removed');--> statement-breakpoint
@@ -12,6 +13,7 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
+	"push_token" text,
 	"user_agent" text DEFAULT '' NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"last_used_at" timestamp with time zone DEFAULT now() NOT NULL,
@@ -37,7 +39,6 @@ CREATE TABLE "users" (
 	"city_key" text DEFAULT '' NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
-	"push_token" text,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"deleted_at" timestamp with time zone,
 	CONSTRAINT "users_seq_unique" UNIQUE("seq"),
@@ -292,6 +293,13 @@ CREATE TABLE "news_reads" (
 	CONSTRAINT "news_reads_user_id_post_id_pk" PRIMARY KEY("user_id","post_id")
 );
 --> statement-breakpoint
+CREATE TABLE "muted_topics" (
+	"user_id" uuid NOT NULL,
+	"topic" "notice_topic" NOT NULL,
+	"channel" "notice_channel" NOT NULL,
+	CONSTRAINT "muted_topics_user_id_topic_channel_pk" PRIMARY KEY("user_id","topic","channel")
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -306,7 +314,16 @@ CREATE TABLE "notices" (
 	"about_user_id" uuid,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"read_at" timestamp with time zone,
+	"mailed_at" timestamp with time zone,
 	CONSTRAINT "notices_user_id_seq_pk" PRIMARY KEY("user_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "phones" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"number" text,
+	"code_hash" text,
+	"code_expires_at" timestamp with time zone NOT NULL,
+	"tries" smallint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "pipeline_entries" (
@@ -460,7 +477,9 @@ ALTER TABLE "news_posts" ADD CONSTRAINT "news_posts_company_id_companies_id_fk" 
 ALTER TABLE "news_posts" ADD CONSTRAINT "news_posts_image_url_files_url_fk" FOREIGN KEY ("image_url") REFERENCES "public"."files"("url") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news_reads" ADD CONSTRAINT "news_reads_post_id_news_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."news_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news_reads" ADD CONSTRAINT "news_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_topics" ADD CONSTRAINT "muted_topics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "phones" ADD CONSTRAINT "phones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pipeline_entries" ADD CONSTRAINT "pipeline_entries_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pipeline_entries" ADD CONSTRAINT "pipeline_entries_talent_id_users_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pipeline_moves" ADD CONSTRAINT "pipeline_moves_entry_id_pipeline_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."pipeline_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -509,6 +528,7 @@ CREATE INDEX "news_posts_company_id_pinned_listed_at_id_index" ON "news_posts" U
 CREATE INDEX "news_posts_image_url_index" ON "news_posts" USING btree ("image_url") WHERE image_url is not null;--> statement-breakpoint
 CREATE INDEX "news_reads_post_id_index" ON "news_reads" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "notices_batch_index" ON "notices" USING btree ("batch");--> statement-breakpoint
+CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notices_once_user_id_index" ON "notices" USING btree ("once","user_id") WHERE once is not null;--> statement-breakpoint
 CREATE INDEX "notices_about_user_id_index" ON "notices" USING btree ("about_user_id") WHERE about_user_id is not null;--> statement-breakpoint
 CREATE INDEX "pipeline_entries_job_id_stage_updated_at_id_index" ON "pipeline_entries" USING btree ("job_id","stage","updated_at","id");--> statement-breakpoint

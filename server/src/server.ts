@@ -7,7 +7,8 @@ import { migrateDatabase } from './platform/db/migrate';
 import { createApp } from './platform/http/app';
 import type { Parts, Runtime } from './platform/parts';
 import { admitSockets, createIo } from './platform/realtime/io';
-import { runDailySteps, runWaitingJobs, startWorker, WORKER_CONCURRENCY } from './platform/tasks/worker';
+import { LANES } from './platform/tasks/task';
+import { runDailySteps, runWaitingJobs, startWorker } from './platform/tasks/worker';
 import { SetupError } from './settings';
 
 const REQUEST_STATEMENT_TIMEOUT_MS = 30_000;
@@ -26,8 +27,8 @@ async function openBackground(parts: Parts): Promise<Runtime> {
   const database = connect(
     {
       connectionString: parts.settings.DATABASE_URL,
-      // The queue and Socket.IO each keep one connection to listen on, and need another to speak.
-      max: WORKER_CONCURRENCY + 4,
+      // Socket.IO and each lane keep one connection to listen on, and need another to speak.
+      max: LANES.work + 2 * (1 + Object.keys(LANES).length),
       statement_timeout: JOB_STATEMENT_TIMEOUT_MS,
     },
     parts.log,

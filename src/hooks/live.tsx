@@ -1,3 +1,5 @@
+import type { Route } from '@shoal/core/contract/route';
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
   type ReactElement,
@@ -6,10 +8,12 @@ import {
   useEffect,
   useEffectEvent,
   useMemo,
+  useRef,
 } from 'react';
 import { useParts } from '@/lib/parts';
 import type { LineEvents, LiveLine } from '@/services/live-line';
 import { useSession } from '@/stores/session';
+import { keys } from './reads';
 
 const LineContext = createContext<LiveLine | null>(null);
 
@@ -20,7 +24,12 @@ export function LineProvider({ children }: { children: ReactNode }): ReactElemen
   const line = useMemo(() => (token ? parts.line(token) : null), [parts, token]);
   useEffect(() => {
     line?.open();
-    return () => line?.close();
+    const hurry = (isBack: boolean): void => void (isBack && line?.open());
+    const stops = [onlineManager.subscribe(hurry), focusManager.subscribe(hurry)];
+    return () => {
+      stops.forEach((stop) => stop());
+      line?.close();
+    };
   }, [line]);
   return <LineContext value={line}>{children}</LineContext>;
 }
@@ -38,4 +47,20 @@ export function useLineEvent<Event extends keyof LineEvents>(
   const line = useLine();
   const hear = useEffectEvent(listener as (...values: unknown[]) => void);
   useEffect(() => line.on(event, (...values: unknown[]) => hear(...values)), [line, event]);
+}
+
+const BURST_MS = 150;
+
+/** A function that refreshes the reads of these routes, or all reads, once for a burst of calls. */
+export function useRefreshSoon(routes?: Route[]): () => void {
+  const cache = useQueryClient();
+  const isDue = useRef(false);
+  return () => {
+    if (isDue.current) return;
+    isDue.current = true;
+    setTimeout(() => {
+      isDue.current = false;
+      for (const queryKey of routes?.map(keys.all) ?? [[]]) void cache.invalidateQueries({ queryKey });
+    }, BURST_MS);
+  };
 }

@@ -64,6 +64,14 @@ export function formatInstant(instant: Instant, timeZone?: string): string {
   );
 }
 
+/** The day of an instant on the reader's calendar: "Today", "Yesterday" or its date. */
+export function formatDayOf(instant: Instant): string {
+  const day = dayjs(instant);
+  if (dayjs().isSame(day, 'day')) return 'Today';
+  if (dayjs().subtract(1, 'day').isSame(day, 'day')) return 'Yesterday';
+  return dates(dayjs().isSame(day, 'year') ? dayStyles.weekday : dayStyles.medium).format(day.toDate());
+}
+
 export function formatRelative(instant: Instant): string {
   return dayjs().diff(instant, 'minute') === 0 ? 'just now' : dayjs(instant).fromNow();
 }

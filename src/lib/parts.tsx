@@ -6,6 +6,8 @@ import type { LiveLine } from '@/services/live-line';
 export interface AppParts {
   api: (token: string | null) => ApiClient;
   line: (token: string) => LiveLine;
+  /** Asks to show push on this device. Gives its token, or null when that is denied. */
+  requestPushToken?: () => Promise<string | null>;
   /** Shown under the sign-in form. */
   SignInFooter?: ComponentType;
 }

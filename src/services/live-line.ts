@@ -8,6 +8,7 @@ export interface LineEvents extends ServerEvents {
 
 /** One user's connection for chat and live notices. It reconnects by itself between `open` and `close`. */
 export interface LiveLine {
+  /** Called again while the line is down, it tries at once. */
   open(): void;
   close(): void;
   /** Returns the function that stops listening. */

@@ -10,7 +10,10 @@ export function socketLine(serverUrl: string, token: string): LiveLine {
     reconnectionDelayMax: 15_000,
   });
   return {
-    open: () => void socket.connect(),
+    open() {
+      // Closing first ends the wait between two tries.
+      if (!socket.connected) socket.disconnect().connect();
+    },
     close: () => void socket.disconnect(),
     on(event: string, listener) {
       socket.on(event, listener);

@@ -82,6 +82,8 @@ export const paging = {
   limit: wholeNumber(1, LIMITS.largestPage).default(LIMITS.defaultPage),
 };
 
+export const unreadCount = z.object({ count: z.int().describe(`Stops at ${LIMITS.unreadCounted}`) });
+
 export interface Page<Item> {
   items: Item[];
   next_cursor: string | null;

@@ -22,6 +22,8 @@ export interface Route {
   output: z.ZodType | Download;
   /** Set on a route that takes a multipart field named `file`: the most bytes that it may have. */
   uploadLimit?: number;
+  /** Set on a POST that takes its input from the query, because its callers send a body of their own. */
+  ignoresBody?: true;
 }
 
 export type Routes = Record<string, Route>;
@@ -50,7 +52,8 @@ export function pathParameters(route: Route): string[] {
 }
 
 export function takesJsonBody(route: Route): boolean {
-  return route.method !== 'GET' && route.method !== 'DELETE' && route.uploadLimit === undefined;
+  if (route.method === 'GET' || route.method === 'DELETE') return false;
+  return route.uploadLimit === undefined && !route.ignoresBody;
 }
 
 /** Spreads an input over the address and the body of its request. */

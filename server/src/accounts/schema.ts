@@ -32,7 +32,6 @@ export const users = pgTable(
     city_key: text().notNull().default(''),
     lat: doublePrecision(),
     lng: doublePrecision(),
-    push_token: text(),
     created_at: instantOfInsert(),
     /** The row stays, emptied, because approved entries still point to it. */
     deleted_at: instant(),
@@ -56,6 +55,8 @@ export const sessions = pgTable(
     id: primaryId(),
     user_id: owner(() => users.id),
     token_hash: text().notNull().unique(),
+    /** Kept with the session, so that a device that signs out gets no more push. */
+    push_token: text(),
     user_agent: text().notNull().default(''),
     created_at: instantOfInsert(),
     last_used_at: instantOfInsert(),

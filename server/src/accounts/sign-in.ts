@@ -1,13 +1,13 @@
-import { randomInt } from 'node:crypto';
-import { type accountRoutes, CODE_DIGITS, CODE_MINUTES, RESEND_SECONDS } from '@shoal/core/contract/accounts';
+import { type accountRoutes, CODE_MINUTES, RESEND_SECONDS } from '@shoal/core/contract/accounts';
 import { ApiError, tooOften } from '@shoal/core/errors';
 import { LIMITS } from '@shoal/core/limits';
 import dayjs from 'dayjs';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { textSignInCode } from '../notices/sms';
 import type { DailyStep, Handler } from '../platform/area';
 import { toMail } from '../platform/mail/letter';
 import { DAY_SECONDS, HOUR_SECONDS, type RateLimit, spend } from '../platform/rate-limit';
-import { keyedHash } from '../platform/secrets';
+import { keyedHash, randomCode } from '../platform/secrets';
 import { enqueue, type Task } from '../platform/tasks/task';
 import type { Settings } from '../settings';
 import { signInCodes } from './schema';
@@ -49,9 +49,10 @@ function liveCodeOf(settings: Settings, email: string, now: Date): SQL | undefin
 /** The code is made here, not by the request, so that the queue never holds one. */
 export const mailCode: Task<{ email: string }> = {
   name: 'mail_sign_in_code',
-  priority: -10,
-  async run({ db, settings, mailer, clock }, { email }) {
-    const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+  lane: 'codes',
+  async run(runtime, { email }) {
+    const { db, settings, mailer, clock } = runtime;
+    const code = randomCode();
     const { rowCount } = await db
       .update(signInCodes)
       .set({ code_hash: codeHash(settings, email, code) })
@@ -61,7 +62,13 @@ export const mailCode: Task<{ email: string }> = {
       `Enter this code to sign in to Shoal. It works once, for ${CODE_MINUTES} minutes.`,
       'If you did not ask for it, you can ignore this mail.',
     ];
-    await mailer.send(toMail({ to: email, subject: 'Your Shoal sign-in code', code, paragraphs }));
+    const [mailed, texted] = await Promise.allSettled([
+      mailer.send(toMail({ to: email, subject: 'Your Shoal sign-in code', code, paragraphs })),
+      textSignInCode(runtime, email, code),
+    ]);
+    // Another try makes another code, which would end the one that the phone got.
+    const reachedPhone = texted.status === 'fulfilled' && texted.value;
+    if (mailed.status === 'rejected' && !reachedPhone) throw mailed.reason;
   },
 };
 

@@ -13,6 +13,7 @@ import { joinStaff } from './staff';
 
 export const mailInvitation: Task<{ id: string }> = {
   name: 'mail_staff_invitation',
+  lane: 'mail',
   async run({ db, mailer, settings }, { id }) {
     const [invitation] = await db
       .select({ email: invitations.email, company: companies.name })

@@ -3,7 +3,9 @@ import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../platform/db/sql';
 import type { Runtime } from '../platform/parts';
 import { userRoom } from '../platform/realtime/io';
-import type { Task } from '../platform/tasks/task';
+import { enqueue, type Task } from '../platform/tasks/task';
+import { queueMails } from './mail';
+import { pushNotices } from './push';
 import { notices } from './schema';
 
 /** Each process alerts its own sockets, so a broadcast costs one message between processes however many it reaches. */
@@ -25,7 +27,10 @@ export function listenForNotices(runtime: Runtime): void {
 
 export const deliverNotices: Task<{ batch: string }> = {
   name: 'deliver_notices',
+  priority: -10,
   async run(runtime, { batch }) {
+    await queueMails(runtime.db, batch);
+    if (runtime.push) await enqueue(runtime.db, pushNotices, { batch }, { key: batch });
     runtime.io.serverSideEmit('notices:written', batch);
     await alertOwnSockets(runtime, batch);
   },

@@ -2,6 +2,8 @@ import type { RequestHandler } from 'express';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { FileStore } from '../files/store';
+import type { PushGateway } from '../notices/push';
+import type { SmsSender } from '../notices/sms';
 import type { Settings } from '../settings';
 import type { Db } from './db/connect';
 import type { Mailer } from './mail/mailer';
@@ -11,6 +13,10 @@ import type { Io } from './realtime/io';
 export interface Parts {
   settings: Settings;
   mailer: Mailer;
+  /** Without it, people are reached by the inbox, live alerts and e-mail. */
+  push?: PushGateway;
+  /** Without it, SMS is not offered. */
+  sms?: SmsSender;
   fileStore: FileStore;
   clock: () => Date;
   log: Logger;

@@ -1,8 +1,13 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
+import { CODE_DIGITS } from '@shoal/core/contract/accounts';
 import type { Settings } from '../settings';
 
 export function randomToken(): string {
   return randomBytes(32).toString('base64url');
+}
+
+export function randomCode(): string {
+  return String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
 }
 
 /** A random token is too long to guess, so its hash needs no key and outlives a change of `APP_SECRET`. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { alertRoutes } from '@shoal/core/contract/notices';
 import { API_PREFIX } from '@shoal/core/contract/route';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import type { Logger } from 'pino';
@@ -37,6 +38,11 @@ export function createApp(runtime: Runtime, areas: Area[]): Express {
   const endpoints = areas.flatMap((area) => area.endpoints);
   const app = express().disable('x-powered-by').disable('etag');
   app.use(requestLog(runtime.log));
+  // One address in a mail serves both: a person opens it in the app, and a mail program posts to it (RFC 8058).
+  app.post(alertRoutes.unsubscribe.path, (request, _, next) => {
+    request.url = API_PREFIX + request.url;
+    next();
+  });
   app.use(API_PREFIX, securityHeaders(runtime.settings.PUBLIC_URL), apiRouter(runtime, endpoints));
   if (runtime.site) app.use(runtime.site);
   return app.use(sendError);

@@ -14,8 +14,8 @@ export interface Letter {
   code?: string;
   paragraphs: string[];
   action?: Link;
-  /** The way to stop mail of this kind. */
-  optOut?: Link;
+  /** The way to stop mail of this kind. With `oneClick`, a POST to its address is enough. */
+  optOut?: Link & { oneClick?: boolean };
 }
 
 function anchor({ label, url }: Link, style: string): string {
@@ -41,8 +41,17 @@ ${optOut ? anchor(optOut, 'color:#a1a1aa;font-size:14px') : ''}
 </html>`;
 }
 
+function headers({ optOut }: Letter): Mail['headers'] {
+  return (
+    optOut && {
+      'List-Unsubscribe': `<${optOut.url}>`,
+      ...(optOut.oneClick && { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' }),
+    }
+  );
+}
+
 export function toMail(letter: Letter): Mail {
   const links = [letter.action, letter.optOut].map((link) => link && `${link.label}: ${link.url}`);
   const text = [letter.code, ...letter.paragraphs, ...links].filter(Boolean).join('\n\n');
-  return { to: letter.to, subject: letter.subject, text, html: html(letter) };
+  return { to: letter.to, subject: letter.subject, text, html: html(letter), headers: headers(letter) };
 }

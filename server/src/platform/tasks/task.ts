@@ -2,9 +2,17 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '../db/connect';
 import type { Runtime } from '../parts';
 
+/** How many jobs of each lane a process runs at once. A lane has workers of its own, so a slow one holds up no other. */
+export const LANES = { work: 4, mail: 2, codes: 4 };
+
+/** Ends a job that would fail in the same way at every try. */
+export class PermanentFailure extends Error {}
+
 /** Work for the job queue. It is tried again until it succeeds, so it must be safe to run twice. */
 export interface Task<Payload> {
   name: string;
+  /** `work` by default. A task that waits on the mail server belongs in `mail`. */
+  lane?: keyof typeof LANES;
   /** Lower runs first. */
   priority?: number;
   /** Also runs by itself at these times, in crontab's notation. */

@@ -1,10 +1,15 @@
-import { Logger as WorkerLogger, run, type Runner, runOnce, type RunnerOptions } from 'graphile-worker';
+import {
+  Logger as WorkerLogger,
+  parseCrontab,
+  run,
+  type Runner,
+  runOnce,
+  type RunnerOptions,
+} from 'graphile-worker';
 import type { Logger } from 'pino';
 import type { Area } from '../area';
 import type { Runtime } from '../parts';
-import type { Task } from './task';
-
-export const WORKER_CONCURRENCY = 4;
+import { LANES, PermanentFailure, type Task } from './task';
 
 export function workerLogger(log: Logger): WorkerLogger {
   return new WorkerLogger(() => (level: string, message) => {
@@ -26,26 +31,41 @@ function tasksOf(areas: Area[]): Task<never>[] {
   return [daily, ...areas.flatMap((area) => area.tasks ?? [])];
 }
 
+async function attempt(runtime: Runtime, task: Task<never>, payload: unknown): Promise<void> {
+  try {
+    await task.run(runtime, payload as never);
+  } catch (error) {
+    if (!(error instanceof PermanentFailure)) throw error;
+    runtime.log.warn({ task: task.name, reason: error.message }, 'gave up a job');
+  }
+}
+
 function options(runtime: Runtime, tasks: Task<never>[]): RunnerOptions {
   return {
     pgPool: runtime.connections,
     logger: workerLogger(runtime.log),
     noHandleSignals: true,
     taskList: Object.fromEntries(
-      tasks.map((task) => [
-        task.name,
-        (payload: unknown): Promise<void> => task.run(runtime, payload as never),
-      ]),
+      tasks.map((task) => [task.name, (payload: unknown): Promise<void> => attempt(runtime, task, payload)]),
     ),
   };
 }
 
-export function startWorker(runtime: Runtime, areas: Area[]): Promise<Runner> {
-  const tasks = tasksOf(areas);
-  const crontab = tasks
-    .flatMap(({ cron, name }) => (cron ? `${cron} ${name} ?max=3&jobKey=${name}` : []))
-    .join('\n');
-  return run({ ...options(runtime, tasks), concurrency: WORKER_CONCURRENCY, crontab });
+export async function startWorker(runtime: Runtime, areas: Area[]): Promise<Pick<Runner, 'stop'>> {
+  const runners = await Promise.all(
+    Object.entries(LANES).map(([lane, concurrency]) => {
+      const tasks = tasksOf(areas).filter((task) => (task.lane ?? 'work') === lane);
+      const crontab = tasks.flatMap(({ cron, name }) =>
+        cron ? `${cron} ${name} ?max=3&jobKey=${name}` : [],
+      );
+      return run({
+        ...options(runtime, tasks),
+        concurrency,
+        parsedCronItems: parseCrontab(crontab.join('\n')),
+      });
+    }),
+  );
+  return { stop: async () => void (await Promise.all(runners.map((runner) => runner.stop()))) };
 }
 
 export function runWaitingJobs(runtime: Runtime, areas: Area[]): Promise<void> {
