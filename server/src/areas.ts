@@ -1,9 +1,11 @@
 import { accountsArea } from './accounts/routes';
+import { applicationsArea } from './applications/routes';
 import { assignmentsArea } from './assignments/routes';
 import { companiesArea } from './companies/routes';
 import { entriesArea } from './entries/routes';
 import { eventsArea } from './events/routes';
 import { filesArea } from './files/routes';
+import { homeArea } from './home/routes';
 import { jobsArea } from './jobs/routes';
 import { messagesArea } from './messages/routes';
 import { newsArea } from './news/routes';
@@ -17,11 +19,13 @@ import { searchArea } from './search/routes';
 
 export const areas: Area[] = [
   accountsArea,
+  applicationsArea,
   assignmentsArea,
   companiesArea,
   entriesArea,
   eventsArea,
   filesArea,
+  homeArea,
   jobsArea,
   messagesArea,
   newsArea,

@@ -11,6 +11,7 @@ import {
   id,
   ids,
   instant,
+  nothing,
   optionalText,
   page,
   paging,
@@ -18,7 +19,7 @@ import {
   wholeNumber,
 } from './fields';
 import type { Routes } from './route';
-import { fit, requiredSkill, requiredSkills } from './skills';
+import { fit, requiredSkill, requiredSkills, skillLevel, skillName } from './skills';
 
 export const job = z.object({
   id,
@@ -69,6 +70,13 @@ const jobFilters = z.object({
   city: city.optional(),
   remote: flag.optional(),
   status: z.enum(JOB_STATUSES).optional().describe('For staff; talent see only open jobs'),
+  applicants: flag.optional().describe('For staff: only jobs with someone at the stage "interested"'),
+  gap_skill: skillName
+    .optional()
+    .describe('For talent: only jobs for which they lack nothing but this skill'),
+  gap_level: skillLevel
+    .optional()
+    .describe('With `gap_skill`: only jobs that need it at this level or lower'),
 });
 export type JobFilters = z.output<typeof jobFilters>;
 
@@ -84,6 +92,13 @@ const jobFields = z.object({
   pool_ids: ids(LIMITS.targetPools),
   contact_id: id.optional().describe('The colleague whom talent write to; by default the author'),
 });
+
+export const jobInput = jobFields.transform(byRule(checkPeriod));
+
+const skillGap = requiredSkill.extend({
+  jobs: z.number().describe('How many open jobs this level of the skill would complete'),
+});
+export type SkillGap = z.output<typeof skillGap>;
 
 export const jobRoutes = {
   list: {
@@ -107,7 +122,15 @@ export const jobRoutes = {
     path: '/jobs',
     summary: 'Write a job as a draft',
     access: 'staff',
-    input: jobFields.transform(byRule(checkPeriod)),
+    input: jobInput,
+    output: job,
+  },
+  update: {
+    method: 'PUT',
+    path: '/jobs/:id',
+    summary: 'Rewrite a job that is not closed',
+    access: 'staff',
+    input: jobFields.extend({ id }).transform(byRule(checkPeriod)),
     output: job,
   },
   publish: {
@@ -117,5 +140,37 @@ export const jobRoutes = {
     access: 'staff',
     input: byId,
     output: job,
+  },
+  close: {
+    method: 'POST',
+    path: '/jobs/:id/close',
+    summary: 'Stop showing a job and hiring for it',
+    access: 'staff',
+    input: byId,
+    output: job,
+  },
+  duplicate: {
+    method: 'POST',
+    path: '/jobs/:id/duplicate',
+    summary: 'Copy a job, without its pipeline, as a new draft',
+    access: 'staff',
+    input: byId,
+    output: job,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/jobs/:id',
+    summary: 'Delete a draft',
+    access: 'staff',
+    input: byId,
+    output: nothing,
+  },
+  skillGaps: {
+    method: 'GET',
+    path: '/me/skill-gaps',
+    summary: 'List each skill or level that is all you lack for some open jobs, most jobs first',
+    access: 'talent',
+    input: z.object(paging),
+    output: page(skillGap),
   },
 } satisfies Routes;

@@ -5,7 +5,8 @@ import { repeatedName } from '../rules/text';
 import { text, wholeNumber } from './fields';
 
 export const skillName = text(80);
-export const skillLevel = wholeNumber(1, 5);
+export const TOP_LEVEL = 5;
+export const skillLevel = wholeNumber(1, TOP_LEVEL);
 
 export function skillList<Skill extends z.ZodType<{ name: string }>>(
   skill: Skill,

@@ -9,7 +9,7 @@ export type Stage = (typeof STAGES)[number];
 export const APPLICATION_STATUSES = ['applied', 'offered', 'hired', 'not_selected'] as const;
 export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 
-const AS_TALENT_SEE_IT: Record<Stage, ApplicationStatus> = {
+export const AS_TALENT_SEE_IT: Record<Stage, ApplicationStatus> = {
   sourced: 'applied',
   interested: 'applied',
   shortlisted: 'applied',

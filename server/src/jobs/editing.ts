@@ -1,51 +1,82 @@
-import type { jobRoutes } from '@shoal/core/contract/jobs';
+import { jobInput, type jobRoutes } from '@shoal/core/contract/jobs';
+import type { Parsed } from '@shoal/core/contract/route';
 import { invalid } from '@shoal/core/errors';
-import { eq } from 'drizzle-orm';
+import { statusAfterEditing } from '@shoal/core/rules/jobs';
+import { and, eq } from 'drizzle-orm';
+import type { Staff } from '../accounts/caller';
+import { users } from '../accounts/schema';
 import type { Handler } from '../platform/area';
+import type { Db } from '../platform/db/connect';
 import { nameColumns } from '../platform/db/match-keys';
 import { only } from '../platform/db/sql';
 import { checkOwnPools } from '../pools/access';
+import { announce } from './announcing';
 import { findOwnJob } from './queries';
 import { jobPools, jobs, jobSkills } from './schema';
 import { searchColumns } from './search-columns';
 
-export const createJob: Handler<typeof jobRoutes.create> = (
-  { db, caller },
-  { skills, pool_ids, ...fields },
-) =>
+type JobInput = Parsed<typeof jobRoutes.create>;
+
+async function checkReferences(tx: Db, caller: Staff, { pool_ids, contact_id }: JobInput): Promise<void> {
+  await checkOwnPools(tx, caller, 'pool_ids', pool_ids);
+  if (
+    contact_id &&
+    !(await tx.$count(users, and(eq(users.id, contact_id), eq(users.company_id, caller.company_id))))
+  ) {
+    throw invalid("Choose a contact from your company's staff.", 'contact_id');
+  }
+}
+
+async function link(tx: Db, job_id: string, { skills, pool_ids }: JobInput): Promise<void> {
+  const skillRows = skills.map(({ name, min_level }, position) => ({
+    job_id,
+    min_level,
+    position,
+    ...nameColumns(name),
+  }));
+  if (skills.length > 0) await tx.insert(jobSkills).values(skillRows);
+  if (pool_ids.length > 0) await tx.insert(jobPools).values(pool_ids.map((pool_id) => ({ job_id, pool_id })));
+}
+
+export const createJob: Handler<typeof jobRoutes.create> = ({ db, caller }, input) =>
   db.transaction(async (tx) => {
-    await checkOwnPools(tx, caller, 'pool_ids', pool_ids);
+    await checkReferences(tx, caller, input);
+    const { pool_ids, contact_id = caller.id, ...fields } = input;
     const job = only(
       await tx
         .insert(jobs)
-        .values({
-          ...fields,
-          ...searchColumns({ ...fields, skills }),
-          skills,
-          company_id: caller.company_id,
-          contact_id: caller.id,
-        })
+        .values({ ...fields, ...searchColumns(input), contact_id, company_id: caller.company_id })
         .returning(),
     );
-    const skillRows = skills.map(({ name, min_level }, position) => ({
-      job_id: job.id,
-      min_level,
-      position,
-      ...nameColumns(name),
-    }));
-    if (skills.length > 0) await tx.insert(jobSkills).values(skillRows);
-    if (pool_ids.length > 0)
-      await tx.insert(jobPools).values(pool_ids.map((pool_id) => ({ job_id: job.id, pool_id })));
-    return { ...job, skills, pool_ids };
+    await link(tx, job.id, input);
+    return { ...job, pool_ids };
   });
 
-export const publishJob: Handler<typeof jobRoutes.publish> = ({ db, caller }, { id }) =>
+export const updateJob: Handler<typeof jobRoutes.update> = ({ db, caller }, { id, ...input }) =>
   db.transaction(async (tx) => {
     const job = await findOwnJob(tx, caller, id, { lock: true });
-    if (job.status === 'open') return job;
-    if (job.status !== 'draft')
-      throw invalid('Only a draft can be published. Duplicate this job to run it again.');
-    if (job.pool_ids.length === 0) throw invalid('Choose at least one pool to publish to.', 'pool_ids');
-    await tx.update(jobs).set({ status: 'open' }).where(eq(jobs.id, id));
-    return { ...job, status: 'open' };
+    const status = statusAfterEditing(job, input);
+    await checkReferences(tx, caller, input);
+    const { pool_ids, ...fields } = input;
+    await tx
+      .update(jobs)
+      .set({ ...fields, ...searchColumns(input), status })
+      .where(eq(jobs.id, id));
+    await tx.delete(jobSkills).where(eq(jobSkills.job_id, id));
+    await tx.delete(jobPools).where(eq(jobPools.job_id, id));
+    await link(tx, id, input);
+    if (status === 'open') await announce(tx, id);
+    return { ...job, ...fields, pool_ids, status };
+  });
+
+export const duplicateJob: Handler<typeof jobRoutes.duplicate> = async (context, { id }) =>
+  // Parsing leaves only what an author writes.
+  createJob(context, jobInput.parse(await findOwnJob(context.db, context.caller, id)));
+
+export const deleteDraft: Handler<typeof jobRoutes.remove> = ({ db, caller }, { id }) =>
+  db.transaction(async (tx) => {
+    const job = await findOwnJob(tx, caller, id, { lock: true });
+    if (job.status !== 'draft') throw invalid('Only a draft can be deleted. Close this job instead.');
+    await tx.delete(jobs).where(eq(jobs.id, id));
+    return {};
   });

@@ -12,6 +12,7 @@ import type { Db } from '../platform/db/connect';
 import { keyset, toPage } from '../platform/db/keyset';
 import { matching, publishedTo } from './queries';
 import { findSeeker, NEEDS_MET, openJobsFor, poolIdsOf, type Seeker } from './seeker';
+import { completedBy } from './skill-gaps';
 
 const COUNTS = Array.from({ length: LIMITS.jobSkills + 1 }, (_, count) => count);
 const skillPoints = COUNTS.map((required) =>
@@ -43,7 +44,7 @@ export async function listJobsByFit(
   const best = (among: SQL): SQL => sql`
     select * from (
       select jobs.id as job_id, jobs.created_at as posted, ${scoreFor(seeker)} as score
-      from ${openJobsFor(seeker, now)} where ${and(among, matching(filters), publishedTo(poolIds))}
+      from ${openJobsFor(seeker, now)} where ${and(among, matching(filters), completedBy(filters), publishedTo(poolIds))}
     ) scored where ${byFit.after(cursor) ?? sql`true`} order by ${ORDER} limit ${limit + 1}`;
   const promising = sql`(jobs.needs && seeker.meets or cardinality(jobs.needs) = 0)`;
   const { rows } = await db.execute<Row>(sql`

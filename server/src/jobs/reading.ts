@@ -26,10 +26,11 @@ import { jobs } from './schema';
 import { findSeeker } from './seeker';
 
 const newestFirst = keyset('desc', jobs.created_at, jobs.id);
+const hasApplicants = sql`exists (select from pipeline_entries where job_id = ${jobs.id} and stage = 'interested')`;
 
 export const listJobs: Handler<typeof jobRoutes.list> = async ({ db, caller, now }, input) => {
   if (caller.role === 'talent') return listJobsByFit(db, caller, input, now);
-  const { status, pool_id, cursor, limit } = input;
+  const { status, pool_id, applicants, cursor, limit } = input;
   const rows = await db
     .select({
       ...listedJobColumns,
@@ -43,6 +44,7 @@ export const listJobs: Handler<typeof jobRoutes.list> = async ({ db, caller, now
         eq(jobs.company_id, caller.company_id),
         status && eq(jobs.status, status),
         pool_id ? publishedTo([pool_id]) : undefined,
+        applicants ? hasApplicants : undefined,
         matching(input),
         newestFirst.after(cursor),
       ),

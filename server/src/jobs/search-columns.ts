@@ -2,8 +2,13 @@ import type { Job } from '@shoal/core/contract/jobs';
 import { matchKey } from '@shoal/core/rules/text';
 import type { jobs } from './schema';
 
-export function needToken(name: string, level: number): string {
+function needToken(name: string, level: number): string {
   return `${level}:${matchKey(name)}`;
+}
+
+/** The needs that someone with this level of a skill meets. */
+export function needsUpTo(name: string, level: number): string[] {
+  return Array.from({ length: level }, (_, index) => needToken(name, index + 1));
 }
 
 /** The columns that a job is found by. They are written whenever the job is. */

@@ -1,3 +1,4 @@
+import { TOP_LEVEL } from '@shoal/core/contract/skills';
 import { found } from '@shoal/core/errors';
 import { dateIn } from '@shoal/core/rules/dates';
 import { type Candidate, isExpired } from '@shoal/core/rules/fit';
@@ -9,9 +10,7 @@ import { rowsOf } from '../platform/db/sql';
 import { poolsOf } from '../pools/access';
 import { candidateColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
-import { needToken } from './search-columns';
-
-const LEVELS = [1, 2, 3, 4, 5];
+import { needsUpTo } from './search-columns';
 
 /** A talent as one who looks for work: their profile, and the companies whose pools they are in. */
 export interface Seeker extends Candidate {
@@ -38,8 +37,8 @@ export function poolIdsOf({ employers }: Seeker): string[] {
 function needsMetBy({ skills, certifications }: Candidate, today: string): string[] {
   const certified = certifications.filter((held) => !isExpired(held, today));
   return [
-    ...skills.flatMap(({ name, level }) => LEVELS.slice(0, level).map((met) => needToken(name, met))),
-    ...certified.flatMap(({ name }) => LEVELS.map((met) => needToken(name, met))),
+    ...skills.flatMap(({ name, level }) => needsUpTo(name, level)),
+    ...certified.flatMap(({ name }) => needsUpTo(name, TOP_LEVEL)),
   ];
 }
 
