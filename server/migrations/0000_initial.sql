@@ -498,8 +498,10 @@ CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id") WHER
 CREATE INDEX "cities_by_prefix" ON "users" USING btree (city_key collate "C");--> statement-breakpoint
 CREATE INDEX "users_name_words_index" ON "users" USING gin (array_to_tsvector(array_remove(regexp_split_to_array(name_key, '[ -]'), '')));--> statement-breakpoint
 CREATE INDEX "assignments_company_id_end_date_id_index" ON "assignments" USING btree ("company_id","end_date","id");--> statement-breakpoint
-CREATE INDEX "assignments_job_id_index" ON "assignments" USING btree ("job_id");--> statement-breakpoint
-CREATE INDEX "assignments_approver_id_index" ON "assignments" USING btree ("approver_id");--> statement-breakpoint
+CREATE INDEX "assignments_job_id_end_date_id_index" ON "assignments" USING btree ("job_id","end_date","id");--> statement-breakpoint
+CREATE INDEX "assignments_approver_id_end_date_id_index" ON "assignments" USING btree ("approver_id","end_date","id");--> statement-breakpoint
+CREATE INDEX "assignments_start_date_index" ON "assignments" USING btree ("start_date");--> statement-breakpoint
+CREATE INDEX "assignments_time_zone_end_date_index" ON "assignments" USING btree ("time_zone","end_date");--> statement-breakpoint
 CREATE INDEX "deleted_entries_assignment_id_index" ON "deleted_entries" USING btree ("assignment_id");--> statement-breakpoint
 CREATE INDEX "entry_history_time_entry_id_index" ON "entry_history" USING btree ("time_entry_id") WHERE time_entry_id is not null;--> statement-breakpoint
 CREATE INDEX "entry_history_expense_id_index" ON "entry_history" USING btree ("expense_id") WHERE expense_id is not null;--> statement-breakpoint

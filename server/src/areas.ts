@@ -15,6 +15,7 @@ import { pipelineArea } from './pipeline/routes';
 import type { Area } from './platform/area';
 import { poolsArea } from './pools/routes';
 import { profilesArea } from './profiles/routes';
+import { redeploymentArea } from './redeployment/routes';
 import { searchArea } from './search/routes';
 
 export const areas: Area[] = [
@@ -34,5 +35,6 @@ export const areas: Area[] = [
   pipelineArea,
   poolsArea,
   profilesArea,
+  redeploymentArea,
   searchArea,
 ];

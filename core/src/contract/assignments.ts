@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { ASSIGNMENT_STATUSES } from '../rules/assignments';
-import { byId, date, decimal, id, page, paging, timeZone, typedNumber } from './fields';
+import { ASSIGNMENT_STATUSES, END_CHANGES } from '../rules/assignments';
+import { byId, date, decimal, id, ids, optionalText, page, paging, timeZone, typedNumber } from './fields';
 import { currency } from './money';
 import { datedRate, overtime } from './pay-terms';
 import type { Routes } from './route';
@@ -38,13 +38,27 @@ export const assignmentTerms = z.object({
   time_zone: timeZone.optional(),
 });
 
+export const assignmentChanges = assignmentTerms.pick({
+  start_date: true,
+  end_date: true,
+  approver_id: true,
+});
+
 export const assignmentRoutes = {
   list: {
     method: 'GET',
     path: '/assignments',
-    summary: "List your own assignments or your company's, the latest end first",
+    summary:
+      "List your own assignments or your company's, the latest end first or, of those that have not ended, the next",
     access: 'any-role',
-    input: z.object(paging),
+    input: z.object({
+      status: z.enum(ASSIGNMENT_STATUSES).optional(),
+      job_id: id.optional(),
+      approver_id: id.optional(),
+      talent_id: id.optional(),
+      q: optionalText(100).optional().describe("Part of the talent's name"),
+      ...paging,
+    }),
     output: page(assignment),
   },
   get: {
@@ -54,5 +68,29 @@ export const assignmentRoutes = {
     access: 'any-role',
     input: byId,
     output: assignment,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/assignments/:id',
+    summary: "Change an assignment's dates or approver",
+    access: 'staff',
+    input: assignmentChanges.partial().extend({ id }),
+    output: assignment,
+  },
+  changeEnds: {
+    method: 'POST',
+    path: '/assignments/ends',
+    summary: 'Extend many assignments to a date, or end them by it; if one is refused, none changes',
+    access: 'staff',
+    input: z.object({ assignment_ids: ids().min(1), change: z.enum(END_CHANGES), end_date: date }),
+    output: z.object({ changed: z.number() }),
+  },
+  overlaps: {
+    method: 'POST',
+    path: '/assignments/overlaps',
+    summary: 'List the assignments that these people have with your company on any of these days',
+    access: 'staff',
+    input: z.object({ talent_ids: ids(), start_date: date, end_date: date, ...paging }),
+    output: page(assignment),
   },
 } satisfies Routes;

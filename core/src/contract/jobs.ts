@@ -38,7 +38,7 @@ export const job = z.object({
 });
 export type Job = z.output<typeof job>;
 
-const funnel = z.record(z.enum(STAGES), z.number());
+export const funnel = z.record(z.enum(STAGES), z.number());
 export type Funnel = z.output<typeof funnel>;
 
 const forItsReader = {

@@ -1,4 +1,4 @@
-import { invalid, stale } from '../errors';
+import { type ApiError, invalid, stale } from '../errors';
 
 export const JOB_STATUSES = ['draft', 'open', 'filled', 'closed'] as const;
 export type JobStatus = (typeof JOB_STATUSES)[number];
@@ -30,8 +30,15 @@ export function stageAfterInterest(stage: Stage): Stage {
   return stage === 'sourced' ? 'interested' : stage;
 }
 
-export function checkMove(current: Stage, move: { from_stage: Stage; stage: Stage }): void {
-  if (current !== move.from_stage) throw stale('Someone else has moved this card.');
+/** Reaching one of these stages shows the entry to its talent, for good. */
+export function isKnownAt(stage: Stage): boolean {
+  return stage === 'offered' || stage === 'hired';
+}
+
+export const movedBySomeoneElse = (): ApiError => stale('Someone else has moved this card.');
+
+export function checkMove(current: Stage, move: { from_stage: Stage | undefined; stage: Stage }): void {
+  if (current !== move.from_stage) throw movedBySomeoneElse();
   if (move.stage === 'hired') throw invalid('To hire someone, create their assignment.', 'stage');
   if (current === 'hired') throw invalid('Undo the hire before moving this card.', 'stage');
 }

@@ -15,3 +15,8 @@ export function nameMatches(typed: string): SQL {
   const prefixes = words.map((word) => `'${word.replace(/['\\]/g, '$&$&')}':*`).join(' & ');
   return sql`array_to_tsvector(array_remove(regexp_split_to_array(${users.name_key}, '[ -]'), '')) @@ ${prefixes}::tsquery`;
 }
+
+/** `nameMatches` as an optional filter, for a query that does not join `users`. */
+export function isNamed(userId: SQLWrapper, typed: string | undefined): SQL | undefined {
+  return typed ? sql`${userId} in (select id from users where ${nameMatches(typed)})` : undefined;
+}

@@ -8,7 +8,8 @@ import { nameOf } from '../accounts/queries';
 import { companies } from '../companies/schema';
 import { jobs } from '../jobs/schema';
 import type { Db } from '../platform/db/connect';
-import { keyset, toPage } from '../platform/db/keyset';
+import { type Keyset, keyset, toPage } from '../platform/db/keyset';
+import { isAnyOf } from '../platform/db/sql';
 import { assignments } from './schema';
 
 export function assignmentVisibleTo(caller: Talent | Staff): SQL {
@@ -18,12 +19,14 @@ export function assignmentVisibleTo(caller: Talent | Staff): SQL {
 }
 
 const latestEndFirst = keyset('desc', assignments.end_date, assignments.id);
+export const nextEndFirst = keyset('asc', assignments.end_date, assignments.id);
 
 export async function pageOfAssignments(
   db: Db,
   where: SQL | undefined,
   { cursor, limit }: { cursor?: string | null; limit: number },
   now: Date,
+  { position, order, after }: Keyset = latestEndFirst,
 ): Promise<Page<Assignment>> {
   const rows = await db
     .select({
@@ -33,13 +36,13 @@ export async function pageOfAssignments(
       week_starts_on: companies.week_starts_on,
       talent_name: nameOf(assignments.talent_id),
       approver_name: nameOf(assignments.approver_id),
-      position: latestEndFirst.position,
+      position,
     })
     .from(assignments)
     .innerJoin(jobs, eq(jobs.id, assignments.job_id))
     .innerJoin(companies, eq(companies.id, assignments.company_id))
-    .where(and(where, latestEndFirst.after(cursor)))
-    .orderBy(...latestEndFirst.order)
+    .where(and(where, after(cursor)))
+    .orderBy(...order)
     .limit(limit + 1);
   const withStatus = rows.map((row) => ({ ...row, status: assignmentStatus(row, now) }));
   return toPage(withStatus, limit);
@@ -58,6 +61,11 @@ export async function findAssignment(
     now,
   );
   return found(items[0], 'assignment');
+}
+
+/** With no access check: for ids that the caller has just locked or made. */
+export async function findAssignments(db: Db, ids: string[], now: Date): Promise<Assignment[]> {
+  return (await pageOfAssignments(db, isAnyOf(assignments.id, ids), { limit: ids.length }, now)).items;
 }
 
 /** Whatever changes an assignment's entries or dates takes this lock first, so that rules over several rows hold. */

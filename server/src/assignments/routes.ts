@@ -1,7 +1,16 @@
 import { assignmentRoutes } from '@shoal/core/contract/assignments';
 import { type Area, implement } from '../platform/area';
-import { listAssignments, readAssignment } from './reading';
+import { changeEnds, updateAssignment } from './changing';
+import { announceStartsAndEnds } from './daily';
+import { listAssignments, listOverlaps, readAssignment } from './reading';
 
 export const assignmentsArea: Area = {
-  endpoints: implement(assignmentRoutes, { list: listAssignments, get: readAssignment }),
+  endpoints: implement(assignmentRoutes, {
+    list: listAssignments,
+    get: readAssignment,
+    update: updateAssignment,
+    changeEnds,
+    overlaps: listOverlaps,
+  }),
+  daily: [announceStartsAndEnds],
 };

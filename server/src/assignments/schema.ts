@@ -27,8 +27,10 @@ export const assignments = pgTable(
   (table) => [
     unique().on(table.talent_id, table.job_id),
     index().on(table.company_id, table.end_date, table.id),
-    index().on(table.job_id),
-    index().on(table.approver_id),
+    index().on(table.job_id, table.end_date, table.id),
+    index().on(table.approver_id, table.end_date, table.id),
+    index().on(table.start_date),
+    index().on(table.time_zone, table.end_date),
     check('dates_in_order', sql`start_date <= end_date`),
   ],
 );

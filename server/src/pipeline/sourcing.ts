@@ -9,6 +9,7 @@ import { isAnyOf, only } from '../platform/db/sql';
 import { profileVisibleTo } from '../profiles/access';
 import { profiles } from '../profiles/schema';
 import { type Move, recordMoves } from './history';
+import { cardsWhere } from './queries';
 import { pipelineEntries } from './schema';
 
 /** Returns how many of the people were new to the pipeline. */
@@ -37,7 +38,7 @@ export const addToPipeline: Handler<typeof pipelineRoutes.add> = ({ db, caller, 
   db.transaction(async (tx) => {
     await source(tx, caller, id, [talent_id], now);
     const ofPerson = and(eq(pipelineEntries.job_id, id), eq(pipelineEntries.talent_id, talent_id));
-    return only(await tx.select().from(pipelineEntries).where(ofPerson));
+    return only(await cardsWhere(tx, caller, ofPerson, now));
   });
 
 export const addManyToPipeline: Handler<typeof pipelineRoutes.addMany> = (

@@ -1,0 +1,25 @@
+import { dateIn } from '@shoal/core/rules/dates';
+import { type SQL, sql } from 'drizzle-orm';
+import type { Db } from '../platform/db/connect';
+import { assignments } from './schema';
+
+/**
+ * Today's date in each zone that an assignment has. It is worked out here and not with `at time zone`, because
+ * PostgreSQL may lack a name that devices send, such as Asia/Calcutta, and one such row would fail the whole query.
+ */
+export async function todayByZone(db: Db, now: Date): Promise<Record<string, string>> {
+  // Hops along the index from one zone to the next, where `distinct` would read every row.
+  const { rows } = await db.execute<{ name: string }>(sql`
+    with recursive zones(name) as (
+      select min(time_zone) from assignments
+      union all
+      select (select min(time_zone) from assignments where time_zone > name) from zones where name is not null
+    )
+    select name from zones where name is not null`);
+  return Object.fromEntries(rows.map(({ name }) => [name, dateIn(name, now)]));
+}
+
+/** For a query on `assignments`: today's date in each row's own zone. */
+export async function ownToday(db: Db, now: Date): Promise<SQL<string>> {
+  return sql`(${JSON.stringify(await todayByZone(db, now))}::jsonb ->> ${assignments.time_zone})::date`;
+}

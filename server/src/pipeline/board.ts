@@ -1,0 +1,53 @@
+import type { pipelineRoutes } from '@shoal/core/contract/pipeline';
+import { dateIn } from '@shoal/core/rules/dates';
+import { type Stage, STAGES } from '@shoal/core/rules/stages';
+import { and, count, eq, type SQL } from 'drizzle-orm';
+import { isNamed } from '../accounts/queries';
+import { users } from '../accounts/schema';
+import { findOwnJob } from '../jobs/queries';
+import type { Handler } from '../platform/area';
+import { keyset, toPage } from '../platform/db/keyset';
+import { profiles } from '../profiles/schema';
+import { workedWithUs } from '../profiles/work-record';
+import { cardColumns, findCard, scoreCard } from './queries';
+import { pipelineEntries } from './schema';
+
+const { job_id, talent_id, stage, updated_at } = pipelineEntries;
+
+// Both follow the one index, so the whole pipeline comes a stage at a time.
+const inColumn = keyset('desc', updated_at, pipelineEntries.id);
+const acrossColumns = keyset('desc', stage, updated_at, pipelineEntries.id);
+
+function onBoard({ id, q }: { id: string; q?: string }): SQL | undefined {
+  return and(eq(job_id, id), isNamed(talent_id, q));
+}
+
+export const listCards: Handler<typeof pipelineRoutes.list> = async ({ db, caller, now }, input) => {
+  const job = await findOwnJob(db, caller, input.id);
+  const { position, order, after } = input.stage ? inColumn : acrossColumns;
+  const rows = await db
+    .select({ ...cardColumns, worked_with_us: workedWithUs(caller.company_id, users.id), position })
+    .from(pipelineEntries)
+    .innerJoin(users, eq(users.id, talent_id))
+    .leftJoin(profiles, eq(profiles.user_id, talent_id))
+    .where(and(onBoard(input), input.stage && eq(stage, input.stage), after(input.cursor)))
+    .orderBy(...order)
+    .limit(input.limit + 1);
+  const today = dateIn(caller.company_zone, now);
+  const cards = rows.map((row) => ({ ...row, ...scoreCard(row, job, today) }));
+  return toPage(cards, input.limit);
+};
+
+export const countCards: Handler<typeof pipelineRoutes.counts> = async ({ db, caller }, input) => {
+  await findOwnJob(db, caller, input.id);
+  const rows = await db
+    .select({ stage, cards: count() })
+    .from(pipelineEntries)
+    .where(onBoard(input))
+    .groupBy(stage);
+  const counts = STAGES.map((name) => [name, rows.find((row) => row.stage === name)?.cards ?? 0]);
+  return Object.fromEntries(counts) as Record<Stage, number>;
+};
+
+export const readCard: Handler<typeof pipelineRoutes.get> = ({ db, caller, now }, { id }) =>
+  findCard(db, caller, id, now);

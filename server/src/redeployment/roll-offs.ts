@@ -1,0 +1,103 @@
+import type { redeploymentRoutes } from '@shoal/core/contract/redeployment';
+import { addDays, dateIn } from '@shoal/core/rules/dates';
+import { PLACED_AGAIN_DAYS, ROLL_OFF_DAYS } from '@shoal/core/rules/redeployment';
+import type { Stage } from '@shoal/core/rules/stages';
+import { and, between, countDistinct, eq, not, type SQL, sql } from 'drizzle-orm';
+import type { Staff } from '../accounts/caller';
+import { users } from '../accounts/schema';
+import { assignmentVisibleTo, nextEndFirst } from '../assignments/queries';
+import { assignments } from '../assignments/schema';
+import { ownToday } from '../assignments/zones';
+import type { Handler } from '../platform/area';
+import { toPage } from '../platform/db/keyset';
+import { only, rowsOf, subquery } from '../platform/db/sql';
+import { candidateColumns } from '../profiles/queries';
+import { profiles } from '../profiles/schema';
+import { openJobMatcher } from './open-jobs';
+
+const { id, company_id, job_id, talent_id, end_date } = assignments;
+
+// Of two that end on one day, the id picks which counts as the later, so that nobody is listed twice.
+const isFollowed = sql`exists (
+  select from assignments later
+  where later.talent_id = ${talent_id} and later.company_id = ${company_id}
+    and (later.end_date, later.id) > (${end_date}, ${id}))`;
+
+const isOutlasted = sql`exists (
+  select from assignments later
+  where later.talent_id = ${talent_id} and later.company_id = ${company_id} and later.end_date > ${end_date})`;
+
+/** The company's assignments that end from `first` to `last` days after their own today. */
+function ending(caller: Staff, [first, last]: [number, number], today: SQL, now: Date): SQL | undefined {
+  // No zone is more than a day from UTC, which gives the index its bounds.
+  const inUtc = dateIn('UTC', now);
+  return and(
+    assignmentVisibleTo(caller),
+    between(end_date, addDays(inUtc, first - 1), addDays(inUtc, last + 1)),
+    sql`${end_date} - ${today} between ${first} and ${last}`,
+  );
+}
+
+function rollingOff(caller: Staff, today: SQL, now: Date): SQL | undefined {
+  const hasProfile = sql`exists (select from profiles kept where kept.user_id = ${talent_id})`;
+  return and(ending(caller, [0, ROLL_OFF_DAYS], today, now), not(isFollowed), hasProfile);
+}
+
+export const listRollOffs: Handler<typeof redeploymentRoutes.list> = async (
+  { db, caller, now },
+  { cursor, limit },
+) => {
+  const today = await ownToday(db, now);
+  const people = db
+    .select({
+      ...candidateColumns,
+      assignment_id: id,
+      talent_id,
+      talent_name: users.display_name,
+      job_title: subquery<string>(sql`select title from jobs where jobs.id = ${job_id}`),
+      end_date,
+      days_left: sql<number>`${end_date} - ${today}`,
+      available_from: sql<string>`(${end_date} + 1)::text`,
+      pipelines: rowsOf<{ job_id: string; stage: Stage }>(
+        sql`select job_id, stage from pipeline_entries entry where entry.talent_id = ${talent_id}`,
+      ),
+      position: nextEndFirst.position,
+    })
+    .from(assignments)
+    .innerJoin(users, eq(users.id, talent_id))
+    .innerJoin(profiles, eq(profiles.user_id, talent_id))
+    .where(and(rollingOff(caller, today, now), nextEndFirst.after(cursor)))
+    .orderBy(...nextEndFirst.order)
+    .limit(limit + 1);
+  const [rows, bestJobs] = await Promise.all([people, openJobMatcher(db, caller.company_id)]);
+
+  const companyToday = dateIn(caller.company_zone, now);
+  const rollOffs = rows.map(({ pipelines, ...person }) => {
+    const hiredFor = pipelines.filter(({ stage }) => stage === 'hired').map((entry) => entry.job_id);
+    const jobs = bestJobs(person, companyToday, hiredFor).map((job) => ({
+      ...job,
+      stage: pipelines.find((entry) => entry.job_id === job.id)?.stage ?? null,
+    }));
+    return { ...person, jobs };
+  });
+  return toPage(rollOffs, limit);
+};
+
+export const summariseRedeployment: Handler<typeof redeploymentRoutes.summary> = async ({
+  db,
+  caller,
+  now,
+}) => {
+  const today = await ownToday(db, now);
+  const [rolling_off, lately] = await Promise.all([
+    db.$count(assignments, rollingOff(caller, today, now)),
+    db
+      .select({
+        finished: countDistinct(talent_id),
+        placed_again: sql<number>`(count(distinct ${talent_id}) filter (where ${isOutlasted}))::int`,
+      })
+      .from(assignments)
+      .where(ending(caller, [-PLACED_AGAIN_DAYS, -1], today, now)),
+  ]);
+  return { rolling_off, ...only(lately) };
+};
