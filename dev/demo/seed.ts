@@ -1,13 +1,15 @@
 import { sessions } from '@shoal/server/accounts/schema';
 import type { RunningServer } from '@shoal/server/server';
 import { gatherCast } from './cast';
+import { logWork } from './entries';
 import { hireCrew, publishJobs } from './jobs';
 
 /** Invented companies and people, dated from today. */
 export async function seedDemo(server: RunningServer): Promise<void> {
   const cast = await gatherCast(server);
 
-  await hireCrew(cast);
+  const crew = await hireCrew(cast);
+  await logWork(cast, crew);
 
   await publishJobs(cast);
 

@@ -100,6 +100,7 @@ CREATE TABLE "entry_history" (
 	"actor_id" uuid NOT NULL,
 	"at" timestamp with time zone NOT NULL,
 	"detail" text,
+	"changes" jsonb,
 	CONSTRAINT "about_one_entry" CHECK (num_nonnulls(time_entry_id, expense_id) = 1)
 );
 --> statement-breakpoint

@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { invalid } from '../errors';
+import { forbidden, invalid } from '../errors';
+import type { Role } from './access';
 import { sum } from './decimals';
 import { HOURS_IN_A_DAY } from './hours';
 import { type Money, parseAmount } from './money';
@@ -30,6 +31,67 @@ export function dateOf(entry: { work_date: string } | { spent_on: string }): str
 
 export function isEditable(status: EntryStatus): boolean {
   return status === 'draft' || status === 'rejected';
+}
+
+interface Authored {
+  status: EntryStatus;
+  entered_by: string;
+}
+
+interface Editor {
+  id: string;
+  role: Role | null;
+}
+
+/** What staff enter is never a draft, so they may correct it until it is approved. */
+export function mayEdit(entry: Authored, editor: Editor): boolean {
+  if (editor.role === 'talent') return isEditable(entry.status);
+  return entry.entered_by === editor.id && entry.status !== 'approved';
+}
+
+export function checkMayEdit(entry: Authored, editor: Editor): void {
+  if (mayEdit(entry, editor)) return;
+  if (editor.role !== 'talent' && entry.entered_by !== editor.id) {
+    throw forbidden('You can change only the entries that you entered.');
+  }
+  throw invalid(
+    entry.status === 'approved'
+      ? 'This entry is approved, so it cannot be changed.'
+      : 'This entry is waiting for approval. Recall its week to change it.',
+  );
+}
+
+/** The status of an entry that has just been made or changed. */
+export function statusAfterSaving(role: Role): EntryStatus {
+  return role === 'talent' ? 'draft' : 'submitted';
+}
+
+export const EDITABLE_FIELDS = [
+  'work_date',
+  'hours',
+  'spent_on',
+  'amount',
+  'currency',
+  'category',
+  'receipt_url',
+  'note',
+] as const;
+export type EditableField = (typeof EDITABLE_FIELDS)[number];
+
+type FieldValues = Partial<Record<EditableField, string | null>>;
+
+export interface FieldChange {
+  field: EditableField;
+  from: string | null;
+  to: string | null;
+}
+
+export function changesBetween(before: FieldValues, after: FieldValues): FieldChange[] {
+  return EDITABLE_FIELDS.map((field) => ({
+    field,
+    from: before[field] ?? null,
+    to: after[field] ?? null,
+  })).filter(({ from, to }) => from !== to);
 }
 
 export function checkEntryDate(
@@ -70,4 +132,27 @@ export function checkReceipt(expense: Money, hasReceipt: boolean, assignmentCurr
 
 export function checkAmount<T extends { amount: string | number; currency: string }>(expense: T): T & Money {
   return { ...expense, amount: parseAmount(expense.amount, expense.currency, 'amount') };
+}
+
+interface Circumstances {
+  assignment: { start_date: string; end_date: string; currency: string };
+  /** In the zone of the device. */
+  today: string;
+  /** The day's other hours on the same assignment. */
+  sameDay: readonly { hours: string; status: EntryStatus }[];
+  hasReceipt: boolean;
+}
+
+/** Every rule that an entry must meet besides those of its single fields. */
+export function checkEntry(
+  entry: { work_date: string; hours: string } | ({ spent_on: string } & Money),
+  { assignment, today, sameDay, hasReceipt }: Circumstances,
+): void {
+  if ('hours' in entry) {
+    checkEntryDate(entry.work_date, 'work_date', assignment, today);
+    checkDayTotal(entry.hours, sameDay);
+  } else {
+    checkEntryDate(entry.spent_on, 'spent_on', assignment, today);
+    checkReceipt(entry, hasReceipt, assignment.currency);
+  }
 }

@@ -1,9 +1,32 @@
 import { entryRoutes } from '@shoal/core/contract/entries';
 import { type Area, implement } from '../platform/area';
 import { addExpense, addTime } from './capture';
+import { changeExpense, changeTime, deleteExpense, deleteTime } from './editing';
+import { historyOf } from './history';
 import { listExpenses, listTime } from './reading';
-import { submitWeek } from './weeks';
+import { replayExpense, replayTime } from './repeats';
+import { entryHistory, expenses, timeEntries } from './schema';
+import { recallWeek, submitWeek } from './weeks';
 
 export const entriesArea: Area = {
-  endpoints: implement(entryRoutes, { listTime, listExpenses, addTime, addExpense, submitWeek }),
+  endpoints: [
+    ...implement(
+      entryRoutes,
+      {
+        listTime,
+        listExpenses,
+        addTime,
+        addExpense,
+        changeTime,
+        changeExpense,
+        deleteTime,
+        deleteExpense,
+        timeHistory: historyOf(timeEntries, entryHistory.time_entry_id),
+        expenseHistory: historyOf(expenses, entryHistory.expense_id),
+        submitWeek,
+        recallWeek,
+      },
+      { addTime: replayTime, addExpense: replayExpense },
+    ),
+  ],
 };

@@ -1,5 +1,10 @@
 import type { Entry } from '@shoal/core/contract/entries';
-import { ENTRY_ACTIONS, ENTRY_STATUSES, EXPENSE_CATEGORIES } from '@shoal/core/rules/entries';
+import {
+  ENTRY_ACTIONS,
+  ENTRY_STATUSES,
+  EXPENSE_CATEGORIES,
+  type FieldChange,
+} from '@shoal/core/rules/entries';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -83,8 +88,9 @@ export const entryHistory = pgTable(
     action: entryAction().notNull(),
     actor_id: uuid().notNull(),
     at: instant().notNull(),
-    /** The reason for a decision, or what a change was. */
+    /** The reason for a rejection or an undo. */
     detail: text(),
+    changes: jsonb().$type<FieldChange[]>(),
   },
   (table) => [
     index()

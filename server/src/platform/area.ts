@@ -32,9 +32,16 @@ export type Result<R extends Route> = R['output'] extends z.ZodType ? z.input<R[
 /** Runs once the caller's role is checked and the input is parsed. */
 export type Handler<R extends Route> = (context: Context<R>, input: Parsed<R>) => Promise<Result<R>>;
 
+/**
+ * Asked when a request is refused, with its fields unparsed. It gives the result if the request only repeats one that
+ * was carried out before, so that a retry succeeds whatever has changed since.
+ */
+export type Replay<R extends Route> = (context: Context<R>, fields: object) => Promise<Result<R> | undefined>;
+
 export interface Endpoint {
   route: Route;
   handle: (context: Context, input: object) => Promise<unknown>;
+  replay?: Endpoint['handle'];
 }
 
 /** A step of the daily job. It may run at any time, any number of times, and in two processes at once. */
@@ -53,9 +60,11 @@ export interface Area {
 export function implement<R extends Routes>(
   routes: R,
   handlers: { [Name in keyof R]: Handler<R[Name]> },
+  replays: { [Name in keyof R]?: Replay<R[Name]> } = {},
 ): Endpoint[] {
   return Object.entries(routes).map(([name, route]) => ({
     route,
     handle: handlers[name] as Endpoint['handle'],
+    replay: replays[name] as Endpoint['replay'],
   }));
 }

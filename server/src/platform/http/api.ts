@@ -1,12 +1,12 @@
 import { pipeline } from 'node:stream/promises';
 import { parseInput } from '@shoal/core/contract/parse';
 import { isDownload, type Route, takesJsonBody } from '@shoal/core/contract/route';
-import { notFound } from '@shoal/core/errors';
+import { ApiError, notFound } from '@shoal/core/errors';
 import { checkAccess } from '@shoal/core/rules/access';
 import { isTimeZone } from '@shoal/core/rules/dates';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import { findCaller } from '../../accounts/caller';
-import type { Endpoint, FileReply } from '../area';
+import type { Context, Endpoint, FileReply } from '../area';
 import type { Runtime } from '../parts';
 import { readJson, readUpload } from './body';
 
@@ -20,28 +20,36 @@ async function sendFile(response: Response, file: FileReply, contentType: string
   else await pipeline(file.body, response);
 }
 
+async function run({ route, handle, replay }: Endpoint, context: Context, fields: object): Promise<unknown> {
+  try {
+    return await handle(context, parseInput(route, fields));
+  } catch (error) {
+    const earlier = error instanceof ApiError ? await replay?.(context, fields) : undefined;
+    if (earlier === undefined) throw error;
+    return earlier;
+  }
+}
+
 /** The caller is checked before the body is read, so a stranger cannot make the server hold an upload. */
-function serve(runtime: Runtime, { route, handle }: Endpoint): RequestHandler {
+function serve(runtime: Runtime, endpoint: Endpoint): RequestHandler {
+  const { route } = endpoint;
   return async (request, response) => {
     const now = runtime.clock();
     const caller = route.access === 'anyone' ? null : await findCaller(runtime.db, bearerToken(request), now);
     checkAccess(route.access, caller);
 
     const fields = takesJsonBody(route) ? await readJson(request, response) : request.query;
-    const input = parseInput(route, { ...fields, ...request.params });
     const zone = request.get('Time-Zone');
-    const result = await handle(
-      {
-        ...runtime,
-        caller,
-        now,
-        deviceZone: zone && isTimeZone(zone) ? zone : undefined,
-        userAgent: request.get('User-Agent') ?? '',
-        networkAddress: request.ip ?? '',
-        upload: route.uploadLimit && (await readUpload(request, response, route.uploadLimit)),
-      },
-      input,
-    );
+    const context = {
+      ...runtime,
+      caller,
+      now,
+      deviceZone: zone && isTimeZone(zone) ? zone : undefined,
+      userAgent: request.get('User-Agent') ?? '',
+      networkAddress: request.ip ?? '',
+      upload: route.uploadLimit && (await readUpload(request, response, route.uploadLimit)),
+    };
+    const result = await run(endpoint, context, { ...fields, ...request.params });
 
     response.set('Cache-Control', 'no-store');
     if (isDownload(route.output)) await sendFile(response, result as FileReply, route.output.contentType);

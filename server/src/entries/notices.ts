@@ -1,0 +1,64 @@
+import type { Assignment } from '@shoal/core/contract/assignments';
+import type { Entry, Expense, TimeEntry } from '@shoal/core/contract/entries';
+import { spellDate } from '@shoal/core/rules/dates';
+import { sum } from '@shoal/core/rules/decimals';
+import { dateOf } from '@shoal/core/rules/entries';
+import { totalsByCurrency } from '@shoal/core/rules/money';
+import type { Staff, Talent } from '../accounts/caller';
+import { notify } from '../notices/notify';
+import type { Db } from '../platform/db/connect';
+
+/** "7.5 hours and 18.40 EUR in expenses". */
+function summary(entries: Entry[]): string {
+  const time = entries.filter((entry): entry is TimeEntry => 'hours' in entry);
+  const hours = sum(time.map((entry) => entry.hours));
+  const spent = totalsByCurrency(entries.filter((entry): entry is Expense => 'amount' in entry));
+  return [
+    hours.gt(0) && `${hours.toString()} ${hours.eq(1) ? 'hour' : 'hours'}`,
+    spent.length > 0 &&
+      `${spent.map(({ amount, currency }) => `${amount} ${currency}`).join(' + ')} in expenses`,
+  ]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+/** The talent hears of whatever staff do in their timesheet. */
+export async function tellTalent(
+  tx: Db,
+  caller: Talent | Staff,
+  { talent_id }: { talent_id: string },
+  deed: 'entered' | 'corrected' | 'deleted',
+  entry: Entry,
+): Promise<void> {
+  if (caller.role === 'talent') return;
+  await notify(tx, [
+    {
+      user_id: talent_id,
+      about_user_id: caller.id,
+      topic: 'entries',
+      title: `${caller.display_name} ${deed} ${'hours' in entry ? 'hours' : 'an expense'} for you`,
+      body: `${summary([entry])} on ${spellDate(dateOf(entry))}.`,
+      link: `/work?assignment=${entry.assignment_id}&week=${dateOf(entry)}`,
+    },
+  ]);
+}
+
+export async function tellApprover(
+  tx: Db,
+  assignment: Assignment,
+  deed: 'submitted' | 'recalled',
+  weekStart: string,
+  entries: Entry[],
+): Promise<void> {
+  await notify(tx, [
+    {
+      user_id: assignment.approver_id,
+      about_user_id: assignment.talent_id,
+      topic: 'entries',
+      title: `${assignment.talent_name} ${deed} a week`,
+      body: `${summary(entries)} on ${assignment.job_title}, in the week of ${spellDate(weekStart)}.`,
+      link: '/approvals',
+      needs_action: deed === 'submitted',
+    },
+  ]);
+}
