@@ -46,6 +46,17 @@ CREATE TABLE "users" (
 	CONSTRAINT "only_staff_have_a_company" CHECK ((company_id is not null) = coalesce(role <> 'talent', false))
 );
 --> statement-breakpoint
+CREATE TABLE "substitutes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"approver_id" uuid NOT NULL,
+	"substitute_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	CONSTRAINT "substitute_dates_in_order" CHECK (start_date <= end_date),
+	CONSTRAINT "substitute_is_another" CHECK (approver_id <> substitute_id)
+);
+--> statement-breakpoint
 CREATE TABLE "assignments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -117,12 +128,14 @@ CREATE TABLE "expenses" (
 	"submitted_at" timestamp with time zone,
 	"decided_at" timestamp with time zone,
 	"decided_by" uuid,
+	"pay_run_id" uuid,
 	"spent_on" date NOT NULL,
 	"amount" numeric NOT NULL,
 	"currency" text NOT NULL,
 	"category" "expense_category" NOT NULL,
 	"receipt_url" text,
 	CONSTRAINT "expenses_entered_by_client_id_unique" UNIQUE("entered_by","client_id"),
+	CONSTRAINT "paid_only_if_approved" CHECK (pay_run_id is null or status = 'approved'),
 	CONSTRAINT "amount_in_range" CHECK (amount > 0 and amount <= 100000)
 );
 --> statement-breakpoint
@@ -139,9 +152,11 @@ CREATE TABLE "time_entries" (
 	"submitted_at" timestamp with time zone,
 	"decided_at" timestamp with time zone,
 	"decided_by" uuid,
+	"pay_run_id" uuid,
 	"work_date" date NOT NULL,
 	"hours" numeric(4, 2) NOT NULL,
 	CONSTRAINT "time_entries_entered_by_client_id_unique" UNIQUE("entered_by","client_id"),
+	CONSTRAINT "paid_only_if_approved" CHECK (pay_run_id is null or status = 'approved'),
 	CONSTRAINT "hours_in_a_day" CHECK (hours > 0 and hours <= 24)
 );
 --> statement-breakpoint
@@ -327,6 +342,32 @@ CREATE TABLE "phones" (
 	"tries" smallint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pay_balances" (
+	"assignment_id" uuid PRIMARY KEY NOT NULL,
+	"terms" jsonb NOT NULL,
+	"bands" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pay_run_lines" (
+	"pay_run_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"assignment_id" uuid NOT NULL,
+	"figures" jsonb NOT NULL,
+	CONSTRAINT "pay_run_lines_pay_run_id_number_pk" PRIMARY KEY("pay_run_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "pay_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"through" date NOT NULL,
+	"closed_at" timestamp with time zone NOT NULL,
+	"closed_by" uuid NOT NULL,
+	"people" integer NOT NULL,
+	"totals" jsonb NOT NULL,
+	CONSTRAINT "pay_runs_company_id_number_unique" UNIQUE("company_id","number")
+);
+--> statement-breakpoint
 CREATE TABLE "pipeline_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"job_id" uuid NOT NULL,
@@ -436,6 +477,9 @@ CREATE TABLE "search_postings" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "substitutes" ADD CONSTRAINT "substitutes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "substitutes" ADD CONSTRAINT "substitutes_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "substitutes" ADD CONSTRAINT "substitutes_substitute_id_users_id_fk" FOREIGN KEY ("substitute_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_talent_id_users_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -481,6 +525,11 @@ ALTER TABLE "news_reads" ADD CONSTRAINT "news_reads_user_id_users_id_fk" FOREIGN
 ALTER TABLE "muted_topics" ADD CONSTRAINT "muted_topics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "phones" ADD CONSTRAINT "phones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_balances" ADD CONSTRAINT "pay_balances_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_run_lines" ADD CONSTRAINT "pay_run_lines_pay_run_id_pay_runs_id_fk" FOREIGN KEY ("pay_run_id") REFERENCES "public"."pay_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_run_lines" ADD CONSTRAINT "pay_run_lines_assignment_id_assignments_id_fk" FOREIGN KEY ("assignment_id") REFERENCES "public"."assignments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_runs" ADD CONSTRAINT "pay_runs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_runs" ADD CONSTRAINT "pay_runs_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pipeline_entries" ADD CONSTRAINT "pipeline_entries_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pipeline_entries" ADD CONSTRAINT "pipeline_entries_talent_id_users_id_fk" FOREIGN KEY ("talent_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pipeline_moves" ADD CONSTRAINT "pipeline_moves_entry_id_pipeline_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."pipeline_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -498,6 +547,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id") WHERE company_id is not null;--> statement-breakpoint
 CREATE INDEX "cities_by_prefix" ON "users" USING btree (city_key collate "C");--> statement-breakpoint
 CREATE INDEX "users_name_words_index" ON "users" USING gin (array_to_tsvector(array_remove(regexp_split_to_array(name_key, '[ -]'), '')));--> statement-breakpoint
+CREATE INDEX "substitutes_company_id_end_date_index" ON "substitutes" USING btree ("company_id","end_date");--> statement-breakpoint
+CREATE INDEX "substitutes_approver_id_index" ON "substitutes" USING btree ("approver_id");--> statement-breakpoint
+CREATE INDEX "substitutes_substitute_id_index" ON "substitutes" USING btree ("substitute_id");--> statement-breakpoint
 CREATE INDEX "assignments_company_id_end_date_id_index" ON "assignments" USING btree ("company_id","end_date","id");--> statement-breakpoint
 CREATE INDEX "assignments_job_id_end_date_id_index" ON "assignments" USING btree ("job_id","end_date","id");--> statement-breakpoint
 CREATE INDEX "assignments_approver_id_end_date_id_index" ON "assignments" USING btree ("approver_id","end_date","id");--> statement-breakpoint
@@ -509,8 +561,12 @@ CREATE INDEX "entry_history_expense_id_index" ON "entry_history" USING btree ("e
 CREATE INDEX "expenses_assignment_id_spent_on_index" ON "expenses" USING btree ("assignment_id","spent_on");--> statement-breakpoint
 CREATE INDEX "expenses_company_id_spent_on_index" ON "expenses" USING btree ("company_id","spent_on");--> statement-breakpoint
 CREATE INDEX "expenses_receipt_url_index" ON "expenses" USING btree ("receipt_url") WHERE receipt_url is not null;--> statement-breakpoint
+CREATE INDEX "expenses_waiting_index" ON "expenses" USING btree ("company_id","submitted_at","assignment_id","id") WHERE status = 'submitted';--> statement-breakpoint
+CREATE INDEX "expenses_unpaid_index" ON "expenses" USING btree ("company_id","decided_at","assignment_id","id") WHERE status = 'approved' and pay_run_id is null;--> statement-breakpoint
 CREATE INDEX "time_entries_assignment_id_work_date_index" ON "time_entries" USING btree ("assignment_id","work_date");--> statement-breakpoint
 CREATE INDEX "time_entries_company_id_work_date_index" ON "time_entries" USING btree ("company_id","work_date");--> statement-breakpoint
+CREATE INDEX "time_entries_waiting_index" ON "time_entries" USING btree ("company_id","submitted_at","assignment_id","id") WHERE status = 'submitted';--> statement-breakpoint
+CREATE INDEX "time_entries_unpaid_index" ON "time_entries" USING btree ("company_id","decided_at","assignment_id","id") WHERE status = 'approved' and pay_run_id is null;--> statement-breakpoint
 CREATE INDEX "events_pool_id_ends_on_starts_on_index" ON "events" USING btree ("pool_id","ends_on","starts_on");--> statement-breakpoint
 CREATE INDEX "events_company_id_index" ON "events" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "rsvps_event_id_answer_answered_at_user_id_index" ON "rsvps" USING btree ("event_id","answer","answered_at","user_id");--> statement-breakpoint
@@ -534,6 +590,8 @@ CREATE INDEX "notices_batch_index" ON "notices" USING btree ("batch");--> statem
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id") WHERE read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notices_once_user_id_index" ON "notices" USING btree ("once","user_id") WHERE once is not null;--> statement-breakpoint
 CREATE INDEX "notices_about_user_id_index" ON "notices" USING btree ("about_user_id") WHERE about_user_id is not null;--> statement-breakpoint
+CREATE INDEX "pay_run_lines_assignment_id_index" ON "pay_run_lines" USING btree ("assignment_id");--> statement-breakpoint
+CREATE INDEX "pay_runs_closed_by_index" ON "pay_runs" USING btree ("closed_by");--> statement-breakpoint
 CREATE INDEX "pipeline_entries_job_id_stage_updated_at_id_index" ON "pipeline_entries" USING btree ("job_id","stage","updated_at","id");--> statement-breakpoint
 CREATE INDEX "pipeline_moves_moved_by_index" ON "pipeline_moves" USING btree ("moved_by");--> statement-breakpoint
 CREATE INDEX "pipeline_notes_entry_id_created_at_id_index" ON "pipeline_notes" USING btree ("entry_id","created_at","id");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { accountsArea } from './accounts/routes';
 import { applicationsArea } from './applications/routes';
+import { approvalsArea } from './approvals/routes';
 import { assignmentsArea } from './assignments/routes';
 import { companiesArea } from './companies/routes';
 import { entriesArea } from './entries/routes';
@@ -11,16 +12,19 @@ import { messagesArea } from './messages/routes';
 import { newsArea } from './news/routes';
 import { noticesArea } from './notices/routes';
 import { operationsArea } from './operations/routes';
+import { payrollArea } from './payroll/routes';
 import { pipelineArea } from './pipeline/routes';
 import type { Area } from './platform/area';
 import { poolsArea } from './pools/routes';
 import { profilesArea } from './profiles/routes';
 import { redeploymentArea } from './redeployment/routes';
+import { reportsArea } from './reports/routes';
 import { searchArea } from './search/routes';
 
 export const areas: Area[] = [
   accountsArea,
   applicationsArea,
+  approvalsArea,
   assignmentsArea,
   companiesArea,
   entriesArea,
@@ -32,9 +36,11 @@ export const areas: Area[] = [
   newsArea,
   noticesArea,
   operationsArea,
+  payrollArea,
   pipelineArea,
   poolsArea,
   profilesArea,
   redeploymentArea,
+  reportsArea,
   searchArea,
 ];

@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import { addDays, weekStart } from './dates';
-import { sum } from './decimals';
+import { atMost, sum } from './decimals';
 import { sumHours } from './hours';
 import { decimalsOf, payFor } from './money';
+import { weekOf } from './periods';
 
 export interface DatedRate {
   from_date: string;
@@ -66,8 +66,6 @@ function dayTotals(work: readonly Work[]): [string, Big][] {
   return [...days].sort(([one], [other]) => (one < other ? -1 : 1));
 }
 
-const atMost = (value: Big, limit: Big): Big => (value.gt(limit) ? limit : value);
-
 /**
  * Gives each day its rate and parts its hours into regular and overtime. `work` must hold each week from its first
  * day. Only regular hours count towards the weekly threshold, so that no hour is overtime twice.
@@ -80,7 +78,7 @@ export function splitDays(terms: PayTerms, work: readonly Work[]): WorkDay[] {
     let regular = daily_hours ? atMost(hours, new Big(daily_hours)) : hours;
     if (weekly_hours) {
       if (work_date > weekEnd) {
-        weekEnd = addDays(weekStart(work_date, terms.week_starts_on), 6);
+        weekEnd = weekOf(work_date, terms.week_starts_on).to;
         leftOfWeek = new Big(weekly_hours);
       }
       regular = atMost(regular, leftOfWeek);
@@ -104,7 +102,7 @@ function addHours(parts: readonly SplitHours[]): SplitHours {
   };
 }
 
-export function sumAmounts(amounts: readonly string[], currency: string): string {
+function sumAmounts(amounts: readonly string[], currency: string): string {
   return sum(amounts).toFixed(decimalsOf(currency));
 }
 

@@ -1,7 +1,12 @@
 import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { subquery } from '../platform/db/sql';
 import type { EntryTable } from './access';
 import { expenses, timeEntries } from './schema';
+
+export function dateColumn(table: EntryTable): PgColumn {
+  return 'work_date' in table ? table.work_date : table.spent_on;
+}
 
 /** The name of the member of staff who made an entry, or null if the talent did. */
 export function enteredByName(table: EntryTable): SQL<string | null> {

@@ -10,11 +10,13 @@ import {
   bigint,
   check,
   date,
+  type ExtraConfigColumn,
   index,
   jsonb,
   numeric,
   pgEnum,
   pgTable,
+  type PgTableExtraConfigValue,
   primaryKey,
   text,
   unique,
@@ -43,7 +45,25 @@ const entryColumns = {
   submitted_at: instant(),
   decided_at: instant(),
   decided_by: uuid(),
+  /** No foreign key, whose check would double the time that closing a run takes. */
+  pay_run_id: uuid(),
 };
+
+/** Approvals and pay runs read only what is still open, which stays small however long the history grows. */
+function whileOpen(
+  name: string,
+  table: Record<keyof typeof entryColumns, ExtraConfigColumn>,
+): PgTableExtraConfigValue[] {
+  return [
+    index(`${name}_waiting_index`)
+      .on(table.company_id, table.submitted_at, table.assignment_id, table.id)
+      .where(sql`status = 'submitted'`),
+    index(`${name}_unpaid_index`)
+      .on(table.company_id, table.decided_at, table.assignment_id, table.id)
+      .where(sql`status = 'approved' and pay_run_id is null`),
+    check('paid_only_if_approved', sql`pay_run_id is null or status = 'approved'`),
+  ];
+}
 
 export const timeEntries = pgTable(
   'time_entries',
@@ -52,6 +72,7 @@ export const timeEntries = pgTable(
     unique().on(table.entered_by, table.client_id),
     index().on(table.assignment_id, table.work_date),
     index().on(table.company_id, table.work_date),
+    ...whileOpen('time_entries', table),
     check('hours_in_a_day', sql`hours > 0 and hours <= 24`),
   ],
 );
@@ -74,6 +95,7 @@ export const expenses = pgTable(
     index()
       .on(table.receipt_url)
       .where(sql`receipt_url is not null`),
+    ...whileOpen('expenses', table),
     check('amount_in_range', sql`amount > 0 and amount <= 100000`),
   ],
 );

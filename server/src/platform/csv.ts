@@ -7,6 +7,13 @@ type Cell = string | number | null | undefined;
 export type CsvColumns<Row> = Record<string, (row: Row) => Cell>;
 type Batches<Row> = Iterable<readonly Row[]> | AsyncIterable<readonly Row[]>;
 
+/** Columns that show a row's fields under their own names. */
+export function fieldColumns<Field extends string>(
+  ...fields: Field[]
+): CsvColumns<Partial<Record<NoInfer<Field>, Cell>>> {
+  return Object.fromEntries(fields.map((field) => [field, (row) => row[field]]));
+}
+
 /** Without it a spreadsheet guesses the encoding, and garbles accents. */
 const BYTE_ORDER_MARK = '\uFEFF';
 /** What a spreadsheet would run. A negative number is no formula, and has to stay a number. */

@@ -40,3 +40,20 @@ export function toPage<Row extends { position: unknown }>(rows: Row[], limit: nu
   const items = rows.slice(0, limit);
   return { items, next_cursor: rows.length > limit ? encodeCursor(items.at(-1)?.position) : null };
 }
+
+export interface Paging {
+  cursor?: string | null;
+  limit: number;
+}
+
+const ROWS_AT_ONCE = 2000;
+
+/** Walks a whole list, reading each page only when the one before has been taken. */
+export async function* everyPage<Row>(read: (paging: Paging) => Promise<Page<Row>>): AsyncGenerator<Row[]> {
+  let cursor: string | null = null;
+  do {
+    const page: Page<Row> = await read({ cursor, limit: ROWS_AT_ONCE });
+    if (page.items.length > 0) yield page.items;
+    cursor = page.next_cursor;
+  } while (cursor);
+}

@@ -14,10 +14,17 @@ function bearerToken(request: Request): string {
   return /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? '';
 }
 
+const STALLED_DOWNLOAD_MS = 120_000;
+const READER_GONE = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
+
 async function sendFile(response: Response, file: FileReply, contentType: string): Promise<void> {
   response.attachment(file.name).type(file.contentType ?? contentType);
-  if (typeof file.body === 'string') response.send(file.body);
-  else await pipeline(file.body, response);
+  if (typeof file.body === 'string') return void response.send(file.body);
+  response.setTimeout(STALLED_DOWNLOAD_MS, () => response.destroy());
+  await pipeline(file.body, response).catch((error: NodeJS.ErrnoException) => {
+    // A reader who goes away is no fault of ours.
+    if (!READER_GONE.includes(error.code ?? '')) throw error;
+  });
 }
 
 async function run({ route, handle, replay }: Endpoint, context: Context, fields: object): Promise<unknown> {

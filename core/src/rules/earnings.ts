@@ -1,0 +1,51 @@
+import { groupBy } from './groups';
+import { type Money, totalsByCurrency } from './money';
+import { addBands, bandsOf, type Pay, type PayTerms, splitDays, type Work } from './pay';
+import { type DateRange, monthOf, weekOf } from './periods';
+import { subtractBands } from './settlement';
+
+/** How far an entry has come, the farthest first. `sent` is in a closed pay run. */
+export const EARNING_STAGES = ['sent', 'approved', 'submitted'] as const;
+export type EarningStage = (typeof EARNING_STAGES)[number];
+
+export const EARNING_PERIODS = ['week', 'month'] as const;
+export type EarningPeriod = (typeof EARNING_PERIODS)[number];
+
+interface Earned {
+  terms: PayTerms;
+  /** The terms as the last pay run found them. */
+  sentTerms: PayTerms;
+  work: readonly (Work & { stage: EarningStage })[];
+  expenses: readonly (Money & { spent_on: string; stage: EarningStage })[];
+}
+
+export interface Earning extends Pay, DateRange {
+  stage: EarningStage;
+  expenses: Money[];
+}
+
+/**
+ * One assignment's earnings in each period. A stage is what its hours add to the stages ahead of it, so that sent and
+ * approved together are the figures of the company's report, and a raise not yet in a run shows as approved.
+ */
+export function earningsOf({ terms, sentTerms, work, expenses }: Earned, by: EarningPeriod): Earning[] {
+  const periodOf = (date: string): DateRange =>
+    by === 'week' ? weekOf(date, terms.week_starts_on) : monthOf(date);
+  const spent = groupBy(expenses, (expense) => periodOf(expense.spent_on).from);
+  const layers = EARNING_STAGES.map((stage, index) => {
+    const priced = stage === 'sent' ? sentTerms : terms;
+    const soFar = work.filter((entry) => EARNING_STAGES.indexOf(entry.stage) <= index);
+    return { stage, priced, days: groupBy(splitDays(priced, soFar), (day) => periodOf(day.work_date).from) };
+  });
+  const starts = new Set([...layers.flatMap(({ days }) => [...days.keys()]), ...spent.keys()]);
+
+  return [...starts].flatMap((start) => {
+    const soFar = layers.map(({ priced, days }) => bandsOf(priced, days.get(start) ?? []));
+    return EARNING_STAGES.map((stage, index) => ({
+      ...periodOf(start),
+      ...addBands(subtractBands(soFar[index] ?? [], soFar[index - 1] ?? [], terms.currency), terms.currency),
+      stage,
+      expenses: totalsByCurrency(spent.get(start)?.filter((expense) => expense.stage === stage) ?? []),
+    })).filter((earning) => earning.bands.length + earning.expenses.length > 0);
+  });
+}

@@ -1,0 +1,89 @@
+import Big from 'big.js';
+import { atMost, sum } from './decimals';
+import { groupBy } from './groups';
+import { decimalsOf } from './money';
+import {
+  addBands,
+  bandsOf,
+  type Pay,
+  type PayBand,
+  type PayTerms,
+  splitDays,
+  type Work,
+  type WorkDay,
+} from './pay';
+
+export const LINE_KINDS = ['work', 'adjustment', 'rounding'] as const;
+export type LineKind = (typeof LINE_KINDS)[number];
+
+/** One assignment, as a pay run finds it. */
+export interface Account {
+  /** The work that is in earlier runs, and all that they paid for it. */
+  paidWork: readonly Work[];
+  paidBands: readonly PayBand[];
+  newWork: readonly Work[];
+}
+
+export interface Settlement {
+  work: Pay;
+  /** What has changed in the work that is already paid. */
+  correction: (Pay & { kind: Exclude<LineKind, 'work'> }) | null;
+  /** All that is paid once this run is: the next run's `paidBands`. */
+  balance: PayBand[];
+}
+
+const isZero = (value: string): boolean => new Big(value).eq(0);
+const hasHours = (band: PayBand): boolean => !isZero(band.regular_hours) || !isZero(band.overtime_hours);
+const negative = (value: string): string => new Big(value).neg().toFixed();
+
+/** What `bands` hold beyond `less`, rate by rate. */
+export function subtractBands(
+  bands: readonly PayBand[],
+  less: readonly PayBand[],
+  currency: string,
+): PayBand[] {
+  const taken = less.map((band) => ({
+    hourly_rate: band.hourly_rate,
+    regular_hours: negative(band.regular_hours),
+    overtime_hours: negative(band.overtime_hours),
+    pay: negative(band.pay),
+  }));
+  return [...groupBy([...taken, ...bands], (band) => band.hourly_rate)]
+    .map(([hourly_rate, atRate]) => {
+      const { regular_hours, overtime_hours, pay } = addBands(atRate, currency);
+      return { hourly_rate, regular_hours, overtime_hours, pay };
+    })
+    .filter((band) => hasHours(band) || !isZero(band.pay));
+}
+
+/** The new hours' part of each day. They come after the day's paid hours, so they take its overtime first. */
+function newPartOf(days: readonly WorkDay[], newWork: readonly Work[]): WorkDay[] {
+  const byDate = groupBy(newWork, (work) => work.work_date);
+  return days.flatMap((day) => {
+    const added = byDate.get(day.work_date);
+    if (!added) return [];
+    const hours = sum(added.map((work) => work.hours));
+    const overtime = atMost(hours, new Big(day.overtime_hours));
+    return { ...day, regular_hours: hours.minus(overtime).toFixed(2), overtime_hours: overtime.toFixed(2) };
+  });
+}
+
+/** A band is rounded twice at most, for regular hours and for overtime, so rounding moves it by two minor units at most. */
+function isRounding(band: PayBand, currency: string): boolean {
+  return !hasHours(band) && new Big(band.pay).abs().lte(`2e-${decimalsOf(currency)}`);
+}
+
+/**
+ * Prices the new work, then whatever else it takes for all runs together to equal the pay for all their work. One
+ * difference thus covers back-dated rates, changed overtime terms, late hours that fill a paid week, and rounding.
+ */
+export function settle(terms: PayTerms, { paidWork, paidBands, newWork }: Account): Settlement {
+  const { currency } = terms;
+  const days = splitDays(terms, [...paidWork, ...newWork]);
+  const balance = bandsOf(terms, days);
+  const work = addBands(bandsOf(terms, newPartOf(days, newWork)), currency);
+  const rest = subtractBands(balance, [...paidBands, ...work.bands], currency);
+  if (rest.length === 0) return { work, correction: null, balance };
+  const kind = rest.every((band) => isRounding(band, currency)) ? 'rounding' : 'adjustment';
+  return { work, correction: { ...addBands(rest, currency), kind }, balance };
+}

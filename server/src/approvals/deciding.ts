@@ -1,0 +1,95 @@
+import type { approvalRoutes, Selection } from '@shoal/core/contract/approvals';
+import { forbidden, notFound } from '@shoal/core/errors';
+import { checkDecidable, checkUndoable, OUTCOMES } from '@shoal/core/rules/approvals';
+import type { EntryStatus } from '@shoal/core/rules/entries';
+import { sql } from 'drizzle-orm';
+import { type EntryTable, entryVisibleTo } from '../entries/access';
+import { recordHistory } from '../entries/history';
+import { dateColumn } from '../entries/queries';
+import { expenses, timeEntries } from '../entries/schema';
+import { notify } from '../notices/notify';
+import type { Context, Handler } from '../platform/area';
+import type { Db } from '../platform/db/connect';
+import { isAnyOf } from '../platform/db/sql';
+import { decidableBy } from './deciders';
+import { type Decided, decisionNotices, type Verdict } from './notices';
+
+type StaffContext = Context<(typeof approvalRoutes)['decide' | 'undo']>;
+type Held = Decided & { id: string; status: EntryStatus; pay_run_id: string | null; allowed: boolean };
+
+interface Move extends Verdict {
+  /** Refuses the whole request if one entry cannot make the move. */
+  check: (entry: Held) => void;
+  columns: { status: EntryStatus } & Pick<
+    EntryTable['$inferInsert'],
+    'reject_reason' | 'submitted_at' | 'decided_at' | 'decided_by'
+  >;
+}
+
+/** Locks in the order of the ids, so that two people who decide the same entries cannot deadlock. */
+async function hold(
+  tx: Db,
+  { caller, now }: StaffContext,
+  table: EntryTable,
+  ids: string[],
+): Promise<Held[]> {
+  const { rows } = await tx.execute<Pick<Held, keyof Held>>(sql`
+    select ${table.id}, ${table.status}, pay_run_id, assignment_id, talent_id, ${dateColumn(table)} as date,
+      ${decidableBy(caller, now)} as allowed
+    from ${table} join assignments on assignments.id = assignment_id
+    where ${isAnyOf(table.id, ids)} and ${entryVisibleTo(caller, table)}
+    order by ${table.id} for no key update of ${table}`);
+  if (rows.length < ids.length) throw notFound('entry');
+  if (!rows.every(({ allowed }) => allowed)) {
+    throw forbidden("Only the assignment's approver, their substitute or an admin can decide its entries.");
+  }
+  return rows;
+}
+
+function moveAll(context: StaffContext, selection: Selection, move: Move): Promise<{ changed: number }> {
+  return context.db.transaction(async (tx) => {
+    async function moveIn(table: EntryTable, ids: string[]): Promise<Held[]> {
+      if (ids.length === 0) return [];
+      const held = await hold(tx, context, table, ids);
+      held.forEach(move.check);
+      const moving = held.filter(({ status }) => status !== move.columns.status);
+      await tx
+        .update(table)
+        .set(move.columns)
+        .where(isAnyOf(table.id, idsOf(moving)));
+      return moving;
+    }
+
+    const time = await moveIn(timeEntries, selection.time_entry_ids);
+    const spent = await moveIn(expenses, selection.expense_ids);
+    await recordHistory(
+      tx,
+      { time_entry_ids: idsOf(time), expense_ids: idsOf(spent) },
+      { action: move.action, actor_id: context.caller.id, at: context.now, detail: move.reason },
+    );
+    await notify(tx, decisionNotices([...time, ...spent], move));
+    return { changed: time.length + spent.length };
+  });
+}
+
+const idsOf = (entries: Held[]): string[] => entries.map(({ id }) => id);
+
+export const decide: Handler<typeof approvalRoutes.decide> = (context, input) => {
+  const status = OUTCOMES[input.decision];
+  const reason = status === 'rejected' ? input.reason : null;
+  return moveAll(context, input, {
+    action: status,
+    reason,
+    check: (entry) => checkDecidable(entry.status, input.decision),
+    columns: { status, reject_reason: reason, decided_at: context.now, decided_by: context.caller.id },
+  });
+};
+
+/** The entries' wait starts again, so that an old one brings no reminder at once. */
+export const undoApproval: Handler<typeof approvalRoutes.undo> = (context, input) =>
+  moveAll(context, input, {
+    action: 'undone',
+    reason: input.reason,
+    check: checkUndoable,
+    columns: { status: 'submitted', submitted_at: context.now, decided_at: null, decided_by: null },
+  });

@@ -1,0 +1,82 @@
+import type { approvalRoutes, QueuedEntry } from '@shoal/core/contract/approvals';
+import type { Parsed } from '@shoal/core/contract/route';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { Staff } from '../accounts/caller';
+import type { EntryTable } from '../entries/access';
+import { expenses, timeEntries } from '../entries/schema';
+import type { Handler } from '../platform/area';
+import { keyset, toPage } from '../platform/db/keyset';
+import { subquery } from '../platform/db/sql';
+import { approvedBy } from './deciders';
+import { isUnpaid, isWaiting } from './states';
+
+type Filter = Omit<Parsed<typeof approvalRoutes.list>, 'limit'>;
+
+function inQueue(table: EntryTable, caller: Staff, now: Date, filter: Filter): SQL | undefined {
+  const onlyOwn = filter.own || caller.role !== 'admin';
+  return and(
+    eq(table.company_id, caller.company_id),
+    filter.status === 'submitted' ? isWaiting(table) : isUnpaid(table),
+    eq(table.assignment_id, filter.assignment_id ?? '').if(filter.assignment_id),
+    sql`${table.assignment_id} in (select id from assignments where ${approvedBy(caller, now)})`.if(onlyOwn),
+  );
+}
+
+/** How many entries wait for the caller, as a column. It stops at `most`, so that a long queue costs no more. */
+export function waitingCount(caller: Staff, now: Date, most: number): SQL<number> {
+  const waiting = (table: EntryTable): SQL =>
+    sql`select from ${table} where ${inQueue(table, caller, now, { status: 'submitted', own: false })}`;
+  return subquery(
+    sql`select count(*)::int from (${waiting(timeEntries)} union all ${waiting(expenses)} limit ${most}) waiting`,
+  );
+}
+
+const TIME_COLUMNS = sql`'time' as kind, work_date, hours, null::date as spent_on, null::numeric as amount,
+  null as currency, null::expense_category as category, null as receipt_url`;
+const EXPENSE_COLUMNS = sql`'expense', null, null, spent_on, amount, currency, category, receipt_url`;
+
+/** The person's other claims on this company, whichever assignment they are on. */
+const claimsIn = (table: EntryTable): SQL => sql`
+  from assignments theirs join ${table} other on other.assignment_id = theirs.id
+  where theirs.talent_id = assignments.talent_id and theirs.company_id = assignments.company_id
+    and other.status in ('submitted', 'approved')`;
+
+const MARKS = sql`
+  case when kind = 'time' then (select sum(other.hours) ${claimsIn(timeEntries)} and other.work_date = entry.work_date) end as day_hours,
+  kind = 'expense' and exists (select ${claimsIn(expenses)} and other.id <> entry.id and (other.receipt_url = entry.receipt_url
+    or (other.spent_on, other.amount, other.currency) = (entry.spent_on, entry.amount, entry.currency))) as likely_duplicate`;
+
+/** A week is submitted at one instant, so in this order its hours and expenses come together. */
+export const listQueue: Handler<typeof approvalRoutes.list> = async (
+  { db, caller, now },
+  { limit, ...filter },
+) => {
+  const waiting = filter.status === 'submitted';
+  const direction = waiting ? 'asc' : 'desc';
+  const merged = keyset(direction, sql`entry.since`, sql`entry.assignment_id`, sql`entry.id`);
+  const inOrder = sql.join(merged.order, sql`, `);
+
+  function firstOf(table: EntryTable, columns: SQL): SQL {
+    const since = waiting ? table.submitted_at : table.decided_at;
+    const { after, order } = keyset(direction, since, table.assignment_id, table.id);
+    return sql`(
+      select id, assignment_id, client_id, entered_by, note, status, reject_reason, ${since} as since, ${columns}
+      from ${table} where ${and(inQueue(table, caller, now, filter), after(filter.cursor))}
+      order by ${sql.join(order, sql`, `)} limit ${limit + 1})`;
+  }
+
+  const { rows } = await db.execute<QueuedEntry & { position: string[] }>(sql`
+    select entry.*, assignments.talent_id, talent.display_name as talent_name, jobs.title as job_title,
+      (select week_starts_on from companies where id = ${caller.company_id}),
+      (select display_name from users where id = entry.entered_by and entry.entered_by <> talent.id) as entered_by_name,
+      ${MARKS}, ${merged.position} as position
+    from (
+      select * from (${firstOf(timeEntries, TIME_COLUMNS)} union all ${firstOf(expenses, EXPENSE_COLUMNS)}) entry
+      order by ${inOrder} limit ${limit + 1}
+    ) entry
+    join assignments on assignments.id = entry.assignment_id
+    join users talent on talent.id = assignments.talent_id
+    join jobs on jobs.id = assignments.job_id
+    order by ${inOrder}`);
+  return toPage(rows, limit);
+};

@@ -1,0 +1,23 @@
+import { earningRoutes, payRunRoutes, payTermRoutes } from '@shoal/core/contract/payroll';
+import { type Area, implement } from '../platform/area';
+import { closeRun } from './closing';
+import { exportEarnings, listEarnings, totalEarnings } from './earnings';
+import { previewLines, previewRun } from './preview';
+import { exportRun, listRunLines, listRuns, readRun } from './runs';
+import { addRate, removeOvertime, removeRate, setOvertime } from './terms';
+
+export const payrollArea: Area = {
+  endpoints: [
+    ...implement(payTermRoutes, { addRate, removeRate, setOvertime, removeOvertime }),
+    ...implement(payRunRoutes, {
+      list: listRuns,
+      close: closeRun,
+      preview: previewRun,
+      previewLines,
+      get: readRun,
+      lines: listRunLines,
+      linesCsv: exportRun,
+    }),
+    ...implement(earningRoutes, { list: listEarnings, totals: totalEarnings, csv: exportEarnings }),
+  ],
+};

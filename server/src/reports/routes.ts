@@ -1,0 +1,14 @@
+import { reportRoutes } from '@shoal/core/contract/reports';
+import { type Area, implement } from '../platform/area';
+import { exportEntries, exportLines } from './exports';
+import { listLines } from './lines';
+import { summarise } from './summary';
+
+export const reportsArea: Area = {
+  endpoints: implement(reportRoutes, {
+    lines: listLines,
+    summary: summarise,
+    linesCsv: exportLines,
+    entriesCsv: exportEntries,
+  }),
+};

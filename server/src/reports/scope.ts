@@ -1,0 +1,64 @@
+import type { ReportFilter } from '@shoal/core/contract/reports';
+import { addDays } from '@shoal/core/rules/dates';
+import type { DateRange } from '@shoal/core/rules/periods';
+import { and, between, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
+import type { Staff } from '../accounts/caller';
+import { nameMatches } from '../accounts/queries';
+import { isApproved, isClaimed } from '../approvals/states';
+import { assignments } from '../assignments/schema';
+import type { EntryTable } from '../entries/access';
+import { dateColumn } from '../entries/queries';
+import { expenses, timeEntries } from '../entries/schema';
+
+/** The assignments that the filter picks out, or undefined if it takes them all. */
+function narrowedBy({ job_id, talent_id, assignment_id, name }: ReportFilter): SQL | undefined {
+  return and(
+    job_id ? eq(assignments.job_id, job_id) : undefined,
+    talent_id ? eq(assignments.talent_id, talent_id) : undefined,
+    assignment_id ? eq(assignments.id, assignment_id) : undefined,
+    name ? sql`${assignments.talent_id} in (select id from users where ${nameMatches(name)})` : undefined,
+  );
+}
+
+export function assignmentsIn(caller: Staff, filter: ReportFilter): SQL | undefined {
+  return and(
+    eq(assignments.company_id, caller.company_id),
+    lte(assignments.start_date, filter.to),
+    gte(assignments.end_date, filter.from),
+    narrowedBy(filter),
+  );
+}
+
+export function entriesIn(table: EntryTable, caller: Staff, filter: ReportFilter): SQL | undefined {
+  const picked = sql`${table.assignment_id} in (select id from assignments where ${assignmentsIn(caller, filter)})`;
+  return narrowedBy(filter) ? picked : eq(table.company_id, caller.company_id);
+}
+
+export function approvedIn(table: EntryTable, { from, to }: DateRange): SQL | undefined {
+  return and(isApproved(table), between(dateColumn(table), from, to));
+}
+
+export function timeClaimedIn({ from, to }: DateRange): SQL | undefined {
+  return and(isClaimed(timeEntries), between(timeEntries.work_date, from, to));
+}
+
+/** With the days that lead up to the range, which decide how much of its first week is overtime. */
+export function timePricedIn({ from, to }: DateRange): SQL | undefined {
+  return and(
+    timeClaimedIn({ from: addDays(from, -6), to }),
+    sql`(${timeEntries.work_date} >= ${from} or (${assignments.overtime} is not null and ${isApproved(timeEntries)}))`,
+  );
+}
+
+/** Whether the assignment has such an entry. */
+export function hasEntry(table: EntryTable, where: SQL | undefined): SQL {
+  return sql`exists (select from ${table} where ${table.assignment_id} = ${assignments.id} and ${where})`;
+}
+
+/** The assignments that have a line in the report. */
+export function reportedIn(caller: Staff, filter: ReportFilter): SQL | undefined {
+  return and(
+    assignmentsIn(caller, filter),
+    sql`(${hasEntry(timeEntries, timeClaimedIn(filter))} or ${hasEntry(expenses, approvedIn(expenses, filter))})`,
+  );
+}
