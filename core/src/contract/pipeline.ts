@@ -22,6 +22,7 @@ export const pipelineEntry = z.object({
   has_account: z
     .boolean()
     .describe('False for someone imported who has not joined, and for a deleted account'),
+  withdrawn: z.boolean(),
   worked_with_us: z.boolean(),
   note_count: z.number(),
   updated_at: instant,

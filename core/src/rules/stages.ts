@@ -30,7 +30,7 @@ export function stageAfterInterest(stage: Stage): Stage {
   return stage === 'sourced' ? 'interested' : stage;
 }
 
-/** Reaching one of these stages shows the entry to its talent, for good. */
+/** Reaching one of these stages shows the entry to its talent. */
 export function isKnownAt(stage: Stage): boolean {
   return stage === 'offered' || stage === 'hired';
 }

@@ -3,15 +3,15 @@ import type { JobDetail } from '@shoal/core/contract/jobs';
 import { invalid } from '@shoal/core/errors';
 import { stageAfterWithdrawing } from '@shoal/core/rules/applications';
 import { type Stage, stageAfterInterest } from '@shoal/core/rules/stages';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Talent } from '../accounts/caller';
 import { findJobForTalent } from '../jobs/reading';
 import { type NoticeText, notify } from '../notices/notify';
-import { recordMoves } from '../pipeline/history';
+import { isWithdrawn, recordMoves } from '../pipeline/history';
 import { pipelineEntries } from '../pipeline/schema';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { only, subquery } from '../platform/db/sql';
+import { only } from '../platform/db/sql';
 import { findApplications } from './reading';
 
 interface OwnEntry {
@@ -20,7 +20,7 @@ interface OwnEntry {
   stage: Stage;
   known_to_talent: boolean;
   /** It stands at "rejected" because its talent put it there. */
-  withdrawn: boolean | null;
+  withdrawn: boolean;
 }
 
 function ownEntry(caller: Talent, jobId: string): SQL | undefined {
@@ -29,11 +29,8 @@ function ownEntry(caller: Talent, jobId: string): SQL | undefined {
 
 function lockEntry(tx: Db, caller: Talent, jobId: string): Promise<OwnEntry[]> {
   const { id, talent_id, stage, known_to_talent } = pipelineEntries;
-  const withdrawn = subquery<boolean | null>(sql`
-    select moved_by = ${talent_id} and move.stage = 'rejected' and ${stage} = 'rejected' from pipeline_moves move
-    where entry_id = ${id} order by seq desc limit 1`);
   return tx
-    .select({ id, talent_id, stage, known_to_talent, withdrawn })
+    .select({ id, talent_id, stage, known_to_talent, withdrawn: isWithdrawn })
     .from(pipelineEntries)
     .where(ownEntry(caller, jobId))
     .for('no key update');

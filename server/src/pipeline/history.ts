@@ -5,8 +5,9 @@ import { nameOf } from '../accounts/queries';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { keyset, toPage } from '../platform/db/keyset';
+import { subquery } from '../platform/db/sql';
 import { checkOwnEntry } from './access';
-import { pipelineMoves } from './schema';
+import { pipelineEntries, pipelineMoves } from './schema';
 
 export interface Move {
   entry_id: string;
@@ -23,6 +24,11 @@ export async function recordMoves(tx: Db, moves: Move[], movedBy: string, now: D
     select entry_id, from_stage, stage, ${movedBy}::uuid, ${now}::timestamptz
     from json_to_recordset(${JSON.stringify(moves)}::json) as move(entry_id uuid, from_stage stage, stage stage)`);
 }
+
+/** For a select on the entries: it was the talent who moved this one to rejected. */
+export const isWithdrawn = subquery<boolean>(sql`
+  ${pipelineEntries.stage} = 'rejected' and ${pipelineEntries.talent_id} is not distinct from (
+    select moved_by from pipeline_moves where entry_id = ${pipelineEntries.id} order by seq desc limit 1)`);
 
 const latestFirst = keyset('desc', pipelineMoves.seq);
 

@@ -12,6 +12,7 @@ import { isAnyOf, subquery } from '../platform/db/sql';
 import { candidateColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
 import { workedWithUs } from '../profiles/work-record';
+import { isWithdrawn } from './history';
 import { pipelineEntries } from './schema';
 
 /** An entry, with what a notice says of its job. */
@@ -25,6 +26,7 @@ export const cardColumns = {
   ...getTableColumns(pipelineEntries),
   ...candidateColumns,
   talent_name: users.display_name,
+  withdrawn: isWithdrawn,
   headline: sql<string>`coalesce(${profiles.headline}, '')`,
   has_account: sql<boolean>`${users.email} is not null`,
   note_count: subquery<number>(

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+export interface Selection<Item> {
+  /** As they were when they were ticked. */
+  items: Item[];
+  /** The `value` and `onChange` of a checkbox that stands for these items: one row's, or all that are shown. */
+  checkbox: (items: readonly Item[]) => { value: boolean | 'mixed'; onChange: (ticked: boolean) => void };
+  remove: (items: readonly Item[]) => void;
+  clear: () => void;
+}
+
+/** The rows that are ticked, for acting on many at once. */
+export function useSelection<Item extends { id: string }>(): Selection<Item> {
+  const [ticked, setTicked] = useState<ReadonlyMap<string, Item>>(new Map());
+
+  function tick(items: readonly Item[], on: boolean): void {
+    setTicked((before) => {
+      const after = new Map(before);
+      for (const item of items) {
+        if (on) after.set(item.id, item);
+        else after.delete(item.id);
+      }
+      return after;
+    });
+  }
+
+  return {
+    items: [...ticked.values()],
+    checkbox(items) {
+      const count = items.filter(({ id }) => ticked.has(id)).length;
+      return { value: count > 0 && (count === items.length || 'mixed'), onChange: (on) => tick(items, on) };
+    },
+    remove: (items) => tick(items, false),
+    clear: () => setTicked(new Map()),
+  };
+}
