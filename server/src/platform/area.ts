@@ -17,15 +17,20 @@ export interface FileReply {
   contentType?: string;
 }
 
-export interface Context<R extends Route = Route> extends Runtime {
-  caller: CallerFor<R['access']>;
+interface RequestContext<Caller, UploadedFile> extends Runtime {
+  caller: Caller;
   now: Date;
   /** The zone of the caller's device, when it sent one. */
   deviceZone?: string;
   userAgent: string;
   networkAddress: string;
-  upload: R extends { uploadLimit: number } ? Upload : unknown;
+  upload: UploadedFile;
 }
+
+export type Context<R extends Route = Route> = RequestContext<
+  CallerFor<R['access']>,
+  R extends { uploadLimit: number } ? Upload : unknown
+>;
 
 export type Result<R extends Route> = R['output'] extends z.ZodType ? z.input<R['output']> : FileReply;
 

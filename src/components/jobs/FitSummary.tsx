@@ -2,13 +2,13 @@ import type { Fit } from '@shoal/core/rules/fit';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pill } from '@/components/ui/Pill';
 import { ABOUT_CANDIDATE, describeSkills } from './fit-words';
 
 /** Why a score is what it is, for a list's row: the skills met, then whatever cost points. */
-export function FitSummary({ fit }: { fit: Fit }): ReactElement {
+export function FitSummary({ fit, children }: { fit: Fit; children?: ReactNode }): ReactElement {
   const [lacking, ...more] = fit.missing;
   return (
     <View className="flex-row flex-wrap gap-1.5">
@@ -27,6 +27,7 @@ export function FitSummary({ fit }: { fit: Fit }): ReactElement {
         <Pill icon={CalendarX} label={ABOUT_CANDIDATE.availability[fit.availability]} />
       )}
       {fit.location === 'elsewhere' && <Pill icon={MapPinOff} label={ABOUT_CANDIDATE.location.elsewhere} />}
+      {children}
     </View>
   );
 }

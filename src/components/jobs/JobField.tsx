@@ -21,7 +21,11 @@ interface Props extends InputProps<string | null> {
   clearable?: boolean;
 }
 
-function JobChoices({ status, value, onChange }: Pick<Props, 'status' | 'value' | 'onChange'>): ReactElement {
+export function JobChoices({
+  status,
+  value,
+  onChange,
+}: Pick<Props, 'status' | 'value' | 'onChange'>): ReactElement {
   const [q, setQ] = useState('');
   const jobs = usePages(jobRoutes.list, { status, q }, { keepPrevious: true });
   return (

@@ -1,0 +1,27 @@
+import { useLocalSearchParams } from 'expo-router';
+import Kanban from 'lucide-react-native/icons/kanban';
+import type { ReactElement } from 'react';
+import { FitBreakdown } from '@/components/jobs/FitBreakdown';
+import { TalentProfile } from '@/components/profiles/TalentProfile';
+import { AddToPipeline } from '@/components/search/AddToPipeline';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useMatches, useSearchFilters } from '@/hooks/search';
+
+export default function Candidate(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [{ job_id, skills }] = useSearchFilters();
+  const match = useMatches().data?.find(({ talent_id }) => talent_id === id);
+  const action = match?.stage ? (
+    <Button small variant="secondary" icon={Kanban} label="Open board" href={`/board/${job_id}`} />
+  ) : (
+    <AddToPipeline small talentIds={[id]} jobId={job_id} />
+  );
+  return (
+    <Screen title="Profile" back="/talent">
+      <TalentProfile id={id} actions={action}>
+        {match && !!(job_id ?? skills) && <FitBreakdown fit={match.fit} />}
+      </TalentProfile>
+    </Screen>
+  );
+}

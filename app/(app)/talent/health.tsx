@@ -1,0 +1,1 @@
+export { PoolHealth as default } from '@/components/search/PoolHealth';

@@ -1,0 +1,95 @@
+import { usePathname } from 'expo-router';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useMatches, useSearchFilters } from '@/hooks/search';
+import { useSelection } from '@/hooks/selection';
+import { AddToPipeline } from './AddToPipeline';
+import { MatchCard } from './MatchCard';
+import { SearchHeader } from './SearchHeader';
+
+const SHORTLIST_SIZE = 10;
+
+function EmptyResults(): ReactElement {
+  const [{ name, pool_id, worked_with_us }, setFilters] = useSearchFilters();
+  const clearFilters = (): void => setFilters({ name: null, pool_id: null, worked_with_us: null });
+  return name || pool_id || worked_with_us ? (
+    <EmptyState
+      icon={UserSearch}
+      title="Nobody matches"
+      action={{ label: 'Search all pools', onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon={UserSearch}
+      title="Your pools are empty"
+      message="Import your people or share an invite link, and they are ranked here."
+      action={{ label: 'Open pools', href: '/pools' }}
+    />
+  );
+}
+
+export function TalentSearch(): ReactElement {
+  const [params] = useSearchFilters();
+  const matches = useMatches();
+  const pathname = usePathname();
+  const selection = useSelection();
+  const selectedIds = selection.items.map(({ id }) => id);
+  const shortlist = (matches.data ?? [])
+    .filter(({ stage }) => !stage)
+    .slice(0, SHORTLIST_SIZE)
+    .map(({ talent_id }) => ({ id: talent_id }));
+
+  const selectionHeader = (
+    <View className="flex-row items-center justify-between pl-3">
+      {selectedIds.length > 0 ? (
+        <Checkbox label={`${selectedIds.length} selected`} value="mixed" onChange={selection.clear} />
+      ) : (
+        <Checkbox label={`Select the best ${shortlist.length}`} {...selection.checkbox(shortlist)} />
+      )}
+      <Text variant="overline">Best fit first</Text>
+    </View>
+  );
+
+  return (
+    <Screen
+      title="Talent"
+      body="list"
+      actions={
+        <IconButton label="Pool health" icon={HeartPulse} href={{ pathname: '/talent/health', params }} />
+      }
+      footer={
+        selectedIds.length > 0 && (
+          <AddToPipeline talentIds={selectedIds} jobId={params.job_id} onAdded={selection.clear} />
+        )
+      }
+    >
+      <PagedList
+        query={matches}
+        keyOf={({ talent_id }) => talent_id}
+        header={
+          <>
+            <SearchHeader />
+            {shortlist.length > 1 && selectionHeader}
+          </>
+        }
+        empty={<EmptyResults />}
+        renderItem={(match) => (
+          <MatchCard
+            match={match}
+            href={{ pathname: '/talent/[id]', params: { ...params, id: match.talent_id } }}
+            isOpen={pathname === `/talent/${match.talent_id}`}
+            checkbox={selection.checkbox([{ id: match.talent_id }])}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

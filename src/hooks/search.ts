@@ -1,0 +1,46 @@
+import { type Match, searchRoutes } from '@shoal/core/contract/search';
+import { requiredSkills } from '@shoal/core/contract/skills';
+import type { RequiredSkill } from '@shoal/core/rules/fit';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type Filters, useFilters } from './filters';
+import { usePages } from './reads';
+
+const FILTERS = [
+  'job_id',
+  'pool_id',
+  'name',
+  'skills',
+  'available_by',
+  'city',
+  'remote',
+  'worked_with_us',
+] as const;
+export type SearchFilter = (typeof FILTERS)[number];
+
+export function serializeSkills(skills: RequiredSkill[]): string {
+  return skills.length > 0 ? JSON.stringify(skills, ['name', 'min_level']) : '';
+}
+
+export function parseSkills({ skills = '[]' }: Filters<SearchFilter>): RequiredSkill[] {
+  try {
+    return requiredSkills.parse(JSON.parse(skills));
+  } catch {
+    return [];
+  }
+}
+
+export function useSearchFilters(): ReturnType<typeof useFilters<SearchFilter>> {
+  return useFilters(...FILTERS);
+}
+
+/** Runs the talent search that the URL query parameters describe. */
+export function useMatches(): UseInfiniteQueryResult<Match[]> {
+  const [filters] = useSearchFilters();
+  const search = {
+    ...filters,
+    skills: parseSkills(filters),
+    remote: !!filters.remote,
+    worked_with_us: !!filters.worked_with_us,
+  };
+  return usePages(searchRoutes.search, search, { keepPrevious: true });
+}
