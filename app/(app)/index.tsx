@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StaffHome } from '@/components/home/StaffHome';
 import { TalentHome } from '@/components/home/TalentHome';
+import { NEW_JOB_ACTION } from '@/components/jobs/job-words';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { formatDate } from '@/lib/format';
 import { today } from '@/lib/today';
@@ -9,9 +11,16 @@ import { useUser } from '@/stores/session';
 export default function Home(): ReactElement {
   const { display_name, role } = useUser();
   const [firstName] = display_name.split(/\s/);
+  const isTalent = role === 'talent';
   return (
-    <Screen title={`Hello, ${firstName}`} subtitle={formatDate(today(), 'full')} width="wide" wash>
-      {role === 'talent' ? <TalentHome /> : <StaffHome />}
+    <Screen
+      title={`Hello, ${firstName}`}
+      subtitle={formatDate(today(), 'full')}
+      actions={!isTalent && <Button small {...NEW_JOB_ACTION} />}
+      width="wide"
+      wash
+    >
+      {isTalent ? <TalentHome /> : <StaffHome />}
     </Screen>
   );
 }

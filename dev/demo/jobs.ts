@@ -1,7 +1,7 @@
 import type { Assignment } from '@shoal/core/contract/assignments';
 import { type Job, jobRoutes } from '@shoal/core/contract/jobs';
 import { pipelineRoutes } from '@shoal/core/contract/pipeline';
-import type { Cast, Worker } from './cast';
+import type { Actor, Cast, Worker } from './cast';
 import { type City, day } from './people';
 
 interface Posting {
@@ -77,6 +77,16 @@ const POSTINGS: Posting[] = [
     skills: { 'Electrical wiring': 4, 'Working at height': 3, 'First aid': 1 },
   },
   {
+    title: 'Pressure pipe welder',
+    description:
+      'Root and cap runs on steam lines during a three-month refinery stop. Every joint is X-rayed.',
+    pool: 'yard',
+    city: 'Matosinhos',
+    startsIn: 28,
+    openings: 3,
+    skills: { Welding: 4, 'Pipe fitting': 3, Grinding: 2 },
+  },
+  {
     title: 'Stage builder',
     description: 'Raise and strike the main stage of a riverside festival. Meals are included.',
     pool: 'events',
@@ -96,12 +106,22 @@ const POSTINGS: Posting[] = [
   },
 ];
 
-async function publish(
-  cast: Cast,
-  { pool, startsIn, skills, remote = false, ...fields }: Posting,
-): Promise<Job> {
-  const staff = pool === 'events' ? cast.otherAdmin : cast.recruiter;
-  const { id } = await staff.call(jobRoutes.create, {
+const DRAFT_POSTING: Posting = {
+  title: 'Dock crane operator',
+  description: 'Work the 60-tonne portal crane over the dry dock, with a rigger on the ground.',
+  pool: 'yard',
+  city: 'Porto',
+  startsIn: 60,
+  openings: 2,
+  skills: { 'Crane operation': 3, Rigging: 2 },
+};
+
+const getAuthor = (cast: Cast, { pool }: Posting): Actor =>
+  pool === 'events' ? cast.otherAdmin : cast.recruiter;
+
+function createDraft(cast: Cast, posting: Posting): Promise<Job> {
+  const { pool, startsIn, skills, remote = false, ...fields } = posting;
+  return getAuthor(cast, posting).call(jobRoutes.create, {
     ...fields,
     remote,
     start_date: day(startsIn),
@@ -109,12 +129,18 @@ async function publish(
     skills: Object.entries(skills).map(([name, min_level]) => ({ name, min_level })),
     pool_ids: [cast.pools[pool]],
   });
-  return staff.call(jobRoutes.publish, { id });
 }
 
+export async function publishPosting(cast: Cast, posting: Posting): Promise<Job> {
+  const { id } = await createDraft(cast, posting);
+  return getAuthor(cast, posting).call(jobRoutes.publish, { id });
+}
+
+/** Creates one draft, publishes `POSTINGS`, and returns the published jobs. */
 export async function publishJobs(cast: Cast): Promise<Job[]> {
+  await createDraft(cast, DRAFT_POSTING);
   const jobs: Job[] = [];
-  for (const posting of POSTINGS.toReversed()) jobs.unshift(await publish(cast, posting));
+  for (const posting of POSTINGS.toReversed()) jobs.unshift(await publishPosting(cast, posting));
   return jobs;
 }
 
@@ -126,7 +152,7 @@ export interface Placement {
 /** A crew that has been at work for six weeks, with the recruiter as its approver. The test login comes first. */
 export async function hireCrew(cast: Cast): Promise<Placement[]> {
   const { recruiter, random } = cast;
-  const job = await publish(cast, REFIT);
+  const job = await publishPosting(cast, REFIT);
   const welders = cast.members.yard.filter(({ profile }) => profile.skills[0]?.name === 'Welding');
   const crew: Placement[] = [];
   for (const [index, worker] of [cast.talent, ...welders.slice(0, 7)].entries()) {

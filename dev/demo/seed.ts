@@ -1,5 +1,6 @@
 import { sessions } from '@shoal/server/accounts/schema';
 import type { RunningServer } from '@shoal/server/server';
+import { createApplications } from './applications';
 import { gatherCast } from './cast';
 import { logWork } from './entries';
 import { hireCrew, publishJobs } from './jobs';
@@ -11,7 +12,8 @@ export async function seedDemo(server: RunningServer): Promise<void> {
   const crew = await hireCrew(cast);
   await logWork(cast, crew);
 
-  await publishJobs(cast);
+  const openJobs = await publishJobs(cast);
+  await createApplications(cast, openJobs);
 
   // The cast's own sessions would show as signed-in devices.
   await server.runtime.db.delete(sessions);

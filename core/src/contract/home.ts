@@ -2,15 +2,16 @@ import { z } from 'zod';
 import { id, nothing } from './fields';
 import type { Routes } from './route';
 
-/** Counting stops here, so that Home costs the same however much is waiting. */
-export const MOST_COUNTED = 100;
+/** The upper bound of each count, which keeps the cost of `GET /home` independent of the backlog size. */
+export const MAX_PENDING_COUNT = 100;
 
-const waiting = z.number().describe(`${MOST_COUNTED} stands for that many or more`);
+const pendingCount = z.number().describe(`${MAX_PENDING_COUNT} stands for that many or more`);
 
 const home = z.object({
-  requests: waiting,
+  requests: pendingCount,
   requests_pool_id: id.nullable().describe('The pool whose request to join has waited longest'),
-  applicants: waiting,
+  applicants: pendingCount,
+  approvals: pendingCount,
   first_steps: z
     .object({ pool: z.boolean(), members: z.boolean(), job: z.boolean(), hire: z.boolean() })
     .describe('Which of these the company has'),

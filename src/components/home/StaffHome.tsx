@@ -1,14 +1,34 @@
+import { homeRoutes } from '@shoal/core/contract/home';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import type { ReactElement } from 'react';
+import { UpcomingEvents } from '@/components/events/UpcomingEvents';
 import { JobsSection } from '@/components/jobs/JobsSection';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Loadable } from '@/components/ui/Loadable';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useLayout } from '@/hooks/layout';
+import { useRead } from '@/hooks/reads';
+import { FirstSteps } from './FirstSteps';
 import { HomeColumns } from './HomeColumns';
+import { PendingCounts } from './PendingCounts';
+import { Shortcuts } from './Shortcuts';
 
 export function StaffHome(): ReactElement {
+  const { isPhone } = useLayout();
+  const homeQuery = useRead(homeRoutes.get, {});
   return (
-    <HomeColumns
-      main={
-        <>
+    <>
+      <Loadable query={homeQuery} skeleton={<Skeleton rows={1} />}>
+        {(home) => (
+          <>
+            {home.first_steps.pool && <PendingCounts home={home} />}
+            {!home.first_steps.hire && <FirstSteps completedSteps={home.first_steps} />}
+          </>
+        )}
+      </Loadable>
+      {isPhone && <Shortcuts />}
+      <HomeColumns
+        main={
           <JobsSection
             title="Open jobs"
             limit={5}
@@ -20,9 +40,13 @@ export function StaffHome(): ReactElement {
               />
             }
           />
-        </>
-      }
-      side={<></>}
-    />
+        }
+        side={
+          <>
+            <UpcomingEvents />
+          </>
+        }
+      />
+    </>
   );
 }

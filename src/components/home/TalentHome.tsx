@@ -1,28 +1,30 @@
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { OpenOffers } from '@/components/applications/OpenOffers';
+import { UpcomingEvents } from '@/components/events/UpcomingEvents';
 import { JobsSection } from '@/components/jobs/JobsSection';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NoJobs } from '@/components/jobs/NoJobs';
+import { OneSkillAway } from '@/components/jobs/OneSkillAway';
+import { LatestNews } from '@/components/news/LatestNews';
 import { HomeColumns } from './HomeColumns';
 
 export function TalentHome(): ReactElement {
   return (
-    <HomeColumns
-      main={
-        <>
-          <JobsSection
-            title="Jobs for you"
-            limit={3}
-            empty={
-              <EmptyState
-                icon={Users}
-                title="Join a pool to see jobs"
-                action={{ label: 'Find a pool', href: '/pools' }}
-              />
-            }
-          />
-        </>
-      }
-      side={<></>}
-    />
+    <>
+      <OpenOffers />
+      <HomeColumns
+        main={
+          <>
+            <JobsSection title="Jobs for you" limit={3} empty={<NoJobs />} />
+            <OneSkillAway />
+          </>
+        }
+        side={
+          <>
+            <UpcomingEvents />
+            <LatestNews />
+          </>
+        }
+      />
+    </>
   );
 }

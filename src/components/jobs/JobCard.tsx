@@ -2,14 +2,14 @@ import type { ListedJob } from '@shoal/core/contract/jobs';
 import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { APPLICATION_STATUS_PILLS } from '@/components/applications/statuses';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { formatCount, plural } from '@/lib/format';
 import { FitScore } from './FitScore';
 import { FitSummary } from './FitSummary';
 import { FunnelBar } from './FunnelBar';
-import { APPLICATION_PILLS, JOB_STATUS_PILLS } from './job-words';
+import { formatFilledOpenings, JOB_STATUS_PILLS } from './job-words';
 import { JobFacts } from './JobFacts';
 
 interface Props {
@@ -30,11 +30,9 @@ export function JobCard({ job, href = `/jobs/${job.id}`, selected }: Props): Rea
           </Text>
           <View className="min-h-6 flex-row items-center gap-2">
             <Text variant="small" tone="soft" numberOfLines={1} className="shrink">
-              {funnel
-                ? `${formatCount(job.filled)} of ${plural(job.openings, 'opening')} filled`
-                : job.company_name}
+              {funnel ? formatFilledOpenings(job) : job.company_name}
             </Text>
-            {application && <Pill {...APPLICATION_PILLS[application]} />}
+            {application && <Pill {...APPLICATION_STATUS_PILLS[application]} />}
           </View>
         </View>
         {fit ? <FitScore score={fit.score} /> : <Pill {...JOB_STATUS_PILLS[job.status]} />}

@@ -8,7 +8,11 @@ import { Fact } from '@/components/ui/Fact';
 import { formatDateRange } from '@/lib/format';
 import { describePlace } from './job-words';
 
-export function JobFacts({ job }: { job: ListedJob }): ReactElement {
+export function JobFacts({
+  job,
+}: {
+  job: Pick<ListedJob, 'city' | 'remote' | 'start_date' | 'end_date'>;
+}): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-1">
       <Fact icon={job.remote ? Globe : MapPin}>{describePlace(job)}</Fact>

@@ -1,11 +1,10 @@
 import type { SkillFit } from '@shoal/core/rules/fit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { LEVELS } from '@/components/profiles/labels';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
-
-const LEVELS = [1, 2, 3, 4, 5];
 
 interface Props {
   skill: SkillFit;
@@ -13,12 +12,12 @@ interface Props {
   description: string;
 }
 
-/** The levels held are solid, and those still needed are outlined. */
+/** Bars up to the talent's level are filled; the remaining bars up to `min_level` are outlined. */
 export function SkillFitLine({ skill, met, description }: Props): ReactElement {
-  const held = Math.max(skill.level ?? 0, skill.certified ? skill.min_level : 0);
+  const effectiveLevel = Math.max(skill.level ?? 0, skill.certified ? skill.min_level : 0);
 
-  function look(level: number): string {
-    if (level <= held) return met ? 'bg-good' : 'bg-warn';
+  function getBarClassName(level: number): string {
+    if (level <= effectiveLevel) return met ? 'bg-good' : 'bg-warn';
     return level <= skill.min_level ? 'border border-warn' : 'bg-raised';
   }
 
@@ -28,7 +27,7 @@ export function SkillFitLine({ skill, met, description }: Props): ReactElement {
         {LEVELS.map((level) => (
           <View
             key={level}
-            className={cn('w-[5px] rounded-sm', look(level))}
+            className={cn('w-[5px] rounded-sm', getBarClassName(level))}
             style={{ height: 6 + level * 3 }}
           />
         ))}

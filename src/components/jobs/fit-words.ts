@@ -1,9 +1,9 @@
-import type { Fit, SkillFit } from '@shoal/core/rules/fit';
+import { type Fit, GOOD_FIT, type SkillFit } from '@shoal/core/rules/fit';
 import type { InkTone } from '@/lib/theme';
 
 const VERDICTS: { from: number; label: string; tone: InkTone }[] = [
-  { from: 80, label: 'Strong fit', tone: 'good' },
-  { from: 60, label: 'Good fit', tone: 'accent' },
+  { from: 90, label: 'Strong fit', tone: 'good' },
+  { from: GOOD_FIT, label: 'Good fit', tone: 'good' },
   { from: 40, label: 'Partial fit', tone: 'warn' },
 ];
 

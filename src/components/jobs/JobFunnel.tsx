@@ -1,0 +1,51 @@
+import type { Funnel, JobDetail } from '@shoal/core/contract/jobs';
+import { STAGES } from '@shoal/core/rules/stages';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { STAGE_LOOKS } from '@/components/pipeline/stages';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { formatCount } from '@/lib/format';
+import { tints } from '@/lib/theme';
+import { formatFilledOpenings } from './job-words';
+
+/** The entry count of each stage, linked to that column of the board. */
+export function JobFunnel({ job, funnel }: { job: JobDetail; funnel: Funnel }): ReactElement {
+  return (
+    <Card aria-label="Candidates" className="p-2">
+      <View className="flex-row flex-wrap">
+        {STAGES.map((stage) => {
+          const { label, tone, icon } = STAGE_LOOKS[stage];
+          return (
+            <Tap
+              key={stage}
+              href={`/board/${job.id}?stage=${stage}`}
+              className="w-1/3 rounded-xl p-2 hover:bg-white/5 md:w-1/6"
+            >
+              <View className="flex-row items-center gap-2">
+                <Icon icon={icon} size={16} tone={tints[tone].ink} />
+                <Text variant="figure" tone={funnel[stage] > 0 ? 'ink' : 'muted'}>
+                  {formatCount(funnel[stage])}
+                </Text>
+              </View>
+              <Text variant="small">{label}</Text>
+            </Tap>
+          );
+        })}
+      </View>
+      <View className="mx-2 flex-row items-center gap-3 border-t border-line pb-1 pt-3">
+        <Text variant="label">{formatFilledOpenings(job)}</Text>
+        <ProgressBar
+          label="Openings filled"
+          tone="good"
+          value={job.filled}
+          max={job.openings}
+          className="flex-1"
+        />
+      </View>
+    </Card>
+  );
+}

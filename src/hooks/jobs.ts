@@ -1,0 +1,68 @@
+import { type JobDetail, jobInput, jobRoutes } from '@shoal/core/contract/jobs';
+import { checkHasPool } from '@shoal/core/rules/jobs';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { z } from 'zod';
+import { today } from '@/lib/today';
+import { useUser } from '@/stores/session';
+import { toast } from '@/stores/toast';
+import { type Form, useCheckedForm } from './form';
+import { useLeaveGuard } from './leave-guard';
+import { useWrite } from './writes';
+
+export type JobValues = z.input<typeof jobInput>;
+export type JobForm = Form<JobValues, z.output<typeof jobInput>>;
+
+export function usePublishJob(): (id: string) => Promise<void> {
+  const publish = useWrite(jobRoutes.publish);
+  return async (id) => {
+    await publish({ id });
+    toast('Published. Members who fit it well will be told.', { tone: 'good' });
+  };
+}
+
+interface JobEditorState {
+  form: JobForm;
+  saveJob: () => Promise<void>;
+  saveAndPublishJob: () => Promise<void>;
+}
+
+/** Form state for `job`, or for a new job if it is undefined. `saveJob` and `saveAndPublishJob` navigate to the job screen. */
+export function useJobEditor(job: JobDetail | undefined): JobEditorState {
+  const user = useUser();
+  const create = useWrite(jobRoutes.create);
+  const update = useWrite(jobRoutes.update);
+  const publishJob = usePublishJob();
+  // A retry after a failed publish updates `savedId` instead of creating a second draft.
+  const [savedId, setSavedId] = useState(job?.id);
+  const emptyValues = {
+    title: '',
+    description: '',
+    city: '',
+    remote: false,
+    start_date: today(),
+    end_date: null,
+    openings: 1,
+    skills: [],
+    pool_ids: [],
+  };
+  const form = useCheckedForm(jobInput, { ...(job ?? emptyValues), contact_id: job?.contact?.id ?? user.id });
+  const releaseLeaveGuard = useLeaveGuard(form.formState.isDirty);
+
+  const createSubmitHandler = ({ shouldPublish }: { shouldPublish: boolean }): (() => Promise<void>) =>
+    form.submit(async (values) => {
+      if (shouldPublish) checkHasPool(values);
+      const { id } = await (savedId ? update({ ...values, id: savedId }) : create(values));
+      setSavedId(id);
+      if (shouldPublish) await publishJob(id);
+      else toast('Saved.', { tone: 'good' });
+      releaseLeaveGuard();
+      router.dismissTo(`/jobs/${id}`);
+    });
+
+  return {
+    form,
+    saveJob: createSubmitHandler({ shouldPublish: false }),
+    saveAndPublishJob: createSubmitHandler({ shouldPublish: true }),
+  };
+}
