@@ -4,6 +4,7 @@ import { createApplications } from './applications';
 import { gatherCast } from './cast';
 import { logWork } from './entries';
 import { hireCrew, publishJobs } from './jobs';
+import { fillPipelines, finishEarlierJob } from './pipeline';
 
 /** Invented companies and people, dated from today. */
 export async function seedDemo(server: RunningServer): Promise<void> {
@@ -12,7 +13,9 @@ export async function seedDemo(server: RunningServer): Promise<void> {
   const crew = await hireCrew(cast);
   await logWork(cast, crew);
 
+  await finishEarlierJob(cast, crew);
   const openJobs = await publishJobs(cast);
+  await fillPipelines(cast, openJobs, crew);
   await createApplications(cast, openJobs);
 
   // The cast's own sessions would show as signed-in devices.

@@ -80,6 +80,11 @@ export function formatCount(count: number): string {
   return numbers({ maximumFractionDigits: 2 }).format(count);
 }
 
+/** Formats `fraction` (0 to 1) as a whole percentage. */
+export function formatPercent(fraction: number): string {
+  return numbers({ style: 'percent' }).format(fraction);
+}
+
 export function formatHours(hours: string | number): string {
   return `${formatCount(Number(hours))} h`;
 }

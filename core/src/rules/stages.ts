@@ -35,6 +35,11 @@ export function isKnownAt(stage: Stage): boolean {
   return stage === 'offered' || stage === 'hired';
 }
 
+/** A move to "offered" always notifies the talent; a move to "rejected" only if `entry.known_to_talent`. */
+export function isNotifiedOfMove(entry: { known_to_talent: boolean }, stage: Stage): boolean {
+  return stage === 'offered' || (stage === 'rejected' && entry.known_to_talent);
+}
+
 export const movedBySomeoneElse = (): ApiError => stale('Someone else has moved this card.');
 
 export function checkMove(current: Stage, move: { from_stage: Stage | undefined; stage: Stage }): void {

@@ -5,7 +5,7 @@ import type { Staff } from '../accounts/caller';
 import { notify } from '../notices/notify';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { stageNotices } from './notices';
+import { buildStageNotices } from './notices';
 import { type Card, findCard, findCards } from './queries';
 
 /** Sets the stage and writes the history in one statement, provided that each card is still where it was read. */
@@ -35,7 +35,7 @@ export async function restage(db: Db, cards: Card[], stage: Stage, caller: Staff
 }
 
 async function move(db: Db, cards: Card[], stage: Stage, caller: Staff, now: Date): Promise<void> {
-  const notices = cards.flatMap((card) => stageNotices(card, stage));
+  const notices = cards.flatMap((card) => buildStageNotices(card, stage));
   // Most moves are of one card and tell nobody, so one statement is the whole of them.
   if (cards.length === 1 && notices.length === 0) return restage(db, cards, stage, caller, now);
   await db.transaction(async (tx) => {

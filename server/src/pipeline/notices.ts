@@ -1,4 +1,4 @@
-import type { Stage } from '@shoal/core/rules/stages';
+import { isNotifiedOfMove, type Stage } from '@shoal/core/rules/stages';
 import type { NoticeFor, NoticeText } from '../notices/notify';
 import type { Card } from './queries';
 
@@ -6,8 +6,8 @@ function toTalent(card: Card, text: Omit<NoticeText, 'topic' | 'link'>): NoticeF
   return card.has_account ? [{ user_id: card.talent_id, topic: 'jobs', link: '/applications', ...text }] : [];
 }
 
-/** Talent hear of an offer, and of not being selected for a job that they knew they were considered for. */
-export function stageNotices(card: Card, stage: Stage): NoticeFor[] {
+export function buildStageNotices(card: Card, stage: Stage): NoticeFor[] {
+  if (!isNotifiedOfMove(card, stage)) return [];
   const { title, company_name } = card.job;
   if (stage === 'offered') {
     return toTalent(card, {
@@ -16,7 +16,6 @@ export function stageNotices(card: Card, stage: Stage): NoticeFor[] {
       needs_action: true,
     });
   }
-  if (stage !== 'rejected' || !card.known_to_talent) return [];
   return toTalent(card, {
     title: `Not selected: ${title}`,
     body: `${company_name} has not selected you for this job.`,

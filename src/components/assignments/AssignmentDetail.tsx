@@ -1,0 +1,48 @@
+import { type Assignment, assignmentRoutes } from '@shoal/core/contract/assignments';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { MessageButton } from '@/components/messages/MessageButton';
+import { Loadable } from '@/components/ui/Loadable';
+import { Menu } from '@/components/ui/Menu';
+import { Screen } from '@/components/ui/Screen';
+import { useRead } from '@/hooks/reads';
+import { AssignmentSummary } from './AssignmentSummary';
+
+function RelatedLinks({ assignment }: { assignment: Assignment }): ReactElement {
+  const { talent_id, talent_name, job_id } = assignment;
+  return (
+    <>
+      <MessageButton iconOnly userId={talent_id} name={talent_name} />
+      <Menu
+        label="More about this assignment"
+        items={[
+          { label: 'Open profile', icon: User, href: `/talent/${talent_id}` },
+          { label: 'Open job', icon: Briefcase, href: `/jobs/${job_id}` },
+          { label: 'Open pipeline', icon: SquareKanban, href: `/board/${job_id}?stage=hired` },
+        ]}
+      />
+    </>
+  );
+}
+
+export function AssignmentDetail({ id }: { id: string }): ReactElement {
+  const query = useRead(assignmentRoutes.get, { id });
+  return (
+    <Screen
+      title={query.data?.talent_name ?? 'Assignment'}
+      subtitle={query.data?.job_title}
+      back="/assignments"
+      actions={query.data && <RelatedLinks assignment={query.data} />}
+    >
+      <Loadable query={query}>
+        {(assignment) => (
+          <>
+            <AssignmentSummary assignment={assignment} />
+          </>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}

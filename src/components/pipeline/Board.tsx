@@ -1,0 +1,116 @@
+import type { Job } from '@shoal/core/contract/jobs';
+import { type PipelineEntry, pipelineRoutes } from '@shoal/core/contract/pipeline';
+import { afterHiring, type Stage, STAGES } from '@shoal/core/rules/stages';
+import { useQueryClient } from '@tanstack/react-query';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { type ReactElement, useState } from 'react';
+import { JOB_STATUS_PILLS } from '@/components/jobs/job-words';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Loadable } from '@/components/ui/Loadable';
+import { Screen } from '@/components/ui/Screen';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { showRefusal } from '@/hooks/busy-press';
+import { useFilters } from '@/hooks/filters';
+import { useLayout } from '@/hooks/layout';
+import { useMoveCards, useUndoHire } from '@/hooks/pipeline';
+import { useRead } from '@/hooks/reads';
+import { useSelection } from '@/hooks/selection';
+import { formatCount, plural } from '@/lib/format';
+import { BoardContext, type BoardState } from './board-context';
+import { CandidateSheet } from './CandidateSheet';
+import { DragLayer } from './DragLayer';
+import { HireSheet } from './HireSheet';
+import { SelectionActions } from './SelectionActions';
+import { StageColumns } from './StageColumns';
+import { StageTabs } from './StageTabs';
+
+export function Board({ job }: { job: Job }): ReactElement {
+  const { isPhone, isWide } = useLayout();
+  const cache = useQueryClient();
+  const [{ q = '', card: openCardId }, setFilters] = useFilters('q', 'card');
+  const boardQuery = { id: job.id, q };
+  const counts = useRead(pipelineRoutes.counts, boardQuery, { keepPrevious: true });
+  const selection = useSelection<PipelineEntry>();
+  const sendMove = useMoveCards(boardQuery, selection.remove);
+  const [crew, setCrew] = useState<PipelineEntry[]>([]);
+
+  async function moveOrHire(cards: PipelineEntry[], stage: Stage): Promise<void> {
+    if (stage !== 'hired') return sendMove(cards, stage);
+    // Throws if the job has too few openings, before the user has typed the terms.
+    afterHiring(job, cards.length);
+    setCrew(cards);
+  }
+
+  const board: BoardState = {
+    boardQuery,
+    selection,
+    stageCounts: counts.data,
+    openCard: ({ id }) => setFilters({ card: id }),
+    moveCards: (cards, stage) => void moveOrHire(cards, stage).catch(showRefusal),
+    undoHire: useUndoHire(),
+  };
+
+  function filterByName(name: string): void {
+    selection.clear();
+    setFilters({ q: name });
+  }
+
+  const searchBox = (
+    <SearchBox label="Search by name" value={q} onChange={filterByName} className="md:w-64" />
+  );
+  const findPeopleAction = { label: 'Find people', icon: UserSearch, href: `/talent?job_id=${job.id}` };
+  const hireSheet = crew.length > 0 && (
+    <HireSheet job={job} crew={crew} onHired={() => selection.remove(crew)} onClose={() => setCrew([])} />
+  );
+  return (
+    <BoardContext value={board}>
+      <DragLayer>
+        <Screen
+          title={job.title}
+          subtitle={`${JOB_STATUS_PILLS[job.status].label} · ${formatCount(job.filled)} of ${plural(job.openings, 'opening')} filled`}
+          back={`/jobs/${job.id}`}
+          width="full"
+          body="fixed"
+          actions={
+            isPhone ? (
+              <IconButton {...findPeopleAction} tone="accent" />
+            ) : (
+              <>
+                {searchBox}
+                <Button {...findPeopleAction} />
+              </>
+            )
+          }
+          footer={selection.items.length > 0 && <SelectionActions />}
+        >
+          {isPhone && searchBox}
+          <Loadable query={{ ...counts, refetch: () => cache.invalidateQueries() }}>
+            {(funnel) => {
+              if (q || counts.isPlaceholderData || STAGES.some((stage) => funnel[stage] > 0)) {
+                return isWide ? <StageColumns /> : <StageTabs />;
+              }
+              return (
+                <EmptyState
+                  icon={SquareKanban}
+                  title="No candidates yet"
+                  message="People appear here when they express interest, or when you add them."
+                  action={{ ...findPeopleAction, label: 'Search your pools' }}
+                />
+              );
+            }}
+          </Loadable>
+        </Screen>
+      </DragLayer>
+      {openCardId ? (
+        <CandidateSheet key={openCardId} id={openCardId} onClose={() => setFilters({ card: null })}>
+          {hireSheet}
+        </CandidateSheet>
+      ) : (
+        hireSheet
+      )}
+    </BoardContext>
+  );
+}

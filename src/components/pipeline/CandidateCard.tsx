@@ -1,0 +1,77 @@
+import type { PipelineEntry } from '@shoal/core/contract/pipeline';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/layout';
+import { cn } from '@/lib/cn';
+import { formatRelative } from '@/lib/format';
+import { useBoard } from './board-context';
+import { CandidateSummary } from './CandidateSummary';
+import { createDragGesture, endDrag, useDrag } from './drag';
+import { CardMenu } from './MoveMenu';
+
+const DRAG_THRESHOLD_PX = 8;
+
+export function CandidateCard({ card }: { card: PipelineEntry }): ReactElement {
+  const { isWide } = useLayout();
+  const { selection, openCard, moveCards } = useBoard();
+  const isHired = card.stage === 'hired';
+  const checkboxProps = selection.checkbox([card]);
+  const isSelected = checkboxProps.value === true;
+  const cardsToDrag = isSelected ? [card, ...selection.items.filter(({ id }) => id !== card.id)] : [card];
+  const gesture = createDragGesture(cardsToDrag, (stage) => moveCards(cardsToDrag, stage)).enabled(!isHired);
+  const isDragged = useDrag(({ draggedCards }) => draggedCards[0]?.id === card.id);
+  // A refetch can unmount the card during a drag, in which case the gesture's `onEnd` never runs.
+  useEffect(() => (isDragged ? endDrag : undefined), [isDragged]);
+
+  const cardClassName = cn(
+    'rounded-xl border bg-field',
+    isSelected ? 'border-accent' : 'border-line',
+    isDragged && 'opacity-40',
+  );
+  const summary = <CandidateSummary card={card} onPress={isDragged ? undefined : () => openCard(card)} />;
+  const checkbox = !isHired && <Checkbox hideLabel label={`Select ${card.talent_name}`} {...checkboxProps} />;
+
+  // Columns scroll vertically, so a horizontal pan starts a drag. A single list needs a drag handle.
+  if (isWide) {
+    return (
+      <GestureDetector
+        gesture={gesture.activeOffsetX([-DRAG_THRESHOLD_PX, DRAG_THRESHOLD_PX])}
+        touchAction="pan-y"
+      >
+        <View collapsable={false} className={cardClassName}>
+          {summary}
+          <View className={cn('-mt-2 flex-row items-center', isHired && 'pl-2.5')}>
+            {checkbox}
+            <Text variant="caption" numberOfLines={1} className="flex-1">
+              {formatRelative(card.updated_at)}
+            </Text>
+            <CardMenu card={card} />
+          </View>
+        </View>
+      </GestureDetector>
+    );
+  }
+  return (
+    <View className={cn('flex-row items-center', cardClassName)}>
+      {!isHired && (
+        <GestureDetector gesture={gesture.minDistance(1)}>
+          <View
+            collapsable={false}
+            testID="drag-handle"
+            className="z-10 -mr-2.5 w-11 items-center justify-center self-stretch web:cursor-grab"
+          >
+            <Icon icon={GripVertical} />
+          </View>
+        </GestureDetector>
+      )}
+      <View className="flex-1">{summary}</View>
+      <CardMenu card={card} />
+      {checkbox}
+    </View>
+  );
+}

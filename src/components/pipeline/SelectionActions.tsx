@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { SelectionBar } from '@/components/ui/SelectionBar';
+import { formatCount } from '@/lib/format';
+import { useBoard } from './board-context';
+import { MoveMenu } from './MoveMenu';
+
+export function SelectionActions(): ReactElement {
+  const { selection, moveCards } = useBoard();
+  const cards = selection.items;
+  return (
+    <SelectionBar selectedCount={cards.length} onClear={selection.clear}>
+      <MoveMenu cards={cards} />
+      <Button
+        label={`Hire ${formatCount(cards.length)}`}
+        className="grow"
+        onPress={() => moveCards(cards, 'hired')}
+      />
+    </SelectionBar>
+  );
+}

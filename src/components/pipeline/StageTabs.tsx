@@ -1,0 +1,82 @@
+import { type Stage, STAGES } from '@shoal/core/rules/stages';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { useFilters } from '@/hooks/filters';
+import { cn } from '@/lib/cn';
+import { formatCount } from '@/lib/format';
+import { tints } from '@/lib/theme';
+import { useBoard } from './board-context';
+import { CardList } from './CardList';
+import { createRegionRef, useDrag } from './drag';
+import { STAGE_LOOKS } from './stages';
+
+interface TabProps {
+  stage: Stage;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function StageTab({ stage, selected, onPress }: TabProps): ReactElement {
+  const { label, icon, tone } = STAGE_LOOKS[stage];
+  const cardCount = formatCount(useBoard().stageCounts?.[stage] ?? 0);
+  const canDrop = useDrag(({ draggedCards }) => draggedCards.length > 0) && !selected;
+  const isDropTarget = useDrag(({ hoveredStage }) => hoveredStage === stage) && canDrop;
+  return (
+    <View ref={createRegionRef(stage)} collapsable={false} className="w-1/3 p-[3px] md:w-1/6">
+      <Tap
+        role="tab"
+        aria-label={`${label} ${cardCount}`}
+        aria-selected={selected}
+        onPress={onPress}
+        className={cn(
+          'rounded-xl border px-2.5 py-1.5',
+          selected ? 'border-accent bg-accent/15' : 'border-line bg-card',
+          canDrop && 'border-dashed border-muted',
+          isDropTarget && 'border-accent bg-accent/30',
+        )}
+      >
+        <View className="flex-row items-center justify-between">
+          <Text variant="subheading">{cardCount}</Text>
+          <Icon icon={icon} size={14} tone={tints[tone].ink} />
+        </View>
+        <Text variant="caption" tone="soft" numberOfLines={1}>
+          {label}
+        </Text>
+      </Tap>
+    </View>
+  );
+}
+
+/** The narrow layout: one stage at a time, under tabs that are also the drop targets. */
+export function StageTabs(): ReactElement {
+  const { stageCounts } = useBoard();
+  const [filters, setFilters] = useFilters('stage');
+  const [initialStage] = useState(STAGES.find((stage) => stageCounts?.[stage]) ?? 'sourced');
+  const activeStage = STAGES.find((stage) => stage === filters.stage) ?? initialStage;
+  return (
+    <View className="flex-1">
+      <View role="tablist" aria-label="Stages" className="-m-[3px] flex-row flex-wrap">
+        {STAGES.map((stage) => (
+          <StageTab
+            key={stage}
+            stage={stage}
+            selected={stage === activeStage}
+            onPress={() => setFilters({ stage })}
+          />
+        ))}
+      </View>
+      <CardList
+        key={activeStage}
+        stage={activeStage}
+        heading={
+          <Text variant="overline" level={2} className="flex-1">
+            {STAGE_LOOKS[activeStage].label}
+          </Text>
+        }
+      />
+    </View>
+  );
+}

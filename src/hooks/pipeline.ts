@@ -1,0 +1,91 @@
+import type { Funnel } from '@shoal/core/contract/jobs';
+import { type PipelineEntry, pipelineRoutes } from '@shoal/core/contract/pipeline';
+import type { Sent } from '@shoal/core/contract/route';
+import { isNotifiedOfMove, type Stage } from '@shoal/core/rules/stages';
+import type { QueryClient } from '@tanstack/react-query';
+import { plural } from '@/lib/format';
+import { confirm } from '@/stores/confirm';
+import { toast } from '@/stores/toast';
+import { keys } from './reads';
+import { patchPages, useWrite } from './writes';
+
+/** The input that a board's reads share: the job's `id` and the name filter `q`. */
+export interface BoardQuery {
+  id: string;
+  q: string;
+}
+
+export function formatNameOrCount(people: readonly { talent_name: string }[]): string {
+  const [first] = people;
+  return first && people.length === 1 ? first.talent_name : plural(people.length, 'person', 'people');
+}
+
+function applyMoveToCache(
+  cache: QueryClient,
+  boardQuery: BoardQuery,
+  { entries, stage }: Sent<typeof pipelineRoutes.moveMany>,
+): void {
+  const movedIds = new Set(entries.map(({ id }) => id));
+  const movedCards = new Map<string, PipelineEntry>();
+  const updated_at = new Date().toISOString();
+  patchPages(cache, pipelineRoutes.list, boardQuery, (cards) => {
+    for (const card of cards) {
+      if (movedIds.has(card.id)) movedCards.set(card.id, { ...card, stage, updated_at });
+    }
+    return cards.filter(({ id }) => !movedIds.has(id));
+  });
+  patchPages(cache, pipelineRoutes.list, { ...boardQuery, stage }, (cards, pageIndex) =>
+    pageIndex === 0 ? [...movedCards.values(), ...cards] : cards,
+  );
+  for (const { from_stage } of entries) {
+    cache.setQueryData<Funnel>(
+      keys.read(pipelineRoutes.counts, boardQuery),
+      (counts) => counts && { ...counts, [from_stage]: counts[from_stage] - 1, [stage]: counts[stage] + 1 },
+    );
+  }
+}
+
+/** Notices cannot be recalled, so a move of several cards that sends any needs confirmation. */
+async function confirmBulkMove(cards: PipelineEntry[], stage: Stage): Promise<boolean> {
+  const recipients = cards.filter((card) => card.has_account && isNotifiedOfMove(card, stage));
+  if (cards.length === 1 || recipients.length === 0) return true;
+  const isOffer = stage === 'offered';
+  return confirm({
+    title: `${isOffer ? 'Make an offer to' : 'Reject'} ${formatNameOrCount(cards)}?`,
+    message: `${formatNameOrCount(recipients)} will be told at once.`,
+    confirmLabel: isOffer ? 'Make offers' : 'Reject',
+    destructive: !isOffer,
+  });
+}
+
+/** Updates the cache before the response. An error rolls the update back; the board refetches in both cases. */
+export function useMoveCards(
+  boardQuery: BoardQuery,
+  onMove: (cards: PipelineEntry[]) => void,
+): (cards: PipelineEntry[], stage: Stage) => Promise<void> {
+  const sendMove = useWrite(pipelineRoutes.moveMany, {
+    optimistic: (cache, input) => applyMoveToCache(cache, boardQuery, input),
+  });
+  return async (cards, stage) => {
+    const cardsToMove = cards.filter((card) => card.stage !== stage);
+    if (cardsToMove.length === 0 || !(await confirmBulkMove(cardsToMove, stage))) return;
+    onMove(cards);
+    const entries = cardsToMove.map((card) => ({ id: card.id, from_stage: card.stage }));
+    await sendMove({ id: boardQuery.id, stage, entries });
+  };
+}
+
+export function useUndoHire(): (card: PipelineEntry) => Promise<void> {
+  const undoHire = useWrite(pipelineRoutes.undoHire);
+  return async ({ id, talent_name }) => {
+    const isConfirmed = await confirm({
+      title: `Undo the hire of ${talent_name}?`,
+      message: 'Their assignment is removed, they are told, and the job gets its opening back.',
+      confirmLabel: 'Undo hire',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await undoHire({ id });
+    toast(`${talent_name} is no longer hired.`);
+  };
+}
