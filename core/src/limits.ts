@@ -15,6 +15,8 @@ export const LIMITS = {
   largestPage: 200,
   /** Records that one request may act on. */
   batch: 1000,
+  staffInvitationsDaily: 50,
+  dataExportsHourly: 5,
   codesPerAddressHourly: 10,
   codesPerNetworkHourly: 600,
   wrongTriesPerCode: 5,

@@ -67,14 +67,20 @@ export function usePages<R extends ListRoute>(
   });
 }
 
-/** Every item of a short list, for a picker. */
-export function useWholeList<R extends ListRoute>(route: R, input: Sent<R>): ItemOf<R>[] {
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = usePages(route, {
-    ...input,
-    limit: LIMITS.largestPage,
-  });
+/** A short list, which goes on loading until it is whole. */
+export function useAllPages<R extends ListRoute>(
+  route: R,
+  input: Sent<R>,
+): UseInfiniteQueryResult<ItemOf<R>[]> {
+  const query = usePages(route, { ...input, limit: LIMITS.largestPage });
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
-  return data ?? [];
+  return query;
+}
+
+/** Every item of a short list, for a picker. */
+export function useWholeList<R extends ListRoute>(route: R, input: Sent<R>): ItemOf<R>[] {
+  return useAllPages(route, input).data ?? [];
 }

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { ROLES } from '../rules/access';
-import { city, email, id, instant, nothing, personName } from './fields';
+import { byId, city, email, id, instant, nothing, page, paging, personName } from './fields';
 import type { Routes } from './route';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
 export const RESEND_SECONDS = 60;
+
+/** Replaces `display_name` when an account is deleted. */
+export const DELETED_NAME = 'Deleted user';
 
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
@@ -26,6 +29,20 @@ export type User = z.output<typeof user>;
 
 export const session = z.object({ access_token: z.string(), user });
 export type Session = z.output<typeof session>;
+
+const device = z.object({
+  id,
+  name: z.string(),
+  is_phone: z.boolean(),
+  is_current: z.boolean(),
+  last_used_at: instant,
+});
+export type Device = z.output<typeof device>;
+
+export const succession = z.object({
+  successor_id: id.nullish().describe('The colleague who takes over from a member of staff who leaves'),
+});
+export type Succession = z.output<typeof succession>;
 
 export const accountRoutes = {
   requestCode: {
@@ -73,5 +90,49 @@ export const accountRoutes = {
         error: 'Give the latitude and the longitude together.',
       }),
     output: user,
+  },
+  deleteMe: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete your account; staff hand over first, and the last of them closes the company',
+    access: 'signed-in',
+    input: succession,
+    output: nothing,
+  },
+  previewDeletion: {
+    method: 'GET',
+    path: '/me/deletion',
+    summary: 'Count the work that deleting your account would end or lose',
+    access: 'talent',
+    input: nothing,
+    output: z.object({
+      running_assignments: z.number(),
+      waiting_entries: z.number(),
+      unsubmitted_entries: z.number().describe('Drafts and rejected entries'),
+    }),
+  },
+  exportMe: {
+    method: 'GET',
+    path: '/me/export',
+    summary: 'Download your data as JSON, with the files that you uploaded',
+    access: 'signed-in',
+    input: nothing,
+    output: { contentType: 'application/zip' },
+  },
+  devices: {
+    method: 'GET',
+    path: '/me/devices',
+    summary: 'List the devices on which you are signed in',
+    access: 'signed-in',
+    input: z.object(paging),
+    output: page(device),
+  },
+  signOutDevice: {
+    method: 'DELETE',
+    path: '/me/devices/:id',
+    summary: 'Sign one of your devices out',
+    access: 'signed-in',
+    input: byId,
+    output: nothing,
   },
 } satisfies Routes;

@@ -1,6 +1,19 @@
 import { z } from 'zod';
-import { user } from './accounts';
-import { byId, email, id, instant, nothing, page, paging, personName, text, timeZone } from './fields';
+import { succession, user } from './accounts';
+import {
+  byId,
+  email,
+  id,
+  instant,
+  nothing,
+  page,
+  paging,
+  personName,
+  text,
+  timeZone,
+  wholeNumber,
+} from './fields';
+import { fileUrl } from './files';
 import { currency } from './money';
 import type { Routes } from './route';
 
@@ -23,8 +36,10 @@ const colleague = z.object({
   email: z.string().nullable(),
   role: user.shape.role,
 });
+export type Colleague = z.output<typeof colleague>;
 
 const invitation = z.object({ id, company_id: id, email: z.string(), expires_at: instant });
+export type StaffInvitation = z.output<typeof invitation>;
 
 export const companyRoutes = {
   create: {
@@ -48,6 +63,30 @@ export const companyRoutes = {
     input: nothing,
     output: company,
   },
+  update: {
+    method: 'PATCH',
+    path: '/company',
+    summary: "Change your company's details",
+    access: 'admin',
+    input: z
+      .object({
+        name: text(100),
+        logo_url: fileUrl.nullable(),
+        time_zone: timeZone,
+        currency,
+        week_starts_on: wholeNumber(0, 6),
+      })
+      .partial(),
+    output: company,
+  },
+  close: {
+    method: 'DELETE',
+    path: '/company',
+    summary: 'Close your company, as its last member of staff, once no assignment is running',
+    access: 'admin',
+    input: nothing,
+    output: nothing,
+  },
   staff: {
     method: 'GET',
     path: '/company/staff',
@@ -55,6 +94,51 @@ export const companyRoutes = {
     access: 'staff',
     input: z.object(paging),
     output: page(colleague),
+  },
+  setRole: {
+    method: 'PATCH',
+    path: '/company/staff/:id',
+    summary: 'Make a colleague an admin or a recruiter',
+    access: 'admin',
+    input: byId.extend({ role: z.enum(['recruiter', 'admin']) }),
+    output: colleague,
+  },
+  duties: {
+    method: 'GET',
+    path: '/company/staff/:id/duties',
+    summary: 'Read what you or, as an admin, a colleague would have to hand over on leaving',
+    access: 'staff',
+    input: byId,
+    output: z.object({
+      has_colleagues: z.boolean(),
+      is_only_admin: z.boolean(),
+      running_assignments: z.number(),
+      waiting_entries: z.number(),
+    }),
+  },
+  removeStaff: {
+    method: 'DELETE',
+    path: '/company/staff/:id',
+    summary: 'Leave the company or, as an admin, remove a colleague; the successor takes over their duties',
+    access: 'staff',
+    input: succession.extend({ id }),
+    output: nothing,
+  },
+  invitations: {
+    method: 'GET',
+    path: '/company/invitations',
+    summary: "List your company's pending invitations",
+    access: 'admin',
+    input: z.object(paging),
+    output: page(invitation),
+  },
+  withdrawInvitation: {
+    method: 'DELETE',
+    path: '/company/invitations/:id',
+    summary: 'Withdraw an invitation',
+    access: 'admin',
+    input: byId,
+    output: nothing,
   },
   invite: {
     method: 'POST',

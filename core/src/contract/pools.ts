@@ -1,28 +1,44 @@
 import { z } from 'zod';
-import { MEMBER_STATUSES } from '../rules/membership';
-import { byId, city, flag, id, instant, page, paging, text } from './fields';
+import { MEMBER_DECISIONS, MEMBER_STATUSES } from '../rules/membership';
+import { byId, city, flag, id, ids, instant, nothing, optionalText, page, paging, text } from './fields';
 import type { Routes } from './route';
 
-export const pool = z.object({
+const memberStatus = z.enum(MEMBER_STATUSES);
+
+const publicPool = z.object({
   id,
-  company_id: id,
   name: z.string(),
   city: z.string(),
   is_open: z.boolean(),
-});
-
-const listedPool = pool.extend({
   company_name: z.string(),
-  status: z.enum(MEMBER_STATUSES).nullable().describe("The caller's own membership"),
 });
-export type Pool = z.output<typeof listedPool>;
+export type PublicPool = z.output<typeof publicPool>;
 
-const membership = z.object({
-  pool_id: id,
-  user_id: id,
-  status: z.enum(MEMBER_STATUSES),
-  joined_at: instant,
+const pool = publicPool.extend({
+  company_id: id,
+  logo_url: z.string().nullable(),
+  status: memberStatus.nullable().describe("The caller's own membership"),
+  member_count: z.number(),
+  request_count: z.number().nullable().describe('Null for talent'),
+  invited_count: z.number().nullable().describe('Null for talent'),
 });
+export type Pool = z.output<typeof pool>;
+
+const poolFields = z.object({ name: text(100), city, is_open: z.boolean() });
+
+const membership = z.object({ pool_id: id, user_id: id, status: memberStatus, joined_at: instant });
+
+const member = membership.extend({
+  display_name: z.string(),
+  headline: z.string(),
+  city: z.string(),
+  joined_at: instant.optional().describe('When the person got this status. Only staff see it'),
+});
+export type Member = z.output<typeof member>;
+
+const decision = byId.extend({ status: z.enum(MEMBER_DECISIONS) });
+
+const byToken = z.object({ token: text(100) });
 
 export const poolRoutes = {
   list: {
@@ -37,7 +53,7 @@ export const poolRoutes = {
         .describe('For talent: only the pools that they are in or asked to join, or only the others'),
       ...paging,
     }),
-    output: page(listedPool),
+    output: page(pool),
   },
   get: {
     method: 'GET',
@@ -45,14 +61,22 @@ export const poolRoutes = {
     summary: 'Read a pool',
     access: 'any-role',
     input: byId,
-    output: listedPool,
+    output: pool,
   },
   create: {
     method: 'POST',
     path: '/pools',
     summary: 'Create a pool',
     access: 'staff',
-    input: z.object({ name: text(100), city, is_open: z.boolean() }),
+    input: poolFields,
+    output: pool,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/pools/:id',
+    summary: "Change a pool's name or city, or open or close it",
+    access: 'staff',
+    input: poolFields.partial().extend({ id }),
     output: pool,
   },
   join: {
@@ -63,12 +87,79 @@ export const poolRoutes = {
     input: byId,
     output: membership,
   },
+  leave: {
+    method: 'POST',
+    path: '/pools/:id/leave',
+    summary: 'Leave a pool, or withdraw your request to join it',
+    access: 'talent',
+    input: byId,
+    output: nothing,
+  },
+  members: {
+    method: 'GET',
+    path: '/pools/:id/members',
+    summary: "List a pool's people: of any status for staff, and fellow members for a member",
+    access: 'any-role',
+    input: byId.extend({ status: memberStatus.optional(), name: optionalText(100).optional(), ...paging }),
+    output: page(member),
+  },
   setMember: {
     method: 'PUT',
     path: '/pools/:id/members/:user_id',
     summary: 'Approve or decline a request, or remove a member',
     access: 'staff',
-    input: byId.extend({ user_id: id, status: z.enum(['member', 'removed']) }),
+    input: decision.extend({ user_id: id }),
+    output: membership,
+  },
+  setMembers: {
+    method: 'PATCH',
+    path: '/pools/:id/members',
+    summary: 'Approve, decline or remove many people, skipping those to whom the decision no longer applies',
+    access: 'staff',
+    input: decision.extend({
+      user_ids: ids().min(1),
+      from_status: memberStatus.optional().describe('Skips users whose current status differs'),
+    }),
+    output: z.object({ changed_count: z.number() }),
+  },
+  inviteLink: {
+    method: 'GET',
+    path: '/pools/:id/invite-link',
+    summary: "Read a pool's invite link, if it has one",
+    access: 'staff',
+    input: byId,
+    output: z.object({ url: z.string().nullable() }),
+  },
+  createInviteLink: {
+    method: 'POST',
+    path: '/pools/:id/invite-link',
+    summary: "Create a pool's invite link, or return the existing one",
+    access: 'staff',
+    input: byId,
+    output: z.object({ url: z.string() }),
+  },
+  withdrawInviteLink: {
+    method: 'DELETE',
+    path: '/pools/:id/invite-link',
+    summary: "Revoke a pool's invite link",
+    access: 'staff',
+    input: byId,
+    output: nothing,
+  },
+  getByLink: {
+    method: 'GET',
+    path: '/invite-links/:token',
+    summary: 'Read the pool that an invite link leads to',
+    access: 'anyone',
+    input: byToken,
+    output: publicPool,
+  },
+  joinByLink: {
+    method: 'POST',
+    path: '/invite-links/:token/join',
+    summary: 'Join the pool of an invite link, or ask to if it is closed',
+    access: 'talent',
+    input: byToken,
     output: membership,
   },
 } satisfies Routes;

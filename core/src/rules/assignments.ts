@@ -1,5 +1,5 @@
 import { invalid } from '../errors';
-import { checkPeriod, dateIn, spellDate } from './dates';
+import { addDays, checkPeriod, dateIn, spellDate } from './dates';
 import { parseAmount } from './money';
 
 export const ASSIGNMENT_STATUSES = ['scheduled', 'active', 'ended'] as const;
@@ -81,4 +81,15 @@ export const NOTICE_DAYS = 3;
 export function inDays(days: number): string {
   if (days === 0) return 'today';
   return days === 1 ? 'in 1 day' : `in ${days} days`;
+}
+
+/** Dates for an assignment terminated at `now`: `end_date` is yesterday, or `entries.last` if that is later. */
+export function getTerminationDates(
+  assignment: AssignmentDates,
+  entries: EntrySpan | undefined,
+  now: Date,
+): Pick<AssignmentDates, 'start_date' | 'end_date'> {
+  const yesterday = addDays(dateIn(assignment.time_zone, now), -1);
+  const end_date = entries && entries.last > yesterday ? entries.last : yesterday;
+  return { start_date: assignment.start_date < end_date ? assignment.start_date : end_date, end_date };
 }

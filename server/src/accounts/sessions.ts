@@ -1,9 +1,10 @@
 import type { accountRoutes } from '@shoal/core/contract/accounts';
-import { eq, lte } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import type { DailyStep, Handler, Result } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { only } from '../platform/db/sql';
-import { sessionRoom } from '../platform/realtime/io';
+import type { Runtime } from '../platform/parts';
+import { type Io, sessionRoom, userRoom } from '../platform/realtime/io';
 import { randomToken, tokenHash } from '../platform/secrets';
 import { sessionCutoff } from './caller';
 import { sessions, users } from './schema';
@@ -34,11 +35,24 @@ export async function openSession(
   return { access_token: token, user };
 }
 
-export const signOut: Handler<typeof accountRoutes.signOut> = async ({ db, io, caller }) => {
-  await db.delete(sessions).where(eq(sessions.id, caller.session_id));
-  io.in(sessionRoom(caller.session_id)).disconnectSockets(true);
+/** Deletes session `id` and disconnects its sockets. Returns false if `userId` does not own it. */
+export async function closeSession({ db, io }: Runtime, userId: string, id: string): Promise<boolean> {
+  const { rowCount } = await db
+    .delete(sessions)
+    .where(and(eq(sessions.id, id), eq(sessions.user_id, userId)));
+  if (rowCount) io.in(sessionRoom(id)).disconnectSockets(true);
+  return !!rowCount;
+}
+
+export const signOut: Handler<typeof accountRoutes.signOut> = async (context) => {
+  await closeSession(context, context.caller.id, context.caller.session_id);
   return {};
 };
+
+/** Call after the deletion of the user's sessions has committed; otherwise a socket could reconnect. */
+export function disconnectUser(io: Io, userId: string): void {
+  io.in(userRoom(userId)).disconnectSockets(true);
+}
 
 export const clearExpiredSessions: DailyStep = async ({ db, clock }) => {
   await db.delete(sessions).where(lte(sessions.last_used_at, sessionCutoff(clock())));

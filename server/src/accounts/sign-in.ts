@@ -5,10 +5,11 @@ import dayjs from 'dayjs';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 import { textSignInCode } from '../notices/sms';
 import type { DailyStep, Handler } from '../platform/area';
+import type { Db } from '../platform/db/connect';
 import { toMail } from '../platform/mail/letter';
 import { DAY_SECONDS, HOUR_SECONDS, type RateLimit, spend } from '../platform/rate-limit';
 import { keyedHash, randomCode } from '../platform/secrets';
-import { enqueue, type Task } from '../platform/tasks/task';
+import { dequeue, enqueue, type Task } from '../platform/tasks/task';
 import type { Settings } from '../settings';
 import { signInCodes } from './schema';
 import { openSession } from './sessions';
@@ -125,6 +126,13 @@ export const verifyCode: Handler<typeof accountRoutes.verifyCode> = async (conte
   await refund();
   return session;
 };
+
+/** Also removes a pending `mailCode` job, whose payload contains `email`. */
+export async function deleteSignInCode(tx: Db, settings: Settings, email: string): Promise<void> {
+  const key = addressHash(settings, email);
+  await tx.delete(signInCodes).where(eq(signInCodes.address_hash, key));
+  await dequeue(tx, mailCode, key);
+}
 
 export const clearExpiredCodes: DailyStep = async ({ db, clock }) => {
   await db.delete(signInCodes).where(lte(signInCodes.requested_at, codeCutoff(clock())));

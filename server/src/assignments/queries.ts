@@ -1,6 +1,6 @@
 import type { Assignment } from '@shoal/core/contract/assignments';
 import type { Page } from '@shoal/core/contract/fields';
-import { found } from '@shoal/core/errors';
+import { found, invalid } from '@shoal/core/errors';
 import { assignmentStatus } from '@shoal/core/rules/assignments';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Staff, Talent } from '../accounts/caller';
@@ -73,11 +73,17 @@ export async function lockAssignment(
   tx: Db,
   caller: Talent | Staff,
   id: string,
+  { allowFrozen = false } = {},
 ): Promise<typeof assignments.$inferSelect> {
   const [assignment] = await tx
     .select()
     .from(assignments)
     .where(and(eq(assignments.id, id), assignmentVisibleTo(caller)))
     .for('no key update');
+  if (assignment?.frozen_at && !allowFrozen) {
+    const cause =
+      caller.role === 'talent' ? 'its company has closed' : 'its talent has deleted their account';
+    throw invalid(`This assignment can no longer change, because ${cause}.`);
+  }
   return found(assignment, 'assignment');
 }

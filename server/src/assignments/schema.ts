@@ -4,7 +4,7 @@ import { check, date, index, jsonb, numeric, pgTable, text, unique } from 'drizz
 import { users } from '../accounts/schema';
 import { companies } from '../companies/schema';
 import { jobs } from '../jobs/schema';
-import { instantOfInsert, primaryId, reference } from '../platform/db/columns';
+import { instant, instantOfInsert, primaryId, reference } from '../platform/db/columns';
 
 export const assignments = pgTable(
   'assignments',
@@ -22,6 +22,8 @@ export const assignments = pgTable(
     overtime: jsonb().$type<Overtime>(),
     currency: text().notNull(),
     time_zone: text().notNull(),
+    /** Set when the talent deletes their account or the company closes. A frozen assignment is read-only. */
+    frozen_at: instant(),
     created_at: instantOfInsert(),
   },
   (table) => [

@@ -1,7 +1,9 @@
 import type { companyRoutes } from '@shoal/core/contract/companies';
 import { eq } from 'drizzle-orm';
+import { checkAttachable } from '../files/access';
 import type { Handler } from '../platform/area';
 import { only } from '../platform/db/sql';
+import { lockCompany } from './access';
 import { companies } from './schema';
 import { joinStaff } from './staff';
 
@@ -17,3 +19,16 @@ export const createCompany: Handler<typeof companyRoutes.create> = ({ db, caller
 
 export const readCompany: Handler<typeof companyRoutes.get> = async ({ db, caller }) =>
   only(await db.select().from(companies).where(eq(companies.id, caller.company_id)));
+
+export const updateCompany: Handler<typeof companyRoutes.update> = ({ db, caller }, changes) =>
+  db.transaction(async (tx) => {
+    const { id, name, logo_url } = await lockCompany(tx, caller, 'admin');
+    await checkAttachable(tx, caller, 'logo_url', [changes.logo_url], [logo_url]);
+    return only(
+      await tx
+        .update(companies)
+        .set({ name, ...changes })
+        .where(eq(companies.id, id))
+        .returning(),
+    );
+  });

@@ -9,17 +9,18 @@ import type { Db } from '../platform/db/connect';
 import { keyset, toPage } from '../platform/db/keyset';
 import { displayNameColumns } from '../platform/db/match-keys';
 import { only } from '../platform/db/sql';
+import { isStaffMember } from './access';
 
 export async function joinStaff(
   tx: Db,
   caller: Caller,
-  place: Pick<Staff, 'company_id' | 'role' | 'display_name'>,
+  membership: Pick<Staff, 'company_id' | 'role' | 'display_name'>,
 ): Promise<typeof users.$inferSelect> {
   const { role } = await lockAccount(tx, caller);
   if (role === 'talent')
     throw forbidden('This is a talent account. Use another address to work as an employer.');
   if (role) throw forbidden('This account already belongs to a company.');
-  const columns = { ...place, ...displayNameColumns(place.display_name) };
+  const columns = { ...membership, ...displayNameColumns(membership.display_name) };
   return only(await tx.update(users).set(columns).where(eq(users.id, caller.id)).returning());
 }
 
@@ -28,7 +29,7 @@ export async function holdApprover(tx: Db, companyId: string, approverId: string
   const [approver] = await tx
     .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.id, approverId), eq(users.company_id, companyId)))
+    .where(isStaffMember(companyId, approverId))
     .for('share');
   if (!approver) throw invalid("Choose an approver from your company's staff.", 'approver_id');
 }

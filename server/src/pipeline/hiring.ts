@@ -83,7 +83,7 @@ export const undoHire: Handler<typeof pipelineRoutes.undoHire> = ({ db, caller, 
     if (!card.assignment_id) throw stale(`${card.talent_name} is not hired for this job.`);
     const job = await findOwnJob(tx, caller, card.job_id, { lock: true });
     await restage(tx, [card], await stageBeforeHire(tx, id), caller, now);
-    await lockAssignment(tx, caller, card.assignment_id);
+    await lockAssignment(tx, caller, card.assignment_id, { allowFrozen: true });
     if ((await entrySpans(tx, [card.assignment_id])).size > 0) {
       throw invalid(
         'This hire cannot be undone, because it has time or expenses. End the assignment instead.',

@@ -1,64 +1,44 @@
-import type { Pool, poolRoutes } from '@shoal/core/contract/pools';
+import type { poolRoutes } from '@shoal/core/contract/pools';
 import type { Parsed } from '@shoal/core/contract/route';
-import { found } from '@shoal/core/errors';
 import { matchKey } from '@shoal/core/rules/text';
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import type { Staff, Talent } from '../accounts/caller';
-import { companies } from '../companies/schema';
+import { eq, type SQL, sql } from 'drizzle-orm';
+import type { Talent } from '../accounts/caller';
 import type { Handler } from '../platform/area';
-import type { Db } from '../platform/db/connect';
-import { keyset, toPage } from '../platform/db/keyset';
 import { cityColumns } from '../platform/db/match-keys';
 import { only } from '../platform/db/sql';
-import { poolMembers, pools } from './schema';
+import { findOwnPool } from './access';
+import { findPool, findPoolPage } from './queries';
+import { pools } from './schema';
 
-const byName = keyset('asc', pools.name, pools.id);
-
-function listedFor(caller: Talent | Staff, { city, own }: Parsed<typeof poolRoutes.list>): SQL | undefined {
-  if (caller.role !== 'talent') return undefined;
+function buildTalentPoolFilter(caller: Talent, { city, own }: Parsed<typeof poolRoutes.list>): SQL {
   const cityKey = city ? matchKey(city) : sql`(select city_key from users where id = ${caller.id})`;
   const nearby = sql`select id from pools where city_key = ${cityKey}`;
   const joined = sql`select pool_id from pool_members where user_id = ${caller.id} and status <> 'removed'`;
-  if (own === undefined) return sql`${pools.id} in (${nearby} union ${joined})`;
-  return sql`${pools.id} in (${own ? joined : sql`${nearby} except ${joined}`})`;
+  if (own) return sql`${pools.id} in (${joined})`;
+  return sql`${pools.id} in (${nearby} ${own === false ? sql`except` : sql`union`} ${joined})`;
 }
 
-/** Talent may look at any pool, and staff only at their company's. */
-function selectPools(
-  db: Db,
-  caller: Talent | Staff,
-  filter: SQL | undefined,
-  limit: number,
-): Promise<(Pool & { position: string[] })[]> {
-  return db
-    .select({
-      ...getTableColumns(pools),
-      company_name: companies.name,
-      status: poolMembers.status,
-      position: byName.position,
-    })
-    .from(pools)
-    .innerJoin(companies, eq(companies.id, pools.company_id))
-    .leftJoin(poolMembers, and(eq(poolMembers.pool_id, pools.id), eq(poolMembers.user_id, caller.id)))
-    .where(and(filter, caller.role === 'talent' ? undefined : eq(pools.company_id, caller.company_id)))
-    .orderBy(...byName.order)
-    .limit(limit);
-}
-
-export const listPools: Handler<typeof poolRoutes.list> = async ({ db, caller }, input) => {
-  const filter = and(listedFor(caller, input), byName.after(input.cursor));
-  return toPage(await selectPools(db, caller, filter, input.limit + 1), input.limit);
-};
-
-export const readPool: Handler<typeof poolRoutes.get> = async ({ db, caller }, { id }) => {
-  const [pool] = await selectPools(db, caller, eq(pools.id, id), 1);
-  return found(pool, 'pool');
-};
-
-export const createPool: Handler<typeof poolRoutes.create> = async ({ db, caller }, input) =>
-  only(
-    await db
-      .insert(pools)
-      .values({ ...input, ...cityColumns(input.city), company_id: caller.company_id })
-      .returning(),
+export const listPools: Handler<typeof poolRoutes.list> = ({ db, caller }, input) =>
+  findPoolPage(
+    db,
+    caller,
+    caller.role === 'talent' ? buildTalentPoolFilter(caller, input) : undefined,
+    input,
   );
+
+export const readPool: Handler<typeof poolRoutes.get> = ({ db, caller }, { id }) => findPool(db, caller, id);
+
+export const createPool: Handler<typeof poolRoutes.create> = async ({ db, caller }, input) => {
+  const columns = { ...input, ...cityColumns(input.city), company_id: caller.company_id };
+  const { id } = only(await db.insert(pools).values(columns).returning());
+  return findPool(db, caller, id);
+};
+
+export const updatePool: Handler<typeof poolRoutes.update> = async ({ db, caller }, input) => {
+  const { id } = await findOwnPool(db, caller, input.id);
+  await db
+    .update(pools)
+    .set({ ...input, ...(input.city && cityColumns(input.city)) })
+    .where(eq(pools.id, id));
+  return findPool(db, caller, id);
+};

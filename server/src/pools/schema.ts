@@ -1,5 +1,5 @@
-import { MEMBER_STATUSES } from '@shoal/core/rules/membership';
-import { boolean, index, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { MEMBER_STATUSES, type MemberStatus } from '@shoal/core/rules/membership';
+import { boolean, index, jsonb, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
 import { companies } from '../companies/schema';
 import { instantOfInsert, owner, primaryId } from '../platform/db/columns';
@@ -15,6 +15,9 @@ export const pools = pgTable(
     city: text().notNull(),
     city_key: text().notNull(),
     is_open: boolean().notNull(),
+    invite_token: text().unique(),
+    /** Membership count per status at the last refresh. Read it through `selectHeadcount`. */
+    cached_headcounts: jsonb().$type<Partial<Record<MemberStatus, number>>>().notNull().default({}),
     created_at: instantOfInsert(),
   },
   (table) => [index().on(table.company_id), index().on(table.city_key)],
@@ -35,3 +38,6 @@ export const poolMembers = pgTable(
     index().on(table.pool_id, table.status, table.joined_at, table.user_id),
   ],
 );
+
+export type PoolRow = typeof pools.$inferSelect;
+export type Membership = typeof poolMembers.$inferSelect;

@@ -26,6 +26,8 @@ interface Schedule {
   key?: string;
 }
 
+const buildJobKey = (task: Task<never>, key: string): string => `${task.name}:${key}`;
+
 /** Give it the transaction of the cause, so that the two commit together. */
 export async function enqueue<Payload>(
   db: Db,
@@ -38,7 +40,12 @@ export async function enqueue<Payload>(
       ${task.name}::text,
       ${JSON.stringify(payload)}::json,
       run_at => ${schedule.runAt ?? null}::timestamptz,
-      job_key => ${schedule.key === undefined ? null : `${task.name}:${schedule.key}`}::text,
+      job_key => ${schedule.key === undefined ? null : buildJobKey(task, schedule.key)}::text,
       priority => ${task.priority ?? 0}::int
     )`);
+}
+
+/** Removes the pending job that was enqueued with `key`, if any. */
+export async function dequeue(db: Db, task: Task<never>, key: string): Promise<void> {
+  await db.execute(sql`select from graphile_worker.remove_job(${buildJobKey(task, key)}::text)`);
 }

@@ -1,0 +1,50 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { assignments } from '../assignments/schema';
+import { expenses, timeEntries } from '../entries/schema';
+import { jobs } from '../jobs/schema';
+import { newsPosts } from '../news/schema';
+import { broadcast } from '../notices/notify';
+import { pipelineNotes } from '../pipeline/schema';
+import type { Db } from '../platform/db/connect';
+import { pools } from '../pools/schema';
+import { companies, type CompanyRow, invitations } from './schema';
+
+/** A closed company has no approver, so its submitted entries would stay pending forever. */
+async function rejectSubmittedEntries(tx: Db, company: CompanyRow, now: Date): Promise<void> {
+  for (const table of [timeEntries, expenses]) {
+    await tx
+      .update(table)
+      .set({ status: 'rejected', reject_reason: 'The company closed before deciding this.', decided_at: now })
+      .where(and(eq(table.company_id, company.id), eq(table.status, 'submitted')));
+  }
+}
+
+/** Retains the company name, published jobs and assignments, which talent need for their work history. */
+export async function closeCompanyRecords(tx: Db, company: CompanyRow, now: Date): Promise<void> {
+  const { id } = company;
+  await tx.update(companies).set({ closed_at: now, logo_url: null }).where(eq(companies.id, id));
+  await tx.update(assignments).set({ frozen_at: now }).where(eq(assignments.company_id, id));
+  await rejectSubmittedEntries(tx, company, now);
+  await tx.delete(invitations).where(eq(invitations.company_id, id));
+  await tx.delete(pipelineNotes).where(sql`${pipelineNotes.entry_id} in (
+    select entry.id from pipeline_entries entry join jobs on jobs.id = entry.job_id where jobs.company_id = ${id})`);
+  await tx.delete(jobs).where(and(eq(jobs.company_id, id), eq(jobs.status, 'draft')));
+  await tx
+    .update(jobs)
+    .set({ status: 'closed' })
+    .where(and(eq(jobs.company_id, id), eq(jobs.status, 'open')));
+  await tx.delete(newsPosts).where(eq(newsPosts.company_id, id));
+  await tx.delete(pools).where(eq(pools.company_id, id));
+  await broadcast(
+    tx,
+    sql`
+    select distinct talent_id as user_id from assignments join users on users.id = talent_id
+    where assignments.company_id = ${id} and users.email is not null`,
+    {
+      topic: 'assignments',
+      title: `${company.name} has left Shoal`,
+      body: 'Your approved time and expenses stay. Take up any other entries with the company itself.',
+      link: '/work',
+    },
+  );
+}

@@ -1,0 +1,52 @@
+import type { poolRoutes } from '@shoal/core/contract/pools';
+import { notFound } from '@shoal/core/errors';
+import { and, eq, sql } from 'drizzle-orm';
+import { nameMatches } from '../accounts/queries';
+import { users } from '../accounts/schema';
+import type { Handler } from '../platform/area';
+import { keyset, toPage } from '../platform/db/keyset';
+import { subquery } from '../platform/db/sql';
+import { poolsOf } from './access';
+import { poolMembers, pools } from './schema';
+
+// Both orders match the (pool_id, status, joined_at, user_id) index.
+const newestFirst = keyset('desc', poolMembers.joined_at, poolMembers.user_id);
+const byStatus = keyset('asc', poolMembers.status, poolMembers.joined_at, poolMembers.user_id);
+
+export const listMembers: Handler<typeof poolRoutes.members> = async (
+  { db, caller },
+  { id, name, cursor, limit, status: statusFilter },
+) => {
+  const hasAccess = await db.$count(pools, sql`${pools.id} = ${id} and ${pools.id} in ${poolsOf(caller)}`);
+  if (!hasAccess) throw notFound('pool');
+
+  const isPeer = caller.role === 'talent';
+  const status = isPeer ? 'member' : statusFilter;
+  const { position, after, order } = status ? newestFirst : byStatus;
+  const rows = await db
+    .select({
+      pool_id: poolMembers.pool_id,
+      user_id: poolMembers.user_id,
+      status: poolMembers.status,
+      ...(!isPeer && { joined_at: poolMembers.joined_at }),
+      display_name: users.display_name,
+      city: users.city,
+      headline: subquery<string>(
+        sql`coalesce((select headline from profiles where user_id = ${users.id}), '')`,
+      ),
+      position,
+    })
+    .from(poolMembers)
+    .innerJoin(users, eq(users.id, poolMembers.user_id))
+    .where(
+      and(
+        eq(poolMembers.pool_id, id),
+        status && eq(poolMembers.status, status),
+        name ? nameMatches(name) : undefined,
+        after(cursor),
+      ),
+    )
+    .orderBy(...order)
+    .limit(limit + 1);
+  return toPage(rows, limit);
+};

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { StoredFile } from '@/components/files/StoredFile';
+import { Avatar } from '@/components/ui/Avatar';
+
+interface Props {
+  name: string;
+  url: string | null;
+  size?: number;
+}
+
+/** A company's logo or, without one, its initials. */
+export function CompanyLogo({ name, url, size = 40 }: Props): ReactElement {
+  return url ? (
+    <StoredFile url={url} label={`Logo of ${name}`} variant="logo" size={size} />
+  ) : (
+    <Avatar name={name} size={size} />
+  );
+}
