@@ -6,6 +6,8 @@ import { RootFrame } from '@/components/shell/RootFrame';
 import { LineProvider } from '@/hooks/live';
 import { useSession } from '@/stores/session';
 
+export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
+
 export default function RootLayout(): ReactElement | null {
   const restored = useSession((state) => state.restored);
   const user = useSession(({ session }) => session?.user);

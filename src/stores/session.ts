@@ -16,7 +16,8 @@ export const useSession = create<SessionState>()(
   persist((): SessionState => ({ session: null, restored: false, destination: '/' }), {
     name: 'shoal.session',
     storage: createJSONStorage(() => secretStorage),
-    partialize: ({ session }) => ({ session }),
+    // `destination` is persisted because the OS may restart the app while the user reads the code in their mail app.
+    partialize: ({ session, destination }) => ({ session, destination }),
     onRehydrateStorage: () => (): void => void useSession.setState({ restored: true }),
   }),
 );

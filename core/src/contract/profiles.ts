@@ -1,11 +1,26 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { byId, city, date, id, nothing, optionalText, personName, text, wholeNumber } from './fields';
+import { OFFER_REASONS } from '../rules/availability';
+import {
+  byId,
+  city,
+  date,
+  decimal,
+  id,
+  nothing,
+  optionalText,
+  page,
+  paging,
+  personName,
+  text,
+  wholeNumber,
+} from './fields';
 import { fileUrl } from './files';
 import type { Routes } from './route';
 import { skillLevel, skillList, skillName } from './skills';
 
 export const EMPLOYMENT_STATUSES = ['employed', 'unemployed', 'contracting', 'student'] as const;
+export const MAX_HOURS_PER_WEEK = 80;
 
 export const profile = z.object({
   user_id: id,
@@ -35,6 +50,51 @@ export type Certification = Profile['certifications'][number];
 const peer = profile.pick({ user_id: true, display_name: true, headline: true, city: true });
 export type Peer = z.output<typeof peer>;
 
+const workRecord = z.object({
+  hours: decimal.describe('The approved hours of the assignments that are listed'),
+  assignments: z
+    .array(
+      z.object({
+        id,
+        job_title: z.string(),
+        company_name: z.string(),
+        start_date: z.string(),
+        end_date: z.string(),
+        hours: decimal,
+      }),
+    )
+    .describe('For staff, only those with their own company'),
+  skills: z.array(z.object({ name: z.string(), hours: decimal })),
+  shared: z.boolean().describe('The person lets staff see their totals by skill across all employers'),
+});
+export type WorkRecord = z.output<typeof workRecord>;
+
+const availabilityOffer = z.object({
+  available_from: z.string(),
+  reason: z.enum(OFFER_REASONS),
+  job_title: z.string(),
+  end_date: z.string(),
+});
+
+const expiringCertification = z.object({
+  id,
+  talent_id: id,
+  talent_name: z.string(),
+  name: z.string(),
+  expires_on: z.string(),
+  expired: z.boolean(),
+});
+export type ExpiringCertification = z.output<typeof expiringCertification>;
+
+const cvSuggestions = z.object({
+  headline: z.string().nullable(),
+  skills: z.array(z.object({ name: z.string() })),
+  certifications: z.array(
+    profile.shape.certifications.element.pick({ name: true, issuer: true, expires_on: true }),
+  ),
+});
+export type CvSuggestions = z.output<typeof cvSuggestions>;
+
 const certificationInput = z.object({
   name: skillName,
   issuer: text(100),
@@ -63,9 +123,9 @@ export const profileRoutes = {
       display_name: personName,
       city,
       employment_status: z.enum(EMPLOYMENT_STATUSES),
-      headline: optionalText(120).default(''),
+      headline: optionalText(LIMITS.headlineCharacters).default(''),
       available_from: date.nullable().default(null),
-      hours_per_week: wholeNumber(0, 80),
+      hours_per_week: wholeNumber(0, MAX_HOURS_PER_WEEK),
       remote_ok: z.boolean(),
       skills: skillList(z.object({ name: skillName, level: skillLevel }), LIMITS.profileSkills),
       certifications: z
@@ -76,6 +136,63 @@ export const profileRoutes = {
     }),
     output: profile,
   },
+  update: {
+    method: 'PATCH',
+    path: '/me/profile',
+    summary: 'Change your available-from date, or whether employers see your total hours by skill',
+    access: 'talent',
+    input: z.object({ available_from: date.nullable(), shares_work_record: z.boolean() }).partial(),
+    output: profile,
+  },
+  parseCv: {
+    method: 'POST',
+    path: '/me/cv',
+    summary: 'Find a headline, skills and certifications in a PDF or DOCX, which is not kept',
+    access: 'signed-in',
+    uploadLimit: LIMITS.uploadBytes,
+    input: nothing,
+    output: cvSuggestions,
+  },
+  workRecord: {
+    method: 'GET',
+    path: '/me/work-record',
+    summary: 'Read your approved hours, by assignment and by skill',
+    access: 'talent',
+    input: nothing,
+    output: workRecord,
+  },
+  workRecordPage: {
+    method: 'GET',
+    path: '/me/work-record.html',
+    summary: 'Save your work record as a page to print',
+    access: 'talent',
+    input: nothing,
+    output: { contentType: 'text/html; charset=utf-8' },
+  },
+  availabilityOffer: {
+    method: 'GET',
+    path: '/me/availability-offer',
+    summary: 'Read the available-from date that your assignments suggest, if your profile says otherwise',
+    access: 'talent',
+    input: nothing,
+    output: z.object({ offer: availabilityOffer.nullable() }),
+  },
+  declineAvailabilityOffer: {
+    method: 'DELETE',
+    path: '/me/availability-offer',
+    summary: 'Keep your available-from date as it is',
+    access: 'talent',
+    input: nothing,
+    output: nothing,
+  },
+  expiringCertifications: {
+    method: 'GET',
+    path: '/expiring-certifications',
+    summary: 'List the certifications of people on your assignments that are about to expire, or just have',
+    access: 'staff',
+    input: z.object({ assignment_id: id.optional(), ...paging }),
+    output: page(expiringCertification),
+  },
   get: {
     method: 'GET',
     path: '/talent/:id',
@@ -83,7 +200,7 @@ export const profileRoutes = {
       'Read what you may see of a person: staff get the profile, pool members the name, headline and city',
     access: 'any-role',
     input: byId,
-    output: z.union([profile, peer]),
+    output: z.union([profile.extend({ work_record: workRecord }), peer]),
   },
   suggestSkills: {
     method: 'GET',

@@ -1,5 +1,5 @@
 import { type accountRoutes, CODE_MINUTES, RESEND_SECONDS } from '@shoal/core/contract/accounts';
-import { ApiError, tooOften } from '@shoal/core/errors';
+import { ApiError } from '@shoal/core/errors';
 import { LIMITS } from '@shoal/core/limits';
 import dayjs from 'dayjs';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
@@ -99,7 +99,9 @@ export const requestCode: Handler<typeof accountRoutes.requestCode> = async (con
   if (accepted) return {};
 
   await refund();
-  throw tooOften(`A code is on its way. You can ask for another after ${RESEND_SECONDS} seconds.`);
+  // `fields.code` distinguishes this 429 from the rate limits: a valid code exists, so the client can prompt for it.
+  const message = `A code is on its way. You can ask for another after ${RESEND_SECONDS} seconds.`;
+  throw new ApiError(429, message, { code: message });
 };
 
 export const verifyCode: Handler<typeof accountRoutes.verifyCode> = async (context, { email, code }) => {

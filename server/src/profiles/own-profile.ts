@@ -1,4 +1,4 @@
-import type { profileRoutes } from '@shoal/core/contract/profiles';
+import type { Profile, profileRoutes } from '@shoal/core/contract/profiles';
 import type { Parsed } from '@shoal/core/contract/route';
 import { forbidden } from '@shoal/core/errors';
 import { isStaff } from '@shoal/core/rules/access';
@@ -39,22 +39,19 @@ async function replaceCertifications(
     .values(list.map((held) => ({ ...held, user_id: caller.id, ...nameColumns(held.name) })));
 }
 
-export const readOwnProfile: Handler<typeof profileRoutes.mine> = async ({
-  db,
-  caller,
-  now,
-  deviceZone = 'UTC',
-}) => only(await findProfiles(db, eq(users.id, caller.id), dateIn(deviceZone, now)));
+export async function findOwnProfile(db: Db, caller: Caller, now: Date, zone = 'UTC'): Promise<Profile> {
+  return only(await findProfiles(db, eq(users.id, caller.id), dateIn(zone, now)));
+}
 
-export const saveOwnProfile: Handler<typeof profileRoutes.save> = (
-  { db, caller, now, deviceZone = 'UTC' },
-  input,
-) =>
+export const readOwnProfile: Handler<typeof profileRoutes.mine> = ({ db, caller, now, deviceZone }) =>
+  findOwnProfile(db, caller, now, deviceZone);
+
+export const saveOwnProfile: Handler<typeof profileRoutes.save> = ({ db, caller, now, deviceZone }, input) =>
   db.transaction(async (tx) => {
     const { role } = await lockAccount(tx, caller);
     if (isStaff(role)) throw forbidden("An employer's account cannot have a talent profile.");
 
-    const { display_name, city, skills: listed, certifications: held, ...profile } = input;
+    const { display_name, city, skills: skillList, certifications: certificationList, ...profile } = input;
     await tx
       .update(users)
       .set({ role: 'talent', ...displayNameColumns(display_name), ...cityColumns(city) })
@@ -63,7 +60,16 @@ export const saveOwnProfile: Handler<typeof profileRoutes.save> = (
       .insert(profiles)
       .values({ ...profile, user_id: caller.id })
       .onConflictDoUpdate({ target: profiles.user_id, set: profile });
-    await replaceSkills(tx, caller, listed);
-    if (held) await replaceCertifications(tx, caller, held);
-    return only(await findProfiles(tx, eq(users.id, caller.id), dateIn(deviceZone, now)));
+    await replaceSkills(tx, caller, skillList);
+    if (certificationList) await replaceCertifications(tx, caller, certificationList);
+    return findOwnProfile(tx, caller, now, deviceZone);
   });
+
+export const updateOwnProfile: Handler<typeof profileRoutes.update> = async (
+  { db, caller, now, deviceZone },
+  changes,
+) => {
+  if (Object.keys(changes).length > 0)
+    await db.update(profiles).set(changes).where(eq(profiles.user_id, caller.id));
+  return findOwnProfile(db, caller, now, deviceZone);
+};

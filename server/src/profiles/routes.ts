@@ -1,15 +1,28 @@
 import { profileRoutes } from '@shoal/core/contract/profiles';
 import { type Area, implement } from '../platform/area';
-import { readOwnProfile, saveOwnProfile } from './own-profile';
+import { declineAvailabilityOffer, readAvailabilityOffer } from './availability';
+import { parseCv } from './cv';
+import { listExpiringCertifications, sendExpiryNotices } from './expiry';
+import { readOwnProfile, saveOwnProfile, updateOwnProfile } from './own-profile';
 import { suggestCities, suggestSkills } from './suggestions';
 import { readTalent } from './viewing';
+import { readOwnWorkRecord } from './work-record';
+import { downloadWorkRecord } from './work-record-page';
 
 export const profilesArea: Area = {
   endpoints: implement(profileRoutes, {
     mine: readOwnProfile,
     save: saveOwnProfile,
+    update: updateOwnProfile,
+    parseCv,
+    workRecord: readOwnWorkRecord,
+    workRecordPage: downloadWorkRecord,
+    availabilityOffer: readAvailabilityOffer,
+    declineAvailabilityOffer,
+    expiringCertifications: listExpiringCertifications,
     get: readTalent,
     suggestSkills,
     suggestCities,
   }),
+  daily: [sendExpiryNotices],
 };

@@ -24,6 +24,9 @@ export const profiles = pgTable('profiles', {
   available_from: date(),
   hours_per_week: smallint().notNull(),
   remote_ok: boolean().notNull(),
+  shares_work_record: boolean().notNull().default(false),
+  /** The key of the last declined availability offer. */
+  declined_offer_key: text(),
 });
 
 export const skills = pgTable(
@@ -56,6 +59,7 @@ export const certifications = pgTable(
   (table) => [
     index().on(table.user_id),
     index().on(table.name_key),
+    index().on(table.expires_on, table.id),
     index()
       .on(table.file_url)
       .where(sql`file_url is not null`),

@@ -10,6 +10,7 @@ import { poolsOf } from '../pools/access';
 import { profileVisibleTo } from './access';
 import { findProfiles } from './queries';
 import { profiles } from './schema';
+import { findWorkRecord } from './work-record';
 
 async function findPeer(db: Db, caller: Talent, id: string): Promise<Peer> {
   const sharesPool = sql`exists (
@@ -35,5 +36,5 @@ export const readTalent: Handler<typeof profileRoutes.get> = async (
   if (caller.role === 'talent' && caller.id !== id) return findPeer(db, caller, id);
   const visible = and(eq(users.id, id), profileVisibleTo(caller, users.id));
   const [profile] = await findProfiles(db, visible, dateIn(deviceZone, now));
-  return found(profile, 'person');
+  return { ...found(profile, 'person'), work_record: await findWorkRecord(db, caller, id) };
 };

@@ -7,19 +7,25 @@ import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/form';
 import { useWrite } from '@/hooks/writes';
 import { useParts } from '@/lib/parts';
+import { toApiError } from '@/services/api-error';
+import { SubmitError } from './SubmitError';
 
-export function AddressStep({
-  email,
-  onSent,
-}: {
+interface Props {
   email: string;
   onSent: (email: string) => void;
-}): ReactElement {
+}
+
+/** An error with `fields.code` means that a recently sent code is still valid. */
+function ignoreResendCooldown(error: unknown): void {
+  if (!toApiError(error).fields?.code) throw error;
+}
+
+export function AddressStep({ email, onSent }: Props): ReactElement {
   const { SignInFooter } = useParts();
   const requestCode = useWrite(accountRoutes.requestCode);
-  const form = useCheckedForm(accountRoutes.requestCode.input, { email });
-  const send = form.submit(async (values) => {
-    await requestCode(values);
+  const form = useCheckedForm(accountRoutes.requestCode.input, { email }, { hasRootError: true });
+  const sendCode = form.submit(async (values) => {
+    await requestCode(values).catch(ignoreResendCooldown);
     onSent(values.email);
   });
   return (
@@ -28,13 +34,17 @@ export function AddressStep({
         control={form.control}
         name="email"
         label="E-mail"
+        placeholder="name@example.com"
         icon={Mail}
         inputMode="email"
+        enterKeyHint="send"
         autoCapitalize="none"
         autoComplete="email"
-        onSubmitEditing={send}
+        autoCorrect={false}
+        onSubmitEditing={sendCode}
       />
-      <Button label="Send code" onPress={send} busy={form.formState.isSubmitting} />
+      <SubmitError error={form.formState.errors.root} onRetry={sendCode} />
+      <Button label="Send code" onPress={sendCode} busy={form.formState.isSubmitting} />
       {SignInFooter && <SignInFooter />}
     </AuthFrame>
   );

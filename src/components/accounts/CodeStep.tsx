@@ -1,31 +1,38 @@
-import { accountRoutes, CODE_DIGITS } from '@shoal/core/contract/accounts';
-import KeyRound from 'lucide-react-native/icons/key-round';
+import { accountRoutes, CODE_DIGITS, CODE_MINUTES } from '@shoal/core/contract/accounts';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AuthFrame } from '@/components/shell/AuthFrame';
 import { Button } from '@/components/ui/Button';
-import { TextField } from '@/components/ui/TextField';
+import { useBusyPress } from '@/hooks/busy-press';
 import { useCheckedForm } from '@/hooks/form';
 import { useWrite } from '@/hooks/writes';
 import { startSession } from '@/stores/session';
+import { CodeField } from './CodeField';
+import { ResendCode } from './ResendCode';
+import { SubmitError } from './SubmitError';
+
+/** Validated on the client, because the server counts an incomplete code as a failed attempt. */
+const completeCodeSchema = accountRoutes.verifyCode.input.refine(({ code }) => code.length === CODE_DIGITS, {
+  path: ['code'],
+  error: `Enter all ${CODE_DIGITS} digits.`,
+});
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
   const verifyCode = useWrite(accountRoutes.verifyCode);
-  const form = useCheckedForm(accountRoutes.verifyCode.input, { email, code: '' });
-  const signIn = form.submit(async (values) => startSession(await verifyCode(values)));
+  const form = useCheckedForm(completeCodeSchema, { email, code: '' }, { hasRootError: true });
+  const [busy, signIn] = useBusyPress(form.submit(async (values) => startSession(await verifyCode(values))));
   return (
-    <AuthFrame title="Check your mail" subtitle={`We sent a ${CODE_DIGITS}-digit code to ${email}.`}>
-      <TextField
-        control={form.control}
-        name="code"
-        label="Code"
-        icon={KeyRound}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={signIn}
-      />
-      <Button label="Sign in" onPress={signIn} busy={form.formState.isSubmitting} />
-      <Button variant="ghost" label="Use another address" onPress={onBack} />
+    <AuthFrame
+      title="Check your mail"
+      subtitle={`We sent a ${CODE_DIGITS}-digit code to ${email}. It works for ${CODE_MINUTES} minutes.`}
+    >
+      <CodeField control={form.control} name="code" label="Code" onComplete={signIn} />
+      <SubmitError error={form.formState.errors.root} onRetry={signIn} />
+      <Button label="Sign in" onPress={signIn} busy={busy} />
+      <View>
+        <ResendCode email={email} onSent={() => form.reset()} />
+        <Button variant="ghost" small label="Use another address" onPress={onBack} />
+      </View>
     </AuthFrame>
   );
 }

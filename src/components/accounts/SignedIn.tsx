@@ -1,12 +1,18 @@
-import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
+import { canAccessRoute } from '@/components/shell/destinations';
 import { rememberDestination, useSession } from '@/stores/session';
 
-/** Shows its children to a user who has a role. Anyone else is sent to sign in, and back here afterwards. */
+/**
+ * Renders `children` when the user's role can access the route, and redirects other roles to Home.
+ * A user without a role is redirected to sign-in, and returns to this route afterwards.
+ */
 export function SignedIn({ children }: { children: ReactNode }): ReactNode {
   const role = useSession(({ session }) => session?.user.role);
+  const pathname = usePathname();
   const href = useUnstableGlobalHref();
   const [destination] = useState(role ? '/' : href);
   useEffect(() => rememberDestination(destination), [destination]);
-  return role ? children : <Redirect href="/sign-in" />;
+  if (!role) return <Redirect href="/sign-in" />;
+  return canAccessRoute(role, pathname) ? children : <Redirect href="/" />;
 }

@@ -1,37 +1,47 @@
 import type { Certification, Profile } from '@shoal/core/contract/profiles';
+import { isExpiringSoon } from '@shoal/core/rules/certifications';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { StoredFile } from '@/components/files/StoredFile';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
-import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/format';
+import { today } from '@/lib/today';
 
-function validity({ expires_on, expired }: Certification): string {
+function formatValidity({ expires_on, expired }: Certification): string {
   if (expires_on === null) return 'Does not expire';
-  return `${expired ? 'Ended' : 'Valid until'} ${formatDate(expires_on)}`;
+  return `${expired ? 'Was valid' : 'Valid'} until ${formatDate(expires_on)}`;
 }
 
 export function Certifications({ certifications }: Pick<Profile, 'certifications'>): ReactElement {
   return (
-    <Card className="gap-0 p-2">
-      {certifications.length === 0 && (
-        <Text tone="muted" className="p-2">
-          No certifications listed.
-        </Text>
-      )}
-      {certifications.map((held) => (
-        <Row
-          key={held.id}
-          title={held.name}
-          subtitle={`${held.issuer} · ${validity(held)}`}
-          leading={<IconTile icon={Award} tone={held.expired ? 'neutral' : 'good'} />}
-          trailing={held.expired && <Pill tone="bad" label="Expired" />}
-          actions={held.file_url && <StoredFile url={held.file_url} label={held.name} size={44} />}
-        />
-      ))}
-    </Card>
+    <Section title="Certifications">
+      <Card className="gap-4">
+        {certifications.length === 0 && <Text tone="muted">No certifications listed yet.</Text>}
+        {certifications.map((certification) => (
+          <View key={certification.id} className="flex-row items-center gap-3">
+            <IconTile icon={Award} tone={certification.expired ? 'neutral' : 'good'} />
+            <View className="flex-1">
+              <View className="flex-row flex-wrap items-center gap-x-2">
+                <Text variant="strong" className="shrink">
+                  {certification.name}
+                </Text>
+                {certification.expired && <Pill tone="bad" label="Expired" />}
+                {isExpiringSoon(certification, today()) && <Pill tone="warn" label="Expires soon" />}
+              </View>
+              <Text variant="small">{certification.issuer}</Text>
+              <Text variant="small">{formatValidity(certification)}</Text>
+            </View>
+            {!!certification.file_url && (
+              <StoredFile url={certification.file_url} label={certification.name} size={48} />
+            )}
+          </View>
+        ))}
+      </Card>
+    </Section>
   );
 }

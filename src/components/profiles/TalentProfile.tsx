@@ -1,12 +1,14 @@
 import { profileRoutes } from '@shoal/core/contract/profiles';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { MessageButton } from '@/components/messages/MessageButton';
 import { Loadable } from '@/components/ui/Loadable';
 import { Section } from '@/components/ui/Section';
 import { useRead } from '@/hooks/reads';
 import { Certifications } from './Certifications';
 import { Identity } from './Identity';
 import { SkillLevels } from './SkillLevels';
+import { WorkedHours } from './WorkedHours';
 
 interface Props {
   id: string;
@@ -24,15 +26,17 @@ export function TalentProfile({ id, actions, children }: Props): ReactElement {
       <Loadable query={query}>
         {(person) => (
           <>
-            <Identity person={person}>{actions}</Identity>
+            <Identity person={person}>
+              {actions}
+              <MessageButton userId={id} small />
+            </Identity>
             {children}
             {'skills' in person && (
               <>
-                <Section title="Skills">
-                  <SkillLevels skills={person.skills} />
-                </Section>
-                <Section title="Certifications">
-                  <Certifications certifications={person.certifications} />
+                <SkillLevels skills={person.skills} />
+                <Certifications certifications={person.certifications} />
+                <Section title="Work record">
+                  <WorkedHours record={person.work_record} />
                 </Section>
               </>
             )}

@@ -69,6 +69,19 @@ export function destinationsFor(role: ShellRole, ...places: Place[]): Destinatio
   return destinations.filter(({ roles, place }) => roles.includes(role) && places.includes(place));
 }
 
+/** Role-restricted routes that are not in a menu. */
+const unlistedRoutes: Pick<Destination, 'href' | 'roles'>[] = [
+  { href: '/edit-profile', roles: talent },
+  ...['/board', '/edit-job', '/edit-event', '/edit-news', '/import'].map((href) => ({ href, roles: staff })),
+];
+
+/** False when the first segment of `pathname` is restricted to other roles. */
+export function canAccessRoute(role: ShellRole, pathname: string): boolean {
+  const basePath = `/${pathname.split('/')[1]}`;
+  const matches = [...destinations, ...unlistedRoutes].filter(({ href }) => href === basePath);
+  return matches.length === 0 || matches.some(({ roles }) => roles.includes(role));
+}
+
 export function isCurrent({ href }: Destination, pathname: string): boolean {
   const area = pathname.split('/')[1] ?? '';
   // A job's board has an address of its own, but is reached from Jobs.

@@ -1,0 +1,43 @@
+import { profileRoutes } from '@shoal/core/contract/profiles';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AvailabilityOffer } from '@/components/profiles/AvailabilityOffer';
+import { Certifications } from '@/components/profiles/Certifications';
+import { Identity } from '@/components/profiles/Identity';
+import { OwnWorkRecord } from '@/components/profiles/OwnWorkRecord';
+import { SkillLevels } from '@/components/profiles/SkillLevels';
+import { Button } from '@/components/ui/Button';
+import { Loadable } from '@/components/ui/Loadable';
+import { Screen } from '@/components/ui/Screen';
+import { useRead } from '@/hooks/reads';
+
+export default function OwnProfile(): ReactElement {
+  const query = useRead(profileRoutes.mine, {});
+  return (
+    <Screen
+      title="Profile"
+      width="wide"
+      wash
+      actions={<Button small label="Edit profile" icon={Pencil} href="/edit-profile" />}
+    >
+      <Loadable query={query}>
+        {(profile) => (
+          <>
+            <Identity person={profile} />
+            <AvailabilityOffer />
+            <View className="gap-4 md:flex-row md:gap-6">
+              <View className="gap-4 md:flex-1">
+                <SkillLevels skills={profile.skills} />
+                <Certifications certifications={profile.certifications} />
+              </View>
+              <View className="md:flex-1">
+                <OwnWorkRecord />
+              </View>
+            </View>
+          </>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import dayjs from 'dayjs';
+import customParseFormat from 'dayjs/plugin/customParseFormat.js';
+import { date } from '../../contract/fields';
+import type { CvSuggestions } from '../../contract/profiles';
+
+dayjs.extend(customParseFormat);
+
+const DAY_FORMATS = ['D MMM YYYY', 'MMM D YYYY', 'D M YYYY', 'M D YYYY', 'YYYY M D'];
+const MONTH_FORMATS = ['MMM YYYY', 'M YYYY', 'YYYY M'];
+
+const EXPIRY_PREFIX = /\b(?:valid (?:until|to|through|till)|until|expir\w+(?: date| on| in)?|exp\b\.?)/i;
+const FIELD_SEPARATOR = /\s[-–—|·]\s|[,;()\t]/;
+const ISSUE_DATE =
+  /^(issued |obtained |completed )?(in )?(\d+ )?((jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)\w* )?\d{4}$/i;
+const MAX_NAME_WORDS = 8;
+const MAX_NAME_LENGTH = 80;
+
+/** Strict parsing accepts only "3" for "03", and only "Mar" for "MARCH". */
+function normalizeDateToken(token: string): string {
+  if (/\d/.test(token)) return String(Number(token));
+  return token.charAt(0).toUpperCase() + token.slice(1, 3).toLowerCase();
+}
+
+/** Returns null when `text` is not a date, or is ambiguous like 03/04/2028. */
+function parseExpiryDate(text: string): string | null {
+  const tokens = (text.match(/\d+|\p{L}{3,}/gu) ?? []).map(normalizeDateToken);
+  const candidates = [
+    ...DAY_FORMATS.map((format) => dayjs(tokens.slice(0, 3).join(' '), format, true)),
+    ...MONTH_FORMATS.map((format) => dayjs(tokens.join(' '), format, true).endOf('month')),
+    dayjs(tokens.join(' '), 'YYYY', true).endOf('year'),
+  ];
+  const validDates = candidates.filter((candidate) => candidate.isValid());
+  const distinctDates = [...new Set(validDates.map((candidate) => candidate.format('YYYY-MM-DD')))];
+  if (distinctDates.length !== 1) return null;
+  return date.safeParse(distinctDates[0]).data ?? null;
+}
+
+function isName(field: string): boolean {
+  return (
+    /\p{L}{2}/u.test(field) &&
+    field.length <= MAX_NAME_LENGTH &&
+    field.split(' ').length <= MAX_NAME_WORDS &&
+    !ISSUE_DATE.test(field)
+  );
+}
+
+/**
+ * Parses a line such as "First aid – Red Cross, valid until 1 March 2028".
+ * Returns null when `line` has no name, and an empty `issuer` when it has no issuer.
+ */
+export function parseCertificationLine(line: string): CvSuggestions['certifications'][number] | null {
+  const [description = '', expiryText = ''] = line.split(EXPIRY_PREFIX);
+  const [name, issuer = ''] = description
+    .split(FIELD_SEPARATOR)
+    .map((field) => field.trim().replace(/^issued by /i, ''))
+    .filter(isName);
+  return name ? { name, issuer, expires_on: parseExpiryDate(expiryText) } : null;
+}

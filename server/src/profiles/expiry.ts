@@ -1,0 +1,78 @@
+import type { profileRoutes } from '@shoal/core/contract/profiles';
+import { EXPIRY_WARNING_DAYS } from '@shoal/core/rules/certifications';
+import { addDays, dateIn } from '@shoal/core/rules/dates';
+import { isExpired } from '@shoal/core/rules/fit';
+import { and, between, eq, exists, gte, sql } from 'drizzle-orm';
+import { users } from '../accounts/schema';
+import { assignments } from '../assignments/schema';
+import { notifyFrom } from '../notices/notify';
+import type { DailyStep, Handler } from '../platform/area';
+import { keyset, toPage } from '../platform/db/keyset';
+import { certifications } from './schema';
+
+const byExpiryDate = keyset('asc', certifications.expires_on, certifications.id);
+
+/** Excludes a certification when the user has another with the same `name_key` and a later `expires_on`. */
+const isNotRenewed = sql`not exists (
+  select from certifications renewal
+  where renewal.user_id = certifications.user_id and renewal.name_key = certifications.name_key
+    and coalesce(renewal.expires_on, 'infinity') > certifications.expires_on)`;
+
+export const sendExpiryNotices: DailyStep = async ({ db, clock }) => {
+  const today = dateIn('UTC', clock());
+  // Saving a profile regenerates certification ids, so the deduplication key uses `expires_on` and `name_key`.
+  await notifyFrom(
+    db,
+    sql`
+      select user_id, 'account'::notice_topic as topic, name || ' expires soon' as title,
+        'It is valid until ' || to_char(expires_on, 'FMDD Mon YYYY')
+          || '. Renew it and update your profile, so that it still counts towards jobs.' as body,
+        '/profile' as link, true as needs_action, null::uuid as about_user_id,
+        concat_ws(':', 'certification', expires_on, name_key) as once
+      from certifications join users on users.id = user_id
+      where expires_on between ${today} and ${addDays(today, EXPIRY_WARNING_DAYS)}
+        and users.email is not null and ${isNotRenewed}`,
+  );
+};
+
+export const listExpiringCertifications: Handler<typeof profileRoutes.expiringCertifications> = async (
+  { db, caller, now },
+  { assignment_id, cursor, limit },
+) => {
+  const today = dateIn(caller.company_zone, now);
+  const isCurrentAssignment = and(
+    eq(assignments.talent_id, certifications.user_id),
+    eq(assignments.company_id, caller.company_id),
+    gte(assignments.end_date, today),
+    assignment_id ? eq(assignments.id, assignment_id) : undefined,
+  );
+  const rows = await db
+    .select({
+      id: certifications.id,
+      talent_id: users.id,
+      talent_name: users.display_name,
+      name: certifications.name,
+      expires_on: sql<string>`${certifications.expires_on}`,
+      position: byExpiryDate.position,
+    })
+    .from(certifications)
+    .innerJoin(users, eq(users.id, certifications.user_id))
+    .where(
+      and(
+        between(
+          certifications.expires_on,
+          addDays(today, -EXPIRY_WARNING_DAYS),
+          addDays(today, EXPIRY_WARNING_DAYS),
+        ),
+        exists(db.select({ id: assignments.id }).from(assignments).where(isCurrentAssignment)),
+        isNotRenewed,
+        byExpiryDate.after(cursor),
+      ),
+    )
+    .orderBy(...byExpiryDate.order)
+    .limit(limit + 1);
+  return toPage(
+    rows.map((row) => ({ ...row, expired: isExpired(row, today) })),
+    limit,
+  );
+};

@@ -1,0 +1,96 @@
+import { accountRoutes } from '@shoal/core/contract/accounts';
+import { profileRoutes } from '@shoal/core/contract/profiles';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Steps } from '@/components/ui/Steps';
+import { useRefreshUser } from '@/hooks/accounts';
+import { useIsUploading } from '@/hooks/files';
+import { useLeaveGuard } from '@/hooks/leave-guard';
+import { type ProfileValues, useProfileForm } from '@/hooks/profiles';
+import { type Step, useSteps } from '@/hooks/steps';
+import { useWrite } from '@/hooks/writes';
+import { today } from '@/lib/today';
+import type { Coordinates } from '@/services/location';
+import { AboutFields } from './AboutFields';
+import { AvailabilityFields } from './AvailabilityFields';
+import { CertificationFields } from './CertificationFields';
+import { CvImport } from './CvImport';
+import { LocationToggle } from './LocationToggle';
+import { SkillsField } from './SkillsField';
+
+const STEPS: Step<ProfileValues>[] = [
+  { title: 'About you', fields: ['display_name', 'headline', 'city', 'employment_status'] },
+  { title: 'What you can do', fields: ['skills', 'certifications'] },
+  { title: 'When you can work', fields: ['available_from', 'hours_per_week', 'remote_ok'] },
+];
+
+export function Onboarding(): ReactElement {
+  const updateMe = useWrite(accountRoutes.updateMe, { refresh: [] });
+  const saveProfile = useWrite(profileRoutes.save);
+  const refreshUser = useRefreshUser();
+  const uploading = useIsUploading();
+  const [coordinates, setCoordinates] = useState<Coordinates | null>(null);
+  const form = useProfileForm({
+    display_name: '',
+    headline: '',
+    city: '',
+    employment_status: undefined,
+    skills: [],
+    certifications: [],
+    available_from: today(),
+    hours_per_week: 40,
+    remote_ok: false,
+  });
+  const { control } = form;
+  const { stepIndex, isLastStep, goToNextStep, goToPreviousStep } = useSteps(form, STEPS);
+  const releaseGuard = useLeaveGuard(form.formState.isDirty);
+
+  const finishOnboarding = form.submit(async (values) => {
+    if (coordinates) await updateMe(coordinates);
+    await saveProfile(values);
+    releaseGuard();
+    await refreshUser();
+  });
+
+  return (
+    <Screen
+      title="Set up your profile"
+      back="/welcome"
+      wash
+      footer={
+        <View className="flex-row gap-2">
+          {stepIndex > 0 && <Button variant="secondary" label="Previous" onPress={goToPreviousStep} />}
+          <Button
+            label={isLastStep ? 'Finish' : 'Continue'}
+            onPress={isLastStep ? finishOnboarding : goToNextStep}
+            disabled={uploading}
+            className="grow"
+          />
+        </View>
+      }
+    >
+      <Steps steps={STEPS.map(({ title }) => title)} current={stepIndex} />
+      {stepIndex === 0 && (
+        <>
+          <AboutFields control={control} />
+          <LocationToggle enabled={coordinates !== null} onChange={setCoordinates} />
+        </>
+      )}
+      {stepIndex === 1 && (
+        <>
+          <CvImport form={form} />
+          <SkillsField
+            control={control}
+            name="skills"
+            label="Skills"
+            hint="Jobs are matched to these. Add each one, then set your level."
+          />
+          <CertificationFields control={control} />
+        </>
+      )}
+      {stepIndex === 2 && <AvailabilityFields control={control} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { newAddress } from './cast';
+
+export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+/** Starts on /sign-in. Entering the last digit submits the code. */
+export async function signInOnScreen(shoal, page, email = newAddress()) {
+  await page.getByLabel('E-mail').fill(email);
+  await pressButton(page, 'Send code');
+  await page.getByRole('textbox', { name: 'Code' }).fill(await shoal.mailbox.takeCode(email));
+  return email;
+}
+
+export async function addSkill(page, label, name, level) {
+  await page.getByRole('textbox', { name: label, exact: true }).fill(name);
+  await pressButton(page, 'Add skill');
+  await page
+    .getByRole('radiogroup', { name: `Level of ${name}`, exact: true })
+    .getByRole('radio')
+    .nth(level - 1)
+    .click();
+}
+
+/** Starts on /welcome. `skills` maps each name to its level. */
+export async function completeOnboarding(page, { name, city, skills }) {
+  await page.getByRole('link', { name: /looking for work/ }).click();
+  await page.getByRole('textbox', { name: 'Your name' }).fill(name);
+  await page.getByLabel('Home city').fill(city);
+  await page.getByRole('radio', { name: 'Contracting' }).click();
+  await pressButton(page, 'Continue');
+  for (const [skill, level] of Object.entries(skills)) await addSkill(page, 'Skills', skill, level);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Finish');
+}
+
+/** Starts on /welcome. */
+export async function createCompanyOnScreen(page, { name, company }) {
+  await page.getByRole('link', { name: /hiring/ }).click();
+  await page.getByLabel('Company name').fill(company);
+  await page.getByRole('textbox', { name: 'Your name' }).fill(name);
+  await pressButton(page, 'Create company');
+}
