@@ -3,7 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CacheProvider } from '@/components/accounts/CacheProvider';
 import { RootFrame } from '@/components/shell/RootFrame';
-import { LineProvider } from '@/hooks/live';
+import { RealtimeProvider } from '@/hooks/realtime';
 import { useSession } from '@/stores/session';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
@@ -14,14 +14,14 @@ export default function RootLayout(): ReactElement | null {
   if (!restored) return null;
   return (
     <CacheProvider userId={user?.id}>
-      <LineProvider>
+      <RealtimeProvider>
         <RootFrame side={isStaff(user?.role) ? 'staff' : 'talent'}>
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(app)" />
             <Stack.Screen name="(modals)" options={{ animation: 'slide_from_bottom' }} />
           </Stack>
         </RootFrame>
-      </LineProvider>
+      </RealtimeProvider>
     </CacheProvider>
   );
 }

@@ -13,6 +13,8 @@ import { seedDemo } from './demo/seed';
 import { bundlerProxy } from './server/bundler-proxy';
 import { openDevDatabase } from './server/database';
 import { localMailer, MAILBOX_PATH } from './server/mailbox';
+import { createLocalPushGateway } from './server/push';
+import { createLocalSmsSender } from './server/sms';
 import { testLogins } from './server/test-logins';
 
 function lanAddress(): string {
@@ -36,15 +38,19 @@ async function develop({ lan, reset }: { lan?: boolean; reset?: boolean }): Prom
   const bundlerPort = await freePort();
   const proxy = bundlerProxy(bundlerPort);
   const mailer = localMailer();
+  const push = createLocalPushGateway();
   const site = Router();
   const server = await startServer({
     settings,
     mailer,
+    push,
+    sms: createLocalSmsSender(mailer),
     site,
     fileStore: await folderStore(join(ROOT, '.data', DEV_DATABASE)),
     clock: () => new Date(),
     log: pino({ level: 'warn' }),
   });
+  push.attachServer(server.runtime);
   site.use(mailer.page, testLogins(server.runtime), proxy.requests);
   server.http.on('upgrade', proxy.upgrades);
   await database.seedOnce(() => seedDemo(server));

@@ -1,5 +1,13 @@
 import { API_PREFIX, type JsonRoute, locate, type Reply, type Sent } from '@shoal/core/contract/route';
+import {
+  ACKNOWLEDGEMENT_TIMEOUT_MS,
+  unwrapAcknowledgement,
+  type Acknowledgement,
+  type ClientEventName,
+  type EventPayload,
+} from '@shoal/core/contract/socket';
 import { ApiError, type ErrorBody } from '@shoal/core/errors';
+import { io } from 'socket.io-client';
 
 /** Calls a running server from Node, as one user. A refusal rejects with its `ApiError`. */
 export class Client {
@@ -35,6 +43,25 @@ export class Client {
   call<R extends JsonRoute>(route: R, input: Sent<R>): Promise<Reply<R>> {
     const { url, body } = locate(route, input);
     return this.request(route.method, url, body);
+  }
+
+  /** Opens a socket, sends one event and returns its acknowledgement. */
+  async emitEvent<Name extends ClientEventName>(
+    event: Name,
+    payload: EventPayload<Name>,
+  ): Promise<Acknowledgement<Name>> {
+    const socket = io(this.serverUrl, {
+      auth: { token: this.token },
+      transports: ['websocket'],
+      forceNew: true,
+    });
+    try {
+      return unwrapAcknowledgement<Name>(
+        await socket.timeout(ACKNOWLEDGEMENT_TIMEOUT_MS).emitWithAck(event as string, payload),
+      );
+    } finally {
+      socket.close();
+    }
   }
 
   upload<T = { url: string }>(path: string, content: Uint8Array | string, name = 'file'): Promise<T> {

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { type ParsedMail, simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export type ReceivedMail = ParsedMail & { recipient?: string };
 
@@ -15,10 +15,10 @@ export interface Mailbox {
   close(): Promise<void>;
 }
 
-const PATIENCE_MS = 30_000;
+const MAIL_TIMEOUT_MS = 30_000;
 
-/** A real SMTP server on loopback. */
-export async function openMailbox(): Promise<Mailbox> {
+/** A real SMTP server on loopback. `options.onRcptTo` can delay or reject a recipient. */
+export async function openMailbox(options: SMTPServerOptions = {}): Promise<Mailbox> {
   const unread: ReceivedMail[] = [];
   const arrivals = new EventEmitter().setMaxListeners(0);
   const smtp = new SMTPServer({
@@ -26,6 +26,7 @@ export async function openMailbox(): Promise<Mailbox> {
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
     closeTimeout: 100,
+    ...options,
     onData(stream, { envelope }, done): void {
       simpleParser(stream).then((mail) => {
         unread.push({ ...mail, recipient: envelope.rcptTo[0]?.address });
@@ -39,7 +40,7 @@ export async function openMailbox(): Promise<Mailbox> {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 
   async function take(recipient: string, subject = /./): Promise<ReceivedMail> {
-    const signal = AbortSignal.timeout(PATIENCE_MS);
+    const signal = AbortSignal.timeout(MAIL_TIMEOUT_MS);
     for (;;) {
       const mail = unread.find((each) => each.recipient === recipient && subject.test(each.subject ?? ''));
       if (mail) {

@@ -3,21 +3,25 @@ import type { ReactElement } from 'react';
 import { SignedIn } from '@/components/accounts/SignedIn';
 import { AppShell } from '@/components/shell/AppShell';
 import { useCurrentAccount, useSignOut } from '@/hooks/accounts';
+import { useLiveMessages, useUnreadMessageCount } from '@/hooks/messages';
 import { useLiveNotices, usePushRegistration, useUnreadNotices } from '@/hooks/notices';
+import { OutboxProvider } from '@/hooks/outbox';
 import { useUser } from '@/stores/session';
 
 function Workspace(): ReactElement {
   const user = useUser();
   const signOut = useSignOut();
   const notices = useUnreadNotices();
+  const messages = useUnreadMessageCount();
   useCurrentAccount();
+  useLiveMessages();
   useLiveNotices();
   usePushRegistration();
   return (
     <AppShell
       role={user.role ?? 'talent'}
       name={user.display_name}
-      badges={{ notices, messages: 0 }}
+      badges={{ notices, messages }}
       onSignOut={signOut}
     >
       <Slot />
@@ -28,7 +32,9 @@ function Workspace(): ReactElement {
 export default function AppLayout(): ReactElement {
   return (
     <SignedIn>
-      <Workspace />
+      <OutboxProvider>
+        <Workspace />
+      </OutboxProvider>
     </SignedIn>
   );
 }

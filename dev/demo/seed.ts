@@ -5,6 +5,7 @@ import { gatherCast } from './cast';
 import { logWork } from './entries';
 import { hireCrew, publishJobs } from './jobs';
 import { fillPipelines, finishEarlierJob } from './pipeline';
+import { seedMessages } from './messages';
 
 /** Invented companies and people, dated from today. */
 export async function seedDemo(server: RunningServer): Promise<void> {
@@ -17,6 +18,8 @@ export async function seedDemo(server: RunningServer): Promise<void> {
   const openJobs = await publishJobs(cast);
   await fillPipelines(cast, openJobs, crew);
   await createApplications(cast, openJobs);
+
+  await seedMessages(cast, server);
 
   // The cast's own sessions would show as signed-in devices.
   await server.runtime.db.delete(sessions);

@@ -1,10 +1,33 @@
+CREATE TYPE "public"."report_outcome" AS ENUM('dismissed', 'removed');--> statement-breakpoint
+CREATE TABLE "message_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"message_id" uuid NOT NULL,
+	"company_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"outcome" "report_outcome",
+	"handled_by" uuid,
+	CONSTRAINT "message_reports_message_id_unique" UNIQUE("message_id")
+);
+--> statement-breakpoint
 ALTER TABLE "assignments" ADD COLUMN "frozen_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "companies" ADD COLUMN "closed_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD COLUMN "unread_since" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "pools" ADD COLUMN "invite_token" text;--> statement-breakpoint
 ALTER TABLE "pools" ADD COLUMN "cached_headcounts" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "shares_work_record" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "declined_offer_key" text;--> statement-breakpoint
+ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_handled_by_users_id_fk" FOREIGN KEY ("handled_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "message_reports_company_id_created_at_id_index" ON "message_reports" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "message_reports_reporter_id_index" ON "message_reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "companies_logo_url_index" ON "companies" USING btree ("logo_url") WHERE logo_url is not null;--> statement-breakpoint
 CREATE INDEX "invitations_company_id_expires_at_id_index" ON "invitations" USING btree ("company_id","expires_at","id");--> statement-breakpoint
+CREATE INDEX "thread_members_unread_since_index" ON "thread_members" USING btree ("unread_since") WHERE unread_since is not null;--> statement-breakpoint
 CREATE INDEX "certifications_expires_on_id_index" ON "certifications" USING btree ("expires_on","id");--> statement-breakpoint
+ALTER TABLE "thread_members" DROP COLUMN "reminded";--> statement-breakpoint
 ALTER TABLE "pools" ADD CONSTRAINT "pools_invite_token_unique" UNIQUE("invite_token");

@@ -6,6 +6,7 @@ import { connect } from './platform/db/connect';
 import { migrateDatabase } from './platform/db/migrate';
 import { createApp } from './platform/http/app';
 import type { Parts, Runtime } from './platform/parts';
+import { serveClientEvents } from './platform/realtime/events';
 import { admitSockets, createIo } from './platform/realtime/io';
 import { LANES } from './platform/tasks/task';
 import { runDailySteps, runWaitingJobs, startWorker } from './platform/tasks/worker';
@@ -54,6 +55,7 @@ export async function startServer(parts: Parts): Promise<RunningServer> {
 
   const http = createServer(createApp(runtime, areas));
   admitSockets(runtime);
+  serveClientEvents(runtime, areas);
   for (const area of areas) area.listen?.(runtime);
   runtime.io.attach(http);
   await once(http.listen(PORT, HOST), 'listening').catch((error: Error) => {

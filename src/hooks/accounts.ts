@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { endSession, rememberUser, useSession } from '@/stores/session';
 import { useApi } from './api';
-import { useLineEvent } from './live';
+import { useRealtimeEvent } from './realtime';
 import { keys, useRead } from './reads';
 
 /** Keeps the stored user as the server has them. */
@@ -13,7 +13,7 @@ export function useCurrentAccount(): void {
     if (data && isFetchedAfterMount) rememberUser(data);
   }, [data, isFetchedAfterMount]);
   // The server drops the line of a session that it has ended, and asking is how we find out.
-  useLineEvent('disconnect', () => void refetch());
+  useRealtimeEvent('disconnect', () => void refetch());
 }
 
 /** Returns a function that refetches the user into the session, so that the route guards see a new `role`. */

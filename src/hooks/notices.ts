@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useParts } from '@/lib/parts';
 import { toast } from '@/stores/toast';
 import { useApi } from './api';
-import { useLineEvent, useRefreshSoon } from './live';
+import { useRealtimeEvent, useRefreshSoon } from './realtime';
 import { useRead } from './reads';
 import { patchPages, useWrite } from './writes';
 
@@ -62,15 +62,15 @@ export function useLiveNotices(): void {
   const refreshInbox = useRefreshSoon(INBOX_READS);
   const wasCut = useRef(false);
 
-  useLineEvent('notice:new', (notice) => {
+  useRealtimeEvent('notice:new', (notice) => {
     refreshAll();
     if (choices?.[notice.topic].alert === false) return;
     toast(notice.title, { tone: 'accent', action: { label: 'Open', onPress: () => open(notice) } });
   });
-  useLineEvent('disconnect', () => {
+  useRealtimeEvent('disconnect', () => {
     wasCut.current = true;
   });
-  useLineEvent('connect', () => {
+  useRealtimeEvent('connect', () => {
     const failed = cache
       .getQueryCache()
       .findAll({ type: 'active', predicate: ({ state }) => state.status === 'error' });

@@ -1,11 +1,11 @@
 import { type ComponentType, createContext, type ReactElement, type ReactNode, use } from 'react';
 import type { ApiClient } from '@/services/api-client';
-import type { LiveLine } from '@/services/live-line';
+import type { RealtimeConnection } from '@/services/realtime-connection';
 
 /** What an entry point hands to the app. */
 export interface AppParts {
   api: (token: string | null) => ApiClient;
-  line: (token: string) => LiveLine;
+  createConnection: (token: string) => RealtimeConnection;
   /** Asks to show push on this device. Gives its token, or null when that is denied. */
   requestPushToken?: () => Promise<string | null>;
   /** Shown under the sign-in form. */

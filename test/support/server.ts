@@ -28,6 +28,7 @@ export async function startShoal(extraParts = {}) {
   const setClock = (instant) => void (offset = dayjs(instant).diff());
   return {
     ...castFor(`http://127.0.0.1:${server.port}`, site),
+    parts,
     runtime: server.runtime,
     setClock,
     advanceClock: (amount, unit) => setClock(dayjs(clock()).add(amount, unit)),

@@ -1,8 +1,34 @@
 import { z } from 'zod';
 import { ROLES } from '../rules/access';
 import { CLOSED_REASONS } from '../rules/messaging';
-import { byId, id, instant, page, paging } from './fields';
+import {
+  byId,
+  flag,
+  id,
+  instant,
+  nothing,
+  optionalText,
+  page,
+  paging,
+  unreadCount,
+  wholeNumber,
+} from './fields';
 import type { Routes } from './route';
+
+/** A message's sequence number in its thread, starting at 1. Ordering never uses timestamps. */
+export const seq = wholeNumber(0, 2_000_000_000);
+
+export const message = z.object({
+  id,
+  thread_id: id,
+  seq: z.int(),
+  sender_id: id,
+  client_id: z.string().nullable(),
+  body: z.string().describe('Empty once an admin has removed it'),
+  sent_at: instant,
+  read_at: instant.nullable(),
+});
+export type Message = z.output<typeof message>;
 
 export const thread = z.object({
   id,
@@ -31,7 +57,11 @@ export const threadRoutes = {
     path: '/threads',
     summary: 'List your threads, the most recent first',
     access: 'any-role',
-    input: z.object(paging),
+    input: z.object({
+      ...paging,
+      q: optionalText(100).optional().describe("Part of the other person's name"),
+      unread: flag.optional(),
+    }),
     output: page(thread),
   },
   open: {
@@ -49,5 +79,99 @@ export const threadRoutes = {
     access: 'any-role',
     input: byId,
     output: threadDetail,
+  },
+  history: {
+    method: 'GET',
+    path: '/threads/:id/messages',
+    summary: "List a thread's messages, oldest first",
+    access: 'any-role',
+    input: z.object({
+      id,
+      after: seq.optional(),
+      latest: flag.optional().describe('Begin with the newest page; the cursor then leads to older ones'),
+      ...paging,
+    }),
+    output: page(message),
+  },
+  countUnread: {
+    method: 'GET',
+    path: '/messages/unread',
+    summary: 'Count your unread messages',
+    access: 'any-role',
+    input: nothing,
+    output: unreadCount,
+  },
+} satisfies Routes;
+
+const byUser = z.object({ user_id: id });
+
+export const blockRoutes = {
+  list: {
+    method: 'GET',
+    path: '/blocks',
+    summary: 'List the people whom you blocked',
+    access: 'any-role',
+    input: z.object(paging),
+    output: page(z.object({ user_id: id, display_name: z.string() })),
+  },
+  add: {
+    method: 'PUT',
+    path: '/blocks/:user_id',
+    summary: 'Block a person, so that neither of you can write to the other',
+    access: 'any-role',
+    input: byUser,
+    output: nothing,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/blocks/:user_id',
+    summary: 'Unblock a person',
+    access: 'any-role',
+    input: byUser,
+    output: nothing,
+  },
+} satisfies Routes;
+
+export const REPORT_OUTCOMES = ['dismissed', 'removed'] as const;
+
+export const messageReport = z.object({
+  id,
+  body: z.string().describe('The message as it was reported'),
+  sent_at: instant,
+  sender_id: id,
+  sender_name: z.string(),
+  reporter_id: id,
+  reporter_name: z.string(),
+  reason: z.string(),
+  created_at: instant,
+  outcome: z.enum(REPORT_OUTCOMES).nullable(),
+  handled_by_name: z.string().nullable(),
+});
+export type MessageReport = z.output<typeof messageReport>;
+
+export const moderationRoutes = {
+  report: {
+    method: 'POST',
+    path: '/messages/:id/report',
+    summary: 'Report a message that you received to the admins of the company that connects you',
+    access: 'any-role',
+    input: z.object({ id, reason: optionalText(500).default('') }),
+    output: nothing,
+  },
+  list: {
+    method: 'GET',
+    path: '/message-reports',
+    summary: "List your company's open or handled reports, newest first",
+    access: 'admin',
+    input: z.object({ ...paging, handled: flag.default(false) }),
+    output: page(messageReport),
+  },
+  handle: {
+    method: 'PATCH',
+    path: '/message-reports/:id',
+    summary: 'Dismiss a report, or remove its message',
+    access: 'admin',
+    input: z.object({ id, outcome: z.enum(REPORT_OUTCOMES) }),
+    output: messageReport,
   },
 } satisfies Routes;

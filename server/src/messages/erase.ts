@@ -1,6 +1,6 @@
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Db } from '../platform/db/connect';
-import { blocks, messages, threadMembers } from './schema';
+import { blocks, messageReports, messages, threadMembers } from './schema';
 
 /** Removes what a person wrote, with the reports on it, and their blocks. The other side keeps its own messages. */
 export async function eraseMessagesOf(tx: Db, userId: string): Promise<void> {
@@ -10,8 +10,9 @@ export async function eraseMessagesOf(tx: Db, userId: string): Promise<void> {
     .where(eq(threadMembers.user_id, userId));
   await tx
     .update(threadMembers)
-    .set({ unread_count: 0 })
+    .set({ unread_count: 0, unread_since: null })
     .where(and(inArray(threadMembers.thread_id, theirThreads), eq(threadMembers.other_id, userId)));
   await tx.delete(messages).where(eq(messages.sender_id, userId));
+  await tx.delete(messageReports).where(eq(messageReports.reporter_id, userId));
   await tx.delete(blocks).where(or(eq(blocks.user_id, userId), eq(blocks.blocked_id, userId)));
 }

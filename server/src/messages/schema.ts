@@ -1,5 +1,6 @@
+import { REPORT_OUTCOMES } from '@shoal/core/contract/messages';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/schema';
 import { companies } from '../companies/schema';
 import { instant, instantOfInsert, owner, primaryId, reference } from '../platform/db/columns';
@@ -35,8 +36,8 @@ export const threadMembers = pgTable(
     active_at: instant(),
     read_seq: integer().notNull().default(0),
     unread_count: integer().notNull().default(0),
-    /** The present run of unread messages has had its e-mail. */
-    reminded: boolean().notNull().default(false),
+    /** When `unread_count` last rose from 0. Null once the thread is read or its reminder was sent. */
+    unread_since: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.thread_id, table.user_id] }),
@@ -44,6 +45,9 @@ export const threadMembers = pgTable(
     index('thread_members_unread')
       .on(table.user_id)
       .where(sql`unread_count > 0`),
+    index()
+      .on(table.unread_since)
+      .where(sql`unread_since is not null`),
   ],
 );
 
@@ -72,4 +76,24 @@ export const blocks = pgTable(
     blocked_id: owner(() => users.id),
   },
   (table) => [primaryKey({ columns: [table.user_id, table.blocked_id] }), index().on(table.blocked_id)],
+);
+
+export const reportOutcome = pgEnum('report_outcome', REPORT_OUTCOMES);
+
+export const messageReports = pgTable(
+  'message_reports',
+  {
+    id: primaryId(),
+    /** Unique, because only a message's one recipient can report it. */
+    message_id: owner(() => messages.id).unique(),
+    company_id: owner(() => companies.id),
+    reporter_id: owner(() => users.id),
+    /** A copy of `messages.body`, which is cleared when an admin removes the message. */
+    body: text().notNull(),
+    reason: text().notNull(),
+    created_at: instantOfInsert(),
+    outcome: reportOutcome(),
+    handled_by: uuid().references(() => users.id),
+  },
+  (table) => [index().on(table.company_id, table.created_at, table.id), index().on(table.reporter_id)],
 );

@@ -6,6 +6,7 @@ import dayjs from 'dayjs';
 import { and, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Staff, Talent } from '../accounts/caller';
 import { lockAccount } from '../accounts/me';
+import { nameMatches } from '../accounts/queries';
 import { users } from '../accounts/schema';
 import type { Handler, Result } from '../platform/area';
 import type { Db } from '../platform/db/connect';
@@ -13,6 +14,7 @@ import { keyset, toPage } from '../platform/db/keyset';
 import { only, subquery } from '../platform/db/sql';
 import { checkRightToMessage, contactWith, sideOf } from './access';
 import { threadMembers, threads } from './schema';
+import { hasUnread } from './unread';
 
 const threadColumns = {
   id: threads.id,
@@ -32,7 +34,10 @@ const threadColumns = {
 
 const recentFirst = keyset('desc', threadMembers.active_at, threadMembers.thread_id);
 
-export const listThreads: Handler<typeof threadRoutes.list> = async ({ db, caller }, { cursor, limit }) => {
+export const listThreads: Handler<typeof threadRoutes.list> = async (
+  { db, caller },
+  { q, unread, cursor, limit },
+) => {
   const rows = await db
     .select({ ...threadColumns, position: recentFirst.position })
     .from(threadMembers)
@@ -42,6 +47,8 @@ export const listThreads: Handler<typeof threadRoutes.list> = async ({ db, calle
       and(
         eq(threadMembers.user_id, caller.id),
         isNotNull(threadMembers.active_at),
+        q ? nameMatches(q) : undefined,
+        unread ? hasUnread : undefined,
         recentFirst.after(cursor),
       ),
     )

@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { Parsed, Route, Routes } from '@shoal/core/contract/route';
+import type { ClientEventName, clientEvents } from '@shoal/core/contract/socket';
 import type { z } from 'zod';
 import type { CallerFor } from '../accounts/caller';
 import type { Runtime } from './parts';
@@ -49,12 +50,21 @@ export interface Endpoint {
   replay?: Endpoint['handle'];
 }
 
+type EventContract<Name extends ClientEventName> = (typeof clientEvents)[Name];
+
+/** Like a route's handler, for an event that a client sends over its socket. */
+export type EventHandler<Name extends ClientEventName> = (
+  context: Runtime & { caller: CallerFor<EventContract<Name>['access']>; now: Date },
+  input: z.output<EventContract<Name>['input']>,
+) => Promise<z.input<EventContract<Name>['output']>>;
+
 /** A step of the daily job. It may run at any time, any number of times, and in two processes at once. */
 export type DailyStep = (runtime: Runtime) => Promise<void>;
 
 /** All that one area of the product adds to the server. */
 export interface Area {
   endpoints: Endpoint[];
+  events?: { [Name in ClientEventName]?: EventHandler<Name> };
   tasks?: Task<never>[];
   daily?: DailyStep[];
   /** Sets up the area's Socket.IO listeners, once in each process. */

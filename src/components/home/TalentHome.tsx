@@ -4,6 +4,7 @@ import { UpcomingEvents } from '@/components/events/UpcomingEvents';
 import { JobsSection } from '@/components/jobs/JobsSection';
 import { NoJobs } from '@/components/jobs/NoJobs';
 import { OneSkillAway } from '@/components/jobs/OneSkillAway';
+import { UnreadMessages } from '@/components/messages/UnreadMessages';
 import { LatestNews } from '@/components/news/LatestNews';
 import { HomeColumns } from './HomeColumns';
 
@@ -20,6 +21,7 @@ export function TalentHome(): ReactElement {
         }
         side={
           <>
+            <UnreadMessages />
             <UpcomingEvents />
             <LatestNews />
           </>

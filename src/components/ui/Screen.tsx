@@ -21,6 +21,8 @@ interface Props {
   subtitle?: string;
   /** Shows a back button. This is where it leads when there is no history. */
   back?: Href;
+  /** Rendered before the title, such as an avatar. */
+  leading?: ReactNode;
   actions?: ReactNode;
   width?: keyof typeof widths;
   /** `list` when the child is a `PagedList` or a paged `Table`; `fixed` for a padded body that does not scroll. */
@@ -35,6 +37,7 @@ export function Screen({
   title,
   subtitle,
   back,
+  leading,
   actions,
   width = 'readable',
   body = 'scroll',
@@ -61,6 +64,7 @@ export function Screen({
         {!!back && !besideList && (
           <IconButton label="Back" icon={ArrowLeft} onPress={() => goBack(back)} className="-ml-2" />
         )}
+        {leading}
         <View className="flex-1">
           <Text variant="title" numberOfLines={1}>
             {title}

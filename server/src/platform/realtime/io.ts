@@ -1,5 +1,6 @@
 import type { ServerEvents } from '@shoal/core/contract/socket';
 import { signedOut } from '@shoal/core/errors';
+import { LIMITS } from '@shoal/core/limits';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
@@ -25,7 +26,11 @@ export const sessionRoom = (id: string): string => `session:${id}`;
 export function createIo(connections: Pool, log: Logger): Io {
   const errorHandler = (error: Error): void =>
     log.warn({ reason: error.message }, 'could not reach the other processes');
-  return new Server({ serveClient: false, adapter: createAdapter(connections, { errorHandler }) });
+  return new Server({
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.jsonBytes,
+    adapter: createAdapter(connections, { errorHandler }),
+  });
 }
 
 /** Lets in only sockets with a valid token, and puts each in the rooms of its user and its session. */

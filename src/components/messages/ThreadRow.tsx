@@ -1,0 +1,62 @@
+import type { Thread } from '@shoal/core/contract/messages';
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge, withUnread } from '@/components/ui/Badge';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import type { Filters } from '@/hooks/filters';
+import { cn } from '@/lib/cn';
+import { formatDayOf, formatTime } from '@/lib/format';
+
+function formatPreview({ last_message, other }: Thread): string {
+  if (!last_message) return 'No messages yet';
+  if (last_message.excerpt === '') return 'Message removed';
+  return `${last_message.sender_id === other.id ? '' : 'You: '}${last_message.excerpt.replace(/\s+/g, ' ')}`;
+}
+
+interface Props {
+  thread: Thread;
+  selected?: boolean;
+  filters?: Filters<string>;
+}
+
+export function ThreadRow({ thread, selected, filters }: Props): ReactElement {
+  const { id, other, last_message_at, unread_count } = thread;
+  const isUnread = unread_count > 0;
+  return (
+    <Tap
+      href={{ pathname: `/messages/${id}`, params: filters }}
+      aria-label={`${withUnread(other.display_name, unread_count)}. ${formatPreview(thread)}`}
+      aria-current={selected}
+      className={cn(
+        'flex-row items-center gap-3 rounded-xl px-2 py-2.5',
+        selected ? 'bg-accent/15 hover:bg-accent/20' : 'hover:bg-white/5',
+      )}
+    >
+      <Avatar name={other.display_name} size={44} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="strong" numberOfLines={1} className="flex-1">
+            {other.display_name}
+            {!!other.company_name && <Text variant="small"> · {other.company_name}</Text>}
+          </Text>
+          {!!last_message_at && (
+            <Text variant="caption" tone={isUnread ? 'accent' : 'muted'}>
+              {dayjs().isSame(last_message_at, 'day')
+                ? formatTime(last_message_at)
+                : formatDayOf(last_message_at)}
+            </Text>
+          )}
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text variant={isUnread ? 'label' : 'small'} numberOfLines={1} className="flex-1">
+            {formatPreview(thread)}
+          </Text>
+          <Badge count={unread_count} />
+        </View>
+      </View>
+    </Tap>
+  );
+}
