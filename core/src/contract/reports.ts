@@ -23,6 +23,7 @@ export const payLine = z.object({
 export type PayLine = z.output<typeof payLine>;
 
 export const namedPayLine = payLine.extend({ talent_id: id, talent_name: z.string() });
+export type NamedPayLine = z.output<typeof namedPayLine>;
 
 export const totals = z.object({
   hours: decimal,

@@ -1,0 +1,1 @@
+export { ApprovalQueue as default } from '@/components/approvals/ApprovalQueue';

@@ -1,0 +1,93 @@
+import { approvalRoutes, type QueuedEntry } from '@shoal/core/contract/approvals';
+import { LIMITS } from '@shoal/core/limits';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { useDecisions, useQueueFilter } from '@/hooks/approvals';
+import { usePages } from '@/hooks/reads';
+import { describeEntries, groupByWeek } from '@/lib/approval-weeks';
+import { Text } from '@/components/ui/Text';
+import { ApprovalWeekCard } from './ApprovalWeekCard';
+import { BulkDecisionButtons, type QueueActions } from './DecisionButtons';
+import { QueueFilters } from './QueueFilters';
+import { ReasonSheet } from './ReasonSheet';
+import { SubstitutesSheet } from './SubstitutesSheet';
+
+/** In a longer queue the cards start collapsed, so that a team fits on one screen. */
+const MAX_EXPANDED_WEEKS = 2;
+
+const EMPTY_STATES = {
+  submitted: {
+    title: 'Nothing is waiting',
+    message: 'Hours and expenses arrive here when people submit their week.',
+    action: { label: 'Go to payroll', href: '/payroll' },
+  },
+  approved: {
+    title: 'No approvals to undo',
+    message: 'Approved entries stay here until they go into a pay run.',
+    action: { label: 'See reports', href: '/reports' },
+  },
+};
+
+export function ApprovalQueue(): ReactElement {
+  const [filter] = useQueueFilter();
+  const queue = usePages(approvalRoutes.list, { ...filter, limit: LIMITS.largestPage });
+  const { approveEntries } = useDecisions();
+  const [reasonEntries, setReasonEntries] = useState<QueuedEntry[] | null>(null);
+  const [isSubstitutesOpen, setIsSubstitutesOpen] = useState(false);
+
+  const { status } = filter;
+  const weeks = groupByWeek(queue.data ?? [], queue.hasNextPage);
+  const bulkEntries = weeks.flatMap((week) => week.entries).slice(0, LIMITS.batch);
+  const actions: QueueActions = { status, onApprove: approveEntries, onRequestReason: setReasonEntries };
+
+  return (
+    <Screen
+      title="Approvals"
+      width="wide"
+      body="list"
+      actions={
+        <Button
+          small
+          variant="secondary"
+          label="Substitutes"
+          icon={UserCheck}
+          onPress={() => setIsSubstitutesOpen(true)}
+        />
+      }
+      footer={
+        status === 'submitted' &&
+        bulkEntries.length > 0 && (
+          <>
+            <Text variant="small" className="hidden flex-1 md:flex">
+              {describeEntries(bulkEntries)}
+            </Text>
+            <BulkDecisionButtons entries={bulkEntries} actions={actions} />
+          </>
+        )
+      }
+    >
+      <PagedList
+        query={{ ...queue, data: queue.data && weeks }}
+        keyOf={(week) => week.key}
+        header={<QueueFilters />}
+        renderItem={(week) => (
+          <ApprovalWeekCard
+            week={week}
+            actions={actions}
+            defaultExpanded={weeks.length <= MAX_EXPANDED_WEEKS}
+          />
+        )}
+        empty={<EmptyState icon={ClipboardCheck} {...EMPTY_STATES[status]} />}
+      />
+      {reasonEntries && (
+        <ReasonSheet status={status} entries={reasonEntries} onClose={() => setReasonEntries(null)} />
+      )}
+      {isSubstitutesOpen && <SubstitutesSheet onClose={() => setIsSubstitutesOpen(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import type { QueuedEntry } from '@shoal/core/contract/approvals';
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { entryTitle } from '@/components/entries/EntryRow';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import type { QueueStatus } from '@/hooks/approvals';
+import { dateOf } from '@shoal/core/rules/entries';
+import { describeEntries, formatEntryCount, hasWarning } from '@/lib/approval-weeks';
+import { formatDate } from '@/lib/format';
+import { confirm } from '@/stores/confirm';
+
+export interface QueueActions {
+  status: QueueStatus;
+  onApprove: (entries: QueuedEntry[]) => Promise<void>;
+  /** Starts a rejection or an undo, depending on `status`. */
+  onRequestReason: (entries: QueuedEntry[]) => void;
+}
+
+export function EntryDecisionButtons({
+  entry,
+  actions,
+}: {
+  entry: QueuedEntry;
+  actions: QueueActions;
+}): ReactElement {
+  const subject = `${entryTitle(entry)} on ${formatDate(dateOf(entry), 'short')}`;
+  const requestReason = (): void => actions.onRequestReason([entry]);
+  if (actions.status === 'approved')
+    return <IconButton label={`Undo approval of ${subject}`} icon={Undo2} onPress={requestReason} />;
+  return (
+    <View className="flex-row">
+      <IconButton label={`Reject ${subject}`} icon={X} tone="bad" onPress={requestReason} />
+      <IconButton
+        label={`Approve ${subject}`}
+        icon={Check}
+        tone="good"
+        onPress={() => actions.onApprove([entry])}
+      />
+    </View>
+  );
+}
+
+interface Props {
+  entries: QueuedEntry[];
+  actions: QueueActions;
+}
+
+export function WeekDecisionButtons({ entries, actions }: Props): ReactElement {
+  const requestReason = (): void => actions.onRequestReason(entries);
+  if (actions.status === 'approved')
+    return <Button small variant="secondary" label="Undo week" icon={Undo2} onPress={requestReason} />;
+  return (
+    <View className="flex-row gap-2">
+      <Button small variant="secondary" label="Reject" aria-label="Reject week" onPress={requestReason} />
+      <Button
+        small
+        variant="secondary"
+        label="Approve"
+        aria-label="Approve week"
+        icon={Check}
+        className="border-good/30 bg-good/15 hover:bg-good/25"
+        onPress={() => actions.onApprove(entries)}
+      />
+    </View>
+  );
+}
+
+export function BulkDecisionButtons({ entries, actions }: Props): ReactElement {
+  async function approveAll(): Promise<void> {
+    const warningCount = entries.filter(hasWarning).length;
+    const warning =
+      warningCount > 0 ? ` This includes ${formatEntryCount(warningCount)} marked as unusual.` : '';
+    const isConfirmed = await confirm({
+      title: `Approve ${formatEntryCount(entries.length)}?`,
+      message: `${describeEntries(entries)}.${warning}`,
+      confirmLabel: 'Approve',
+    });
+    if (isConfirmed) await actions.onApprove(entries);
+  }
+
+  return (
+    <View className="flex-row gap-2">
+      <Button variant="secondary" label="Reject all" onPress={() => actions.onRequestReason(entries)} />
+      <Button label={`Approve all (${entries.length})`} icon={Check} className="grow" onPress={approveAll} />
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { approvalRoutes, type QueuedEntry, type Selection } from '@shoal/core/contract/approvals';
+import type { QueryClient } from '@tanstack/react-query';
+import { formatEntryCount } from '@/lib/approval-weeks';
+import { toast } from '@/stores/toast';
+import { useFilters } from './filters';
+import { patchPages, useWrite } from './writes';
+
+export type QueueStatus = 'submitted' | 'approved';
+
+interface QueueFilter {
+  status: QueueStatus;
+  own: boolean;
+  assignment_id?: string;
+}
+
+type QueueParams = Partial<Record<'status' | 'own' | 'assignment', string | null>>;
+
+/** The queue's filter, read from the URL, and a setter for its query parameters. */
+export function useQueueFilter(): [filter: QueueFilter, setParams: (params: QueueParams) => void] {
+  const [params, setParams] = useFilters('status', 'own', 'assignment');
+  const status = params.status === 'approved' ? 'approved' : 'submitted';
+  return [{ status, own: params.own === 'true', assignment_id: params.assignment }, setParams];
+}
+
+interface Decisions {
+  approveEntries: (entries: QueuedEntry[]) => Promise<void>;
+  rejectEntries: (entries: QueuedEntry[], reason: string) => Promise<void>;
+  undoApprovals: (entries: QueuedEntry[], reason: string) => Promise<void>;
+}
+
+function buildSelection(entries: QueuedEntry[]): Selection {
+  return {
+    time_entry_ids: entries.filter(({ kind }) => kind === 'time').map(({ id }) => id),
+    expense_ids: entries.filter(({ kind }) => kind === 'expense').map(({ id }) => id),
+  };
+}
+
+function removeFromQueue(
+  cache: QueryClient,
+  status: QueueStatus,
+  { time_entry_ids = [], expense_ids = [] }: Partial<Selection>,
+): void {
+  const removedIds = new Set([...time_entry_ids, ...expense_ids]);
+  patchPages(cache, approvalRoutes.list, { status }, (entries) =>
+    entries.filter(({ id }) => !removedIds.has(id)),
+  );
+}
+
+/** Each decision removes its entries from the cached queue optimistically. */
+export function useDecisions(): Decisions {
+  const sendDecision = useWrite(approvalRoutes.decide, {
+    optimistic: (cache, selection) => removeFromQueue(cache, 'submitted', selection),
+  });
+  const sendUndo = useWrite(approvalRoutes.undo, {
+    optimistic: (cache, selection) => removeFromQueue(cache, 'approved', selection),
+  });
+  return {
+    approveEntries: async (entries) => {
+      await sendDecision({ ...buildSelection(entries), decision: 'approve' });
+      toast(`${formatEntryCount(entries.length)} approved`);
+    },
+    rejectEntries: async (entries, reason) => {
+      await sendDecision({ ...buildSelection(entries), decision: 'reject', reason });
+      toast(`${formatEntryCount(entries.length)} rejected`);
+    },
+    undoApprovals: async (entries, reason) => {
+      await sendUndo({ ...buildSelection(entries), reason });
+      toast(`${formatEntryCount(entries.length)} back in Waiting`);
+    },
+  };
+}
