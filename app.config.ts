@@ -5,6 +5,7 @@ const page = '#09090b';
 /** `root` leads from the Expo project that uses this config to the repository's root. */
 export function describeApp(root: string): ExpoConfig {
   const asset = (name: string): string => `${root}/assets/${name}.png`;
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_KEY;
   return {
     name: 'Shoal',
     slug: 'shoal',
@@ -29,7 +30,7 @@ export function describeApp(root: string): ExpoConfig {
       blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
     },
     web: { bundler: 'metro', output: 'single', favicon: asset('favicon'), themeColor: page },
-    extra: { serverUrl: process.env.PUBLIC_URL },
+    extra: { serverUrl: process.env.PUBLIC_URL, hasMapsKey: !!androidGoogleMapsApiKey },
     plugins: [
       ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
       ['expo-splash-screen', { image: asset('splash'), imageWidth: 120, backgroundColor: page }],
@@ -59,6 +60,7 @@ export function describeApp(root: string): ExpoConfig {
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
+      ['react-native-maps', { androidGoogleMapsApiKey }],
       'expo-font',
       'expo-localization',
       '@react-native-community/datetimepicker',

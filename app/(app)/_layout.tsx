@@ -6,6 +6,7 @@ import { useCurrentAccount, useSignOut } from '@/hooks/accounts';
 import { useLiveMessages, useUnreadMessageCount } from '@/hooks/messages';
 import { useLiveNotices, usePushRegistration, useUnreadNotices } from '@/hooks/notices';
 import { OutboxProvider } from '@/hooks/outbox';
+import { useReminders } from '@/hooks/reminders';
 import { useUser } from '@/stores/session';
 
 function Workspace(): ReactElement {
@@ -17,6 +18,7 @@ function Workspace(): ReactElement {
   useLiveMessages();
   useLiveNotices();
   usePushRegistration();
+  useReminders();
   return (
     <AppShell
       role={user.role ?? 'talent'}

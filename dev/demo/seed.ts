@@ -2,10 +2,12 @@ import { sessions } from '@shoal/server/accounts/schema';
 import type { RunningServer } from '@shoal/server/server';
 import { createApplications } from './applications';
 import { gatherCast } from './cast';
+import { seedEvents } from './events';
 import { logWork } from './entries';
 import { hireCrew, publishJobs } from './jobs';
 import { fillPipelines, finishEarlierJob } from './pipeline';
 import { seedMessages } from './messages';
+import { seedNews } from './news';
 
 /** Invented companies and people, dated from today. */
 export async function seedDemo(server: RunningServer): Promise<void> {
@@ -20,6 +22,8 @@ export async function seedDemo(server: RunningServer): Promise<void> {
   await createApplications(cast, openJobs);
 
   await seedMessages(cast, server);
+  await seedEvents(cast);
+  await seedNews(cast);
 
   // The cast's own sessions would show as signed-in devices.
   await server.runtime.db.delete(sessions);

@@ -29,6 +29,8 @@ interface ReadOptions {
   enabled?: boolean;
   /** Shows the last input's result while the next loads, as a search does between keystrokes. */
   keepPrevious?: boolean;
+  /** Polling interval in milliseconds, for data that changes without a socket event. */
+  refetchInterval?: number;
 }
 
 export function useRead<R extends JsonRoute>(
@@ -41,6 +43,7 @@ export function useRead<R extends JsonRoute>(
     queryKey: keys.read(route, input),
     queryFn: () => api.call(route, input),
     enabled: options.enabled,
+    refetchInterval: options.refetchInterval,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
 }
@@ -62,6 +65,7 @@ export function usePages<R extends ListRoute>(
     initialPageParam: null as string | null,
     getNextPageParam: ({ next_cursor }) => next_cursor,
     select: flatten,
+    refetchInterval: options.refetchInterval,
     enabled: options.enabled,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });

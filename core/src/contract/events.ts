@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ANSWERS, checkTimes } from '../rules/events';
+import { ANSWERS, validateEventTimes } from '../rules/events';
 import { LARGEST_RADIUS_KM } from '../rules/radius';
 import { latitude, longitude } from './accounts';
 import {
@@ -10,6 +10,7 @@ import {
   flag,
   id,
   instant,
+  nothing,
   optionalText,
   page,
   paging,
@@ -47,7 +48,7 @@ export const poolEvent = z.object({
 export type PoolEvent = z.output<typeof poolEvent>;
 
 /** Whom an event is for. */
-export const eventAudience = z.object({
+const eventAudience = z.object({
   pool_id: id,
   city,
   lat: latitude,
@@ -101,7 +102,7 @@ export const eventRoutes = {
     path: '/events',
     summary: "Publish an event and tell the pool's members inside its radius",
     access: 'staff',
-    input: eventFields.transform(byRule(checkTimes)),
+    input: eventFields.transform(byRule(validateEventTimes)),
     output: poolEvent,
   },
   get: {
@@ -120,7 +121,7 @@ export const eventRoutes = {
     input: eventFields
       .omit({ pool_id: true })
       .extend({ id, revision: z.int().optional().describe('The revision that you edited') })
-      .transform(byRule(checkTimes)),
+      .transform(byRule(validateEventTimes)),
     output: poolEvent,
   },
   cancel: {
@@ -154,6 +155,25 @@ export const eventRoutes = {
     access: 'staff',
     input: z.object({ id, answer: answer.default('going'), ...paging }),
     output: page(z.object({ user_id: id, display_name: z.string(), city: z.string(), answered_at: instant })),
+  },
+  assignmentDates: {
+    method: 'GET',
+    path: '/me/assignment-dates',
+    summary:
+      'List the upcoming start and end dates of the assignments that you work or approve, for reminders',
+    access: 'any-role',
+    input: nothing,
+    output: z.object({
+      dates: z.array(
+        z.object({
+          boundary: z.enum(['starts', 'ends']),
+          date: z.string(),
+          time_zone: z.string(),
+          subject: z.string(),
+          link: z.string(),
+        }),
+      ),
+    }),
   },
   calendarFile: {
     method: 'GET',

@@ -9,9 +9,9 @@ interface Timed {
   ends_at: string;
 }
 
-export function checkTimes<Times extends Timed>(times: Times): Times {
+export function validateEventTimes<Times extends Timed>(times: Times, errorField = 'ends_at'): Times {
   if (Date.parse(times.ends_at) <= Date.parse(times.starts_at)) {
-    throw invalid('The event must end after it starts.', 'ends_at');
+    throw invalid('The event must end after it starts.', errorField);
   }
   return times;
 }

@@ -2,6 +2,7 @@ import { eventRoutes } from '@shoal/core/contract/events';
 import { type Area, implement } from '../platform/area';
 import { announceChange, announceEvent } from './announcing';
 import { answerEvent, countTurnout, listAttendees } from './answers';
+import { listAssignmentDates } from './assignment-dates';
 import { countByDay, listEvents, readEvent, writeCalendarFile } from './calendar';
 import { cancelEvent, createEvent, updateEvent } from './editing';
 import { estimateReach } from './radius';
@@ -18,6 +19,7 @@ export const eventsArea: Area = {
     rsvp: answerEvent,
     turnout: countTurnout,
     attendees: listAttendees,
+    assignmentDates: listAssignmentDates,
     calendarFile: writeCalendarFile,
   }),
   tasks: [announceEvent, announceChange],

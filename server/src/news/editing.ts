@@ -1,5 +1,6 @@
 import type { newsRoutes } from '@shoal/core/contract/news';
 import { invalid, stale } from '@shoal/core/errors';
+import { validatePostAudience } from '@shoal/core/rules/news';
 import { and, eq } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { checkAttachable } from '../files/access';
@@ -12,10 +13,6 @@ import { checkOwnPools } from '../pools/access';
 import { announcePost } from './announcing';
 import { findPost, lockPost } from './queries';
 import { newsPools, newsPosts } from './schema';
-
-function checkAudience(poolIds: string[]): void {
-  if (poolIds.length === 0) throw invalid('Choose at least one pool to publish to.', 'pool_ids');
-}
 
 async function checkImage(tx: Db, caller: Staff, url: string | null, held?: string | null): Promise<void> {
   if (!url) return;
@@ -66,7 +63,7 @@ export const updatePost: Handler<typeof newsRoutes.update> = (
     }
     await checkImage(tx, caller, fields.image_url, post.image_url);
     if (post.published_at) {
-      checkAudience(pool_ids);
+      validatePostAudience(pool_ids);
       if (pool_ids.some((pool) => !post.pool_ids.includes(pool))) await enqueue(tx, announcePost, { id });
     }
     await tx.delete(newsPools).where(eq(newsPools.post_id, id));
@@ -79,7 +76,7 @@ export const publishPost: Handler<typeof newsRoutes.publish> = ({ db, caller, no
   db.transaction(async (tx) => {
     const post = await lockPost(tx, caller, id);
     if (post.published_at) return post;
-    checkAudience(post.pool_ids);
+    validatePostAudience(post.pool_ids);
     await enqueue(tx, announcePost, { id });
     return { ...post, ...(await change(tx, id, { published_at: now, listed_at: now })) };
   });

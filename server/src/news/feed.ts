@@ -2,7 +2,8 @@ import type { newsRoutes } from '@shoal/core/contract/news';
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Handler } from '../platform/area';
 import { toPage } from '../platform/db/keyset';
-import { addressedTo, feedOrder, findPost, selectPosts } from './queries';
+import { poolsOf } from '../pools/access';
+import { buildPoolFilter, feedOrder, findPost, selectPosts } from './queries';
 import { newsPosts, newsReads } from './schema';
 
 const HAS_STATUS = { draft: isNull(newsPosts.published_at), published: isNotNull(newsPosts.published_at) };
@@ -12,7 +13,7 @@ export const listPosts: Handler<typeof newsRoutes.list> = async (
   { pool_id, status, cursor, limit },
 ) => {
   const where = and(
-    pool_id ? addressedTo(sql`(${pool_id})`) : undefined,
+    pool_id ? buildPoolFilter(sql`(${poolsOf(caller)} intersect select ${pool_id}::uuid)`) : undefined,
     status && HAS_STATUS[status],
     feedOrder.after(cursor),
   );

@@ -12,14 +12,14 @@ type SeenPost = typeof newsPosts.$inferSelect & Omit<NewsPost, 'published_at'> &
 
 export const feedOrder = keyset('desc', newsPosts.pinned, newsPosts.listed_at, newsPosts.id);
 
-/** `pools` is a list of ids in brackets, or a subquery that gives them. */
-export function addressedTo(pools: SQL): SQL {
-  return sql`${newsPosts.id} in (select post_id from news_pools where pool_id in ${pools})`;
+/** Matches the posts that target any pool returned by the `poolIds` subquery. */
+export function buildPoolFilter(poolIds: SQL): SQL {
+  return sql`${newsPosts.id} in (select post_id from news_pools where pool_id in ${poolIds})`;
 }
 
 export function postVisibleTo(caller: Talent | Staff): SQL {
   return caller.role === 'talent'
-    ? sql`(${newsPosts.published_at} is not null and ${addressedTo(poolsOf(caller))})`
+    ? sql`(${newsPosts.published_at} is not null and ${buildPoolFilter(poolsOf(caller))})`
     : eq(newsPosts.company_id, caller.company_id);
 }
 

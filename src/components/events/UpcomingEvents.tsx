@@ -7,7 +7,7 @@ import { Loadable } from '@/components/ui/Loadable';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { usePages } from '@/hooks/reads';
-import { EventTeaser } from './EventTeaser';
+import { EventCard } from './EventCard';
 
 /** The next three on the user's calendar, or of one pool wherever they are. */
 export function UpcomingEvents({ poolId }: { poolId?: string }): ReactElement {
@@ -15,7 +15,7 @@ export function UpcomingEvents({ poolId }: { poolId?: string }): ReactElement {
   return (
     <Section title="Upcoming events" action={{ label: 'Calendar', href: '/events' }}>
       <Loadable query={upcoming} skeleton={<Skeleton rows={1} />}>
-        {(events) => events.map((event) => <EventTeaser key={event.id} event={event} />)}
+        {(events) => events.map((event) => <EventCard key={event.id} event={event} />)}
       </Loadable>
       {upcoming.data?.length === 0 && (
         <Card>

@@ -7,7 +7,7 @@ import { Loadable } from '@/components/ui/Loadable';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { usePages } from '@/hooks/reads';
-import { PostTeaser } from './PostTeaser';
+import { PostCard } from './PostCard';
 
 /** The top three of the user's feed, or of one pool's. */
 export function LatestNews({ poolId }: { poolId?: string }): ReactElement {
@@ -15,7 +15,7 @@ export function LatestNews({ poolId }: { poolId?: string }): ReactElement {
   return (
     <Section title="Latest news" action={{ label: 'All news', href: '/news' }}>
       <Loadable query={latest} skeleton={<Skeleton rows={1} />}>
-        {(posts) => posts.map((post) => <PostTeaser key={post.id} post={post} />)}
+        {(posts) => posts.map((post) => <PostCard key={post.id} post={post} />)}
       </Loadable>
       {latest.data?.length === 0 && (
         <Card>

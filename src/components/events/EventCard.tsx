@@ -7,24 +7,26 @@ import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import type { CalendarFilters } from '@/hooks/events';
 import { hasEnded, whenOf } from '@/lib/event-time';
+import { getMonth } from '@/lib/months';
 import { ANSWER_LOOKS } from './answers';
 import { DateTile } from './DateTile';
 
 interface Props {
   event: PoolEvent;
   selected?: boolean;
-  /** What the calendar beside the event is to show. By default, the event's month. */
-  params?: Record<string, string | undefined>;
+  /** Calendar filters to keep in the link. Defaults to the event's month. */
+  params?: CalendarFilters;
 }
 
-export function EventTeaser({
+export function EventCard({
   event,
   selected,
-  params = { month: event.starts_on.slice(0, 7) },
+  params = { month: getMonth(event.starts_on) },
 }: Props): ReactElement {
-  const cancelled = event.cancelled_at !== null;
-  const status = cancelled
+  const isCancelled = event.cancelled_at !== null;
+  const status = isCancelled
     ? ({ label: 'Cancelled', tone: 'bad' } as const)
     : event.answer && ANSWER_LOOKS[event.answer];
   return (
@@ -33,7 +35,7 @@ export function EventTeaser({
       selected={selected}
       className="flex-row gap-3 p-3"
     >
-      <DateTile day={event.starts_on} faded={cancelled || hasEnded(event)} />
+      <DateTile day={event.starts_on} faded={isCancelled || hasEnded(event)} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start gap-2">
           <Text variant="subheading" numberOfLines={2} className="flex-1">

@@ -2,15 +2,16 @@ import type { NewsPost } from '@shoal/core/contract/news';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { StoredFile } from '@/components/files/StoredFile';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { formatRelative } from '@/lib/format';
-import { addressOfPost } from './address';
+import { buildPostHref } from './post-href';
 
-export function PostTeaser({ post, selected }: { post: NewsPost; selected?: boolean }): ReactElement {
+export function PostCard({ post, selected }: { post: NewsPost; selected?: boolean }): ReactElement {
   return (
-    <Card href={addressOfPost(post)} selected={selected} className="gap-1">
+    <Card href={buildPostHref(post)} selected={selected} className="gap-1">
       <View className="flex-row items-center gap-2">
         <Text variant="small" numberOfLines={1} className="flex-1">
           {`${post.company_name} · ${post.published_at ? formatRelative(post.published_at) : 'Draft'}`}
@@ -27,6 +28,11 @@ export function PostTeaser({ post, selected }: { post: NewsPost; selected?: bool
             {post.body.slice(0, 300).replace(/\s+/g, ' ')}
           </Text>
         </View>
+        {!!post.image_url && (
+          <View aria-hidden className="w-28">
+            <StoredFile url={post.image_url} variant="cover" />
+          </View>
+        )}
       </View>
     </Card>
   );

@@ -1,0 +1,54 @@
+import type { PoolEvent } from '@shoal/core/contract/events';
+import { writeDegrees } from '@shoal/core/rules/coordinates';
+import { distanceKm } from '@shoal/core/rules/radius';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement, ReactNode } from 'react';
+import { Linking, Platform, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { formatCount } from '@/lib/format';
+import { useUser } from '@/stores/session';
+import { VenueMap } from './VenueMap';
+
+function buildMapsUrl({ lat, lng, venue }: PoolEvent): string {
+  const point = `${writeDegrees(lat)},${writeDegrees(lng)}`;
+  return Platform.OS === 'ios'
+    ? `https://maps.apple.com/?ll=${point}&q=${encodeURIComponent(venue)}`
+    : `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(point)}`;
+}
+
+export function VenuePanel({ event, children }: { event: PoolEvent; children: ReactNode }): ReactElement {
+  const { lat, lng } = useUser();
+  const distanceLabel =
+    lat === null || lng === null
+      ? ''
+      : ` · about ${formatCount(Math.max(1, Math.round(distanceKm({ lat, lng }, event))))} km from you`;
+  return (
+    <Card className="gap-3">
+      <VenueMap event={event} />
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={MapPin} tone="coral" />
+        <View className="flex-1">
+          <Text variant="strong" selectable>
+            {event.venue}
+          </Text>
+          <Text variant="small">{event.city + distanceLabel}</Text>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="secondary"
+          small
+          label="Open in maps"
+          icon={Navigation}
+          onPress={() => Linking.openURL(buildMapsUrl(event))}
+          className="grow md:grow-0"
+        />
+        {children}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Form } from '@/hooks/form';
+import type { EventFormOutput, EventFormValues } from '@/lib/event-form';
+
+export interface StepProps {
+  form: Form<EventFormValues, EventFormOutput>;
+}

@@ -1,0 +1,3 @@
+export function useReminders(): void {
+  // No-op: the web has no API for scheduled local notifications.
+}
