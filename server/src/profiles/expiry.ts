@@ -28,7 +28,7 @@ export const sendExpiryNotices: DailyStep = async ({ db, clock }) => {
         'It is valid until ' || to_char(expires_on, 'FMDD Mon YYYY')
           || '. Renew it and update your profile, so that it still counts towards jobs.' as body,
         '/profile' as link, true as needs_action, null::uuid as about_user_id,
-        concat_ws(':', 'certification', expires_on, name_key) as once
+        concat_ws(':', 'certification', expires_on, certifications.name_key) as once
       from certifications join users on users.id = user_id
       where expires_on between ${today} and ${addDays(today, EXPIRY_WARNING_DAYS)}
         and users.email is not null and ${isNotRenewed}`,

@@ -21,16 +21,23 @@ function normalizeDateToken(token: string): string {
   return token.charAt(0).toUpperCase() + token.slice(1, 3).toLowerCase();
 }
 
+/** Returns the last day of the `period` that `tokens` name, once for each of the `formats` that matches. */
+function parsePeriodEnds(tokens: string[], formats: string[], period: 'day' | 'month' | 'year'): string[] {
+  return formats
+    .map((format) => dayjs(tokens.join(' '), format, true))
+    .filter((parsed) => parsed.isValid())
+    .map((parsed) => parsed.endOf(period).format('YYYY-MM-DD'));
+}
+
 /** Returns null when `text` is not a date, or is ambiguous like 03/04/2028. */
 function parseExpiryDate(text: string): string | null {
   const tokens = (text.match(/\d+|\p{L}{3,}/gu) ?? []).map(normalizeDateToken);
   const candidates = [
-    ...DAY_FORMATS.map((format) => dayjs(tokens.slice(0, 3).join(' '), format, true)),
-    ...MONTH_FORMATS.map((format) => dayjs(tokens.join(' '), format, true).endOf('month')),
-    dayjs(tokens.join(' '), 'YYYY', true).endOf('year'),
+    ...parsePeriodEnds(tokens.slice(0, 3), DAY_FORMATS, 'day'),
+    ...parsePeriodEnds(tokens, MONTH_FORMATS, 'month'),
+    ...parsePeriodEnds(tokens, ['YYYY'], 'year'),
   ];
-  const validDates = candidates.filter((candidate) => candidate.isValid());
-  const distinctDates = [...new Set(validDates.map((candidate) => candidate.format('YYYY-MM-DD')))];
+  const distinctDates = [...new Set(candidates)];
   if (distinctDates.length !== 1) return null;
   return date.safeParse(distinctDates[0]).data ?? null;
 }
