@@ -1,12 +1,14 @@
 import { Slot } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SignedIn } from '@/components/accounts/SignedIn';
+import { SyncBanner } from '@/components/entries/SyncBanner';
 import { AppShell } from '@/components/shell/AppShell';
 import { useCurrentAccount, useSignOut } from '@/hooks/accounts';
 import { useLiveMessages, useUnreadMessageCount } from '@/hooks/messages';
 import { useLiveNotices, usePushRegistration, useUnreadNotices } from '@/hooks/notices';
 import { OutboxProvider } from '@/hooks/outbox';
 import { useReminders } from '@/hooks/reminders';
+import { QueueProvider } from '@/hooks/queue';
 import { useUser } from '@/stores/session';
 
 function Workspace(): ReactElement {
@@ -24,6 +26,7 @@ function Workspace(): ReactElement {
       role={user.role ?? 'talent'}
       name={user.display_name}
       badges={{ notices, messages }}
+      banner={<SyncBanner />}
       onSignOut={signOut}
     >
       <Slot />
@@ -35,7 +38,9 @@ export default function AppLayout(): ReactElement {
   return (
     <SignedIn>
       <OutboxProvider>
-        <Workspace />
+        <QueueProvider>
+          <Workspace />
+        </QueueProvider>
       </OutboxProvider>
     </SignedIn>
   );

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useSignOut } from '@/hooks/accounts';
 import { useCheckedForm } from '@/hooks/form';
+import { deleteStoredQueue } from '@/hooks/queue';
 import { useRead } from '@/hooks/reads';
 import { useWrite } from '@/hooks/writes';
 import { useUser } from '@/stores/session';
@@ -32,6 +33,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElemen
     await deleteMe(succession);
     toast('Your account is deleted.');
     signOut();
+    await deleteStoredQueue(id);
   });
 
   return (

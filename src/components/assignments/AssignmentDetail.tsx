@@ -3,6 +3,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
+import { AssignmentEntries } from '@/components/entries/AssignmentEntries';
 import { MessageButton } from '@/components/messages/MessageButton';
 import { Loadable } from '@/components/ui/Loadable';
 import { Menu } from '@/components/ui/Menu';
@@ -40,6 +41,7 @@ export function AssignmentDetail({ id }: { id: string }): ReactElement {
         {(assignment) => (
           <>
             <AssignmentSummary assignment={assignment} />
+            <AssignmentEntries assignment={assignment} />
           </>
         )}
       </Loadable>

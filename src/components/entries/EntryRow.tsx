@@ -10,18 +10,21 @@ import { formatDate, formatHours, formatMoney } from '@/lib/format';
 import { categories } from './categories';
 import { EntryStatusPill } from './EntryStatusPill';
 
-type Figures =
+export type EntrySummary =
   Pick<TimeEntry, 'work_date' | 'hours'> | Pick<Expense, 'spent_on' | 'amount' | 'currency' | 'category'>;
 
 /** "7.5 h", or "€18.40 · Meals". */
-export function entryTitle(entry: Figures): string {
+export function entryTitle(entry: EntrySummary): string {
   return 'hours' in entry
     ? formatHours(entry.hours)
     : `${formatMoney(entry.amount, entry.currency)} · ${categories[entry.category].label}`;
 }
 
+export type EntryRowData = EntrySummary &
+  Pick<TimeEntry, 'note' | 'status' | 'reject_reason' | 'entered_by_name'>;
+
 interface Props {
-  entry: Figures & Pick<TimeEntry, 'note' | 'status' | 'reject_reason' | 'entered_by_name'>;
+  entry: EntryRowData;
   /** For a row under a heading that gives its day. */
   hideDate?: boolean;
   /** In place of the status. */

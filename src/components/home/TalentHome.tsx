@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { OpenOffers } from '@/components/applications/OpenOffers';
+import { ThisWeek } from '@/components/entries/ThisWeek';
 import { UpcomingEvents } from '@/components/events/UpcomingEvents';
 import { JobsSection } from '@/components/jobs/JobsSection';
 import { NoJobs } from '@/components/jobs/NoJobs';
@@ -15,6 +16,7 @@ export function TalentHome(): ReactElement {
       <HomeColumns
         main={
           <>
+            <ThisWeek />
             <JobsSection title="Jobs for you" limit={3} empty={<NoJobs />} />
             <OneSkillAway />
           </>

@@ -1,5 +1,4 @@
 import { LIMITS } from '@shoal/core/limits';
-import { randomUUID } from 'expo-crypto';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactElement, useRef } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
@@ -10,6 +9,7 @@ import { useAccent } from '@/hooks/accent';
 import { useLayout } from '@/hooks/layout';
 import { useMessageDraft } from '@/hooks/message-draft';
 import { useOutbox } from '@/hooks/outbox';
+import { createUuid } from '@/lib/uuid';
 import { cn } from '@/lib/cn';
 import { formatCount, plural } from '@/lib/format';
 import { colors } from '@/lib/theme';
@@ -38,7 +38,7 @@ export function Composer({
 
   function sendDraft(): void {
     if (!canSend) return;
-    outbox.enqueueMessage({ client_id: randomUUID(), thread_id: threadId, body });
+    outbox.enqueueMessage({ client_id: createUuid(), thread_id: threadId, body });
     saveDraft('');
     inputRef.current?.focus();
   }

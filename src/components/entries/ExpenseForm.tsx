@@ -1,0 +1,81 @@
+import { LONGEST_NOTE, typedExpense } from '@shoal/core/contract/entries';
+import { byRule } from '@shoal/core/contract/fields';
+import { checkAmount, EXPENSE_CATEGORIES, RECEIPT_THRESHOLD } from '@shoal/core/rules/entries';
+import Banknote from 'lucide-react-native/icons/banknote';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { CurrencyField } from '@/components/companies/CurrencyField';
+import { ChoiceField } from '@/components/ui/ChoiceField';
+import { DateField } from '@/components/ui/DateField';
+import { TextField } from '@/components/ui/TextField';
+import type { ReceiptChange } from '@/hooks/entry-savers';
+import { useCheckedForm } from '@/hooks/form';
+import { formatMoney } from '@/lib/format';
+import type { LocalExpense } from '@/lib/queue/record';
+import { categories } from './categories';
+import { EntryFormSheet } from './EntryFormSheet';
+import { type EntryFormProps, getDateBounds } from './form-props';
+import { ReceiptField } from './ReceiptField';
+import type { Receipt } from './ReceiptPreview';
+
+const schema = typedExpense
+  .extend({ receipt_url: z.custom<Receipt | null>() })
+  .transform(byRule(checkAmount));
+
+const categoryOptions = EXPENSE_CATEGORIES.map((value) => ({ value, ...categories[value] }));
+
+function getReceiptChange(receipt: Receipt | null): ReceiptChange {
+  if (!receipt) return { hasReceipt: false, file: null };
+  return { hasReceipt: true, file: typeof receipt === 'object' && 'uri' in receipt ? receipt : undefined };
+}
+
+export function ExpenseForm(props: EntryFormProps<LocalExpense>): ReactElement {
+  const { assignment, date, entry, queuedReceipt, saver, onClose } = props;
+  const { control, formState, submit } = useCheckedForm(schema, {
+    spent_on: date,
+    amount: entry?.amount ?? '',
+    currency: entry?.currency ?? assignment.currency,
+    category: entry?.category ?? 'travel',
+    receipt_url: queuedReceipt ?? entry?.receipt_url ?? null,
+    note: entry?.note ?? '',
+  });
+  const saveEntry = submit(({ receipt_url, note = '', ...values }) =>
+    saver.saveEntry({ ...values, note }, getReceiptChange(receipt_url)).then(onClose),
+  );
+
+  return (
+    <EntryFormSheet {...props} noun="expense" dirty={formState.isDirty} onSave={saveEntry}>
+      <View className="flex-row gap-2">
+        <TextField
+          control={control}
+          name="amount"
+          label="Amount"
+          icon={Banknote}
+          inputMode="decimal"
+          autoComplete="off"
+          autoFocus={!entry}
+          className="flex-1"
+        />
+        <CurrencyField control={control} name="currency" className="flex-1" />
+      </View>
+      <ReceiptField
+        control={control}
+        name="receipt_url"
+        label="Receipt"
+        hint={`Needed above ${formatMoney(RECEIPT_THRESHOLD, assignment.currency)}, and for any other currency`}
+      />
+      <ChoiceField control={control} name="category" label="Category" options={categoryOptions} />
+      <DateField control={control} name="spent_on" label="Date" {...getDateBounds(assignment)} />
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="Optional"
+        icon={PenLine}
+        maxLength={LONGEST_NOTE}
+      />
+    </EntryFormSheet>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useOwnAssignments, useOwnEntries } from '@/hooks/timesheet';
+import { cn } from '@/lib/cn';
+import { formatCount, formatWeekday } from '@/lib/format';
+import { today } from '@/lib/today';
+import { type Day, type Week, buildWeek } from '@/lib/week';
+import { UnresolvedWeekBanner } from './UnresolvedWeekBanner';
+import { WeekTotals } from './WeekTotals';
+
+function DayTile({ day: { date, hours } }: { day: Day }): ReactElement {
+  return (
+    <View
+      className={cn(
+        'flex-1 items-center rounded-xl border py-1.5',
+        hours ? 'bg-accent/15' : 'bg-field',
+        date === today() ? 'border-accent' : 'border-transparent',
+      )}
+    >
+      <Text variant="caption" numberOfLines={1}>
+        {formatWeekday(date)}
+      </Text>
+      <Text variant="label" tone={hours ? 'ink' : 'muted'} numberOfLines={1}>
+        {hours ? formatCount(Number(hours)) : '–'}
+      </Text>
+    </View>
+  );
+}
+
+function WeekCard({ week }: { week: Week }): ReactElement {
+  const { id, job_title } = week.assignment;
+  return (
+    <Card aria-label={`This week on ${job_title}`} className="gap-3">
+      <View className="flex-row items-center gap-2">
+        <Text variant="subheading" numberOfLines={2} className="flex-1">
+          {job_title}
+        </Text>
+        <Button small label="Log this week" href={`/work?assignment=${id}`} />
+      </View>
+      <View className="flex-row gap-1">
+        {week.days.map((day) => (
+          <DayTile key={day.date} day={day} />
+        ))}
+      </View>
+      <WeekTotals week={week} />
+    </Card>
+  );
+}
+
+/** The Home section for talent. Its queries also cache the data that the Work tab needs offline. */
+export function ThisWeek(): ReactElement {
+  const { data: assignments = [] } = useOwnAssignments();
+  const { items } = useOwnEntries(today());
+  const weeks = assignments.map((assignment) => buildWeek(assignment, items, today(), today()));
+  const activeWeeks = weeks.filter(({ days }) => days.some(({ isLoggable }) => isLoggable));
+  return (
+    <>
+      {weeks.map((week) => (
+        <UnresolvedWeekBanner key={week.assignment.id} week={week} items={items} />
+      ))}
+      {activeWeeks.length > 0 && (
+        <Section title="This week">
+          {activeWeeks.map((week) => (
+            <WeekCard key={week.assignment.id} week={week} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

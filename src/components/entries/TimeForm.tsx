@@ -1,0 +1,46 @@
+import { LONGEST_NOTE, typedTime } from '@shoal/core/contract/entries';
+import Clock from 'lucide-react-native/icons/clock';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactElement } from 'react';
+import { DateField } from '@/components/ui/DateField';
+import { TextField } from '@/components/ui/TextField';
+import { useCheckedForm } from '@/hooks/form';
+import type { LocalTimeEntry } from '@/lib/queue/record';
+import { EntryFormSheet } from './EntryFormSheet';
+import { type EntryFormProps, getDateBounds } from './form-props';
+
+export function TimeForm(props: EntryFormProps<LocalTimeEntry>): ReactElement {
+  const { assignment, date, entry, saver, onClose } = props;
+  const { control, formState, submit } = useCheckedForm(typedTime, {
+    work_date: date,
+    hours: entry?.hours ?? '',
+    note: entry?.note ?? '',
+  });
+  const saveEntry = submit(({ note = '', ...values }) => saver.saveEntry({ ...values, note }).then(onClose));
+
+  return (
+    <EntryFormSheet {...props} noun="hours" dirty={formState.isDirty} onSave={saveEntry}>
+      <TextField
+        control={control}
+        name="hours"
+        label="Hours"
+        hint="Like 7.5 or 7:30"
+        icon={Clock}
+        // The decimal keypad has no colon, which "7:30" needs.
+        keyboardType="numbers-and-punctuation"
+        autoComplete="off"
+        autoFocus={!entry}
+        selectTextOnFocus
+      />
+      <DateField control={control} name="work_date" label="Date" {...getDateBounds(assignment)} />
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="Optional"
+        icon={PenLine}
+        maxLength={LONGEST_NOTE}
+      />
+    </EntryFormSheet>
+  );
+}

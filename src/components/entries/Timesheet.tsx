@@ -1,0 +1,96 @@
+import type { Assignment } from '@shoal/core/contract/assignments';
+import { date as dateSchema } from '@shoal/core/contract/fields';
+import { clampDate } from '@shoal/core/rules/timesheets';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFilters } from '@/hooks/filters';
+import { useLayout } from '@/hooks/layout';
+import { useOwnEntries } from '@/hooks/timesheet';
+import { today } from '@/lib/today';
+import { buildWeek } from '@/lib/week';
+import { AssignmentPicker } from './AssignmentPicker';
+import { OwnEntrySheet, type SheetTarget } from './OwnEntrySheet';
+import { hasWeekActions, WeekButtons } from './WeekButtons';
+import { WeekPicker } from './WeekPicker';
+import { WeekView } from './WeekView';
+
+interface Props {
+  assignment: Assignment;
+  assignments: Assignment[];
+}
+
+export function Timesheet({ assignment, assignments }: Props): ReactElement {
+  const { isWide } = useLayout();
+  const [filters, setFilters] = useFilters('assignment', 'week');
+  const [target, setTarget] = useState<SheetTarget | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const date = clampDate(dateSchema.safeParse(filters.week).data ?? today(), assignment);
+  const ownEntries = useOwnEntries(date);
+  const week = buildWeek(assignment, ownEntries.items, date, today());
+
+  function selectAssignment(id: string): void {
+    setIsPickerOpen(false);
+    setFilters({ assignment: id, week: null });
+  }
+
+  const picker = (
+    <AssignmentPicker assignments={assignments} selectedId={assignment.id} onSelect={selectAssignment} />
+  );
+  const earningsLink = { label: 'Earnings', icon: Wallet, href: '/earnings' };
+  return (
+    <Screen
+      title="Work"
+      subtitle={`${assignment.job_title} · ${assignment.company_name}`}
+      width={isWide ? 'wide' : 'readable'}
+      actions={
+        !isWide && (
+          <>
+            <IconButton {...earningsLink} />
+            <Button
+              variant="secondary"
+              small
+              label="Assignments"
+              icon={ClipboardList}
+              onPress={() => setIsPickerOpen(true)}
+            />
+          </>
+        )
+      }
+      footer={hasWeekActions(week) && <WeekButtons week={week} />}
+    >
+      <View className="flex-row items-start gap-6">
+        {isWide && (
+          <Section title="Assignments" className="w-96">
+            {picker}
+          </Section>
+        )}
+        <View className="flex-1 gap-3">
+          <WeekPicker
+            assignment={assignment}
+            start={week.start}
+            onChange={(day) => setFilters({ week: day })}
+          />
+          <WeekView week={week} ownEntries={ownEntries} onOpen={setTarget} />
+        </View>
+      </View>
+      <Sheet open={isPickerOpen} title="Assignments" onClose={() => setIsPickerOpen(false)}>
+        {picker}
+      </Sheet>
+      {target && (
+        <OwnEntrySheet
+          assignment={assignment}
+          items={ownEntries.items}
+          target={target}
+          onClose={() => setTarget(null)}
+        />
+      )}
+    </Screen>
+  );
+}
