@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StaffHome } from '@/components/home/StaffHome';
 import { TalentHome } from '@/components/home/TalentHome';
@@ -10,6 +11,7 @@ import { useUser } from '@/stores/session';
 
 export default function Home(): ReactElement {
   const { display_name, role } = useUser();
+  const queryClient = useQueryClient();
   const [firstName] = display_name.split(/\s/);
   const isTalent = role === 'talent';
   return (
@@ -17,6 +19,7 @@ export default function Home(): ReactElement {
       title={`Hello, ${firstName}`}
       subtitle={formatDate(today(), 'full')}
       actions={!isTalent && <Button small {...NEW_JOB_ACTION} />}
+      onRefresh={() => queryClient.invalidateQueries()}
       width="wide"
       wash
     >

@@ -13,6 +13,8 @@ interface Stepper {
   /** Advances unless a field of the current step is invalid. */
   goToNextStep: () => Promise<void>;
   goToPreviousStep: () => void;
+  /** For a submit before the last step, whose errors can belong to a later step. */
+  goToFirstInvalidStep: () => void;
 }
 
 /** Splits `form` into `steps`. An error in an earlier step, such as a field error from the server, returns to that step. */
@@ -42,10 +44,16 @@ export function useSteps<Values extends FieldValues, Output>(
     if (isStepValid) setStepIndex(stepIndex + 1);
   }
 
+  function goToFirstInvalidStep(): void {
+    const index = steps.findIndex(({ fields }) => fields.some((name) => form.getFieldState(name).invalid));
+    if (index >= 0) setStepIndex(index);
+  }
+
   return {
     stepIndex,
     isLastStep: stepIndex === steps.length - 1,
     goToNextStep,
     goToPreviousStep: () => setStepIndex(stepIndex - 1),
+    goToFirstInvalidStep,
   };
 }

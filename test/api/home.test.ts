@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { startShoal } from '../support/server';
 
 const shoal = await startShoal();
@@ -34,5 +34,61 @@ test("Home counts the company's own requests to join, and the applicants of its 
     requests: 0,
     requests_pool_id: null,
     applicants: 0,
+  });
+});
+
+describe('the count of entries to approve', () => {
+  async function createSubmittedEntries() {
+    const { employer, assignment } = await shoal.working();
+    // An entry that staff create starts as submitted.
+    await shoal.logTime(employer, assignment);
+    await shoal.logExpense(employer, assignment);
+    return employer;
+  }
+
+  test('includes submitted time entries and expenses', async () => {
+    const approver = await createSubmittedEntries();
+    expect(await approver.get('/home')).toMatchObject({ approvals: 2 });
+  });
+
+  test("excludes another approver's entries", async () => {
+    const recruiter = await shoal.recruiter(await createSubmittedEntries());
+    expect(await recruiter.get('/home')).toMatchObject({ approvals: 0 });
+  });
+
+  test('excludes drafts', async () => {
+    const { employer, worker, assignment } = await shoal.working();
+    await shoal.logTime(worker, assignment);
+    expect(await employer.get('/home')).toMatchObject({ approvals: 0 });
+  });
+});
+
+describe('the jobs recommended to talent', () => {
+  const listRecommendedJobs = async (talent) => (await talent.get('/jobs?exclude_decided=true')).items;
+
+  async function rejectTalent(employer, job, talent) {
+    const entry = await employer.post(`/jobs/${job.id}/pipeline`, { talent_id: talent.id });
+    await employer.patch(`/pipeline/${entry.id}`, { from_stage: entry.stage, stage: 'rejected' });
+  }
+
+  test('exclude an open job that they are hired for', async () => {
+    const { employer, pool, worker } = await shoal.sourcing();
+    await shoal.hire(employer, await shoal.openJob(employer, pool, { openings: 2 }), worker);
+    expect(await listRecommendedJobs(worker)).toEqual([]);
+  });
+
+  test('exclude a job whose application was rejected', async () => {
+    const { employer, pool, worker } = await shoal.sourcing();
+    const job = await shoal.openJob(employer, pool);
+    await worker.post(`/jobs/${job.id}/interest`);
+    await rejectTalent(employer, job, worker);
+    expect(await listRecommendedJobs(worker)).toEqual([]);
+  });
+
+  test('do not reveal the rejection of a sourced entry', async () => {
+    const { employer, pool, worker } = await shoal.sourcing();
+    const job = await shoal.openJob(employer, pool);
+    await rejectTalent(employer, job, worker);
+    expect(await listRecommendedJobs(worker)).toMatchObject([{ id: job.id }]);
   });
 });

@@ -21,7 +21,9 @@ export default function JobScreen(): ReactElement {
       key={id}
       title={job?.title ?? 'Job'}
       subtitle={isTalent ? job?.company_name : undefined}
+      maxTitleLines={3}
       back="/jobs"
+      onRefresh={() => query.refetch()}
       actions={job && !isTalent && <JobMenu job={job} />}
       footer={job && (isTalent ? <InterestActions job={job} /> : <StaffJobActions job={job} />)}
     >

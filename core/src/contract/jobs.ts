@@ -71,6 +71,7 @@ const jobFilters = z.object({
   remote: flag.optional(),
   status: z.enum(JOB_STATUSES).optional().describe('For staff; talent see only open jobs'),
   applicants: flag.optional().describe('For staff: only jobs with someone at the stage "interested"'),
+  exclude_decided: flag.optional().describe('For talent: omit jobs for which they are hired or not selected'),
   gap_skill: skillName
     .optional()
     .describe('For talent: only jobs for which they lack nothing but this skill'),

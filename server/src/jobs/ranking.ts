@@ -33,6 +33,12 @@ const ORDER = sql.join(byFit.order, sql`, `);
 type Row = ListedJob &
   Pick<Job, 'skills'> & { time_zone: string; stage: Stage; known_to_talent: boolean; position: string[] };
 
+/** Requires `known_to_talent`: otherwise a missing job would reveal the rejection of an entry that staff created. */
+function hasNoDecision(caller: Talent): SQL {
+  return sql`jobs.id not in (
+    select job_id from pipeline_entries where talent_id = ${caller.id} and known_to_talent and stage in ('hired', 'rejected'))`;
+}
+
 export async function listJobsByFit(
   db: Db,
   caller: Talent,
@@ -41,18 +47,24 @@ export async function listJobsByFit(
 ): Promise<Page<ListedJob>> {
   const seeker = await findSeeker(db, caller);
   const poolIds = poolIdsOf(seeker).filter((id) => id === (filters.pool_id ?? id));
-  const best = (among: SQL): SQL => sql`
+  const jobFilter = and(
+    matching(filters),
+    completedBy(filters),
+    publishedTo(poolIds),
+    hasNoDecision(caller).if(filters.exclude_decided),
+  );
+  const selectTopJobs = (condition: SQL): SQL => sql`
     select * from (
       select jobs.id as job_id, jobs.created_at as posted, ${scoreFor(seeker)} as score
-      from ${openJobsFor(seeker, now)} where ${and(among, matching(filters), completedBy(filters), publishedTo(poolIds))}
+      from ${openJobsFor(seeker, now)} where ${and(condition, jobFilter)}
     ) scored where ${byFit.after(cursor) ?? sql`true`} order by ${ORDER} limit ${limit + 1}`;
-  const promising = sql`(jobs.needs && seeker.meets or cardinality(jobs.needs) = 0)`;
+  const earnsSkillPoints = sql`(jobs.needs && seeker.meets or cardinality(jobs.needs) = 0)`;
   const { rows } = await db.execute<Row>(sql`
-    with promising as (${best(promising)}),
-    others as (${best(sql`not ${promising} and (select count(*) from promising where score > ${BEST_WITH_NO_SKILL}) <= ${limit}`)})
+    with with_skill_points as (${selectTopJobs(earnsSkillPoints)}),
+    without_skill_points as (${selectTopJobs(sql`not ${earnsSkillPoints} and (select count(*) from with_skill_points where score > ${BEST_WITH_NO_SKILL}) <= ${limit}`)})
     select jobs.id, company_id, title, city, remote, start_date, end_date, openings, filled, status, skills,
       company.name as company_name, company.time_zone, entry.*, ${byFit.position} as position
-    from (table promising union all table others order by ${ORDER} limit ${limit + 1}) ranked
+    from (table with_skill_points union all table without_skill_points order by ${ORDER} limit ${limit + 1}) ranked
     join jobs on jobs.id = job_id
     join companies company on company.id = company_id
     left join lateral (

@@ -3,6 +3,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import type { ReactElement } from 'react';
 import { UpcomingEvents } from '@/components/events/UpcomingEvents';
 import { JobsSection } from '@/components/jobs/JobsSection';
+import { UnreadMessages } from '@/components/messages/UnreadMessages';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loadable } from '@/components/ui/Loadable';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -11,6 +12,7 @@ import { useRead } from '@/hooks/reads';
 import { FirstSteps } from './FirstSteps';
 import { HomeColumns } from './HomeColumns';
 import { PendingCounts } from './PendingCounts';
+import { ScarceSkills } from './ScarceSkills';
 import { Shortcuts } from './Shortcuts';
 
 export function StaffHome(): ReactElement {
@@ -43,6 +45,8 @@ export function StaffHome(): ReactElement {
         }
         side={
           <>
+            <UnreadMessages />
+            <ScarceSkills />
             <UpcomingEvents />
           </>
         }

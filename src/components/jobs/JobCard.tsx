@@ -20,7 +20,8 @@ interface Props {
 
 /** A job with its fit for talent, and with its funnel for staff. */
 export function JobCard({ job, href = `/jobs/${job.id}`, selected }: Props): ReactElement {
-  const { fit, funnel, application } = job;
+  const { funnel, application } = job;
+  const fit = application === 'hired' ? undefined : job.fit;
   return (
     <Card href={href} selected={selected} className="gap-2.5">
       <View className="flex-row items-start gap-3">
@@ -35,7 +36,8 @@ export function JobCard({ job, href = `/jobs/${job.id}`, selected }: Props): Rea
             {application && <Pill {...APPLICATION_STATUS_PILLS[application]} />}
           </View>
         </View>
-        {fit ? <FitScore score={fit.score} /> : <Pill {...JOB_STATUS_PILLS[job.status]} />}
+        {fit && <FitScore score={fit.score} />}
+        {funnel && <Pill {...JOB_STATUS_PILLS[job.status]} />}
       </View>
       <JobFacts job={job} />
       {fit && <FitSummary fit={fit} />}

@@ -83,6 +83,7 @@ export function RequirementFields({ control }: Props): ReactElement {
       <RequiredSkillsField
         control={control}
         name="skills"
+        countsDraft
         label="Required skills"
         hint="Skills put people in order. They never rule anyone out."
       />

@@ -1,6 +1,7 @@
 import type { JobDetail } from '@shoal/core/contract/jobs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { OfferBanner } from '@/components/applications/OfferBanner';
 import { MessageButton } from '@/components/messages/MessageButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
@@ -25,6 +26,7 @@ function JobStatusSummary({ job }: { job: JobDetail }): ReactElement {
       />
     );
   }
+  if (job.application === 'offered' && job.contact) return <OfferBanner contact={job.contact} />;
   return (
     <View className="flex-row items-center gap-2">
       <Pill {...JOB_STATUS_PILLS[job.status]} />
@@ -39,12 +41,21 @@ function JobStatusSummary({ job }: { job: JobDetail }): ReactElement {
 
 /** The job screen's body. The response has `fit` for talent and `funnel` for staff. */
 export function JobView({ job }: { job: JobDetail }): ReactElement {
-  const { fit, funnel, contact, skills } = job;
+  const { funnel, contact, skills } = job;
+  // A hired entry keeps its score from the hire, which the current `job.fit` can contradict.
+  const fit = job.application === 'hired' ? undefined : job.fit;
   return (
     <>
       <JobStatusSummary job={job} />
       <JobOverview job={job} />
       {fit && <FitBreakdown fit={fit} />}
+      {fit && job.status === 'open' && (fit.missing.length > 0 || fit.availability !== 'in_time') && (
+        <Banner
+          tone="neutral"
+          message="Are your skills and dates up to date?"
+          action={{ label: 'Edit profile', href: '/edit-profile' }}
+        />
+      )}
       {funnel && job.status !== 'draft' && <JobFunnel job={job} funnel={funnel} />}
       {funnel && skills.length > 0 && (
         <Section title="Required skills">

@@ -13,12 +13,12 @@ interface Props {
   empty: ReactNode;
 }
 
-/** The first few open jobs of the reader's list, with the way to the rest. */
+/** The first `limit` open jobs, with a link to the full list. */
 export function JobsSection({ title, filters, limit, empty }: Props): ReactElement {
-  const jobs = useRead(jobRoutes.list, { ...filters, status: 'open', limit });
-  const all = { label: 'All jobs', href: { pathname: '/jobs', params: filters } };
+  const jobs = useRead(jobRoutes.list, { ...filters, status: 'open', exclude_decided: true, limit });
+  const listLink = { label: 'All jobs', href: { pathname: '/jobs', params: filters } };
   return (
-    <Section title={title} action={jobs.data?.items.length ? all : undefined}>
+    <Section title={title} action={jobs.data?.items.length ? listLink : undefined}>
       <Loadable query={jobs}>
         {({ items }) =>
           items.length === 0 ? <Card>{empty}</Card> : items.map((job) => <JobCard key={job.id} job={job} />)

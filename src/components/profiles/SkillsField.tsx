@@ -129,7 +129,11 @@ export function SkillsBox(props: InputProps<Skill[]>): ReactElement {
 }
 
 /** The skills that a job or a search asks for. */
-export function RequiredSkillsBox({ value, onChange, ...props }: InputProps<RequiredSkill[]>): ReactElement {
+export function RequiredSkillsBox({
+  value,
+  onChange,
+  ...props
+}: InputProps<RequiredSkill[]> & Pick<Props, 'countsDraft'>): ReactElement {
   return (
     <SkillList
       {...props}

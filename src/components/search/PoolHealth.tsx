@@ -32,7 +32,7 @@ function Bar({ label, fraction, color }: { label: string; fraction: number; colo
   );
 }
 
-function SkillSupplyRow({ skill }: { skill: SkillSupply }): ReactElement {
+export function SkillSupplyRow({ skill }: { skill: SkillSupply }): ReactElement {
   const { name, min_level, openings, available } = skill;
   const maxCount = Math.max(openings, available);
   return (

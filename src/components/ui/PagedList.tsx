@@ -1,5 +1,6 @@
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, Platform, RefreshControl, View } from 'react-native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, FlatList, View } from 'react-native';
+import { useRefreshControl } from '@/hooks/refresh-control';
 import { cn } from '@/lib/cn';
 import { colors } from '@/lib/theme';
 import { Banner } from './Banner';
@@ -27,14 +28,9 @@ interface Props<T> {
 
 export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }: Props<T>): ReactElement {
   const column = useContext(ColumnContext);
-  const [pulled, setPulled] = useState(false);
+  const refreshControl = useRefreshControl(() => query.refetch());
   const items = isUnavailable(query.error) ? [] : (query.data ?? []);
   const failure = failureOf(query);
-
-  function refresh(): void {
-    setPulled(true);
-    void query.refetch().finally(() => setPulled(false));
-  }
 
   async function loadMore(): Promise<void> {
     if (!query.hasNextPage) return;
@@ -71,11 +67,7 @@ export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }:
       windowSize={5}
       onEndReachedThreshold={1}
       onEndReached={failure ? undefined : () => void loadMore()}
-      refreshControl={
-        Platform.OS === 'web' ? undefined : (
-          <RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.muted} />
-        )
-      }
+      refreshControl={refreshControl}
       ListHeaderComponent={
         <View className={cn('gap-3', (!!header || failure) && 'pb-3')}>
           {header}

@@ -4,6 +4,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '@/hooks/page-title';
+import { useRefreshControl } from '@/hooks/refresh-control';
 import { cn } from '@/lib/cn';
 import { goBack } from '@/lib/go-back';
 import { ColumnContext } from './column';
@@ -18,6 +19,7 @@ const widths = { readable: 'max-w-3xl', wide: 'max-w-7xl', full: '' };
 
 interface Props {
   title: string;
+  maxTitleLines?: number;
   subtitle?: string;
   /** Shows a back button. This is where it leads when there is no history. */
   back?: Href;
@@ -30,11 +32,14 @@ interface Props {
   /** Pinned under the body: the main button, last. */
   footer?: ReactNode;
   wash?: boolean;
+  /** Enables pull to refresh when `body` is `scroll`. */
+  onRefresh?: () => Promise<unknown>;
   children?: ReactNode;
 }
 
 export function Screen({
   title,
+  maxTitleLines = 1,
   subtitle,
   back,
   leading,
@@ -43,11 +48,13 @@ export function Screen({
   body = 'scroll',
   footer,
   wash,
+  onRefresh,
   children,
 }: Props): ReactElement {
   usePageTitle(title);
   const insets = useSafeAreaInsets();
   const besideList = useContext(BesideListContext);
+  const refreshControl = useRefreshControl(onRefresh);
   const column = cn('w-full self-center px-4 md:px-6', widths[width]);
   return (
     <Main
@@ -66,7 +73,7 @@ export function Screen({
         )}
         {leading}
         <View className="flex-1">
-          <Text variant="title" numberOfLines={1}>
+          <Text variant="title" numberOfLines={maxTitleLines}>
             {title}
           </Text>
           {!!subtitle && (
@@ -80,6 +87,7 @@ export function Screen({
       {body === 'scroll' && (
         <ScrollView
           {...scrolling}
+          refreshControl={refreshControl}
           className="flex-1"
           contentContainerClassName={cn('gap-4 pb-8 pt-1', column)}
         >

@@ -1,0 +1,60 @@
+import type { JobDetail } from '@shoal/core/contract/jobs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Steps } from '@/components/ui/Steps';
+import { type JobValues, useJobEditor } from '@/hooks/jobs';
+import { type Step, useSteps } from '@/hooks/steps';
+import { RequirementFields, LocationAndDateFields, DescriptionFields } from './JobEditorFields';
+
+const STEPS: Step<JobValues>[] = [
+  { title: 'The work', fields: ['title', 'description', 'contact_id'] },
+  { title: 'Where and when', fields: ['city', 'remote', 'start_date', 'end_date', 'openings'] },
+  { title: 'Who you need', fields: ['skills', 'pool_ids'] },
+];
+
+export function JobEditor({ job }: { job?: JobDetail }): ReactElement {
+  const { form, saveJob, saveAndPublishJob } = useJobEditor(job);
+  const { stepIndex, isLastStep, goToNextStep, goToPreviousStep, goToFirstInvalidStep } = useSteps(
+    form,
+    STEPS,
+  );
+  const isDraft = !job || job.status === 'draft';
+  const submitAction = isDraft
+    ? { label: 'Publish', onPress: saveAndPublishJob }
+    : { label: 'Save', onPress: saveJob };
+  // A new job is valid only from the last step, where a published job already has Save in the footer.
+  const hasHeaderSaveButton = isLastStep ? isDraft : !!job;
+  return (
+    <Screen
+      title={job ? 'Edit job' : 'New job'}
+      back={job ? `/jobs/${job.id}` : '/jobs'}
+      wash
+      actions={
+        hasHeaderSaveButton && (
+          <Button
+            small
+            variant="secondary"
+            label={isDraft ? 'Save draft' : 'Save'}
+            onPress={() => saveJob().then(goToFirstInvalidStep)}
+          />
+        )
+      }
+      footer={
+        <View className="flex-row gap-2">
+          {stepIndex > 0 && <Button variant="secondary" label="Previous" onPress={goToPreviousStep} />}
+          <Button
+            {...(isLastStep ? submitAction : { label: 'Continue', onPress: goToNextStep })}
+            className="grow"
+          />
+        </View>
+      }
+    >
+      <Steps steps={STEPS.map(({ title }) => title)} current={stepIndex} />
+      {stepIndex === 0 && <DescriptionFields control={form.control} />}
+      {stepIndex === 1 && <LocationAndDateFields control={form.control} />}
+      {stepIndex === 2 && <RequirementFields control={form.control} />}
+    </Screen>
+  );
+}
