@@ -121,6 +121,9 @@ export const entryHistory = pgTable(
     index()
       .on(table.expense_id)
       .where(sql`expense_id is not null`),
+    index()
+      .on(table.actor_id)
+      .where(sql`detail is not null`),
     check('about_one_entry', sql`num_nonnulls(time_entry_id, expense_id) = 1`),
   ],
 );

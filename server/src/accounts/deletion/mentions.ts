@@ -1,43 +1,75 @@
 import { DELETED_NAME } from '@shoal/core/contract/accounts';
 import { type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { entryHistory, expenses, timeEntries } from '../../entries/schema';
+import { deletedEntries, entryHistory, expenses, timeEntries } from '../../entries/schema';
 import { messages } from '../../messages/schema';
+import { notices } from '../../notices/schema';
 import { pipelineNotes } from '../../pipeline/schema';
 import type { Db } from '../../platform/db/connect';
+import { isAnyOf } from '../../platform/db/sql';
 import type { users } from '../schema';
 
-/** Builds a PostgreSQL regular expression that matches any of `phrases` at word boundaries. */
-function buildPhrasePattern(phrases: string[]): string {
-  const literals = phrases.map((phrase) => phrase.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
-  return `(?<!\\w)(${literals.join('|')})(?!\\w)`;
+/** Builds a PostgreSQL regular expression that matches `phrase` at word boundaries. */
+function buildPhrasePattern(phrase: string): string {
+  const escapedPhrase = phrase.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  // A one-word name such as "Will" may also be a common word, so it is matched case-sensitively.
+  const flags = /[ @]/.test(phrase) ? '(?i)' : '';
+  return `${flags}(?<!\\w)${escapedPhrase}(?!\\w)`;
 }
 
-/** Redacts `display_name` and `email` in retained free text that the user wrote or received. */
+/** The assignments on which `userId` worked, entered an entry, or gave a reason for a decision. */
+async function findRelatedAssignmentIds(tx: Db, userId: string): Promise<string[]> {
+  const isOwnReason = sql`actor_id = ${userId} and detail is not null`;
+  const { rows } = await tx.execute<{ id: string }>(sql`
+    select id from assignments where talent_id = ${userId}
+    union select assignment_id from time_entries where entered_by = ${userId}
+    union select assignment_id from expenses where entered_by = ${userId}
+    union select assignment_id from deleted_entries where entered_by = ${userId}
+    union select assignment_id from entry_history join time_entries on id = time_entry_id where ${isOwnReason}
+    union select assignment_id from entry_history join expenses on id = expense_id where ${isOwnReason}`);
+  return rows.map(({ id }) => id);
+}
+
+/** Redacts `display_name` and `email` in retained free text that user `id` wrote or received. */
 export async function redactMentions(
   tx: Db,
   { id, email, display_name }: typeof users.$inferSelect,
 ): Promise<void> {
-  const pattern = buildPhrasePattern([email ?? '', display_name].filter(Boolean));
-  const isOwnAssignment = sql`assignment_id in (select id from assignments where talent_id = ${id})`;
-  const isOwnEntry = sql`(
-    time_entry_id = any(array(select id from time_entries where ${isOwnAssignment}))
-    or expense_id = any(array(select id from expenses where ${isOwnAssignment})))`;
-  const targets: [column: PgColumn, rowFilter: SQL][] = [
-    [timeEntries.note, isOwnAssignment],
-    [expenses.note, isOwnAssignment],
-    [entryHistory.detail, isOwnEntry],
+  const assignmentIds = await findRelatedAssignmentIds(tx, id);
+  const isRelatedEntry = isAnyOf(sql`assignment_id`, assignmentIds);
+  const isRelatedHistory = sql`(
+    time_entry_id = any(array(select id from time_entries where ${isRelatedEntry}))
+    or expense_id = any(array(select id from expenses where ${isRelatedEntry})))`;
+  const talentIds = sql`select talent_id from assignments where ${isAnyOf(sql`id`, assignmentIds)}`;
+  const textColumns: [column: PgColumn, rowFilter: SQL][] = [
+    [timeEntries.note, isRelatedEntry],
+    [timeEntries.reject_reason, isRelatedEntry],
+    [expenses.note, isRelatedEntry],
+    [expenses.reject_reason, isRelatedEntry],
+    [entryHistory.detail, isRelatedHistory],
+    [notices.body, sql`topic = 'entries' and user_id in (${talentIds})`],
     [messages.body, sql`thread_id in (select thread_id from thread_members where user_id = ${id})`],
     [pipelineNotes.body, sql`author_id = ${id}`],
   ];
-  for (const [column, rowFilter] of targets) {
-    await tx.execute(sql`
-      update ${column.table} set ${sql.identifier(column.name)} = regexp_replace(${column}, ${pattern}, ${DELETED_NAME}, 'gi')
-      where ${rowFilter} and ${column} ~* ${pattern}`);
+
+  // `email` is first, because it may contain `display_name`.
+  for (const pattern of [email ?? '', display_name].filter(Boolean).map(buildPhrasePattern)) {
+    for (const [column, rowFilter] of textColumns) {
+      await tx.execute(sql`
+        update ${column.table} set ${sql.identifier(column.name)} = regexp_replace(${column}, ${pattern}, ${DELETED_NAME}, 'g')
+        where ${rowFilter} and ${column} ~ ${pattern}`);
+    }
+    // `changes` stores previous values of the note.
+    const hasMention = sql`exists (select from jsonb_path_query(changes, '$[*].*') value where value #>> '{}' ~ ${pattern})`;
+    await tx
+      .update(entryHistory)
+      .set({ changes: null })
+      .where(sql`${isRelatedHistory} and ${hasMention}`);
   }
-  // `changes` stores previous values of the note.
+
+  const clearedFields = JSON.stringify({ note: '', reject_reason: null, entered_by_name: null });
   await tx
-    .update(entryHistory)
-    .set({ changes: null })
-    .where(sql`${isOwnEntry} and changes::text ~* ${pattern}`);
+    .update(deletedEntries)
+    .set({ entry: sql`entry || ${clearedFields}::jsonb` })
+    .where(isRelatedEntry);
 }
