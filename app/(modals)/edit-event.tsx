@@ -3,23 +3,38 @@ import { eventRoutes } from '@shoal/core/contract/events';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EventEditor } from '@/components/events/EventEditor';
-import { Loadable } from '@/components/ui/Loadable';
-import { Screen } from '@/components/ui/Screen';
+import { PendingScreen } from '@/components/ui/PendingScreen';
 import { useRead } from '@/hooks/reads';
-import { buildDefaultFormValues, toFormValues } from '@/lib/event-form';
+import { buildDefaultFormValues, toDuplicateFormValues, toFormValues } from '@/lib/event-form';
+
+function EditEvent({ id }: { id: string }): ReactElement {
+  const query = useRead(eventRoutes.get, { id });
+  // Wait for a fresh read: saving a cached event with a stale `revision` fails with 409.
+  if (!query.data || !query.isFetchedAfterMount)
+    return <PendingScreen title="Edit event" back="/events" query={query} />;
+  return <EventEditor event={query.data} defaultValues={toFormValues(query.data)} />;
+}
+
+function DuplicateEvent({ id }: { id: string }): ReactElement {
+  const query = useRead(eventRoutes.get, { id });
+  if (!query.data) return <PendingScreen title="New event" back="/events" query={query} />;
+  return <EventEditor defaultValues={toDuplicateFormValues(query.data)} />;
+}
+
+function NewEvent({ poolId, day }: { poolId?: string; day?: string }): ReactElement {
+  const query = useRead(companyRoutes.get, {});
+  if (!query.data) return <PendingScreen title="New event" back="/events" query={query} />;
+  return <EventEditor defaultValues={buildDefaultFormValues(query.data.time_zone, poolId, day)} />;
+}
 
 export default function EditEventRoute(): ReactElement {
-  const { id, pool, day } = useLocalSearchParams<{ id?: string; pool?: string; day?: string }>();
-  const event = useRead(eventRoutes.get, { id: id ?? '' }, { enabled: !!id });
-  const company = useRead(companyRoutes.get, {}, { enabled: !id });
-  // Wait for a fresh read: saving a cached event with a stale `revision` fails with 409.
-  if (event.data && event.isFetchedAfterMount)
-    return <EventEditor event={event.data} defaultValues={toFormValues(event.data)} />;
-  if (!id && company.data)
-    return <EventEditor defaultValues={buildDefaultFormValues(company.data.time_zone, pool, day)} />;
-  return (
-    <Screen title={id ? 'Edit event' : 'New event'} back="/events">
-      <Loadable query={{ ...(id ? event : company), data: undefined }}>{() => null}</Loadable>
-    </Screen>
-  );
+  const { id, copy, pool, day } = useLocalSearchParams<{
+    id?: string;
+    copy?: string;
+    pool?: string;
+    day?: string;
+  }>();
+  if (id) return <EditEvent id={id} />;
+  if (copy) return <DuplicateEvent id={copy} />;
+  return <NewEvent poolId={pool} day={day} />;
 }

@@ -28,6 +28,7 @@ export function useRsvp(): (input: Sent<typeof eventRoutes.rsvp>) => Promise<unk
       );
       patchPages(cache, eventRoutes.list, {}, (events) => events.map(applyAnswer));
     },
+    sequential: true,
     refresh: [eventRoutes.get, eventRoutes.list, eventRoutes.days],
   });
 }

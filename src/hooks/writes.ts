@@ -9,6 +9,8 @@ interface WriteOptions<R extends JsonRoute> {
   optimistic?: (cache: QueryClient, input: Sent<R>) => void;
   /** The reads to refresh afterwards. By default all that are on screen, so that none is forgotten. */
   refresh?: Route[];
+  /** Sends calls one at a time, so that the server applies them in the order that the user made them. */
+  sequential?: boolean;
 }
 
 /** Gives the way to take the change back. */
@@ -32,6 +34,7 @@ export function useWrite<R extends JsonRoute>(
   const mutationKey = keys.all(route);
   return useMutation({
     mutationKey,
+    scope: options.sequential ? { id: route.path } : undefined,
     mutationFn: (input: Sent<R>) => api.call(route, input),
     onMutate: (input) => optimistic && change(cache, () => optimistic(cache, input)),
     onError: (_error, _input, takeBack) => takeBack?.(),

@@ -31,11 +31,14 @@ const scheduleFormSchema = z
     }),
   );
 
-export const audienceFormSchema = eventFields.pick({ city: true, radius_km: true }).extend({
-  pool_id: z.guid('Choose a pool.'),
+export const coordinatesFormSchema = z.object({
   lat: z.string().transform(byRule((input) => parseDegrees(input, 90))),
   lng: z.string().transform(byRule((input) => parseDegrees(input, 180))),
 });
+
+export const audienceFormSchema = eventFields
+  .pick({ city: true, radius_km: true })
+  .extend({ pool_id: z.guid('Choose a pool.'), ...coordinatesFormSchema.shape });
 
 /** An intersection, so that the schedule's cross-field rule runs while the fields of later steps are still empty. */
 export const eventFormSchema = eventFields
@@ -75,4 +78,9 @@ export function toFormValues(event: PoolEvent): EventFormValues {
     lat: writeDegrees(event.lat),
     lng: writeDegrees(event.lng),
   };
+}
+
+/** Copies `event` for a new event. The dates are left empty, so that the user must choose them. */
+export function toDuplicateFormValues(event: PoolEvent): EventFormValues {
+  return { ...toFormValues(event), start_date: '', end_date: '' };
 }

@@ -3,16 +3,21 @@ import { dateIn } from '@shoal/core/rules/dates';
 import { formatDate, formatTime } from './format';
 import { deviceZone } from './today';
 
-/** When an event runs, on the clocks of its own zone, which is named when it is not the reader's. */
-export function whenOf({ starts_at, ends_at, starts_on, ends_on, time_zone }: PoolEvent): string {
+/** Formats the start and end in the event's `time_zone`, and names that zone if it differs from the device's. */
+export function formatEventTime({ starts_at, ends_at, starts_on, ends_on, time_zone }: PoolEvent): string {
   const start = `${formatDate(starts_on, 'weekday')}, ${formatTime(starts_at, time_zone)}`;
-  const lastDay =
+  const endDayPrefix =
     starts_on === ends_on ? '' : `${formatDate(dateIn(time_zone, new Date(ends_at)), 'weekday')}, `;
-  const place = time_zone.replace(/.*\//, '').replace(/_/g, ' ');
-  const zone = time_zone === deviceZone() ? '' : ` (${place} time)`;
-  return `${start} – ${lastDay}${formatTime(ends_at, time_zone)}${zone}`;
+  const zoneCity = time_zone.replace(/.*\//, '').replace(/_/g, ' ');
+  const zoneSuffix = time_zone === deviceZone() ? '' : ` (${zoneCity} time)`;
+  return `${start} – ${endDayPrefix}${formatTime(ends_at, time_zone)}${zoneSuffix}`;
 }
 
 export function hasEnded(event: PoolEvent): boolean {
   return Date.parse(event.ends_at) <= Date.now();
+}
+
+/** True for an event that is upcoming or in progress, and not cancelled. */
+export function isActive(event: PoolEvent): boolean {
+  return !event.cancelled_at && !hasEnded(event);
 }

@@ -70,6 +70,29 @@ describe('an RSVP', () => {
   });
 });
 
+describe('the attendee CSV', () => {
+  const downloadLines = async (user, path) => (await user.get(`${path}/attendees.csv`)).trim().split('\r\n');
+
+  test('lists the members who answered going or maybe, by name', async () => {
+    const { employer, worker, pool, path } = await createRsvpFixture('going');
+    await worker.put(`${path}/rsvp`, { answer: 'maybe' });
+    const absentMember = await shoal.member(pool, { display_name: 'Abel Lima' });
+    await absentMember.put(`${path}/rsvp`, { answer: 'no' });
+    expect(await downloadLines(employer, path)).toEqual([
+      'name,city,answer',
+      'Inês Araújo,Porto,maybe',
+      'Rita Sousa,Porto,going',
+    ]);
+  });
+
+  test('escapes a name that a spreadsheet would evaluate', async () => {
+    const { employer, pool, path } = await createEventFixture(shoal);
+    const member = await shoal.member(pool, { display_name: '=1+1' });
+    await member.put(`${path}/rsvp`, { answer: 'going' });
+    expect(await downloadLines(employer, path)).toContain("'=1+1,Porto,going");
+  });
+});
+
 describe('an edit', () => {
   test.each([
     ['going', ['Changed: Open evening']],
@@ -141,6 +164,7 @@ describe('access', async () => {
       404,
       () => otherEmployer.post('/events', { ...EVENT, pool_id: pool.id }),
     ],
+    ['another company exports the attendees', 404, () => otherEmployer.get(`${path}/attendees.csv`)],
     ['a member lists the attendees', 403, () => worker.get(`${path}/attendees`)],
     ['an admin sends an RSVP', 403, () => employer.put(`${path}/rsvp`, { answer: 'no' })],
   ])('%s: %i', async (_name, status, sendRequest) => {

@@ -19,7 +19,7 @@ import {
   timeZone,
   wholeNumber,
 } from './fields';
-import type { Routes } from './route';
+import { csv, type Routes } from './route';
 
 const answer = z.enum(ANSWERS);
 
@@ -155,6 +155,14 @@ export const eventRoutes = {
     access: 'staff',
     input: z.object({ id, answer: answer.default('going'), ...paging }),
     output: page(z.object({ user_id: id, display_name: z.string(), city: z.string(), answered_at: instant })),
+  },
+  attendeesCsv: {
+    method: 'GET',
+    path: '/events/:id/attendees.csv',
+    summary: 'Download the members who answered going or maybe, by name',
+    access: 'staff',
+    input: byId,
+    output: csv,
   },
   assignmentDates: {
     method: 'GET',

@@ -1,15 +1,17 @@
 import type { eventRoutes } from '@shoal/core/contract/events';
 import { invalid } from '@shoal/core/errors';
 import type { Answer } from '@shoal/core/rules/events';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import type { Handler } from '../platform/area';
-import { keyset, toPage } from '../platform/db/keyset';
+import { csvFile, fieldColumns } from '../platform/csv';
+import { everyPage, keyset, toPage } from '../platform/db/keyset';
 import { only } from '../platform/db/sql';
 import { type EventRow, eventVisibleTo, findEvent } from './queries';
 import { rsvps } from './schema';
 
 const latestFirst = keyset('desc', rsvps.answered_at, rsvps.user_id);
+const nameOrder = keyset('asc', users.name_key, users.id);
 
 export const answerEvent: Handler<typeof eventRoutes.rsvp> = async ({ db, caller, now }, { id, answer }) => {
   // The lock makes a cancellation wait for this answer, so that its notice cannot miss the caller.
@@ -56,4 +58,24 @@ export const listAttendees: Handler<typeof eventRoutes.attendees> = async (
     .orderBy(...latestFirst.order)
     .limit(limit + 1);
   return toPage(rows, limit);
+};
+
+export const exportAttendees: Handler<typeof eventRoutes.attendeesCsv> = async ({ db, caller }, { id }) => {
+  const event = await findEvent(db, caller, id);
+  const batches = everyPage(async ({ cursor, limit }) => {
+    const rows = await db
+      .select({
+        name: users.display_name,
+        city: users.city,
+        answer: rsvps.answer,
+        position: nameOrder.position,
+      })
+      .from(rsvps)
+      .innerJoin(users, eq(users.id, rsvps.user_id))
+      .where(and(answersTo(event), ne(rsvps.answer, 'no'), nameOrder.after(cursor)))
+      .orderBy(...nameOrder.order)
+      .limit(limit + 1);
+    return toPage(rows, limit);
+  });
+  return csvFile(`shoal-guest-list-${event.starts_on}.csv`, fieldColumns('name', 'city', 'answer'), batches);
 };

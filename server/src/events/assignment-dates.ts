@@ -30,7 +30,7 @@ export const listAssignmentDates: Handler<typeof eventRoutes.assignmentDates> = 
       select id, job_id, talent_id, time_zone, boundary, date,
         row_number() over (partition by date order by id) as rank_in_date
       from assignments, lateral (values ('starts', start_date), ('ends', end_date)) as boundaries (boundary, date)
-      where ${columns.userId} = ${caller.id} and end_date >= ${minDate} and date >= ${minDate}
+      where ${columns.userId} = ${caller.id} and frozen_at is null and end_date >= ${minDate} and date >= ${minDate}
     ) upcoming
     join jobs on jobs.id = upcoming.job_id
     join users on users.id = upcoming.talent_id

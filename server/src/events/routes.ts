@@ -1,7 +1,7 @@
 import { eventRoutes } from '@shoal/core/contract/events';
 import { type Area, implement } from '../platform/area';
 import { announceChange, announceEvent } from './announcing';
-import { answerEvent, countTurnout, listAttendees } from './answers';
+import { answerEvent, countTurnout, exportAttendees, listAttendees } from './answers';
 import { listAssignmentDates } from './assignment-dates';
 import { countByDay, listEvents, readEvent, writeCalendarFile } from './calendar';
 import { cancelEvent, createEvent, updateEvent } from './editing';
@@ -19,6 +19,7 @@ export const eventsArea: Area = {
     rsvp: answerEvent,
     turnout: countTurnout,
     attendees: listAttendees,
+    attendeesCsv: exportAttendees,
     assignmentDates: listAssignmentDates,
     calendarFile: writeCalendarFile,
   }),

@@ -13,29 +13,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { type ItemOf, usePages, useRead } from '@/hooks/reads';
 import { formatCount, formatRelative } from '@/lib/format';
-import { ANSWER_LOOKS, ANSWER_OPTIONS } from './answers';
+import { ANSWER_STYLES, ANSWER_OPTIONS } from './answers';
 
 const PREVIEW_ROW_COUNT = 6;
 
 // An RSVP sends staff no socket event.
 const POLLING = { refetchInterval: 10_000 };
-
-function renderAttendee({
-  user_id,
-  display_name,
-  city,
-  answered_at,
-}: ItemOf<typeof eventRoutes.attendees>): ReactElement {
-  return (
-    <Row
-      key={user_id}
-      title={display_name}
-      subtitle={`${city} · answered ${formatRelative(answered_at)}`}
-      leading={<Avatar name={display_name} />}
-      href={`/talent/${user_id}`}
-    />
-  );
-}
 
 export function AttendeeList({ id }: { id: string }): ReactElement {
   const [answer, setAnswer] = useState<Answer>('going');
@@ -51,6 +34,25 @@ export function AttendeeList({ id }: { id: string }): ReactElement {
       Nobody has given this answer.
     </Text>
   );
+
+  function renderAttendee({
+    user_id,
+    display_name,
+    city,
+    answered_at,
+  }: ItemOf<typeof eventRoutes.attendees>): ReactElement {
+    return (
+      <Row
+        key={user_id}
+        title={display_name}
+        subtitle={`${city} · answered ${formatRelative(answered_at)}`}
+        leading={<Avatar name={display_name} />}
+        href={`/talent/${user_id}`}
+        onPress={() => setIsSheetOpen(false)}
+      />
+    );
+  }
+
   return (
     <Section title="Answers">
       <Segments label="Answer" options={options} value={answer} onChange={setAnswer} />
@@ -68,7 +70,7 @@ export function AttendeeList({ id }: { id: string }): ReactElement {
       </Loadable>
       <Sheet
         open={isSheetOpen}
-        title={ANSWER_LOOKS[answer].label}
+        title={ANSWER_STYLES[answer].label}
         scroll={false}
         onClose={() => setIsSheetOpen(false)}
       >

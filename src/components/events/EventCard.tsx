@@ -8,9 +8,9 @@ import { Fact } from '@/components/ui/Fact';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { CalendarFilters } from '@/hooks/events';
-import { hasEnded, whenOf } from '@/lib/event-time';
+import { formatEventTime, isActive } from '@/lib/event-time';
 import { getMonth } from '@/lib/months';
-import { ANSWER_LOOKS } from './answers';
+import { ANSWER_STYLES } from './answers';
 import { DateTile } from './DateTile';
 
 interface Props {
@@ -25,17 +25,16 @@ export function EventCard({
   selected,
   params = { month: getMonth(event.starts_on) },
 }: Props): ReactElement {
-  const isCancelled = event.cancelled_at !== null;
-  const status = isCancelled
+  const status = event.cancelled_at
     ? ({ label: 'Cancelled', tone: 'bad' } as const)
-    : event.answer && ANSWER_LOOKS[event.answer];
+    : event.answer && ANSWER_STYLES[event.answer];
   return (
     <Card
       href={{ pathname: `/events/${event.id}`, params }}
       selected={selected}
       className="flex-row gap-3 p-3"
     >
-      <DateTile day={event.starts_on} faded={isCancelled || hasEnded(event)} />
+      <DateTile day={event.starts_on} faded={!isActive(event)} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start gap-2">
           <Text variant="subheading" numberOfLines={2} className="flex-1">
@@ -43,7 +42,7 @@ export function EventCard({
           </Text>
           {status && <Pill {...status} />}
         </View>
-        <Fact icon={Clock}>{whenOf(event)}</Fact>
+        <Fact icon={Clock}>{formatEventTime(event)}</Fact>
         <Fact icon={MapPin}>{`${event.venue}, ${event.city}`}</Fact>
       </View>
     </Card>

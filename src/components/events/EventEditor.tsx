@@ -12,9 +12,9 @@ import { useWrite } from '@/hooks/writes';
 import { type EventFormValues, eventFormSchema } from '@/lib/event-form';
 import { getMonth } from '@/lib/months';
 import { toast } from '@/stores/toast';
+import { AudienceStep } from './AudienceStep';
 import { ScheduleStep } from './ScheduleStep';
 import { VenueStep } from './VenueStep';
-import { AudienceStep } from './AudienceStep';
 
 const STEPS: Step<EventFormValues>[] = [
   {

@@ -12,16 +12,14 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useRead } from '@/hooks/reads';
-import { hasEnded, whenOf } from '@/lib/event-time';
+import { formatEventTime, hasEnded, isActive } from '@/lib/event-time';
 import { useUser } from '@/stores/session';
 import { AddToCalendar } from './AddToCalendar';
+import { AttendeeList } from './AttendeeList';
 import { DateTile } from './DateTile';
 import { EventActions } from './EventActions';
 import { RsvpChoice } from './RsvpChoice';
-import { AttendeeList } from './AttendeeList';
 import { VenuePanel } from './VenuePanel';
-
-const isActive = (event: PoolEvent): boolean => !event.cancelled_at && !hasEnded(event);
 
 function EventDetails({ event, isStaffUser }: { event: PoolEvent; isStaffUser: boolean }): ReactElement {
   const audienceLabel = isStaffUser ? `members within ${event.radius_km} km` : event.company_name;
@@ -34,7 +32,7 @@ function EventDetails({ event, isStaffUser }: { event: PoolEvent; isStaffUser: b
             {event.title}
           </Text>
           <Fact icon={Clock} tone="soft">
-            {whenOf(event)}
+            {formatEventTime(event)}
           </Fact>
           <Fact icon={Users}>{`${event.pool_name} · ${audienceLabel}`}</Fact>
         </View>
@@ -57,13 +55,13 @@ function EventDetails({ event, isStaffUser }: { event: PoolEvent; isStaffUser: b
 export function EventView({ id }: { id: string }): ReactElement {
   const isStaffUser = isStaff(useUser().role);
   const query = useRead(eventRoutes.get, { id });
-  const activeEvent = query.data && !isUnavailable(query.error) && isActive(query.data) ? query.data : null;
+  const loadedEvent = isUnavailable(query.error) ? undefined : query.data;
   return (
     <Screen
       title="Event"
       back="/events"
-      actions={activeEvent && isStaffUser && <EventActions event={activeEvent} />}
-      footer={activeEvent && !isStaffUser && <RsvpChoice event={activeEvent} />}
+      actions={loadedEvent && isStaffUser && <EventActions event={loadedEvent} />}
+      footer={loadedEvent && !isStaffUser && isActive(loadedEvent) && <RsvpChoice event={loadedEvent} />}
     >
       <Loadable query={query}>{(event) => <EventDetails event={event} isStaffUser={isStaffUser} />}</Loadable>
     </Screen>

@@ -20,22 +20,24 @@ function buildMapsUrl({ lat, lng, venue }: PoolEvent): string {
     : `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(point)}`;
 }
 
+function formatDistance(km: number): string {
+  return km < 1 ? 'under 1 km from you' : `about ${formatCount(Math.round(km))} km from you`;
+}
+
 export function VenuePanel({ event, children }: { event: PoolEvent; children: ReactNode }): ReactElement {
   const { lat, lng } = useUser();
-  const distanceLabel =
-    lat === null || lng === null
-      ? ''
-      : ` · about ${formatCount(Math.max(1, Math.round(distanceKm({ lat, lng }, event))))} km from you`;
+  const distanceSuffix =
+    lat === null || lng === null ? '' : ` · ${formatDistance(distanceKm({ lat, lng }, event))}`;
   return (
     <Card className="gap-3">
-      <VenueMap event={event} />
+      <VenueMap lat={event.lat} lng={event.lng} />
       <View className="flex-row items-center gap-3">
         <IconTile icon={MapPin} tone="coral" />
         <View className="flex-1">
           <Text variant="strong" selectable>
             {event.venue}
           </Text>
-          <Text variant="small">{event.city + distanceLabel}</Text>
+          <Text variant="small">{event.city + distanceSuffix}</Text>
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">

@@ -2,15 +2,18 @@ import { splitPair, writeDegrees } from '@shoal/core/rules/coordinates';
 import Building from 'lucide-react-native/icons/building';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Platform, View } from 'react-native';
 import { CityField } from '@/components/profiles/CityField';
 import { bindField } from '@/components/ui/bind-field';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextBox, type TextBoxProps, TextField } from '@/components/ui/TextField';
+import { coordinatesFormSchema } from '@/lib/event-form';
 import { locateDevice } from '@/services/location';
 import { offerSettings } from '@/services/permissions';
 import type { StepProps } from './step-props';
+import { VenueMap } from './VenueMap';
 
 // `decimal-pad` has no minus sign.
 const KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' } as const);
@@ -42,6 +45,7 @@ const DegreesField = bindField(DegreesBox);
 
 export function VenueStep({ form }: StepProps): ReactElement {
   const { control } = form;
+  const coordinates = coordinatesFormSchema.safeParse(useWatch({ control })).data;
 
   function setCoordinates(lat: string, lng: string): void {
     form.setValue('lat', lat, { shouldDirty: true });
@@ -79,6 +83,7 @@ export function VenueStep({ form }: StepProps): ReactElement {
         onPress={fillFromDeviceLocation}
         className="md:self-start"
       />
+      {coordinates && <VenueMap {...coordinates} />}
     </>
   );
 }

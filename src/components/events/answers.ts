@@ -1,9 +1,9 @@
 import { ANSWERS } from '@shoal/core/rules/events';
 
-export const ANSWER_LOOKS = {
+export const ANSWER_STYLES = {
   going: { label: 'Going', tone: 'good' },
   maybe: { label: 'Maybe', tone: 'warn' },
   no: { label: 'Not going', tone: 'neutral' },
 } as const;
 
-export const ANSWER_OPTIONS = ANSWERS.map((value) => ({ value, label: ANSWER_LOOKS[value].label }));
+export const ANSWER_OPTIONS = ANSWERS.map((value) => ({ value, label: ANSWER_STYLES[value].label }));

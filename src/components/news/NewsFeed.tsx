@@ -4,6 +4,7 @@ import { usePathname } from 'expo-router';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { PoolFilter, usePoolOptions } from '@/components/pools/PoolField';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -19,49 +20,55 @@ const TABS = [
   { value: 'draft', label: 'Drafts' },
 ] as const;
 
-const CREATE_ACTION = { label: 'Write a post', href: '/edit-news' };
+const STAFF_EMPTY_TEXT = {
+  published: { title: 'No news yet', message: 'Keep your pools up to date between jobs.' },
+  draft: { title: 'No drafts', message: 'Only your colleagues can see a draft.' },
+};
 
-const EMPTY_STATES = {
-  published: {
-    title: 'No news yet',
-    message: 'Keep your pools up to date between jobs.',
-    action: CREATE_ACTION,
-  },
-  draft: { title: 'No drafts', message: 'Only your colleagues can see a draft.', action: CREATE_ACTION },
-  talent: {
-    title: 'No news yet',
-    message: 'News comes from the pools that you have joined.',
-    action: { label: 'Find pools', href: '/pools' },
-  },
+const TALENT_EMPTY_STATE = {
+  title: 'No news yet',
+  message: 'News comes from the pools that you have joined.',
+  action: { label: 'Find pools', href: '/pools' },
 };
 
 export function NewsFeed(): ReactElement {
   const isStaffUser = isStaff(useUser().role);
   const pathname = usePathname();
-  const [filters, setFilters] = useFilters('status');
+  const [filters, setFilters] = useFilters('status', 'pool');
   const status = filters.status === 'draft' && isStaffUser ? 'draft' : 'published';
-  const posts = usePages(newsRoutes.list, { status });
+  const posts = usePages(newsRoutes.list, { status, pool_id: filters.pool });
+  const showsPoolFilter = usePoolOptions().length > 1 || !!filters.pool;
+  const editorHref = { pathname: '/edit-news', params: { pool: filters.pool } };
+  const emptyState = isStaffUser
+    ? { ...STAFF_EMPTY_TEXT[status], action: { label: 'Write a post', href: editorHref } }
+    : TALENT_EMPTY_STATE;
+  const header = (
+    <>
+      {isStaffUser && (
+        <Segments
+          label="Posts"
+          options={TABS}
+          value={status}
+          onChange={(value) => setFilters({ status: value })}
+        />
+      )}
+      {showsPoolFilter && <PoolFilter value={filters.pool} onChange={(pool) => setFilters({ pool })} />}
+    </>
+  );
   return (
     <Screen
       title="News"
       body="list"
-      actions={isStaffUser && <Button small label="New post" icon={Plus} href={CREATE_ACTION.href} />}
+      actions={isStaffUser && <Button small label="New post" icon={Plus} href={editorHref} />}
     >
       <PagedList
         query={posts}
         keyOf={({ id }) => id}
-        header={
-          isStaffUser && (
-            <Segments
-              label="Posts"
-              options={TABS}
-              value={status}
-              onChange={(value) => setFilters({ status: value })}
-            />
-          )
-        }
-        empty={<EmptyState icon={Newspaper} {...EMPTY_STATES[isStaffUser ? status : 'talent']} />}
-        renderItem={(post) => <PostCard post={post} selected={pathname === `/news/${post.id}`} />}
+        header={header}
+        empty={<EmptyState icon={Newspaper} {...emptyState} />}
+        renderItem={(post) => (
+          <PostCard post={post} poolId={filters.pool} selected={pathname === `/news/${post.id}`} />
+        )}
       />
     </Screen>
   );

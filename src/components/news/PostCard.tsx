@@ -9,9 +9,18 @@ import { Text } from '@/components/ui/Text';
 import { formatRelative } from '@/lib/format';
 import { buildPostHref } from './post-href';
 
-export function PostCard({ post, selected }: { post: NewsPost; selected?: boolean }): ReactElement {
+interface Props {
+  post: NewsPost;
+  selected?: boolean;
+  /** The feed's pool filter, to keep in the link. */
+  poolId?: string;
+}
+
+const EXCERPT_LENGTH = 300;
+
+export function PostCard({ post, selected, poolId }: Props): ReactElement {
   return (
-    <Card href={buildPostHref(post)} selected={selected} className="gap-1">
+    <Card href={buildPostHref(post, poolId)} selected={selected} className="gap-1">
       <View className="flex-row items-center gap-2">
         <Text variant="small" numberOfLines={1} className="flex-1">
           {`${post.company_name} · ${post.published_at ? formatRelative(post.published_at) : 'Draft'}`}
@@ -25,7 +34,7 @@ export function PostCard({ post, selected }: { post: NewsPost; selected?: boolea
             {post.title}
           </Text>
           <Text variant="small" tone="soft" numberOfLines={2}>
-            {post.body.slice(0, 300).replace(/\s+/g, ' ')}
+            {post.body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')}
           </Text>
         </View>
         {!!post.image_url && (
