@@ -32,7 +32,7 @@ export default function OwnProfile(): ReactElement {
                 <Certifications certifications={profile.certifications} />
               </View>
               <View className="md:flex-1">
-                <OwnWorkRecord />
+                <OwnWorkRecord profile={profile} />
               </View>
             </View>
           </>

@@ -1,3 +1,5 @@
+import { MB } from './limits';
+
 const CODES = {
   0: 'unreachable',
   400: 'unreadable',
@@ -48,6 +50,10 @@ export const forbidden = (message: string): ApiError => new ApiError(403, messag
 export const stale = (message: string): ApiError => new ApiError(409, message);
 export const tooLarge = (message: string): ApiError => new ApiError(413, message);
 export const tooOften = (message: string): ApiError => new ApiError(429, message);
+
+export function createFileSizeError(maxBytes: number): ApiError {
+  return tooLarge(`A file can have at most ${maxBytes / MB} MB.`);
+}
 
 /** Also the answer for a record of someone else, so that the two cannot be told apart. */
 export const notFound = (what: string): ApiError => new ApiError(404, `That ${what} was not found.`);

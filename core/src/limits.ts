@@ -4,6 +4,7 @@ export const MB = 1024 * KB;
 export const LIMITS = {
   jsonBytes: 256 * KB,
   uploadBytes: 10 * MB,
+  uploadsDaily: 300,
   imagePixels: 50_000_000,
   importBytes: 20 * MB,
   importRows: 50_000,

@@ -10,13 +10,13 @@ export function useApi(): ApiClient {
   const token = useSession(({ session }) => session?.access_token ?? null);
   return useMemo(() => {
     const client = api(token);
-    const watch = (error: unknown): never => {
-      if (token && error instanceof ApiError && error.status === 401) endSession(token);
+    const handleError = (error: unknown): never => {
+      if (token && error instanceof ApiError && error.status === 401) endSession(token, { isExpired: true });
       throw error;
     };
     return {
-      call: (route, input, options) => client.call(route, input, options).catch(watch),
-      download: (route, input) => client.download(route, input).catch(watch),
+      call: (route, input, options) => client.call(route, input, options).catch(handleError),
+      download: (route, input) => client.download(route, input).catch(handleError),
     };
   }, [api, token]);
 }

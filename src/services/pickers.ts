@@ -1,4 +1,5 @@
-import { invalid } from '@shoal/core/errors';
+import { createFileSizeError, invalid } from '@shoal/core/errors';
+import { LIMITS } from '@shoal/core/limits';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
   launchCameraAsync,
@@ -36,11 +37,17 @@ export async function pickPhoto(source: PhotoSource): Promise<LocalFile | null> 
   });
 }
 
-/** A file of one of these media types, or null when the user backs out. */
-export async function pickDocument(types: readonly string[]): Promise<LocalFile | null> {
-  const { assets } = await getDocumentAsync({ type: [...types], base64: false });
+/** Returns a file with one of `mimeTypes`, or null when the user cancels. Rejects a file larger than `maxBytes`. */
+export async function pickDocument(
+  mimeTypes: readonly string[],
+  maxBytes: number = LIMITS.uploadBytes,
+): Promise<LocalFile | null> {
+  const { assets } = await getDocumentAsync({ type: [...mimeTypes], base64: false });
   const picked = assets?.[0];
   if (!picked) return null;
   const file = { uri: picked.uri, name: picked.name, type: picked.mimeType || 'application/octet-stream' };
-  return file.type.startsWith('image/') ? preparePhoto(file) : file;
+  // An image is resized before the upload, so `maxBytes` does not apply to the original.
+  if (file.type.startsWith('image/')) return preparePhoto(file);
+  if ((picked.size ?? 0) > maxBytes) throw createFileSizeError(maxBytes);
+  return file;
 }

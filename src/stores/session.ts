@@ -9,14 +9,16 @@ interface SessionState {
   restored: boolean;
   /** Where the user was going when they were sent to sign in. */
   destination: string;
+  /** The last session ended with a 401, not with a sign-out. */
+  isExpired: boolean;
 }
 
 /** The user is stored with the token, so that the app starts signed in without a connection. */
 export const useSession = create<SessionState>()(
-  persist((): SessionState => ({ session: null, restored: false, destination: '/' }), {
+  persist((): SessionState => ({ session: null, restored: false, destination: '/', isExpired: false }), {
     name: 'shoal.session',
     storage: createJSONStorage(() => secretStorage),
-    // `destination` is persisted because the OS may restart the app while the user reads the code in their mail app.
+    // `destination` is persisted because a mobile browser may reload /sign-in while the user reads the code in their mail app.
     partialize: ({ session, destination }) => ({ session, destination }),
     onRehydrateStorage: () => (): void => void useSession.setState({ restored: true }),
   }),
@@ -26,10 +28,10 @@ export function startSession(session: Session): void {
   useSession.setState({ session });
 }
 
-/** Takes the token that has ended, because a late reply to an old session must not end a new one. */
-export function endSession(token: string): void {
+/** Ignored unless `token` is the current one, so that a late response to an old session cannot end a new one. */
+export function endSession(token: string, { isExpired = false } = {}): void {
   if (useSession.getState().session?.access_token === token)
-    useSession.setState({ session: null, destination: '/' });
+    useSession.setState({ session: null, destination: '/', isExpired });
 }
 
 export function rememberUser(user: User): void {

@@ -32,6 +32,31 @@ test('a file over the limit is refused by name of the limit', async () => {
   });
 });
 
+test('a truncated image gets a 422', async () => {
+  const truncated = (await photo(400, 400).toBuffer()).subarray(0, 400);
+  expect(await refusal(worker.upload('/files', truncated))).toMatchObject({
+    status: 422,
+    fields: { file: 'This image is damaged. Take or save it again.' },
+  });
+});
+
+test('an image over 50 megapixels gets a 413 that names the limit', async () => {
+  expect(await refusal(worker.upload('/files', await photo(8000, 6300).toBuffer()))).toMatchObject({
+    status: 413,
+    message: 'An image can have at most 50 megapixels.',
+  });
+});
+
+test('the 301st upload of a day gets a 429 that names the limit', async () => {
+  const user = await shoal.signIn();
+  const image = await photo().toBuffer();
+  for (let uploadCount = 0; uploadCount < 300; uploadCount++) await user.upload('/files', image);
+  expect(await refusal(user.upload('/files', image))).toMatchObject({
+    status: 429,
+    message: 'You can upload 300 files a day. Try again tomorrow.',
+  });
+});
+
 test('a receipt is served to those who may see its expense', async () => {
   const { url } = await worker.upload('/files', await photo().toBuffer());
   await shoal.logExpense(worker, assignment, { amount: 40, receipt_url: url });

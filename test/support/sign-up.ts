@@ -2,11 +2,17 @@ import { newAddress } from './cast';
 
 export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
-/** Starts on /sign-in. Entering the last digit submits the code. */
-export async function signInOnScreen(shoal, page, email = newAddress()) {
+/** Starts on /sign-in, and returns the code from the mailbox. */
+export async function requestCodeOnScreen(shoal, page, email) {
   await page.getByLabel('E-mail').fill(email);
   await pressButton(page, 'Send code');
-  await page.getByRole('textbox', { name: 'Code' }).fill(await shoal.mailbox.takeCode(email));
+  return shoal.mailbox.takeCode(email);
+}
+
+/** Starts on /sign-in. Entering the last digit submits the code. */
+export async function signInOnScreen(shoal, page, email = newAddress()) {
+  const code = await requestCodeOnScreen(shoal, page, email);
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
   return email;
 }
 
@@ -20,12 +26,16 @@ export async function addSkill(page, label, name, level) {
     .click();
 }
 
-/** Starts on /welcome. `skills` maps each name to its level. */
-export async function completeOnboarding(page, { name, city, skills }) {
-  await page.getByRole('link', { name: /looking for work/ }).click();
+export async function fillAboutStep(page, { name, city }) {
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);
   await page.getByLabel('Home city').fill(city);
   await page.getByRole('radio', { name: 'Contracting' }).click();
+}
+
+/** Starts on /welcome. `skills` maps each name to its level. */
+export async function completeOnboarding(page, { name, city, skills }) {
+  await page.getByRole('link', { name: /looking for work/ }).click();
+  await fillAboutStep(page, { name, city });
   await pressButton(page, 'Continue');
   for (const [skill, level] of Object.entries(skills)) await addSkill(page, 'Skills', skill, level);
   await pressButton(page, 'Continue');

@@ -161,14 +161,6 @@ export const profileRoutes = {
     input: nothing,
     output: workRecord,
   },
-  workRecordPage: {
-    method: 'GET',
-    path: '/me/work-record.html',
-    summary: 'Save your work record as a page to print',
-    access: 'talent',
-    input: nothing,
-    output: { contentType: 'text/html; charset=utf-8' },
-  },
   availabilityOffer: {
     method: 'GET',
     path: '/me/availability-offer',

@@ -7,10 +7,19 @@ import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import type { Handler } from '../platform/area';
 import { only } from '../platform/db/sql';
+import { DAY_SECONDS, type RateLimit, spend } from '../platform/rate-limit';
 import { fileVisibleTo } from './access';
 import { files } from './schema';
 
 const LONGEST_SIDE = 3000;
+
+/** Bounds the disk space that one account can use. */
+const UPLOAD_RATE_LIMIT: RateLimit = {
+  name: 'uploads',
+  uses: LIMITS.uploadsDaily,
+  seconds: DAY_SECONDS,
+  refusal: `You can upload ${LIMITS.uploadsDaily} files a day. Try again tomorrow.`,
+};
 
 // Each image is seen once, so a cache would only hold memory.
 sharp.cache(false);
@@ -29,7 +38,9 @@ async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
     .catch(damaged);
 }
 
-export const uploadFile: Handler<typeof fileRoutes.upload> = async ({ db, fileStore, caller, upload }) => {
+export const uploadFile: Handler<typeof fileRoutes.upload> = async (context) => {
+  const { db, fileStore, caller, upload } = context;
+  await spend(context, UPLOAD_RATE_LIMIT, caller.id);
   const detected = await fileTypeFromBuffer(upload.bytes);
   const content_type = FILE_TYPES.find((type) => type === detected?.mime);
   if (!content_type) throw invalid('Choose a JPEG, PNG, WebP or PDF file.', 'file');

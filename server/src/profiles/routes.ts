@@ -7,7 +7,6 @@ import { readOwnProfile, saveOwnProfile, updateOwnProfile } from './own-profile'
 import { suggestCities, suggestSkills } from './suggestions';
 import { readTalent } from './viewing';
 import { readOwnWorkRecord } from './work-record';
-import { downloadWorkRecord } from './work-record-page';
 
 export const profilesArea: Area = {
   endpoints: implement(profileRoutes, {
@@ -16,7 +15,6 @@ export const profilesArea: Area = {
     update: updateOwnProfile,
     parseCv,
     workRecord: readOwnWorkRecord,
-    workRecordPage: downloadWorkRecord,
     availabilityOffer: readAvailabilityOffer,
     declineAvailabilityOffer,
     expiringCertifications: listExpiringCertifications,

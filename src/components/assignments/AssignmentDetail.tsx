@@ -5,6 +5,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { AssignmentEntries } from '@/components/entries/AssignmentEntries';
 import { MessageButton } from '@/components/messages/MessageButton';
+import { AssignmentCertifications } from '@/components/profiles/ExpiringCertifications';
 import { Loadable } from '@/components/ui/Loadable';
 import { Menu } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
@@ -40,6 +41,7 @@ export function AssignmentDetail({ id }: { id: string }): ReactElement {
       <Loadable query={query}>
         {(assignment) => (
           <>
+            <AssignmentCertifications assignmentId={assignment.id} />
             <AssignmentSummary assignment={assignment} />
             <AssignmentEntries assignment={assignment} />
           </>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { UpcomingEvents } from '@/components/events/UpcomingEvents';
 import { JobsSection } from '@/components/jobs/JobsSection';
 import { UnreadMessages } from '@/components/messages/UnreadMessages';
+import { ExpiringCertifications } from '@/components/profiles/ExpiringCertifications';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loadable } from '@/components/ui/Loadable';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -28,6 +29,7 @@ export function StaffHome(): ReactElement {
           </>
         )}
       </Loadable>
+      <ExpiringCertifications />
       {isPhone && <Shortcuts />}
       <HomeColumns
         main={

@@ -7,12 +7,14 @@ import { NoJobs } from '@/components/jobs/NoJobs';
 import { OneSkillAway } from '@/components/jobs/OneSkillAway';
 import { UnreadMessages } from '@/components/messages/UnreadMessages';
 import { LatestNews } from '@/components/news/LatestNews';
+import { AvailabilityOffer } from '@/components/profiles/AvailabilityOffer';
 import { HomeColumns } from './HomeColumns';
 
 export function TalentHome(): ReactElement {
   return (
     <>
       <OpenOffers />
+      <AvailabilityOffer />
       <HomeColumns
         main={
           <>

@@ -16,6 +16,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useIsUploading } from '@/hooks/files';
 import type { ProfileForm } from '@/hooks/profiles';
 import { today } from '@/lib/today';
 
@@ -28,6 +29,8 @@ function CertificationCard({
 }: Props & { index: number; onRemove: () => void }): ReactElement {
   const path = `certifications.${index}` as const;
   const [name, expires_on = null] = useWatch({ control, name: [`${path}.name`, `${path}.expires_on`] });
+  // Removing a card shifts `index`, so an upload in progress would be attached to another certification.
+  const isUploading = useIsUploading();
   const title = name || 'New certification';
   return (
     <Card aria-label={`Certification ${index + 1}`} className="gap-3 pt-2">
@@ -40,6 +43,7 @@ function CertificationCard({
           label={`Remove ${title}`}
           icon={Trash}
           tone="muted"
+          disabled={isUploading}
           onPress={onRemove}
           className="-mr-2 ml-auto"
         />

@@ -61,7 +61,9 @@ export function Onboarding(): ReactElement {
       wash
       footer={
         <View className="flex-row gap-2">
-          {stepIndex > 0 && <Button variant="secondary" label="Previous" onPress={goToPreviousStep} />}
+          {stepIndex > 0 && (
+            <Button variant="secondary" label="Previous" disabled={uploading} onPress={goToPreviousStep} />
+          )}
           <Button
             label={isLastStep ? 'Finish' : 'Continue'}
             onPress={isLastStep ? finishOnboarding : goToNextStep}

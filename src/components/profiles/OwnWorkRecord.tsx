@@ -1,4 +1,4 @@
-import { profileRoutes, type WorkRecord } from '@shoal/core/contract/profiles';
+import { type Profile, profileRoutes, type WorkRecord } from '@shoal/core/contract/profiles';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
@@ -7,12 +7,14 @@ import { Section } from '@/components/ui/Section';
 import { Toggle } from '@/components/ui/ToggleField';
 import { showRefusal } from '@/hooks/busy-press';
 import { keys, useRead } from '@/hooks/reads';
-import { useDownload, useWrite } from '@/hooks/writes';
+import { useWrite } from '@/hooks/writes';
+import { today } from '@/lib/today';
+import { printHtml } from '@/services/printing';
+import { renderWorkRecordPage } from './work-record-page';
 import { WorkedHours } from './WorkedHours';
 
-export function OwnWorkRecord(): ReactElement {
+export function OwnWorkRecord({ profile }: { profile: Profile }): ReactElement {
   const query = useRead(profileRoutes.workRecord, {});
-  const savePage = useDownload(profileRoutes.workRecordPage);
   const updateProfile = useWrite(profileRoutes.update, {
     optimistic: (cache, { shares_work_record: shared = false }) =>
       cache.setQueryData<WorkRecord>(
@@ -20,7 +22,12 @@ export function OwnWorkRecord(): ReactElement {
         (record) => record && { ...record, shared },
       ),
   });
-  const printAction = { label: 'Save to print', icon: Printer, onPress: (): Promise<void> => savePage({}) };
+
+  async function printRecord(): Promise<void> {
+    if (query.data) await printHtml(renderWorkRecordPage(profile, query.data, today()));
+  }
+
+  const printAction = { label: 'Print or save', icon: Printer, onPress: printRecord };
   return (
     <Section title="Work record" action={query.data?.assignments.length ? printAction : undefined}>
       <Loadable query={query}>

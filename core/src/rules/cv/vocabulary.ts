@@ -1,8 +1,8 @@
-// What a CV is searched for even on a server that has no jobs or profiles yet.
+// Built-in names for CV parsing and skill suggestions, available before a server has any jobs or profiles.
 
-const names = (list: string): string[] => list.trim().split(/\s*[,\n]\s*/);
+const splitNames = (list: string): string[] => list.trim().split(/\s*[,\n]\s*/);
 
-export const COMMON_SKILLS = names(`
+export const COMMON_SKILLS = splitNames(`
   Welding, TIG welding, MIG welding, Pipe fitting, Plumbing, Carpentry, Bricklaying, Plastering, Roofing, Tiling
   Scaffolding, Rigging, Grinding, Sheet metal, CNC machining, Blueprint reading, Crane operation, Surveying
   Electrical wiring, PLC programming, Hydraulics, Pneumatics, HVAC, Soldering, Preventive maintenance, Quality control
@@ -18,7 +18,7 @@ export const COMMON_SKILLS = names(`
   English, Spanish, Portuguese, French, German, Italian, Dutch, Polish, Ukrainian, Arabic, Hindi, Mandarin
 `);
 
-export const COMMON_CERTIFICATIONS = names(`
+export const COMMON_CERTIFICATIONS = splitNames(`
   First aid, CPR, BLS, ACLS, HACCP, ServSafe, Food hygiene, Working at height, Confined spaces
   OSHA 10, OSHA 30, NEBOSH, IOSH, CSCS, IPAF, PASMA, IRATA, BOSIET, GWO, STCW, ISO 9606, CDL
   PMP, PRINCE2, ITIL, Six Sigma, CCNA, CISSP, CompTIA A+, CPA, ACCA, CFA, TEFL, CELTA

@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
-import { invalid, tooLarge } from '@shoal/core/errors';
-import { LIMITS, MB } from '@shoal/core/limits';
+import { createFileSizeError, invalid } from '@shoal/core/errors';
+import { LIMITS } from '@shoal/core/limits';
 import express, { type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
 import type { Upload } from '../area';
@@ -21,7 +21,7 @@ export async function readUpload(request: Request, response: Response, limit: nu
   const missing = invalid('Send one whole file, as multipart data in a field named "file".', 'file');
   await promisify(parser.single('file'))(request, response).catch((error: unknown) => {
     const overLimit = error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE';
-    throw overLimit ? tooLarge(`A file can have at most ${limit / MB} MB.`) : missing;
+    throw overLimit ? createFileSizeError(limit) : missing;
   });
   if (!request.file) throw missing;
   return { name: request.file.originalname, bytes: request.file.buffer };

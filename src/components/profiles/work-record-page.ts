@@ -1,9 +1,6 @@
-import type { Profile, profileRoutes, WorkRecord } from '@shoal/core/contract/profiles';
-import { dateIn, spellDate } from '@shoal/core/rules/dates';
+import type { Profile, WorkRecord } from '@shoal/core/contract/profiles';
 import escapeHtml from 'escape-html';
-import type { Handler } from '../platform/area';
-import { findOwnProfile } from './own-profile';
-import { findWorkRecord } from './work-record';
+import { formatDate, formatDateRange, formatHours } from '@/lib/format';
 
 const STYLE = `
   body { max-width: 46rem; margin: 2.5rem auto; padding: 0 1.25rem; font: 15px/1.5 system-ui, sans-serif; color: #18181b; overflow-wrap: anywhere }
@@ -26,13 +23,18 @@ function renderTable(title: string, headers: string[], rows: string[][]): string
   return `<h2>${title}</h2><table><thead>${renderRow('th', headers)}</thead><tbody>${body}</tbody></table>`;
 }
 
-function renderPage({ display_name, headline, city }: Profile, record: WorkRecord, today: string): string {
-  const skills = record.skills.map(({ name, hours }) => [name, hours]);
+/** Returns a standalone HTML document for printing. */
+export function renderWorkRecordPage(
+  { display_name, headline, city }: Profile,
+  record: WorkRecord,
+  today: string,
+): string {
+  const skills = record.skills.map(({ name, hours }) => [name, formatHours(hours)]);
   const assignments = record.assignments.map(({ job_title, company_name, start_date, end_date, hours }) => [
     job_title,
     company_name,
-    `${spellDate(start_date)} – ${spellDate(end_date)}`,
-    hours,
+    formatDateRange(start_date, end_date),
+    formatHours(hours),
   ]);
   return `<!doctype html>
 <html lang="en">
@@ -46,25 +48,12 @@ function renderPage({ display_name, headline, city }: Profile, record: WorkRecor
   <p>${escapeHtml([headline, city].filter(Boolean).join(' · '))}</p>
 </header>
 <main>
-  <p class="total"><strong>${record.hours}</strong> approved hours</p>
+  <p class="total"><strong>${formatHours(record.hours)}</strong> approved</p>
   ${renderTable('By skill', ['Skill', 'Hours'], skills)}
   ${renderTable('By assignment', ['Job', 'Employer', 'Dates', 'Hours'], assignments)}
 </main>
 <footer>
-  Hours that employers had approved in Shoal by ${spellDate(today)}. An hour counts towards every skill that its job required.
+  Hours that employers had approved in Shoal by ${formatDate(today)}. An hour counts towards every skill that its job required.
 </footer>
 </html>`;
 }
-
-export const downloadWorkRecord: Handler<typeof profileRoutes.workRecordPage> = async ({
-  db,
-  caller,
-  now,
-  deviceZone = 'UTC',
-}) => {
-  const [profile, record] = await Promise.all([
-    findOwnProfile(db, caller, now),
-    findWorkRecord(db, caller, caller.id),
-  ]);
-  return { name: 'work-record.html', body: renderPage(profile, record, dateIn(deviceZone, now)) };
-};
