@@ -8,6 +8,7 @@ import { hireCrew, publishJobs } from './jobs';
 import { fillPipelines, finishEarlierJob } from './pipeline';
 import { seedMessages } from './messages';
 import { seedNews } from './news';
+import { backdateNotices } from './notices';
 
 /** Invented companies and people, dated from today. */
 export async function seedDemo(server: RunningServer): Promise<void> {
@@ -24,6 +25,8 @@ export async function seedDemo(server: RunningServer): Promise<void> {
   await seedMessages(cast, server);
   await seedEvents(cast);
   await seedNews(cast);
+
+  await backdateNotices(server);
 
   // The cast's own sessions would show as signed-in devices.
   await server.runtime.db.delete(sessions);

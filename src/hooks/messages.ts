@@ -37,6 +37,9 @@ export function useLiveMessages(): void {
   useRealtimeEvent('message:new', (message) => {
     cacheMessage(cache, message);
     refreshThreadList();
+    // A new message in a closed thread means that the thread was reopened.
+    const threadKey = keys.read(threadRoutes.read, { id: message.thread_id });
+    if (cache.getQueryData<ThreadDetail>(threadKey)?.closed_reason) refreshChat();
     const isVisible = ['/messages', `/messages/${message.thread_id}`].includes(pathname);
     if (isAlertEnabled && !isVisible && message.sender_id !== userId) {
       // If the request fails, the unread badge still reports the message.

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { threadRoutes } from '@shoal/core/contract/messages';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
 import { Outbox } from '@/services/outbox';
-import { createOutboxStorage } from '@/services/outbox-storage';
+import { createOutboxStorage, type UnsentMessage } from '@/services/outbox-storage';
 import { useUser } from '@/stores/session';
 import { cacheMessage } from './message-history';
+import { keys } from './reads';
 import { useRealtimeConnection } from './realtime';
 
 const OutboxContext = createContext<Outbox | null>(null);
@@ -21,6 +24,9 @@ export function OutboxProvider({ children }: { children: ReactNode }): ReactElem
         connection,
         storage: createOutboxStorage(AsyncStorage, userId),
         onSent: (message): void => cacheMessage(cache, message),
+        // A rejection usually means that the thread's `closed_reason` has changed.
+        onFailed: ({ thread_id }): void =>
+          void cache.invalidateQueries({ queryKey: keys.read(threadRoutes.read, { id: thread_id }) }),
       }),
     [userId, connection, cache],
   );
@@ -32,4 +38,9 @@ export function useOutbox(): Outbox {
   const outbox = use(OutboxContext);
   if (!outbox) throw new Error('useOutbox requires an OutboxProvider.');
   return outbox;
+}
+
+/** The pending and failed messages of `threadId`, oldest first. */
+export function useUnsentMessages(threadId: string): UnsentMessage[] {
+  return useStore(useOutbox().unsentMessages).filter(({ thread_id }) => thread_id === threadId);
 }

@@ -10,6 +10,7 @@ interface OutboxOptions {
   storage: OutboxStorage;
   /** Called before a confirmed message is removed from the outbox, so that it never disappears from the screen. */
   onSent: (message: Message) => void;
+  onFailed: (message: UnsentMessage) => void;
 }
 
 const INITIAL_RETRY_DELAY_MS = 1000;
@@ -122,6 +123,7 @@ export class Outbox {
       // After a 401 the message stays pending until its user signs in again.
       if (error.isTemporary || error.status === 401) return 'retry';
       this.saveMessage({ ...unsent, error: error.message });
+      this.options.onFailed(unsent);
       return 'failed';
     }
   }

@@ -28,7 +28,13 @@ function createFixture(validateMessage?) {
   function startApp({ userId = 'ana', isOnline = true } = {}) {
     const connection = server.createConnection(userId);
     const onSent = vi.fn();
-    const outbox = new Outbox({ userId, connection, storage: createOutboxStorage(store, userId), onSent });
+    const outbox = new Outbox({
+      userId,
+      connection,
+      storage: createOutboxStorage(store, userId),
+      onSent,
+      onFailed: vi.fn(),
+    });
     const stopOutbox = outbox.start();
     if (isOnline) connection.open();
     return {

@@ -6,7 +6,7 @@ import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 import { textSignInCode } from '../notices/sms';
 import type { DailyStep, Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { toMail } from '../platform/mail/letter';
+import { renderMail } from '../platform/mail/template';
 import { DAY_SECONDS, HOUR_SECONDS, type RateLimit, spend } from '../platform/rate-limit';
 import { keyedHash, randomCode } from '../platform/secrets';
 import { dequeue, enqueue, type Task } from '../platform/tasks/task';
@@ -64,7 +64,7 @@ export const mailCode: Task<{ email: string }> = {
       'If you did not ask for it, you can ignore this mail.',
     ];
     const [mailed, texted] = await Promise.allSettled([
-      mailer.send(toMail({ to: email, subject: 'Your Shoal sign-in code', code, paragraphs })),
+      mailer.send(renderMail({ to: email, subject: 'Your Shoal sign-in code', code, paragraphs })),
       textSignInCode(runtime, email, code),
     ]);
     // Another try makes another code, which would end the one that the phone got.

@@ -10,7 +10,7 @@ import type { DailyStep, Handler, Result } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { keyset, toPage } from '../platform/db/keyset';
 import { only } from '../platform/db/sql';
-import { toMail } from '../platform/mail/letter';
+import { renderMail } from '../platform/mail/template';
 import { DAY_SECONDS, type RateLimit, spend } from '../platform/rate-limit';
 import { enqueue, type Task } from '../platform/tasks/task';
 import { companies, invitations } from './schema';
@@ -27,7 +27,7 @@ export const mailInvitation: Task<{ id: string }> = {
       .where(eq(invitations.id, id));
     if (!invitation) return;
     await mailer.send(
-      toMail({
+      renderMail({
         to: invitation.email,
         subject: `Join ${invitation.company} on Shoal`,
         paragraphs: [

@@ -2,7 +2,7 @@ import { TOPIC_NAMES } from '@shoal/core/contract/notices';
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import type { Db } from '../platform/db/connect';
-import { toMail } from '../platform/mail/letter';
+import { renderMail } from '../platform/mail/template';
 import type { Task } from '../platform/tasks/task';
 import { notices } from './schema';
 import { isWantedBy, unsubscribeUrl } from './toggles';
@@ -26,7 +26,7 @@ export const mailNotice: Task<{ user_id: string; seq: number }> = {
       .where(and(isThisOne, awaitsMail));
     if (!notice?.email) return;
     await mailer.send(
-      toMail({
+      renderMail({
         to: notice.email,
         subject: notice.title,
         paragraphs: [notice.body],

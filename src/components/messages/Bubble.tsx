@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
+import { LinkedText } from './LinkedText';
 
 const VARIANTS = {
   incoming: { surface: 'border-line bg-raised', bodyTone: 'ink', captionTone: 'muted' },
@@ -33,7 +34,7 @@ export function Bubble({ variant, isOutgoing, body, caption, action }: Props): R
         )}
       >
         <Text selectable tone={bodyTone} testID="message-body">
-          {body}
+          <LinkedText text={body} />
         </Text>
         <Text variant="caption" tone={captionTone} className="text-right">
           {caption}

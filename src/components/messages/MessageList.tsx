@@ -3,14 +3,13 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { scrolling } from '@/components/ui/scrolling';
 import { Text } from '@/components/ui/Text';
 import { useOlderMessages } from '@/hooks/message-history';
-import { useOutbox } from '@/hooks/outbox';
+import { useUnsentMessages } from '@/hooks/outbox';
 import { startsDay } from '@/lib/day-groups';
 import { formatDayOf } from '@/lib/format';
 import type { MessageHistory } from '@/lib/message-history';
@@ -35,10 +34,9 @@ export function MessageList({ thread, history: { messages, olderCursor }, onRepo
   const listRef = useRef<FlatList<Message | UnsentMessage>>(null);
   const [isScrolledUp, setScrolledUp] = useState(false);
   const olderMessages = useOlderMessages(thread.id);
-  const unsentMessages = useStore(useOutbox().unsentMessages).filter(
-    // A message whose acknowledgement was lost may already be in the history.
-    ({ thread_id, client_id }) =>
-      thread_id === thread.id && !messages.some((sent) => sent.client_id === client_id),
+  // A message whose acknowledgement was lost may already be in the history.
+  const unsentMessages = useUnsentMessages(thread.id).filter(
+    ({ client_id }) => !messages.some((sent) => sent.client_id === client_id),
   );
   const newestFirst = [...messages, ...unsentMessages].reverse();
 

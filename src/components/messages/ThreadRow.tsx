@@ -3,17 +3,20 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
-import { Badge, withUnread } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/Badge';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { Filters } from '@/hooks/filters';
+import { useUnsentMessages } from '@/hooks/outbox';
 import { cn } from '@/lib/cn';
 import { formatDayOf, formatTime } from '@/lib/format';
+import type { UnsentMessage } from '@/services/outbox-storage';
 
-function formatPreview({ last_message, other }: Thread): string {
+function formatPreview({ last_message, other }: Thread, unsentMessage?: UnsentMessage): string {
+  if (unsentMessage) return `${unsentMessage.error ? 'Failed' : 'Pending'}: ${unsentMessage.body}`;
   if (!last_message) return 'No messages yet';
   if (last_message.excerpt === '') return 'Message removed';
-  return `${last_message.sender_id === other.id ? '' : 'You: '}${last_message.excerpt.replace(/\s+/g, ' ')}`;
+  return `${last_message.sender_id === other.id ? '' : 'You: '}${last_message.excerpt}`;
 }
 
 interface Props {
@@ -25,10 +28,12 @@ interface Props {
 export function ThreadRow({ thread, selected, filters }: Props): ReactElement {
   const { id, other, last_message_at, unread_count } = thread;
   const isUnread = unread_count > 0;
+  const unsentMessages = useUnsentMessages(id);
+  const failedMessage = unsentMessages.find(({ error }) => error !== undefined);
+  const preview = formatPreview(thread, failedMessage ?? unsentMessages.at(-1)).replace(/\s+/g, ' ');
   return (
     <Tap
       href={{ pathname: `/messages/${id}`, params: filters }}
-      aria-label={`${withUnread(other.display_name, unread_count)}. ${formatPreview(thread)}`}
       aria-current={selected}
       className={cn(
         'flex-row items-center gap-3 rounded-xl px-2 py-2.5',
@@ -51,10 +56,19 @@ export function ThreadRow({ thread, selected, filters }: Props): ReactElement {
           )}
         </View>
         <View className="flex-row items-center gap-2">
-          <Text variant={isUnread ? 'label' : 'small'} numberOfLines={1} className="flex-1">
-            {formatPreview(thread)}
+          <Text
+            variant={isUnread ? 'label' : 'small'}
+            tone={failedMessage && 'bad'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {preview}
           </Text>
-          <Badge count={unread_count} />
+          {isUnread && (
+            <View role="img" aria-label={`${unread_count} unread`}>
+              <Badge count={unread_count} />
+            </View>
+          )}
         </View>
       </View>
     </Tap>
