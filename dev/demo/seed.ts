@@ -5,6 +5,7 @@ import { gatherCast } from './cast';
 import { seedEvents } from './events';
 import { logWork } from './entries';
 import { hireCrew, publishJobs } from './jobs';
+import { seedPayroll } from './payroll';
 import { fillPipelines, finishEarlierJob } from './pipeline';
 import { seedMessages } from './messages';
 import { seedNews } from './news';
@@ -18,6 +19,7 @@ export async function seedDemo(server: RunningServer): Promise<void> {
   await logWork(cast, crew);
 
   await finishEarlierJob(cast, crew);
+  await seedPayroll(cast, crew);
   const openJobs = await publishJobs(cast);
   await fillPipelines(cast, openJobs, crew);
   await createApplications(cast, openJobs);

@@ -1,4 +1,5 @@
 import { approvalRoutes, type QueuedEntry, type Selection } from '@shoal/core/contract/approvals';
+import { buildSelection } from '@shoal/core/rules/approvals';
 import type { QueryClient } from '@tanstack/react-query';
 import { formatEntryCount } from '@/lib/approval-weeks';
 import { toast } from '@/stores/toast';
@@ -26,13 +27,6 @@ interface Decisions {
   approveEntries: (entries: QueuedEntry[]) => Promise<void>;
   rejectEntries: (entries: QueuedEntry[], reason: string) => Promise<void>;
   undoApprovals: (entries: QueuedEntry[], reason: string) => Promise<void>;
-}
-
-function buildSelection(entries: QueuedEntry[]): Selection {
-  return {
-    time_entry_ids: entries.filter(({ kind }) => kind === 'time').map(({ id }) => id),
-    expense_ids: entries.filter(({ kind }) => kind === 'expense').map(({ id }) => id),
-  };
 }
 
 function removeFromQueue(

@@ -7,7 +7,7 @@ import { sumHours } from '@shoal/core/rules/hours';
 import { totalsByCurrency } from '@shoal/core/rules/money';
 import { type DateRange, weekOf } from '@shoal/core/rules/periods';
 import { formatHours, plural } from './format';
-import { formatAmounts } from './pay-format';
+import { formatAmounts, formatPersonCount } from './pay-format';
 
 /** The queued entries of one assignment in one week. */
 export interface ApprovalWeek
@@ -18,6 +18,12 @@ export interface ApprovalWeek
 
 function getWeekKey(entry: QueuedEntry): string {
   return `${entry.assignment_id}:${weekStart(dateOf(entry), entry.week_starts_on)}`;
+}
+
+/** Time entries before expenses, each by date. */
+function compareEntries(left: QueuedEntry, right: QueuedEntry): number {
+  if (left.kind !== right.kind) return left.kind === 'time' ? -1 : 1;
+  return dateOf(left).localeCompare(dateOf(right));
 }
 
 /**
@@ -34,7 +40,7 @@ export function groupByWeek(entries: readonly QueuedEntry[], hasNextPage: boolea
       job_title,
       week_starts_on,
       ...weekOf(dateOf(group[0]), week_starts_on),
-      entries: group.sort((left, right) => dateOf(left).localeCompare(dateOf(right))),
+      entries: group.sort(compareEntries),
     };
   });
   const lastEntry = entries.at(-1);
@@ -65,7 +71,7 @@ export function describeEntries(entries: readonly QueuedEntry[]): string {
     expenses.length > 0 && `${formatAmounts(totalsByCurrency(expenses))} in expenses`,
   ];
   const personCount = new Set(entries.map((entry) => entry.talent_id)).size;
-  const people = personCount === 1 ? entries[0]?.talent_name : plural(personCount, 'person', 'people');
+  const people = personCount === 1 ? entries[0]?.talent_name : formatPersonCount(personCount);
   return `${amounts.filter(Boolean).join(' and ')} from ${people}`;
 }
 

@@ -21,20 +21,23 @@ export type PayRun = z.output<typeof payRun>;
 export const runLine = namedPayLine.extend({ kind: z.enum(LINE_KINDS) });
 export type RunLine = z.output<typeof runLine>;
 
-const looseEnd = z.object({
+const excludedAssignment = z.object({
   assignment_id: id,
   talent_name: z.string(),
   job_title: z.string(),
-  count: z.number(),
-  earliest: z.string(),
+  count: z.number().describe('The number of undecided entries, or of missing weeks'),
+  earliest_date: z.string(),
 });
-const looseEnds = z.object({ assignments: z.number(), first: z.array(looseEnd) });
-export type LooseEnds = z.output<typeof looseEnds>;
+const runExclusions = z.object({
+  assignment_count: z.number(),
+  items: z.array(excludedAssignment).describe('The first assignments by `earliest_date`'),
+});
+export type RunExclusions = z.output<typeof runExclusions>;
 
 export const runPreview = payRun.pick({ through: true, people: true, totals: true }).extend({
   digest: z.string().describe('Changes whenever a figure of the run would'),
-  undecided: looseEnds.describe('Entries through that date that wait for a decision'),
-  missing: looseEnds.describe('Recent weeks through that date with no time submitted'),
+  undecided: runExclusions.describe('Entries through that date that wait for a decision'),
+  missing: runExclusions.describe('Recent weeks through that date with no time submitted'),
 });
 export type RunPreview = z.output<typeof runPreview>;
 

@@ -11,8 +11,15 @@ export const LONG_DAY_HOURS = 12;
 export const REMIND_AFTER_DAYS = 3;
 
 interface Selection {
-  time_entry_ids: readonly string[];
-  expense_ids: readonly string[];
+  time_entry_ids: string[];
+  expense_ids: string[];
+}
+
+export function buildSelection(entries: readonly { id: string; kind: 'time' | 'expense' }[]): Selection {
+  return {
+    time_entry_ids: entries.filter(({ kind }) => kind === 'time').map(({ id }) => id),
+    expense_ids: entries.filter(({ kind }) => kind === 'expense').map(({ id }) => id),
+  };
 }
 
 export function checkSelection<T extends Selection>(selection: T): T {

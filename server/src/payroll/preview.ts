@@ -1,9 +1,12 @@
-import type { LooseEnds, payRunRoutes } from '@shoal/core/contract/payroll';
+import type { payRunRoutes, RunExclusions } from '@shoal/core/contract/payroll';
+import { addDays, dateIn } from '@shoal/core/rules/dates';
 import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { isWaiting } from '../approvals/states';
+import { assignmentVisibleTo } from '../assignments/queries';
 import { assignments } from '../assignments/schema';
 import type { EntryTable } from '../entries/access';
+import { selectMissingWeeks } from '../entries/missing-time';
 import { dateColumn } from '../entries/queries';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
@@ -11,7 +14,10 @@ import type { Db } from '../platform/db/connect';
 import { pageOfPayees } from '../reports/payees';
 import { draftAll, draftFor, dueFor, namedLines, payableThrough, sumUp } from './drafting';
 
-const LOOSE_ENDS_LISTED = 50;
+const MAX_LISTED_EXCLUSIONS = 50;
+
+/** Five whole weeks, which cover a monthly run. */
+const MISSING_LOOKBACK_DAYS = 35;
 
 /** A run that closes between two of a preview's reads would otherwise show as an adjustment. */
 const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
@@ -28,20 +34,33 @@ function dueThrough(caller: Staff, through: string): SQL | undefined {
   return dueFor(caller, sql`${assignments.id} in (select distinct assignment_id from (${payable}) payable)`);
 }
 
-async function looseEnds(db: Db, dated: SQL): Promise<LooseEnds> {
-  const { rows } = await db.execute<LooseEnds['first'][number] & { assignments: number }>(sql`
-    select loose.*, users.display_name as talent_name, jobs.title as job_title from (
-      select assignment_id, count(*)::int, min(date) as earliest, (count(*) over ())::int as assignments
-      from (${dated}) dated group by 1 order by earliest, 1 limit ${LOOSE_ENDS_LISTED}
-    ) loose
+/** Groups the rows of `excludedRows`, a query for `assignment_id, date`, by assignment. */
+async function listExclusions(db: Db, excludedRows: SQL): Promise<RunExclusions> {
+  const { rows } = await db.execute<RunExclusions['items'][number] & { assignment_count: number }>(sql`
+    select grouped.*, users.display_name as talent_name, jobs.title as job_title from (
+      select assignment_id, count(*)::int, min(date) as earliest_date, (count(*) over ())::int as assignment_count
+      from (${excludedRows}) excluded_rows group by 1 order by earliest_date, 1 limit ${MAX_LISTED_EXCLUSIONS}
+    ) grouped
     join assignments on assignments.id = assignment_id
     join users on users.id = assignments.talent_id
     join jobs on jobs.id = assignments.job_id
-    order by earliest, users.name_key`);
-  return { assignments: rows[0]?.assignments ?? 0, first: rows };
+    order by earliest_date, users.name_key`);
+  return { assignment_count: rows[0]?.assignment_count ?? 0, items: rows };
 }
 
-export const previewRun: Handler<typeof payRunRoutes.preview> = ({ db, caller }, { through }) =>
+/** Selects `assignment_id, date` for each recent week without submitted hours that has ended by `through` and by today. */
+function selectRecentMissingWeeks(caller: Staff, through: string, now: Date): SQL {
+  const today = dateIn(caller.company_zone, now);
+  const lastDate = through < today ? through : today;
+  const weeks = selectMissingWeeks(
+    assignmentVisibleTo(caller),
+    addDays(lastDate, 1 - MISSING_LOOKBACK_DAYS),
+    lastDate,
+  );
+  return sql`select assignment_id, week_start as date from (${weeks}) missing_weeks`;
+}
+
+export const previewRun: Handler<typeof payRunRoutes.preview> = ({ db, caller, now }, { through }) =>
   db.transaction(async (tx) => {
     const undecided = entriesWhere((table) =>
       and(eq(table.company_id, caller.company_id), isWaiting(table), lte(dateColumn(table), through)),
@@ -49,8 +68,8 @@ export const previewRun: Handler<typeof payRunRoutes.preview> = ({ db, caller },
     return {
       through,
       ...sumUp(await draftAll(tx, dueThrough(caller, through), payableThrough(caller, through))),
-      undecided: await looseEnds(tx, undecided),
-      missing: { assignments: 0, first: [] },
+      undecided: await listExclusions(tx, undecided),
+      missing: await listExclusions(tx, selectRecentMissingWeeks(caller, through, now)),
     };
   }, ONE_SNAPSHOT);
 

@@ -23,7 +23,7 @@ interface Props {
 
 /** A collapsed card still lists expenses and entries with a warning, which the day totals do not explain. */
 export function ApprovalWeekCard({ week, actions, defaultExpanded }: Props): ReactElement {
-  const { isWide } = useLayout();
+  const { isPhone, isWide } = useLayout();
   const [isExpanded, setIsExpanded] = useState(defaultExpanded);
   const dateRange = formatDateRange(week.from, week.to);
   const visibleEntries = week.entries.filter(
@@ -47,7 +47,7 @@ export function ApprovalWeekCard({ week, actions, defaultExpanded }: Props): Rea
       <View className="gap-1 p-2 lg:flex-row lg:items-center lg:gap-4 lg:pr-4">
         <Row
           title={week.talent_name}
-          subtitle={`${dateRange} · ${week.job_title}`}
+          subtitle={[dateRange, week.job_title].join(isPhone ? '\n' : ' · ')}
           leading={<Avatar name={week.talent_name} size={36} />}
           trailing={<Text variant="subheading">{formatHours(sumEntryHours(week.entries))}</Text>}
           href={`/assignments/${week.assignment_id}`}

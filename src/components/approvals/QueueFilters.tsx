@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MissingTimeButton } from '@/components/entries/MissingTimeButton';
 import { Chip } from '@/components/ui/Chip';
 import { Segments } from '@/components/ui/Segments';
 import { useQueueFilter } from '@/hooks/approvals';
@@ -36,6 +37,7 @@ export function QueueFilters(): ReactElement {
           onPress={() => setParams({ own: filter.own ? null : 'true' })}
         />
       )}
+      <MissingTimeButton />
     </View>
   );
 }

@@ -1,26 +1,31 @@
 import type { QueuedEntry } from '@shoal/core/contract/approvals';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { EntryRow, entryTitle } from '@/components/entries/EntryRow';
+import { HistorySheet } from '@/components/entries/HistorySheet';
 import { StoredFile } from '@/components/files/StoredFile';
 import { Pill } from '@/components/ui/Pill';
+import { useLayout } from '@/hooks/layout';
 import { getEntryWarning } from '@/lib/approval-weeks';
 import { EntryDecisionButtons, type QueueActions } from './DecisionButtons';
 
-export function QueuedEntryRow({
-  entry,
-  actions,
-}: {
+interface Props {
   entry: QueuedEntry;
   actions: QueueActions;
-}): ReactElement {
+}
+
+export function QueuedEntryRow({ entry, actions }: Props): ReactElement {
+  const { isPhone } = useLayout();
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const warning = getEntryWarning(entry);
+  const warningPill = warning !== null && <Pill label={warning} tone="warn" icon={TriangleAlert} />;
   return (
     <View className="border-t border-line px-2">
       <EntryRow
         entry={entry}
-        trailing={null}
+        trailing={!isPhone && warningPill}
+        onPress={() => setIsHistoryOpen(true)}
         actions={
           <>
             {entry.kind === 'expense' && !!entry.receipt_url && (
@@ -30,7 +35,8 @@ export function QueuedEntryRow({
           </>
         }
       />
-      {warning !== null && <Pill label={warning} tone="warn" icon={TriangleAlert} className="pb-2.5 pl-14" />}
+      {isPhone && warningPill && <View className="pb-2.5 pl-14">{warningPill}</View>}
+      {isHistoryOpen && <HistorySheet entry={entry} onClose={() => setIsHistoryOpen(false)} />}
     </View>
   );
 }

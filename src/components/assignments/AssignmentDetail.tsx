@@ -6,6 +6,8 @@ import type { ReactElement } from 'react';
 import { AssignmentEntries } from '@/components/entries/AssignmentEntries';
 import { MessageButton } from '@/components/messages/MessageButton';
 import { AssignmentCertifications } from '@/components/profiles/ExpiringCertifications';
+import { PayTermsSection } from '@/components/payroll/PayTermsSection';
+import { AssignmentTotals } from '@/components/reports/AssignmentTotals';
 import { Loadable } from '@/components/ui/Loadable';
 import { Menu } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
@@ -43,6 +45,8 @@ export function AssignmentDetail({ id }: { id: string }): ReactElement {
           <>
             <AssignmentCertifications assignmentId={assignment.id} />
             <AssignmentSummary assignment={assignment} />
+            <AssignmentTotals assignment={assignment} />
+            <PayTermsSection assignment={assignment} />
             <AssignmentEntries assignment={assignment} />
           </>
         )}

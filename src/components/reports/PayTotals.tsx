@@ -1,6 +1,8 @@
+import type { ReportSummary } from '@shoal/core/contract/reports';
 import type { Totals } from '@shoal/core/rules/totals';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -28,5 +30,26 @@ export function PayTotals({ totals, children }: Props): ReactElement {
       />
       {children}
     </View>
+  );
+}
+
+/** The approved totals of `summary`, and its submitted hours as a link to `approvalsHref`. */
+export function ReportTotals({
+  summary,
+  approvalsHref,
+}: {
+  summary: ReportSummary;
+  approvalsHref: string;
+}): ReactElement {
+  return (
+    <PayTotals totals={summary}>
+      <Figure
+        icon={Hourglass}
+        tone="info"
+        label="To approve"
+        value={formatHours(summary.submitted_hours)}
+        href={approvalsHref}
+      />
+    </PayTotals>
   );
 }

@@ -1,16 +1,14 @@
 import type { ReportSummary } from '@shoal/core/contract/reports';
 import { groupBy } from '@shoal/core/rules/groups';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { categories } from '@/components/entries/categories';
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
-import { Figure } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import { formatDate, formatHours, formatMoney } from '@/lib/format';
 import { fillWeekGaps } from '@/lib/report-periods';
-import { PayTotals } from './PayTotals';
+import { ReportTotals } from './PayTotals';
 
 interface Props {
   summary: ReportSummary;
@@ -62,15 +60,7 @@ function SpendCharts({ summary }: Props): ReactElement {
 export function ReportOverview({ summary }: Props): ReactElement {
   return (
     <View className="gap-2">
-      <PayTotals totals={summary}>
-        <Figure
-          icon={Hourglass}
-          tone="info"
-          label="Still to approve"
-          value={formatHours(summary.submitted_hours)}
-          href="/approvals"
-        />
-      </PayTotals>
+      <ReportTotals summary={summary} approvalsHref="/approvals" />
       <View className="gap-2 md:flex-row">
         <HoursChart summary={summary} />
         <SpendCharts summary={summary} />

@@ -1,0 +1,65 @@
+import { type PayRun, payRunRoutes } from '@shoal/core/contract/payroll';
+import { usePathname } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { PagedList } from '@/components/ui/PagedList';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { usePages } from '@/hooks/reads';
+import { formatDate, formatHours } from '@/lib/format';
+import { formatAmounts, formatPersonCount } from '@/lib/pay-format';
+
+export const NEXT_RUN_PATH = '/payroll/next';
+
+function PayRunCard({ run }: { run: PayRun }): ReactElement {
+  const href = `/payroll/${run.id}`;
+  return (
+    <Card href={href} selected={usePathname() === href} className="p-2">
+      <Row
+        title={`Through ${formatDate(run.through)}`}
+        subtitle={`Run ${run.number} · ${formatPersonCount(run.people)} · ${formatHours(run.totals.hours)}`}
+        leading={<IconTile icon={Lock} tone="good" />}
+        trailing={
+          <Text variant="subheading" className="max-w-[40%] text-right">
+            {formatAmounts(run.totals.pay)}
+          </Text>
+        }
+      />
+    </Card>
+  );
+}
+
+export function PayRunList(): ReactElement {
+  const runs = usePages(payRunRoutes.list, {});
+  const pathname = usePathname();
+  return (
+    <Screen title="Payroll" body="list">
+      <PagedList
+        query={runs}
+        keyOf={({ id }) => id}
+        header={
+          <>
+            <Card href={NEXT_RUN_PATH} selected={pathname === NEXT_RUN_PATH} className="p-2">
+              <Row
+                title="Next pay run"
+                subtitle="All that is approved and unpaid"
+                leading={<IconTile icon={Banknote} />}
+                trailing={<Icon icon={ChevronRight} />}
+              />
+            </Card>
+            <Section title="Closed runs" className="-mb-2" />
+          </>
+        }
+        renderItem={(run) => <PayRunCard run={run} />}
+        empty={<Text variant="small">None yet. Open the next pay run to preview and close your first.</Text>}
+      />
+    </Screen>
+  );
+}
