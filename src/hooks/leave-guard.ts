@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, type RefObject } from 'react';
 import { Platform } from 'react-native';
@@ -31,7 +31,8 @@ function guardBrowser(released: RefObject<boolean>): () => void {
 
 /** Asks before a screen with unsaved changes is left. Call the result after a save, to leave unasked. */
 export function useLeaveGuard(dirty: boolean): () => void {
-  const navigation = useNavigation();
+  // The screen's own `dispatch` sets `source` to its route key, which makes a parent stack ignore a REPLACE action.
+  const navigation = useNavigationContainerRef();
   const released = useRef(false);
 
   usePreventRemove(dirty, ({ data }) => void askThen(released, () => navigation.dispatch(data.action)));
