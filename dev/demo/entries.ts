@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { entryRoutes } from '@shoal/core/contract/entries';
-import { addDays, spellDate, weekDays, weekStart } from '@shoal/core/rules/dates';
+import { missingTimeRoutes } from '@shoal/core/contract/missing-time';
+import { addDays, daysBetween, spellDate, weekDays, weekStart } from '@shoal/core/rules/dates';
 import { type ExpenseCategory, needsReceipt } from '@shoal/core/rules/entries';
 import sharp from 'sharp';
 import type { Random } from '../../tools/random';
@@ -83,19 +84,41 @@ async function logWeek(
   if (purchase && dates.length > 0) await logExpense(placement, purchase, random.pick(dates));
 }
 
-/** Past weeks are submitted, but the last of the crew has forgotten last week. The test login's own week is still empty. */
-export async function logWork({ random }: Cast, crew: Placement[]): Promise<void> {
-  for (const [index, placement] of crew.entries()) {
-    const { id, start_date, week_starts_on } = placement.assignment;
-    const thisWeek = weekStart(day(0), week_starts_on);
-    const firstUnsubmitted = index === crew.length - 1 ? addDays(thisWeek, -7) : thisWeek;
-    const lastLogged = index === 0 ? addDays(thisWeek, -7) : thisWeek;
-    let turn = index;
-    for (let first = weekStart(start_date, week_starts_on); first <= lastLogged; first = addDays(first, 7)) {
-      const buys = turn++ % 3 === 2;
-      await logWeek(placement, first, random, buys ? PURCHASES[turn % PURCHASES.length] : undefined);
-      if (first < firstUnsubmitted)
-        await placement.worker.call(entryRoutes.submitWeek, { id, week_of: first });
+type WeekScenario = 'submitted' | 'draft' | 'empty' | 'not-worked';
+
+/** `crewIndex` 0 is the test login. `weeksAgo` 0 is the current week. */
+function getWeekScenario(crewIndex: number, crewSize: number, weeksAgo: number): WeekScenario {
+  if (weeksAgo === 0) return crewIndex === 0 ? 'empty' : 'draft';
+  if (weeksAgo === 1 && crewIndex >= crewSize - 2) return 'draft';
+  if (weeksAgo === 2 && crewIndex === crewSize - 3) return 'not-worked';
+  return 'submitted';
+}
+
+/** Two of `crew` are missing last week's hours, and the test login's current week is empty. */
+export async function seedEntries({ random, recruiter }: Cast, crew: Placement[]): Promise<void> {
+  for (const [crewIndex, placement] of crew.entries()) {
+    const { worker, assignment } = placement;
+    const currentWeekStart = weekStart(day(0), assignment.week_starts_on);
+    const pastWeekCount = Math.ceil(daysBetween(assignment.start_date, currentWeekStart) / 7);
+    for (let weeksAgo = pastWeekCount; weeksAgo >= 0; weeksAgo--) {
+      const week = { id: assignment.id, week_of: addDays(currentWeekStart, -7 * weeksAgo) };
+      const scenario = getWeekScenario(crewIndex, crew.length, weeksAgo);
+      const purchaseIndex = crewIndex + weeksAgo;
+      const purchase = purchaseIndex % 3 === 1 ? PURCHASES[purchaseIndex % PURCHASES.length] : undefined;
+      if (scenario === 'draft' || scenario === 'submitted')
+        await logWeek(placement, week.week_of, random, purchase);
+      if (scenario === 'submitted') await worker.call(entryRoutes.submitWeek, week);
+      if (scenario === 'not-worked')
+        await worker.call(missingTimeRoutes.markNotWorked, { ...week, not_worked: true });
+    }
+    if (crewIndex === 1) {
+      await recruiter.call(entryRoutes.addTime, {
+        assignment_id: assignment.id,
+        client_id: randomUUID(),
+        work_date: addDays(currentWeekStart, -2),
+        hours: '4',
+        note: 'Saturday call-out, from the paper sheet',
+      });
     }
   }
 }

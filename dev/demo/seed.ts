@@ -3,7 +3,7 @@ import type { RunningServer } from '@shoal/server/server';
 import { createApplications } from './applications';
 import { gatherCast } from './cast';
 import { seedEvents } from './events';
-import { logWork } from './entries';
+import { seedEntries } from './entries';
 import { hireCrew, publishJobs } from './jobs';
 import { seedPayroll } from './payroll';
 import { fillPipelines, finishEarlierJob } from './pipeline';
@@ -16,7 +16,7 @@ export async function seedDemo(server: RunningServer): Promise<void> {
   const cast = await gatherCast(server);
 
   const crew = await hireCrew(cast);
-  await logWork(cast, crew);
+  await seedEntries(cast, crew);
 
   await finishEarlierJob(cast, crew);
   await seedPayroll(cast, crew);

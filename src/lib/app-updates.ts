@@ -1,15 +1,11 @@
 const UPDATE_CHECK_INTERVAL_MS = 30 * 60_000;
-const IDLE_CHECK_INTERVAL_MS = 2000;
+const NAVIGATION_POLL_INTERVAL_MS = 200;
 const MISSING_SCRIPT_KEY = 'shoal.missing-script';
 
-function hasUnsavedInput(): boolean {
-  const fields = document.querySelectorAll<HTMLInputElement | HTMLTextAreaElement>('input, textarea');
-  const isTyping = [...fields].some((field) => field.value !== '' || field === document.activeElement);
-  return isTyping || document.querySelector('[role="dialog"]') !== null;
-}
-
-function reloadWhenIdle(): void {
-  if (hasUnsavedInput()) setTimeout(reloadWhenIdle, IDLE_CHECK_INTERVAL_MS);
+/** A reload at a screen change cannot discard unsaved input. */
+function reloadOnNextNavigation(currentPath: string): void {
+  if (location.pathname === currentPath)
+    setTimeout(() => reloadOnNextNavigation(currentPath), NAVIGATION_POLL_INTERVAL_MS);
   else location.reload();
 }
 
@@ -23,14 +19,23 @@ async function reloadIfScriptIsMissing({ target }: Event): Promise<void> {
   location.reload();
 }
 
-async function registerServiceWorker(container: ServiceWorkerContainer): Promise<void> {
-  let previousController = container.controller;
+function reloadOnNewRelease(container: ServiceWorkerContainer): void {
+  let hasUserInteracted = false;
+  for (const eventName of ['pointerdown', 'keydown', 'input']) {
+    window.addEventListener(eventName, () => (hasUserInteracted = true), { capture: true, once: true });
+  }
+
+  let hasController = container.controller !== null;
   container.addEventListener('controllerchange', () => {
     // The first controller serves the release that is already running.
-    if (previousController) reloadWhenIdle();
-    previousController = container.controller;
+    if (!hasController) hasController = true;
+    else if (hasUserInteracted) reloadOnNextNavigation(location.pathname);
+    else location.reload();
   });
+}
 
+async function registerServiceWorker(container: ServiceWorkerContainer): Promise<void> {
+  reloadOnNewRelease(container);
   await container.register('/service-worker.js');
   const registration = await container.ready;
   // `update` rejects while offline; the next trigger retries it.

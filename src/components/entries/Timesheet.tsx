@@ -5,6 +5,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { MessageButton } from '@/components/messages/MessageButton';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -43,16 +44,16 @@ export function Timesheet({ assignment, assignments }: Props): ReactElement {
   const picker = (
     <AssignmentPicker assignments={assignments} selectedId={assignment.id} onSelect={selectAssignment} />
   );
-  const earningsLink = { label: 'Earnings', icon: Wallet, href: '/earnings' };
   return (
     <Screen
       title="Work"
       subtitle={`${assignment.job_title} · ${assignment.company_name}`}
       width={isWide ? 'wide' : 'readable'}
       actions={
-        !isWide && (
-          <>
-            <IconButton {...earningsLink} />
+        <>
+          <MessageButton iconOnly userId={assignment.approver_id} name={assignment.approver_name} />
+          <IconButton label="Earnings" icon={Wallet} href="/earnings" />
+          {!isWide && (
             <Button
               variant="secondary"
               small
@@ -60,8 +61,8 @@ export function Timesheet({ assignment, assignments }: Props): ReactElement {
               icon={ClipboardList}
               onPress={() => setIsPickerOpen(true)}
             />
-          </>
-        )
+          )}
+        </>
       }
       footer={hasWeekActions(week) && <WeekButtons week={week} />}
     >
