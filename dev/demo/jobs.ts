@@ -83,7 +83,7 @@ const POSTINGS: Posting[] = [
     pool: 'yard',
     city: 'Matosinhos',
     startsIn: 28,
-    openings: 3,
+    openings: 12,
     skills: { Welding: 4, 'Pipe fitting': 3, Grinding: 2 },
   },
   {

@@ -111,16 +111,31 @@ function locationFit(job: Requirements, person: Candidate): Fit['location'] {
   return job.remote && person.remote_ok ? 'remote' : 'elsewhere';
 }
 
-export function assessFit(job: Requirements, person: Candidate, today: string): Fit {
-  const levels = new Map(person.skills.map(({ name, level }) => [matchKey(name), level]));
-  const valid = person.certifications.filter((certification) => !isExpired(certification, today));
-  const certifiedIn = new Set(valid.map(({ name }) => matchKey(name)));
+/** A candidate's skill levels and valid certifications, by match key. */
+interface SkillIndex {
+  levels: Map<string, number>;
+  certifiedKeys: Set<string>;
+}
 
+export function indexSkills({ skills, certifications }: Candidate, today: string): SkillIndex {
+  const validCertifications = certifications.filter((certification) => !isExpired(certification, today));
+  return {
+    levels: new Map(skills.map(({ name, level }) => [matchKey(name), level])),
+    certifiedKeys: new Set(validCertifications.map(({ name }) => matchKey(name))),
+  };
+}
+
+/** `assessFit` with the result of `indexSkills`, which a caller reuses across many jobs. */
+export function assessIndexedFit(
+  job: Requirements,
+  person: Candidate,
+  { levels, certifiedKeys }: SkillIndex,
+): Fit {
   const matched: SkillFit[] = [];
   const missing: SkillFit[] = [];
   for (const { name, min_level } of job.skills) {
     const key = matchKey(name);
-    const skill = { name, min_level, level: levels.get(key) ?? null, certified: certifiedIn.has(key) };
+    const skill = { name, min_level, level: levels.get(key) ?? null, certified: certifiedKeys.has(key) };
     (skill.certified || (skill.level ?? 0) >= min_level ? matched : missing).push(skill);
   }
 
@@ -128,4 +143,8 @@ export function assessFit(job: Requirements, person: Candidate, today: string): 
   const location = locationFit(job, person);
   const score = fitScore(factsOf({ matched, missing, availability, location }));
   return { score, matched, missing, availability, location };
+}
+
+export function assessFit(job: Requirements, person: Candidate, today: string): Fit {
+  return assessIndexedFit(job, person, indexSkills(person, today));
 }

@@ -7,7 +7,7 @@ import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { companies } from '../companies/schema';
 import { listedJobColumns } from '../jobs/queries';
 import { jobs } from '../jobs/schema';
-import { findSeeker } from '../jobs/seeker';
+import { findJobCandidate } from '../jobs/candidate';
 import { pipelineEntries } from '../pipeline/schema';
 import type { Context, Handler, Result } from '../platform/area';
 import { keyset, toPage } from '../platform/db/keyset';
@@ -27,7 +27,7 @@ export async function findApplications(
   where: SQL | undefined,
   limit: number,
 ): Promise<Application[]> {
-  const seeker = await findSeeker(db, caller);
+  const candidate = await findJobCandidate(db, caller);
   const rows = await db
     .select({
       ...getTableColumns(pipelineEntries),
@@ -45,7 +45,7 @@ export async function findApplications(
     .limit(limit);
   return rows.map((row) => {
     const status = AS_TALENT_SEE_IT[row.stage];
-    const fit_score = row.score_at_hire ?? assessFit(row.job, seeker, dateIn(row.time_zone, now)).score;
+    const fit_score = row.score_at_hire ?? assessFit(row.job, candidate, dateIn(row.time_zone, now)).score;
     return { ...row, status, stage: STAGE_SHOWN[status], fit_score };
   });
 }

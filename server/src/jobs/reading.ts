@@ -23,7 +23,7 @@ import {
 } from './queries';
 import { listJobsByFit } from './ranking';
 import { jobs } from './schema';
-import { findSeeker } from './seeker';
+import { findJobCandidate } from './candidate';
 
 const newestFirst = keyset('desc', jobs.created_at, jobs.id);
 const hasApplicants = sql`exists (select from pipeline_entries where job_id = ${jobs.id} and stage = 'interested')`;
@@ -92,7 +92,7 @@ export async function findJobForTalent(
       and(eq(jobs.id, id), or(known_to_talent, and(eq(jobs.status, 'open'), publishedTo(poolsOf(caller))))),
     );
   const job = found(row, 'job');
-  const fit = assessFit(job, await findSeeker(db, caller), dateIn(job.time_zone, now));
+  const fit = assessFit(job, await findJobCandidate(db, caller), dateIn(job.time_zone, now));
   return { ...job, fit, application: job.entry && applicationStatus(job.entry) };
 }
 

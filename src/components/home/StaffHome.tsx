@@ -35,7 +35,7 @@ export function StaffHome(): ReactElement {
         main={
           <JobsSection
             title="Open jobs"
-            limit={5}
+            limit={isPhone ? 3 : 6}
             empty={
               <EmptyState
                 icon={Briefcase}

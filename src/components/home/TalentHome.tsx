@@ -1,3 +1,4 @@
+import { poolRoutes } from '@shoal/core/contract/pools';
 import type { ReactElement } from 'react';
 import { OpenOffers } from '@/components/applications/OpenOffers';
 import { ThisWeek } from '@/components/entries/ThisWeek';
@@ -8,26 +9,33 @@ import { OneSkillAway } from '@/components/jobs/OneSkillAway';
 import { UnreadMessages } from '@/components/messages/UnreadMessages';
 import { LatestNews } from '@/components/news/LatestNews';
 import { AvailabilityOffer } from '@/components/profiles/AvailabilityOffer';
+import { useLayout } from '@/hooks/layout';
+import { useRead } from '@/hooks/reads';
 import { HomeColumns } from './HomeColumns';
 
 export function TalentHome(): ReactElement {
+  const { isWide } = useLayout();
+  const ownPools = useRead(poolRoutes.list, { own: true }).data?.items;
+  // Without a membership these sections are empty, and would compete with the prompt to join a pool.
+  const hasPoolSections = ownPools?.some(({ status }) => status === 'member') ?? true;
   return (
     <>
       <OpenOffers />
-      <AvailabilityOffer />
       <HomeColumns
         main={
           <>
             <ThisWeek />
+            <AvailabilityOffer />
             <JobsSection title="Jobs for you" limit={3} empty={<NoJobs />} />
-            <OneSkillAway />
+            {!isWide && <UnreadMessages />}
+            {hasPoolSections && <OneSkillAway />}
           </>
         }
         side={
           <>
-            <UnreadMessages />
-            <UpcomingEvents />
-            <LatestNews />
+            {isWide && <UnreadMessages />}
+            {hasPoolSections && <UpcomingEvents />}
+            {hasPoolSections && <LatestNews />}
           </>
         }
       />

@@ -1,22 +1,43 @@
+import type { Reply } from '@shoal/core/contract/route';
 import { searchRoutes } from '@shoal/core/contract/search';
-import type { Sent } from '@shoal/core/contract/route';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
+import type { JobValues } from '@/hooks/jobs';
 import { useRead } from '@/hooks/reads';
 import { formatCount, plural } from '@/lib/format';
 
+function formatQualifiedCount(
+  { qualified, members }: Reply<typeof searchRoutes.count>,
+  skillCount: number,
+): string {
+  if (members === 0) return 'There are no members to match yet.';
+  if (skillCount === 0) return `${plural(members, 'member')}. Add skills to see who has them.`;
+  return `${formatCount(qualified)} of ${plural(members, 'member')} ${qualified === 1 ? 'meets' : 'meet'} every skill.`;
+}
+
 /** The number of members of `pool_ids` (of all pools, if it is empty) who meet every one of `skills`. */
-export function QualifiedCount(requirements: Sent<typeof searchRoutes.count>): ReactElement | null {
-  const { data } = useRead(searchRoutes.count, requirements, { keepPrevious: true });
-  if (!data) return null;
-  const { qualified, members } = data;
-  const message = `${formatCount(qualified)} of ${plural(members, 'member')} ${qualified === 1 ? 'meets' : 'meet'} every skill.`;
+export function QualifiedCount({ skills, pool_ids }: Pick<JobValues, 'skills' | 'pool_ids'>): ReactElement {
+  const { data, isError, refetch } = useRead(
+    searchRoutes.count,
+    { skills, pool_ids },
+    { keepPrevious: true },
+  );
+  if (isError) {
+    return (
+      <Banner
+        tone="warn"
+        message="The members could not be counted."
+        action={{ label: 'Count again', onPress: () => refetch() }}
+      />
+    );
+  }
+  if (!data) return <Banner icon={UserCheck} tone="neutral" message="Counting members…" />;
   return (
     <Banner
       icon={UserCheck}
-      tone={qualified > 0 ? 'good' : 'warn'}
-      message={members > 0 ? message : 'There are no members to match yet.'}
+      tone={data.qualified > 0 ? 'good' : 'warn'}
+      message={formatQualifiedCount(data, skills.length)}
     />
   );
 }

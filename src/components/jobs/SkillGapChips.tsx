@@ -34,6 +34,7 @@ export function SkillGapChips({
     <>
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="items-center gap-2"
       >
