@@ -1,8 +1,9 @@
 import type { Funnel } from '@shoal/core/contract/jobs';
-import { type PipelineEntry, pipelineRoutes } from '@shoal/core/contract/pipeline';
+import { type Candidacy, type PipelineEntry, pipelineRoutes } from '@shoal/core/contract/pipeline';
 import type { Sent } from '@shoal/core/contract/route';
 import { isNotifiedOfMove, type Stage } from '@shoal/core/rules/stages';
 import type { QueryClient } from '@tanstack/react-query';
+import { STAGE_LOOKS } from '@/components/pipeline/stages';
 import { plural } from '@/lib/format';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
@@ -37,7 +38,11 @@ function applyMoveToCache(
   patchPages(cache, pipelineRoutes.list, { ...boardQuery, stage }, (cards, pageIndex) =>
     pageIndex === 0 ? [...movedCards.values(), ...cards] : cards,
   );
-  for (const { from_stage } of entries) {
+  for (const { id, from_stage } of entries) {
+    cache.setQueryData<Candidacy>(
+      keys.read(pipelineRoutes.get, { id }),
+      (card) => card && { ...card, stage },
+    );
     cache.setQueryData<Funnel>(
       keys.read(pipelineRoutes.counts, boardQuery),
       (counts) => counts && { ...counts, [from_stage]: counts[from_stage] - 1, [stage]: counts[stage] + 1 },
@@ -45,15 +50,15 @@ function applyMoveToCache(
   }
 }
 
-/** Notices cannot be recalled, so a move of several cards that sends any needs confirmation. */
-async function confirmBulkMove(cards: PipelineEntry[], stage: Stage): Promise<boolean> {
+/** Notices cannot be recalled, so a move that sends any needs confirmation. */
+async function confirmMove(cards: PipelineEntry[], stage: Stage): Promise<boolean> {
   const recipients = cards.filter((card) => card.has_account && isNotifiedOfMove(card, stage));
-  if (cards.length === 1 || recipients.length === 0) return true;
+  if (recipients.length === 0) return true;
   const isOffer = stage === 'offered';
   return confirm({
     title: `${isOffer ? 'Make an offer to' : 'Reject'} ${formatNameOrCount(cards)}?`,
     message: `${formatNameOrCount(recipients)} will be told at once.`,
-    confirmLabel: isOffer ? 'Make offers' : 'Reject',
+    confirmLabel: isOffer ? 'Make offer' : 'Reject',
     destructive: !isOffer,
   });
 }
@@ -68,10 +73,11 @@ export function useMoveCards(
   });
   return async (cards, stage) => {
     const cardsToMove = cards.filter((card) => card.stage !== stage);
-    if (cardsToMove.length === 0 || !(await confirmBulkMove(cardsToMove, stage))) return;
+    if (cardsToMove.length === 0 || !(await confirmMove(cardsToMove, stage))) return;
     onMove(cards);
     const entries = cardsToMove.map((card) => ({ id: card.id, from_stage: card.stage }));
     await sendMove({ id: boardQuery.id, stage, entries });
+    toast(`${formatNameOrCount(cardsToMove)} moved to ${STAGE_LOOKS[stage].label}.`);
   };
 }
 

@@ -1,17 +1,15 @@
 import { jobRoutes } from '@shoal/core/contract/jobs';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Board } from '@/components/pipeline/Board';
 import { isUnavailable } from '@/components/ui/ErrorState';
 import { Loadable } from '@/components/ui/Loadable';
 import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/hooks/reads';
-import { useUser } from '@/stores/session';
 
 export default function BoardScreen(): ReactElement {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const job = useRead(jobRoutes.get, { id: jobId });
-  if (useUser().role === 'talent') return <Redirect href={`/jobs/${jobId}`} />;
   if (job.data && !isUnavailable(job.error)) return <Board key={jobId} job={job.data} />;
   return (
     <Screen title="Pipeline" back="/jobs" width="full">

@@ -5,6 +5,7 @@ import { UpcomingEvents } from '@/components/events/UpcomingEvents';
 import { JobsSection } from '@/components/jobs/JobsSection';
 import { UnreadMessages } from '@/components/messages/UnreadMessages';
 import { ExpiringCertifications } from '@/components/profiles/ExpiringCertifications';
+import { RedeploymentSection } from '@/components/redeployment/RedeploymentFigures';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loadable } from '@/components/ui/Loadable';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -49,6 +50,7 @@ export function StaffHome(): ReactElement {
           <>
             <UnreadMessages />
             <ScarceSkills />
+            <RedeploymentSection />
             <UpcomingEvents />
           </>
         }

@@ -4,7 +4,6 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { APPLICATION_STATUS_PILLS } from '@/components/applications/statuses';
 import { FitBreakdown } from '@/components/jobs/FitBreakdown';
-import { MessageButton } from '@/components/messages/MessageButton';
 import { TalentProfile } from '@/components/profiles/TalentProfile';
 import { Button } from '@/components/ui/Button';
 import { Loadable } from '@/components/ui/Loadable';
@@ -94,10 +93,7 @@ export function CandidateSheet({ id, onClose, children }: Props): ReactElement {
               <Text tone="muted">This person has deleted their account.</Text>
             )}
             {tab === 'profile' && card.fit && (
-              <TalentProfile
-                id={card.talent_id}
-                actions={card.has_account && <MessageButton small userId={card.talent_id} />}
-              >
+              <TalentProfile id={card.talent_id}>
                 <FitBreakdown fit={card.fit} />
               </TalentProfile>
             )}

@@ -28,7 +28,6 @@ function StageTab({ stage, selected, onPress }: TabProps): ReactElement {
     <View ref={createRegionRef(stage)} collapsable={false} className="w-1/3 p-[3px] md:w-1/6">
       <Tap
         role="tab"
-        aria-label={`${label} ${cardCount}`}
         aria-selected={selected}
         onPress={onPress}
         className={cn(

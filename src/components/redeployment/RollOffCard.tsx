@@ -12,7 +12,7 @@ import { RollOffTimeline } from './RollOffTimeline';
 
 export function RollOffCard({ person, onExtend }: { person: RollOff; onExtend: () => void }): ReactElement {
   return (
-    <Card aria-label={person.talent_name} className="gap-0 p-0 lg:flex-row">
+    <Card className="gap-0 p-0 lg:flex-row">
       <View className="justify-between gap-2 p-4 pt-2 lg:flex-1">
         <Row
           className="-ml-2"
@@ -20,7 +20,16 @@ export function RollOffCard({ person, onExtend }: { person: RollOff; onExtend: (
           title={person.talent_name}
           subtitle={person.job_title}
           href={`/assignments/${person.assignment_id}`}
-          actions={<Button small variant="secondary" label="Extend" icon={CalendarPlus} onPress={onExtend} />}
+          actions={
+            <Button
+              small
+              variant="secondary"
+              label="Extend"
+              aria-label={`Extend the assignment of ${person.talent_name}`}
+              icon={CalendarPlus}
+              onPress={onExtend}
+            />
+          }
         />
         <RollOffTimeline end_date={person.end_date} days_left={person.days_left} />
       </View>
