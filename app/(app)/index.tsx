@@ -4,6 +4,7 @@ import { StaffHome } from '@/components/home/StaffHome';
 import { TalentHome } from '@/components/home/TalentHome';
 import { NEW_JOB_ACTION } from '@/components/jobs/job-words';
 import { Button } from '@/components/ui/Button';
+import { LoadableGroup } from '@/components/ui/LoadableGroup';
 import { Screen } from '@/components/ui/Screen';
 import { formatDate } from '@/lib/format';
 import { today } from '@/lib/today';
@@ -23,7 +24,7 @@ export default function Home(): ReactElement {
       width="wide"
       wash
     >
-      {isTalent ? <TalentHome /> : <StaffHome />}
+      <LoadableGroup>{isTalent ? <TalentHome /> : <StaffHome />}</LoadableGroup>
     </Screen>
   );
 }

@@ -48,6 +48,19 @@ describe('talent', () => {
     await expectAccessible(page);
   });
 
+  test('one retry on Home refetches every section that failed', async () => {
+    const { worker } = await createJobFixture();
+    const page = await shoal.open(worker, '/applications', PHONE);
+    await page.route('**/v1/**', (route) => route.abort());
+    await getLink(page, 'Home').click();
+    await expect(page.getByText('This did not load.')).toHaveCount(4);
+
+    await page.unroute('**/v1/**');
+    await pressButton(page, 'Try again');
+    await expect(getLink(page, 'Hull welder')).toBeVisible();
+    await expect(page.getByText('This did not load.')).toHaveCount(0);
+  });
+
   test('a filter survives a reload', async () => {
     const { employer, pool, worker } = await createJobFixture();
     await shoal.openJob(employer, pool, { title: 'Weld inspector', remote: true });

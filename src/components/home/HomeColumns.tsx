@@ -6,7 +6,7 @@ export function HomeColumns({ main, side }: { main: ReactNode; side: ReactNode }
   return (
     <View className="gap-4 lg:flex-row lg:items-start lg:gap-6">
       <View className="gap-4 lg:flex-[3]">{main}</View>
-      <View className="gap-4 lg:flex-[2]">{side}</View>
+      {!!side && <View className="gap-4 lg:flex-[2]">{side}</View>}
     </View>
   );
 }

@@ -16,8 +16,9 @@ import { HomeColumns } from './HomeColumns';
 export function TalentHome(): ReactElement {
   const { isWide } = useLayout();
   const ownPools = useRead(poolRoutes.list, { own: true }).data?.items;
-  // Without a membership these sections are empty, and would compete with the prompt to join a pool.
+  // Without a membership the skill, event and news sections are empty, and would compete with the prompt to join a pool.
   const hasPoolSections = ownPools?.some(({ status }) => status === 'member') ?? true;
+  const hasSideColumn = isWide && hasPoolSections;
   return (
     <>
       <OpenOffers />
@@ -27,16 +28,18 @@ export function TalentHome(): ReactElement {
             <ThisWeek />
             <AvailabilityOffer />
             <JobsSection title="Jobs for you" limit={3} empty={<NoJobs />} />
-            {!isWide && <UnreadMessages />}
+            {!hasSideColumn && <UnreadMessages />}
             {hasPoolSections && <OneSkillAway />}
           </>
         }
         side={
-          <>
-            {isWide && <UnreadMessages />}
-            {hasPoolSections && <UpcomingEvents />}
-            {hasPoolSections && <LatestNews />}
-          </>
+          hasPoolSections && (
+            <>
+              {hasSideColumn && <UnreadMessages />}
+              <UpcomingEvents />
+              <LatestNews />
+            </>
+          )
         }
       />
     </>

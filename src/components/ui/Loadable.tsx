@@ -1,5 +1,6 @@
 import type { FetchStatus } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { Banner } from './Banner';
 import { ErrorState, isUnavailable } from './ErrorState';
 import { Skeleton } from './Skeleton';
@@ -19,6 +20,9 @@ export function failureOf(query: Read<unknown>): Error | null {
   return query.error ?? (query.fetchStatus === 'paused' ? offline : null);
 }
 
+/** True inside a `LoadableGroup`, which renders the error and the retry button once for all of its queries. */
+export const LoadableGroupContext = createContext(false);
+
 interface Props<T> {
   query: Read<T>;
   skeleton?: ReactElement;
@@ -26,14 +30,17 @@ interface Props<T> {
 }
 
 export function Loadable<T>({ query, skeleton = <Skeleton />, children }: Props<T>): ReactElement {
+  const isGrouped = use(LoadableGroupContext);
   const failure = failureOf(query);
   const retry = (): Promise<unknown> => query.refetch();
   if (query.data === undefined || isUnavailable(failure)) {
-    return failure ? <ErrorState error={failure} onRetry={retry} /> : skeleton;
+    if (!failure) return skeleton;
+    if (isGrouped) return <Banner tone="neutral" icon={CloudOff} message="This did not load." />;
+    return <ErrorState error={failure} onRetry={retry} />;
   }
   return (
     <>
-      {failure && (
+      {failure && !isGrouped && (
         <Banner
           tone="warn"
           message={`${failure.message} This is what was last loaded.`}
