@@ -1,6 +1,7 @@
 import { approvalRoutes, type QueuedEntry, type Selection } from '@shoal/core/contract/approvals';
 import { buildSelection } from '@shoal/core/rules/approvals';
 import type { QueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { formatEntryCount } from '@/lib/approval-weeks';
 import { toast } from '@/stores/toast';
 import { useFilters } from './filters';
@@ -22,6 +23,9 @@ export function useQueueFilter(): [filter: QueueFilter, setParams: (params: Queu
   const status = params.status === 'approved' ? 'approved' : 'submitted';
   return [{ status, own: params.own === 'true', assignment_id: params.assignment }, setParams];
 }
+
+/** An approved card is replaced by the next one, so the second press of a double press would approve that one too. */
+const DOUBLE_PRESS_INTERVAL_MS = 400;
 
 interface Decisions {
   approveEntries: (entries: QueuedEntry[]) => Promise<void>;
@@ -48,8 +52,11 @@ export function useDecisions(): Decisions {
   const sendUndo = useWrite(approvalRoutes.undo, {
     optimistic: (cache, selection) => removeFromQueue(cache, 'approved', selection),
   });
+  const lastApprovalTime = useRef(0);
   return {
     approveEntries: async (entries) => {
+      if (Date.now() - lastApprovalTime.current < DOUBLE_PRESS_INTERVAL_MS) return;
+      lastApprovalTime.current = Date.now();
       await sendDecision({ ...buildSelection(entries), decision: 'approve' });
       toast(`${formatEntryCount(entries.length)} approved`);
     },

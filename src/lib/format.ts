@@ -1,3 +1,4 @@
+import { decimalsOf } from '@shoal/core/rules/money';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { getLocales } from 'expo-localization';
@@ -89,10 +90,11 @@ export function formatHours(hours: string | number): string {
   return `${formatCount(Number(hours))} h`;
 }
 
+/** Uses the ISO 4217 decimals of `currency`, as stored amounts do. For some currencies Intl's default has fewer. */
 export function formatMoney(amount: string | number, currency: string): string {
-  // Amounts have two decimals in every currency, and rounding them to whole yen would hide some.
-  const digits = Number.isInteger(Number(amount)) ? undefined : 2;
-  return numbers({ style: 'currency', currency, minimumFractionDigits: digits }).format(Number(amount));
+  return numbers({ style: 'currency', currency, minimumFractionDigits: decimalsOf(currency) }).format(
+    Number(amount),
+  );
 }
 
 /** The count with its noun: "1 job", "1,200 people". */

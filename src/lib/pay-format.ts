@@ -18,10 +18,10 @@ function formatBand({ regular_hours, overtime_hours, hourly_rate }: PayBand, cur
     isNonZero(overtime_hours) && `${formatHours(overtime_hours)} overtime`,
   ].filter(Boolean);
   // A rounding line, or an adjustment for a changed multiplier, has pay but no hours.
-  return `${hours.join(', ') || 'Earlier hours'} at ${formatMoney(hourly_rate, currency)}`;
+  return `${hours.join(' and ') || 'Earlier hours'} at ${formatMoney(hourly_rate, currency)}`;
 }
 
-/** One text line per rate, such as "40 h, 2.5 h overtime at €21.00". */
+/** One text line per rate, such as "40 h and 2.5 h overtime at €21.00". */
 export function formatBands({ bands, currency }: PayLine): string {
   return bands.map((band) => formatBand(band, currency)).join('\n');
 }

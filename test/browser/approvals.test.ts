@@ -59,6 +59,20 @@ test('check 8: a rejection needs a reason, and then the talent sees it and can e
   await expect.poll(() => worker.all('/time-entries')).toMatchObject([{ hours: '8.00', status: 'draft' }]);
 });
 
+test('a double click approves only one week', async () => {
+  const { employer, submitTime } = await timesheet(shoal);
+  await submitTime(march(9), '8');
+  const secondEntry = await submitTime(march(16), '8');
+  const page = await shoal.open(employer, '/approvals');
+  await page.clock.setFixedTime(new Date());
+
+  await page.getByRole('button', { name: 'Approve week' }).first().dblclick({ delay: 100 });
+
+  await expect(page.getByText('1 entry approved')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Approve 8 h on 16 Mar' })).toBeVisible();
+  expect(await employer.all('/approvals')).toMatchObject([{ id: secondEntry.id }]);
+});
+
 test('an undone approval returns to the queue', async () => {
   const { employer, approveTime } = await timesheet(shoal);
   await approveTime(march(9), '8');

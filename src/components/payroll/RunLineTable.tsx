@@ -5,6 +5,10 @@ import { PayLineTable } from '@/components/reports/PayLineTable';
 import type { PagedRead } from '@/components/ui/PagedList';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/layout';
+
+/** The window width from which the table's columns fit beside the list of runs. */
+const MIN_WIDTH_BESIDE_LIST = 1200;
 
 const KIND_PILLS: Record<LineKind, ReactNode> = {
   work: null,
@@ -19,6 +23,7 @@ interface Props {
 }
 
 export function RunLineTable({ query, header, empty }: Props): ReactElement {
+  const { isWide, width } = useLayout();
   const hasAdjustment = query.data?.some(({ kind }) => kind === 'adjustment');
   return (
     <PayLineTable
@@ -27,6 +32,7 @@ export function RunLineTable({ query, header, empty }: Props): ReactElement {
       getKey={(line) => `${line.assignment_id}:${line.kind}`}
       renderPill={(line) => KIND_PILLS[line.kind]}
       empty={empty}
+      compact={isWide && width < MIN_WIDTH_BESIDE_LIST}
       header={
         <>
           {header}

@@ -16,6 +16,7 @@ interface Props<Line> {
   renderPill: (line: Line) => ReactNode;
   header: ReactNode;
   empty: ReactNode;
+  compact?: boolean;
 }
 
 const EMPTY_CELL = '–';

@@ -23,13 +23,15 @@ export function Figure({ icon, label, value, tone, href, className }: Props): Re
     <Card
       href={href}
       className={cn(
-        'min-w-[45%] max-w-full grow flex-row items-center gap-3 p-3 md:min-w-44 md:p-4',
+        'min-w-[45%] max-w-full grow flex-row items-center gap-3 p-3 md:min-w-40 md:py-4',
         className,
       )}
     >
       <IconTile icon={icon} tone={tone} />
       <View className="shrink">
-        <Text variant="figure">{value}</Text>
+        <Text variant="figure" className="text-xl md:text-2xl">
+          {value}
+        </Text>
         <Text variant="small">{label}</Text>
       </View>
     </Card>

@@ -14,19 +14,21 @@ type Props<T> = {
   hrefOf?: (row: T) => Href;
   /** A phone's card, where the one made from the columns will not do. */
   renderCard?: (row: T) => ReactElement;
+  /** Renders cards at any window width: for a table in a narrow pane. */
+  compact?: boolean;
   empty?: ReactNode;
 } & ({ rows: readonly T[] } | { query: PagedRead<T>; header?: ReactNode });
 
 /** Dense rows on a desktop and cards on a phone. Given a `query`, it scrolls and pages by itself. */
 export function Table<T>(props: Props<T>): ReactNode {
-  const { label, columns, keyOf, hrefOf, renderCard, empty } = props;
-  const { isPhone } = useLayout();
+  const { label, columns, keyOf, hrefOf, renderCard, compact, empty } = props;
+  const hasCards = useLayout().isPhone || compact;
   const rows = 'rows' in props ? props.rows : (props.query.data ?? []);
-  const frame = isPhone ? { className: 'gap-2' } : ({ role: 'table', 'aria-label': label } as const);
+  const frame = hasCards ? { className: 'gap-2' } : ({ role: 'table', 'aria-label': label } as const);
 
   function draw(row: T, index: number): ReactElement {
     const line = { columns, row, href: hrefOf?.(row) };
-    if (isPhone) return renderCard?.(row) ?? <TableCard {...line} />;
+    if (hasCards) return renderCard?.(row) ?? <TableCard {...line} />;
     return (
       <>
         {index === 0 && <TableHead columns={columns} />}
@@ -43,7 +45,7 @@ export function Table<T>(props: Props<T>): ReactNode {
         header={props.header}
         keyOf={keyOf}
         empty={empty}
-        flush={!isPhone}
+        flush={!hasCards}
         renderItem={(row, index) => <View {...frame}>{draw(row, index)}</View>}
       />
     );
