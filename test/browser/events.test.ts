@@ -42,6 +42,7 @@ test('check 9: publishing with a 10 km radius alerts a member 5 km away and not 
   await expect(staffPage.getByText('Reaches fewer than 5 members')).toBeVisible();
   await expectAccessible(staffPage);
   await pressButton(staffPage, 'Publish event');
+  await expect(staffPage.getByText('Yard crew · members within 10 km')).toBeVisible();
 
   await expect(nearPage.getByRole('main').getByText('New event: Open evening')).toBeVisible();
   await shoal.settle();
@@ -109,6 +110,7 @@ test("an edit updates an attendee's open screen", async () => {
   await getField(staffPage, 'Venue').fill('Dock 3');
   await pressButton(staffPage, 'Next');
   await pressButton(staffPage, 'Save changes');
+  await expect(staffPage.getByText('Dock 3', { exact: true })).toBeVisible();
   await expect(talentPage.getByText('Dock 3', { exact: true })).toBeVisible();
 });
 
@@ -131,6 +133,7 @@ test("a duplicate takes a new date and the device's coordinates, and leaves the 
   await expect(getField(page, 'Latitude')).toHaveValue('41.2');
   await pressButton(page, 'Next');
   await pressButton(page, 'Publish event');
+  await expect(page).toHaveURL(({ pathname }) => pathname.startsWith('/events/') && pathname !== path);
   await expect
     .poll(() => employer.all('/events'))
     .toMatchObject([event, { title: event.title, starts_on: day(12), lat: 41.2, lng: -8.7 }]);
