@@ -2,6 +2,7 @@ import { sessions } from '@shoal/server/accounts/schema';
 import type { RunningServer } from '@shoal/server/server';
 import { createApplications } from './applications';
 import { gatherCast } from './cast';
+import { seedCompanies } from './companies';
 import { seedEvents } from './events';
 import { seedEntries } from './entries';
 import { hireCrew, publishJobs } from './jobs';
@@ -14,6 +15,7 @@ import { backdateNotices } from './notices';
 /** Invented companies and people, dated from today. */
 export async function seedDemo(server: RunningServer): Promise<void> {
   const cast = await gatherCast(server);
+  await seedCompanies(cast);
 
   const crew = await hireCrew(cast);
   await seedEntries(cast, crew);

@@ -29,6 +29,7 @@ CREATE INDEX "companies_logo_url_index" ON "companies" USING btree ("logo_url") 
 CREATE INDEX "invitations_company_id_expires_at_id_index" ON "invitations" USING btree ("company_id","expires_at","id");--> statement-breakpoint
 CREATE INDEX "entry_history_actor_id_index" ON "entry_history" USING btree ("actor_id") WHERE detail is not null;--> statement-breakpoint
 CREATE INDEX "thread_members_unread_since_index" ON "thread_members" USING btree ("unread_since") WHERE unread_since is not null;--> statement-breakpoint
+CREATE INDEX "pool_members_pool_id_status_user_id_index" ON "pool_members" USING btree ("pool_id","status","user_id");--> statement-breakpoint
 CREATE INDEX "certifications_expires_on_id_index" ON "certifications" USING btree ("expires_on","id");--> statement-breakpoint
 ALTER TABLE "thread_members" DROP COLUMN "reminded";--> statement-breakpoint
 ALTER TABLE "pools" ADD CONSTRAINT "pools_invite_token_unique" UNIQUE("invite_token");

@@ -1,6 +1,8 @@
 import { fileIdOf } from '@shoal/core/contract/files';
 import { describe, expect, test } from 'vitest';
 import { day, photo, PROFILE, TERMS } from '../support/cast';
+import { openThread, sendMessage } from '../support/chat';
+import { EVENT } from '../support/events';
 import { approve, reject } from '../support/pay';
 import { startShoal } from '../support/server';
 
@@ -9,12 +11,8 @@ const REPORT_PERIOD = { from: day(-30), to: day(0) };
 
 const uploadPhoto = async (user) => (await user.upload('/files', await photo().toBuffer())).url;
 
-async function sendMessage(sender, recipient, body) {
-  const thread = await sender.post('/threads', { user_id: recipient.id });
-  const socket = await sender.connect();
-  const { message } = await socket.emitWithAck('message:send', { thread_id: thread.id, body });
-  return message;
-}
+const sendDirectMessage = async (sender, recipient, body) =>
+  sendMessage(sender, await openThread(sender, recipient), body);
 
 /** Scans every row of every table, including the job queue's schema, for the regular expression `pattern`. */
 async function findTablesMatching(pattern) {
@@ -54,17 +52,7 @@ async function createActiveTalent(display_name) {
   await talent.post(`/pools/${closedPool.id}/join`);
   await employer.post('/company/invitations', { email: talent.user.email });
 
-  const event = await employer.post('/events', {
-    title: 'Open day',
-    starts_at: `${day(3)}T09:00:00Z`,
-    ends_at: `${day(3)}T12:00:00Z`,
-    venue: 'Dock 2',
-    city: 'Porto',
-    lat: 41.15,
-    lng: -8.61,
-    radius_km: 10,
-    pool_id: pool.id,
-  });
+  const event = await employer.post('/events', { ...EVENT, pool_id: pool.id });
   await talent.put(`/events/${event.id}/rsvp`, { answer: 'going' });
   const post = await employer.post('/news', {
     title: 'New dock',
@@ -91,8 +79,8 @@ async function createActiveTalent(display_name) {
   await approve(employer, approvedEntry);
   await employer.post('/pay-runs', { through: day(-1) });
 
-  await sendMessage(employer, talent, `Hello ${signature}`);
-  const message = await sendMessage(talent, employer, signature);
+  await sendDirectMessage(employer, talent, `Hello ${signature}`);
+  const message = await sendDirectMessage(talent, employer, signature);
   await employer.post(`/messages/${message.id}/report`, { reason: signature });
   await employer.put(`/blocks/${talent.id}`);
   await shoal.runDailyJob();
@@ -144,14 +132,16 @@ describe('deleting a talent account', () => {
     expect(await employer.all(`/pay-runs/${payRun.id}/lines`)).toMatchObject(expectedLines);
   });
 
-  test('redacts a one-word name without changing the same word in lower case', async () => {
-    const { employer, pool } = await shoal.sourcing();
-    const talent = await shoal.member(pool, { display_name: 'Will' });
-    const { thread_id } = await sendMessage(employer, talent, 'Will, we will meet William.');
+  test.each([
+    ['Will', 'Will, we will meet William.', 'Deleted user, we will meet William.'],
+    ['Inês de Sá', 'Inês, come to Rua de Cima.', 'Deleted user, come to Rua de Cima.'],
+    ['J. (Jo) Li*', 'Hello j. (jo) li*', 'Hello Deleted user'],
+  ])('redacts the name %j in the received message %j', async (display_name, body, expectedBody) => {
+    const employer = await shoal.admin();
+    const talent = await shoal.member(await shoal.pool(employer), { display_name });
+    const { thread_id } = await sendDirectMessage(employer, talent, body);
     await talent.delete('/me');
-    expect(await employer.all(`/threads/${thread_id}/messages`)).toMatchObject([
-      { body: 'Deleted user, we will meet William.' },
-    ]);
+    expect(await employer.all(`/threads/${thread_id}/messages`)).toMatchObject([{ body: expectedBody }]);
   });
 
   test('keeps the receipts of approved expenses only', async () => {
@@ -180,11 +170,14 @@ describe('deleting a talent account', () => {
     const { employer, worker, assignment } = await shoal.working(terms);
     await worker.delete('/me');
     const [latestNotice] = await employer.all('/notices');
-    expect(await employer.get(`/assignments/${assignment.id}`)).toMatchObject({ status: 'ended' });
+    expect(await employer.get(`/assignments/${assignment.id}`)).toMatchObject({
+      status: 'ended',
+      is_frozen: true,
+    });
     expect(latestNotice.title).toBe('An assignment has ended early: Hull welder');
   });
 
-  test('ends an assignment that has an approved entry for today', async () => {
+  test("keeps today's approved entry within the assignment dates", async () => {
     const { employer, worker, assignment } = await shoal.working();
     await approve(employer, await shoal.logTime(employer, assignment, { work_date: day(0) }));
     await worker.delete('/me');
@@ -252,8 +245,8 @@ describe('deleting a staff account', () => {
     await worker.delete(`/time-entries/${deletedEntry.id}`);
     await reject(recruiter, 'Call Thaddeus Vanterpool', await shoal.logExpense(recruiter, assignment));
     await recruiter.post(`/assignments/${assignment.id}/rates`, { hourly_rate: '22', from_date: day(1) });
-    await sendMessage(recruiter, worker, 'Welcome');
-    await sendMessage(worker, recruiter, `Thanks, Thaddeus Vanterpool`);
+    await sendDirectMessage(recruiter, worker, 'Welcome');
+    await sendDirectMessage(worker, recruiter, `Thanks, Thaddeus Vanterpool`);
     await shoal.settle();
 
     await recruiter.delete(`/me?successor_id=${employer.id}`);

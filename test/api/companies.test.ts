@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { day, newAddress, photo } from '../support/cast';
+import { EVENT, listNoticeTitles } from '../support/events';
 import { startShoal } from '../support/server';
 
 const shoal = await startShoal();
@@ -131,10 +132,12 @@ describe('closing a company', () => {
 });
 
 describe('after a company closes', async () => {
-  const { employer, pool, worker, assignment } = await shoal.working({ end_date: day(-1) });
+  const { employer, pool, worker, job, assignment } = await shoal.working({ end_date: day(-1) });
   const approvedEntry = await shoal.logTime(employer, assignment, { hours: '7.5' });
   const submittedEntry = await shoal.logTime(employer, assignment, { hours: '2' });
   await employer.post('/approvals', { time_entry_ids: [approvedEntry.id], decision: 'approve' });
+  const event = await employer.post('/events', { ...EVENT, pool_id: pool.id });
+  await worker.put(`/events/${event.id}/rsvp`, { answer: 'going' });
   await employer.delete('/company');
   const entries = await worker.all('/time-entries', { assignment_id: assignment.id });
 
@@ -158,6 +161,16 @@ describe('after a company closes', async () => {
   test('talent who worked for it are notified', async () => {
     const [latestNotice] = await worker.all('/notices');
     expect(latestNotice.title).toBe('Douro Marine has left Shoal');
+  });
+
+  test('attendees of its upcoming events are notified', async () => {
+    expect(await listNoticeTitles(shoal, worker, 'events')).toContain(
+      'Cancelled: all events of Douro Marine',
+    );
+  });
+
+  test('a hired talent can still read the job', async () => {
+    expect(await worker.get(`/jobs/${job.id}`)).toMatchObject({ title: 'Hull welder' });
   });
 
   test('its assignments accept no entries', async () => {

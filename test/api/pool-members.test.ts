@@ -166,6 +166,13 @@ describe('the member list', async () => {
   });
 });
 
+test("a member's page cursor contains no join time", async () => {
+  const { pool, talent } = await createPoolWithTalent();
+  await shoal.member(pool);
+  const { items, next_cursor } = await talent.get(`/pools/${pool.id}/members`, { limit: 1 });
+  expect(JSON.parse(Buffer.from(next_cursor, 'base64url').toString())).toEqual([items[0].user_id]);
+});
+
 describe('a pool of more than 1,000 members', () => {
   test('pages without duplicates when join times are equal', async () => {
     const pool = await shoal.pool(employer);

@@ -25,6 +25,9 @@ export const assignment = z.object({
   time_zone: z.string(),
   week_starts_on: z.number(),
   status: z.enum(ASSIGNMENT_STATUSES),
+  is_frozen: z
+    .boolean()
+    .describe('Its talent was deleted or its company closed, so it accepts no entries or date changes'),
 });
 export type Assignment = z.output<typeof assignment>;
 

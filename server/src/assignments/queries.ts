@@ -44,7 +44,11 @@ export async function pageOfAssignments(
     .where(and(where, after(cursor)))
     .orderBy(...order)
     .limit(limit + 1);
-  const withStatus = rows.map((row) => ({ ...row, status: assignmentStatus(row, now) }));
+  const withStatus = rows.map((row) => ({
+    ...row,
+    status: assignmentStatus(row, now),
+    is_frozen: row.frozen_at !== null,
+  }));
   return toPage(withStatus, limit);
 }
 

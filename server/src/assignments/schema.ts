@@ -22,7 +22,7 @@ export const assignments = pgTable(
     overtime: jsonb().$type<Overtime>(),
     currency: text().notNull(),
     time_zone: text().notNull(),
-    /** Set when the talent deletes their account or the company closes. A frozen assignment is read-only. */
+    /** Set when the talent deletes their account or the company closes. Blocks entry writes and date changes. */
     frozen_at: instant(),
     created_at: instantOfInsert(),
   },

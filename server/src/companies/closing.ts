@@ -19,6 +19,19 @@ async function rejectSubmittedEntries(tx: Db, company: CompanyRow, now: Date): P
   }
 }
 
+async function notifyEventAttendees(tx: Db, company: CompanyRow, now: Date): Promise<void> {
+  const attendees = sql`
+    select distinct user_id from rsvps join events on events.id = event_id
+    where company_id = ${company.id} and answer <> 'no' and ends_at > ${now} and cancelled_at is null`;
+  await broadcast(tx, attendees, {
+    topic: 'events',
+    title: `Cancelled: all events of ${company.name}`,
+    body: 'The company has left Shoal, so the events that you answered are no longer in your calendar.',
+    link: '/events',
+    needs_action: true,
+  });
+}
+
 /** Retains the company name, published jobs and assignments, which talent need for their work history. */
 export async function closeCompanyRecords(tx: Db, company: CompanyRow, now: Date): Promise<void> {
   const { id } = company;
@@ -34,6 +47,7 @@ export async function closeCompanyRecords(tx: Db, company: CompanyRow, now: Date
     .set({ status: 'closed' })
     .where(and(eq(jobs.company_id, id), eq(jobs.status, 'open')));
   await tx.delete(newsPosts).where(eq(newsPosts.company_id, id));
+  await notifyEventAttendees(tx, company, now);
   await tx.delete(pools).where(eq(pools.company_id, id));
   await broadcast(
     tx,

@@ -25,7 +25,7 @@ function changeTerms(
   change: Change,
 ): Promise<Assignment> {
   return db.transaction(async (tx) => {
-    const before = await lockAssignment(tx, caller, id);
+    const before = await lockAssignment(tx, caller, id, { allowFrozen: true });
     const columns = change.apply(before);
     await tx.update(assignments).set(columns).where(eq(assignments.id, id));
     const after = await findAssignment(tx, caller, id, now);

@@ -1,6 +1,6 @@
 import type { poolRoutes } from '@shoal/core/contract/pools';
 import { notFound } from '@shoal/core/errors';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { nameMatches } from '../accounts/queries';
 import { users } from '../accounts/schema';
 import type { Handler } from '../platform/area';
@@ -12,6 +12,19 @@ import { poolMembers, pools } from './schema';
 // Both orders match the (pool_id, status, joined_at, user_id) index.
 const newestFirst = keyset('desc', poolMembers.joined_at, poolMembers.user_id);
 const byStatus = keyset('asc', poolMembers.status, poolMembers.joined_at, poolMembers.user_id);
+// A cursor exposes its sort key, and peers may not read `joined_at`.
+const byUserId = keyset('asc', poolMembers.user_id);
+
+/**
+ * The planner assumes that words are independent, so for two common words that rarely occur together it scans the
+ * whole pool. `array(...)` forces a multi-word `name` through the name index.
+ */
+function buildNameFilter(name: string): SQL {
+  const isMultiWord = /[\s-]/.test(name);
+  return isMultiWord
+    ? sql`${users.id} = any(array(select id from users where ${nameMatches(name)}))`
+    : nameMatches(name);
+}
 
 export const listMembers: Handler<typeof poolRoutes.members> = async (
   { db, caller },
@@ -22,7 +35,8 @@ export const listMembers: Handler<typeof poolRoutes.members> = async (
 
   const isPeer = caller.role === 'talent';
   const status = isPeer ? 'member' : statusFilter;
-  const { position, after, order } = status ? newestFirst : byStatus;
+  const staffOrder = status ? newestFirst : byStatus;
+  const { position, after, order } = isPeer ? byUserId : staffOrder;
   const rows = await db
     .select({
       pool_id: poolMembers.pool_id,
@@ -42,7 +56,7 @@ export const listMembers: Handler<typeof poolRoutes.members> = async (
       and(
         eq(poolMembers.pool_id, id),
         status && eq(poolMembers.status, status),
-        name ? nameMatches(name) : undefined,
+        name ? buildNameFilter(name) : undefined,
         after(cursor),
       ),
     )

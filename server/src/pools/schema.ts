@@ -36,6 +36,7 @@ export const poolMembers = pgTable(
   (table) => [
     primaryKey({ columns: [table.user_id, table.pool_id] }),
     index().on(table.pool_id, table.status, table.joined_at, table.user_id),
+    index().on(table.pool_id, table.status, table.user_id),
   ],
 );
 

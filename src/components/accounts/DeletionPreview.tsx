@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Text } from '@/components/ui/Text';
+import { useQueueState } from '@/hooks/queue';
 import { plural } from '@/lib/format';
 
 export function DeletionPreview({
@@ -13,11 +14,13 @@ export function DeletionPreview({
   waiting_entries,
   unsubmitted_entries,
 }: Reply<typeof accountRoutes.previewDeletion>): ReactElement {
+  const unsyncedCount = useQueueState().records?.length ?? 0;
   const warnings = [
     waiting_entries > 0 &&
       `${plural(waiting_entries, 'entry', 'entries')} waiting for approval, for which you may not be paid`,
     unsubmitted_entries > 0 &&
       plural(unsubmitted_entries, 'draft or rejected entry', 'draft or rejected entries'),
+    unsyncedCount > 0 && `${plural(unsyncedCount, 'entry', 'entries')} on this device, not yet synced`,
     running_assignments > 0 && `${plural(running_assignments, 'running assignment')}, whose approver is told`,
   ].filter((warning) => warning !== false);
   return (

@@ -8,11 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { Loadable } from '@/components/ui/Loadable';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useSignOut } from '@/hooks/accounts';
+import { useDeleteAccount } from '@/hooks/account-deletion';
 import { useCheckedForm } from '@/hooks/form';
 import { deleteStoredQueue } from '@/hooks/queue';
 import { useRead } from '@/hooks/reads';
-import { useWrite } from '@/hooks/writes';
 import { useUser } from '@/stores/session';
 import { toast } from '@/stores/toast';
 import { DeletionPreview } from './DeletionPreview';
@@ -21,18 +20,16 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElemen
   const { id, role } = useUser();
   const preview = useRead(accountRoutes.previewDeletion, {}, { enabled: role === 'talent' });
   const duties = useRead(companyRoutes.duties, { id }, { enabled: isStaff(role) });
-  const deleteMe = useWrite(accountRoutes.deleteMe, { refresh: [companyRoutes.duties] });
-  const signOut = useSignOut();
+  const deleteAccount = useDeleteAccount();
   const { control, submit } = useCheckedForm(accountRoutes.deleteMe.input, { successor_id: null });
   // Cached counts may be stale, so deletion is enabled only after a refetch.
   const hasFreshData =
     !role || [preview, duties].some((query) => query.isSuccess && query.isFetchedAfterMount);
   const isBlocked = !!duties.data && !!getClosureError(duties.data);
 
-  const deleteAccount = submit(async (succession) => {
-    await deleteMe(succession);
+  const submitDeletion = submit(async (succession) => {
+    await deleteAccount(succession);
     toast('Your account is deleted.');
-    signOut();
     await deleteStoredQueue(id);
   });
 
@@ -46,7 +43,7 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElemen
           label="Delete for good"
           variant="danger"
           disabled={!hasFreshData || isBlocked}
-          onPress={deleteAccount}
+          onPress={submitDeletion}
         />
       }
     >

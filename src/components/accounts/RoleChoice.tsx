@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HardHat from 'lucide-react-native/icons/hard-hat';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AuthFrame } from '@/components/shell/AuthFrame';
 import { AccentProvider } from '@/components/ui/AccentProvider';
@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useSignOut } from '@/hooks/accounts';
 import type { Side } from '@/lib/theme';
 import { useUser } from '@/stores/session';
+import { DeletionSheet } from './DeletionSheet';
 import { RecruiterInvitations } from './RecruiterInvitations';
 
 interface RoleCardProps {
@@ -47,6 +48,7 @@ function RoleCard({ side, href, icon, title, message }: RoleCardProps): ReactEle
 export function RoleChoice(): ReactElement {
   const { email } = useUser();
   const signOut = useSignOut();
+  const [isDeleting, setIsDeleting] = useState(false);
   return (
     <AuthFrame
       title="What brings you here?"
@@ -69,8 +71,12 @@ export function RoleChoice(): ReactElement {
       />
       <View className="mt-2">
         <Text variant="small" className="text-center">{`Signed in as ${email}`}</Text>
-        <Button variant="ghost" small label="Sign out" onPress={signOut} />
+        <View className="flex-row flex-wrap justify-center gap-2">
+          <Button variant="ghost" small label="Sign out" onPress={signOut} />
+          <Button variant="ghost" small label="Delete my account" onPress={() => setIsDeleting(true)} />
+        </View>
       </View>
+      {isDeleting && <DeletionSheet onClose={() => setIsDeleting(false)} />}
     </AuthFrame>
   );
 }

@@ -15,14 +15,14 @@ import { useRead } from '@/hooks/reads';
 import { AssignmentSummary } from './AssignmentSummary';
 
 function RelatedLinks({ assignment }: { assignment: Assignment }): ReactElement {
-  const { talent_id, talent_name, job_id } = assignment;
+  const { talent_id, talent_name, job_id, is_frozen } = assignment;
   return (
     <>
-      <MessageButton iconOnly userId={talent_id} name={talent_name} />
+      {!is_frozen && <MessageButton iconOnly userId={talent_id} name={talent_name} />}
       <Menu
         label="More about this assignment"
         items={[
-          { label: 'Open profile', icon: User, href: `/talent/${talent_id}` },
+          !is_frozen && { label: 'Open profile', icon: User, href: `/talent/${talent_id}` },
           { label: 'Open job', icon: Briefcase, href: `/jobs/${job_id}` },
           { label: 'Open pipeline', icon: SquareKanban, href: `/board/${job_id}?stage=hired` },
         ]}

@@ -44,26 +44,32 @@ export function AssignmentSummary({ assignment }: { assignment: Assignment }): R
           {time_zone.replaceAll('_', ' ')}
         </Fact>
       </View>
-      <View className="flex-row flex-wrap gap-2 pt-1">
-        <Button small label="Extend" icon={CalendarPlus} onPress={() => setSheet('extend')} />
-        {status === 'active' && (
+      {assignment.is_frozen ? (
+        <Text variant="small">
+          This person deleted their account, so the dates and entries can no longer change.
+        </Text>
+      ) : (
+        <View className="flex-row flex-wrap gap-2 pt-1">
+          <Button small label="Extend" icon={CalendarPlus} onPress={() => setSheet('extend')} />
+          {status === 'active' && (
+            <Button
+              small
+              variant="secondary"
+              label="End early"
+              icon={CalendarX}
+              onPress={() => setSheet('end')}
+            />
+          )}
           <Button
             small
             variant="secondary"
-            label="End early"
-            icon={CalendarX}
-            onPress={() => setSheet('end')}
+            label="Edit"
+            aria-label="Edit dates or approver"
+            icon={Pencil}
+            onPress={() => setSheet('edit')}
           />
-        )}
-        <Button
-          small
-          variant="secondary"
-          label="Edit"
-          aria-label="Edit dates or approver"
-          icon={Pencil}
-          onPress={() => setSheet('edit')}
-        />
-      </View>
+        </View>
+      )}
       {sheet === 'edit' && <EditAssignmentSheet assignment={assignment} onClose={closeSheet} />}
       {sheet && sheet !== 'edit' && (
         <EndDateSheet assignments={[assignment]} change={sheet} onClose={closeSheet} />

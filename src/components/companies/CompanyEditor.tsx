@@ -44,7 +44,7 @@ export function CompanyEditor({ company, onClose }: { company: Company; onClose:
         label="First day of the week"
         icon={Calendar}
         options={WEEKDAYS}
-        hint="Timesheets and weekly overtime follow it."
+        hint="Timesheets and weekly overtime follow it, in past weeks too."
       />
     </Sheet>
   );

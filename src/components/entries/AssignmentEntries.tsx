@@ -66,7 +66,10 @@ export function AssignmentEntries({ assignment }: { assignment: Assignment }): R
   };
 
   return (
-    <Section title="Entries" action={assignment.status === 'scheduled' ? undefined : addAction}>
+    <Section
+      title="Entries"
+      action={assignment.status === 'scheduled' || assignment.is_frozen ? undefined : addAction}
+    >
       <Segments
         label="Kind of entry"
         options={TABS}

@@ -2,9 +2,10 @@ import { type Pool, poolRoutes } from '@shoal/core/contract/pools';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Printer from 'lucide-react-native/icons/printer';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, Share, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -54,7 +55,11 @@ export function InviteLink({ pool, url }: { pool: Pool; url: string }): ReactEle
         </Text>
       </View>
       <View className="gap-2">
-        <Button label="Copy link" icon={Copy} onPress={copyLink} />
+        {Platform.OS === 'web' ? (
+          <Button label="Copy link" icon={Copy} onPress={copyLink} />
+        ) : (
+          <Button label="Share link" icon={Share2} onPress={() => Share.share({ message: url })} />
+        )}
         <Button
           label="Print or save a poster"
           icon={Printer}

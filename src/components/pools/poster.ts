@@ -31,7 +31,7 @@ export function renderPosterHtml(pool: PublicPool, url: string): string {
         <h1 class="${pool.name.length > LONG_NAME_LENGTH ? 'long' : ''}">Join ${name}</h1>
         <p>Hear first about our jobs and events in ${escape(pool.city)}.</p>
         ${renderQrCodeSvg(url)}
-        <footer>Scan the code with your phone's camera, or find us on Shoal at<strong>${escape(url)}</strong></footer>
+        <footer>Scan the code with your phone's camera, or go to<strong>${escape(url)}</strong></footer>
       </body>
     </html>`;
 }

@@ -17,6 +17,12 @@ function buildPhrasePattern(phrase: string): string {
   return `${flags}(?<!\\w)${escapedPhrase}(?!\\w)`;
 }
 
+async function redactColumn(tx: Db, column: PgColumn, rowFilter: SQL, pattern: string): Promise<void> {
+  await tx.execute(sql`
+    update ${column.table} set ${sql.identifier(column.name)} = regexp_replace(${column}, ${pattern}, ${DELETED_NAME}, 'g')
+    where ${rowFilter} and ${column} ~ ${pattern}`);
+}
+
 /** The assignments on which `userId` worked, entered an entry, or gave a reason for a decision. */
 async function findRelatedAssignmentIds(tx: Db, userId: string): Promise<string[]> {
   const isOwnReason = sql`actor_id = ${userId} and detail is not null`;
@@ -41,6 +47,7 @@ export async function redactMentions(
     time_entry_id = any(array(select id from time_entries where ${isRelatedEntry}))
     or expense_id = any(array(select id from expenses where ${isRelatedEntry})))`;
   const talentIds = sql`select talent_id from assignments where ${isAnyOf(sql`id`, assignmentIds)}`;
+  const isOwnThread = sql`thread_id in (select thread_id from thread_members where user_id = ${id})`;
   const textColumns: [column: PgColumn, rowFilter: SQL][] = [
     [timeEntries.note, isRelatedEntry],
     [timeEntries.reject_reason, isRelatedEntry],
@@ -48,17 +55,13 @@ export async function redactMentions(
     [expenses.reject_reason, isRelatedEntry],
     [entryHistory.detail, isRelatedHistory],
     [notices.body, sql`topic = 'entries' and user_id in (${talentIds})`],
-    [messages.body, sql`thread_id in (select thread_id from thread_members where user_id = ${id})`],
+    [messages.body, isOwnThread],
     [pipelineNotes.body, sql`author_id = ${id}`],
   ];
 
   // `email` is first, because it may contain `display_name`.
   for (const pattern of [email ?? '', display_name].filter(Boolean).map(buildPhrasePattern)) {
-    for (const [column, rowFilter] of textColumns) {
-      await tx.execute(sql`
-        update ${column.table} set ${sql.identifier(column.name)} = regexp_replace(${column}, ${pattern}, ${DELETED_NAME}, 'g')
-        where ${rowFilter} and ${column} ~ ${pattern}`);
-    }
+    for (const [column, rowFilter] of textColumns) await redactColumn(tx, column, rowFilter, pattern);
     // `changes` stores previous values of the note.
     const hasMention = sql`exists (select from jsonb_path_query(changes, '$[*].*') value where value #>> '{}' ~ ${pattern})`;
     await tx
@@ -66,6 +69,11 @@ export async function redactMentions(
       .set({ changes: null })
       .where(sql`${isRelatedHistory} and ${hasMention}`);
   }
+
+  // In a one-to-one thread, a first or last name alone also identifies the user. Particles such as "de" do not.
+  const nameParts = display_name.split(' ').filter((word) => /^\p{Lu}\p{L}/u.test(word));
+  for (const namePart of nameParts)
+    await redactColumn(tx, messages.body, isOwnThread, buildPhrasePattern(namePart));
 
   const clearedFields = JSON.stringify({ note: '', reject_reason: null, entered_by_name: null });
   await tx

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { accountRoutes, type Succession } from '@shoal/core/contract/accounts';
+import { companyRoutes } from '@shoal/core/contract/companies';
+import { getMessageKeyPrefix } from '@/services/outbox-storage';
+import { useUser } from '@/stores/session';
+import { useSignOut } from './accounts';
+import { deleteStoredQueue } from './queue';
+import { useWrite } from './writes';
+
+async function deleteStoredMessages(userId: string): Promise<void> {
+  const storageKeys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(storageKeys.filter((key) => key.startsWith(getMessageKeyPrefix(userId))));
+}
+
+/** Deletes the account on the server, then the unsent entries and messages that a sign-out leaves on the device. */
+export function useDeleteAccount(): (succession: Succession) => Promise<void> {
+  const userId = useUser().id;
+  const deleteMe = useWrite(accountRoutes.deleteMe, { refresh: [companyRoutes.duties] });
+  const signOut = useSignOut();
+  return async (succession) => {
+    await deleteMe(succession);
+    signOut();
+    await Promise.all([deleteStoredQueue(userId), deleteStoredMessages(userId)]);
+  };
+}
