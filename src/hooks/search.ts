@@ -29,6 +29,10 @@ export function parseSkills({ skills = '[]' }: Filters<SearchFilter>): RequiredS
   }
 }
 
+export function hasFitCriteria({ job_id, skills, available_by, city }: Filters<SearchFilter>): boolean {
+  return [job_id, skills, available_by, city].some(Boolean);
+}
+
 export function useSearchFilters(): ReturnType<typeof useFilters<SearchFilter>> {
   return useFilters(...FILTERS);
 }

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { plainSearch } from '../../tools/plain-search';
 import { day, PROFILE } from '../support/cast';
+import { approve, march, timesheet, undo } from '../support/pay';
 import { refusal } from '../support/person';
 import { startShoal } from '../support/server';
 
@@ -133,6 +134,33 @@ test('a name is found by the beginnings of its words', async () => {
   expect(await namesFound(employer, { name: 'ARAU ines' })).toEqual(['Inês Araújo']);
   expect(await namesFound(employer, { name: "zoe o'n" })).toEqual(["Anne-Zoë O'Neil"]);
   expect(await namesFound(employer, { name: "\\ ' | !a :*" })).toEqual([]);
+});
+
+test('the worked_with_us filter follows approvals and their reversal', async () => {
+  const { employer, submitTime } = await timesheet(shoal);
+  const entry = await submitTime(march(2), '8');
+  expect(await namesFound(employer, { worked_with_us: true })).toEqual([]);
+  await approve(employer, entry);
+  expect(await namesFound(employer, { worked_with_us: true })).toEqual([PROFILE.display_name]);
+  await undo(employer, 'Wrong day', entry);
+  expect(await namesFound(employer, { worked_with_us: true })).toEqual([]);
+});
+
+test.each([
+  ['2025-12-31', '2025-12-31', 1],
+  ['2025-12-31', '2026-01-01', 0],
+  ['2026-01-01', '2026-01-01', 1],
+  ['2026-02-28', '2026-03-01', 0],
+  ['2026-04-01', '2026-03-15', 1],
+])('with expires_on %s and today %s, %i member is certified', async (expires_on, today, expectedCount) => {
+  shoal.setClock(`${today}T12:00:00Z`);
+  const employer = await shoal.admin();
+  await shoal.member(await shoal.pool(employer), {
+    certifications: [{ name: 'Rigging', issuer: 'Trade board', expires_on }],
+  });
+  const skills = [{ name: 'Rigging', min_level: 5 }];
+  const { qualified } = await employer.post('/talent/count', { skills });
+  expect(qualified).toBe(expectedCount);
 });
 
 test('the count is of members who meet every skill, each once', async () => {

@@ -6,11 +6,12 @@ import { TalentProfile } from '@/components/profiles/TalentProfile';
 import { AddToPipeline } from '@/components/search/AddToPipeline';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useMatches, useSearchFilters } from '@/hooks/search';
+import { hasFitCriteria, useMatches, useSearchFilters } from '@/hooks/search';
 
 export default function Candidate(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [{ job_id, skills }] = useSearchFilters();
+  const [filters] = useSearchFilters();
+  const { job_id } = filters;
   const match = useMatches().data?.find(({ talent_id }) => talent_id === id);
   const action = match?.stage ? (
     <Button small variant="secondary" icon={Kanban} label="Open board" href={`/board/${job_id}`} />
@@ -20,7 +21,7 @@ export default function Candidate(): ReactElement {
   return (
     <Screen title="Profile" back="/talent">
       <TalentProfile id={id} actions={action}>
-        {match && !!(job_id ?? skills) && <FitBreakdown fit={match.fit} />}
+        {match && hasFitCriteria(filters) && <FitBreakdown fit={match.fit} />}
       </TalentProfile>
     </Screen>
   );

@@ -11,6 +11,7 @@ const match = z.object({
   headline: z.string(),
   city: z.string(),
   available_from: z.string().nullable(),
+  top_skills: z.array(z.string()).describe('Their highest-level skills'),
   invited: z.boolean().describe('Imported by the company, and not yet a member'),
   worked_with_us: z.boolean(),
   stage: z.enum(STAGES).nullable().describe("Their stage in the job's pipeline"),

@@ -11,6 +11,7 @@ import { notify } from '../notices/notify';
 import type { Context, Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { isAnyOf } from '../platform/db/sql';
+import { addToBacklog } from '../search/indexing';
 import { decidableBy } from './deciders';
 import { type Decided, decisionNotices, type Verdict } from './notices';
 
@@ -66,6 +67,10 @@ function moveAll(context: StaffContext, selection: Selection, move: Move): Promi
       tx,
       { time_entry_ids: idsOf(time), expense_ids: idsOf(spent) },
       { action: move.action, actor_id: context.caller.id, at: context.now, detail: move.reason },
+    );
+    await addToBacklog(
+      tx,
+      time.map(({ talent_id }) => talent_id),
     );
     await notify(tx, decisionNotices([...time, ...spent], move));
     return { changed: time.length + spent.length };

@@ -61,6 +61,13 @@ export async function refreshIndex(db: Db): Promise<void> {
   }
 }
 
+/** For changes that no trigger reports: a trigger on `time_entries` would slow every bulk update of that table. */
+export async function addToBacklog(db: Db, userIds: string[]): Promise<void> {
+  await db.execute(
+    sql`insert into search_backlog (user_id) select distinct unnest(${sql.param(userIds)}::uuid[])`,
+  );
+}
+
 /** Keeps the backlog short, so that a search seldom finds any. */
 export const refreshSearchIndex: Task<never> = {
   name: 'refresh_search_index',

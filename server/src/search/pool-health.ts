@@ -1,42 +1,43 @@
-import type { searchRoutes, SkillSupply } from '@shoal/core/contract/search';
+import type { searchRoutes } from '@shoal/core/contract/search';
+import { LIMITS } from '@shoal/core/limits';
 import { dateIn } from '@shoal/core/rules/dates';
 import { and, eq, sql } from 'drizzle-orm';
 import { jobs, jobSkills } from '../jobs/schema';
 import type { Handler } from '../platform/area';
-import { countAnywhere, countMembers } from './postings';
-import { type Criterion, hasSkill, isAvailableBy } from './terms';
+import { countMembers } from './postings';
+import { hasSkill, isAvailableBy, isSkillTerm } from './terms';
 
-const MOST_SKILLS = 30;
+const LISTED_SKILL_COUNT = 30;
 
-type Need = Omit<SkillSupply, 'available'>;
+const openings = sql<number>`sum(${jobs.openings} - ${jobs.filled})::int`;
 
-function scarcestFirst(needs: Need[], people: number[]): SkillSupply[] {
-  return needs
-    .map((need, index) => ({ ...need, available: people[index] ?? 0 }))
-    .sort((a, b) => a.available / a.openings - b.available / b.openings || b.openings - a.openings);
-}
+/** An estimate that reads no bitmap: the number of people in any company who list the skill at that level. */
+const estimatedSupply = sql`(
+  select coalesce(sum(people), 0)::float from search_postings where ${isSkillTerm(jobSkills.name_key, jobSkills.min_level)})`;
 
 export const readPoolHealth: Handler<typeof searchRoutes.poolHealth> = async ({ db, caller, now }) => {
   const today = dateIn(caller.company_zone, now);
-  const criteriaOf = (list: Need[]): Criterion[] => list.map((need) => hasSkill(need, today));
-  const needs = await db
+  const requiredSkills = await db
     .select({
-      name: sql<string>`min(${jobSkills.name})`,
+      name: sql<string>`min(${jobSkills.name} collate "C")`,
       min_level: jobSkills.min_level,
-      openings: sql<number>`sum(${jobs.openings} - ${jobs.filled})::int`,
+      openings,
+      totalCount: sql<number>`(count(*) over ())::int`,
     })
     .from(jobs)
     .innerJoin(jobSkills, eq(jobSkills.job_id, jobs.id))
     .where(and(eq(jobs.company_id, caller.company_id), eq(jobs.status, 'open')))
     .groupBy(jobSkills.name_key, jobSkills.min_level)
-    .orderBy(jobSkills.name_key, jobSkills.min_level);
-
-  // Counting members exactly for thousands of skills is slow, so a rough count first picks the scarcest.
-  const chosen =
-    needs.length > MOST_SKILLS
-      ? scarcestFirst(needs, await countAnywhere(db, criteriaOf(needs))).slice(0, MOST_SKILLS)
-      : needs;
-  const scope = { company_id: caller.company_id, pool_ids: [] };
-  const available = await countMembers(db, scope, criteriaOf(chosen), isAvailableBy(today));
-  return { skills: scarcestFirst(chosen, available), needed: needs.length };
+    .orderBy(sql`${estimatedSupply} / greatest(${openings}, 1)`, jobSkills.name_key, jobSkills.min_level)
+    .limit(LIMITS.poolHealthSkills);
+  const availableCounts = await countMembers(
+    db,
+    { company_id: caller.company_id, pool_ids: [] },
+    requiredSkills.map((skill) => hasSkill(skill, today)),
+    isAvailableBy(today),
+  );
+  const skills = requiredSkills
+    .map((skill, index) => ({ ...skill, available: availableCounts[index] ?? 0 }))
+    .sort((a, b) => a.available / a.openings - b.available / b.openings || b.openings - a.openings);
+  return { skills: skills.slice(0, LISTED_SKILL_COUNT), needed: requiredSkills[0]?.totalCount ?? 0 };
 };

@@ -58,14 +58,6 @@ export async function readBlocks(db: Db, scope: Scope, criteria: Criterion[]): P
   return [...blocks.values()].sort((a, b) => a.block - b.block);
 }
 
-type Counted = { criterion: number; people: number };
-
-function inOrder(criteria: Criterion[], rows: Counted[]): number[] {
-  const counts = criteria.map(() => 0);
-  for (const { criterion, people } of rows) counts[criterion] = people;
-  return counts;
-}
-
 /** For each criterion, how many members meet both it and `common`. */
 export async function countMembers(
   db: Db,
@@ -74,20 +66,14 @@ export async function countMembers(
   common: Criterion,
 ): Promise<number[]> {
   await refreshIndex(db);
-  const { rows } = await db.execute<Counted>(sql`
+  const { rows } = await db.execute<{ criterion: number; people: number }>(sql`
     with ${bitmapsFor(scope, [...criteria, common])}, eligible as materialized (
       select block, members.bits & meeting.bits as bits from members join meeting using (block)
       where criterion = ${criteria.length}
     )
     select criterion, sum(bit_count(meeting.bits & eligible.bits))::int as people
     from meeting join eligible using (block) where criterion < ${criteria.length} group by criterion`);
-  return inOrder(criteria, rows);
-}
-
-/** For each criterion, at most how many people meet it in any company. It opens no bitmap, so it is quick for thousands. */
-export async function countAnywhere(db: Db, criteria: Criterion[]): Promise<number[]> {
-  const { rows } = await db.execute<Counted>(sql`
-    select criterion, coalesce(sum((select sum(people) from search_postings where term >= first and term < beyond)), 0)::int as people
-    from ${rangesOf(criteria)} group by criterion`);
-  return inOrder(criteria, rows);
+  const counts = criteria.map(() => 0);
+  for (const { criterion, people } of rows) counts[criterion] = people;
+  return counts;
 }

@@ -3,22 +3,22 @@ import type { Db } from '../platform/db/connect';
 import { type Bitmap, bitmapsOf, byCount, NOBODY, peopleIn } from './bitmaps';
 import { readBlocks, type Scope } from './postings';
 import { BLOCK_SIZE } from './schema';
-import { canWorkIn, hasSkill, isAvailableBy } from './terms';
+import { canWorkIn, hasSkill, hasWorkedFor, isAvailableBy } from './terms';
 
-/** A person's place in a ranking. Equal scores go by who came first. */
+/** The sort key of a ranking: `score` descending, then `seq` ascending. */
 export interface Rank {
   score: number;
   seq: number;
 }
 
-interface SortedBlock {
+interface GroupedBlock {
   block: number;
   bySkillsMet: Bitmap[];
   available: Bitmap;
   located: Bitmap;
 }
 
-function peopleWith(block: SortedBlock, { met, available, located }: FitFacts): Bitmap {
+function selectPeople(block: GroupedBlock, { met, available, located }: FitFacts): Bitmap {
   const skilled = block.bySkillsMet[met] ?? NOBODY;
   if (skilled === NOBODY) return NOBODY;
   return (
@@ -26,57 +26,62 @@ function peopleWith(block: SortedBlock, { met, available, located }: FitFacts): 
   );
 }
 
-function* walk(blocks: SortedBlock[], skills: number, after: Rank): Generator<Rank> {
-  for (const { score, ways } of fitTiers(skills).filter((tier) => tier.score <= after.score)) {
-    const passed = score === after.score ? after.seq : -1;
-    for (const block of blocks.filter((each) => each.block >= Math.floor(passed / BLOCK_SIZE))) {
-      const people = ways.reduce((all, facts) => all | peopleWith(block, facts), NOBODY);
-      for (const seq of peopleIn(people, block.block)) if (seq > passed) yield { score, seq };
+function* generateRanks(blocks: GroupedBlock[], skillCount: number, after: Rank): Generator<Rank> {
+  for (const { score, ways } of fitTiers(skillCount).filter((tier) => tier.score <= after.score)) {
+    const lastSeq = score === after.score ? after.seq : -1;
+    for (const block of blocks.filter(({ block }) => block >= Math.floor(lastSeq / BLOCK_SIZE))) {
+      const people = ways.reduce((union, facts) => union | selectPeople(block, facts), NOBODY);
+      for (const seq of peopleIn(people, block.block)) if (seq > lastSeq) yield { score, seq };
     }
   }
 }
 
-interface Narrowing {
-  /** Ranks only the people with these `seq`s. */
-  among?: number[];
+interface RankingOptions {
+  /** Restricts the ranking to these values of `users.seq`. */
+  allowedSeqs?: number[];
+  /** Restricts the ranking to people with approved hours at the scope's company. */
+  workedWithUs?: boolean;
   after?: Rank;
 }
 
 /**
- * Everyone in the scope, best fit first. Nobody is scored one by one: `core` orders the few ways to earn a score,
- * and the bitmaps say who earns it that way. Lazy, so a page pays only for the tiers that it reaches.
+ * Ranks everyone in `scope` by fit without scoring individuals: `core` orders the combinations of facts by score,
+ * and the bitmaps give the people with each combination. The generator is lazy, so a page evaluates only its tiers.
  */
-export async function rank(
+export async function rankTalent(
   db: Db,
   scope: Scope,
-  needs: Requirements,
+  requirements: Requirements,
   today: string,
-  narrowing: Narrowing = {},
+  { allowedSeqs, workedWithUs, after = { score: Infinity, seq: 0 } }: RankingOptions = {},
 ): Promise<Generator<Rank>> {
-  const { among, after = { score: Infinity, seq: 0 } } = narrowing;
+  const { skills, start_date, city, remote } = requirements;
   const blocks = await readBlocks(db, scope, [
-    isAvailableBy(needs.start_date),
-    needs.city === null ? [] : canWorkIn(needs.city, needs.remote),
-    ...needs.skills.map((skill) => hasSkill(skill, today)),
+    workedWithUs ? hasWorkedFor(scope.company_id) : [],
+    isAvailableBy(start_date),
+    city === null ? [] : canWorkIn(city, remote),
+    ...skills.map((skill) => hasSkill(skill, today)),
   ]);
-  const allowed = among && bitmapsOf(among);
-  const sorted = blocks.map(
-    ({ block, members, meeting: [available = NOBODY, nearby = NOBODY, ...skilled] }) => ({
+  const allowedByBlock = allowedSeqs && bitmapsOf(allowedSeqs);
+  const groupedBlocks = blocks.map(({ block, members, meeting }) => {
+    const [formerHires = NOBODY, available = NOBODY, located = NOBODY, ...skilled] = meeting;
+    let candidates = workedWithUs ? members & formerHires : members;
+    if (allowedByBlock) candidates &= allowedByBlock.get(block) ?? NOBODY;
+    return {
       block,
-      bySkillsMet: byCount(allowed ? members & (allowed.get(block) ?? NOBODY) : members, skilled),
+      bySkillsMet: byCount(candidates, skilled),
       available,
-      located: needs.city === null ? members : nearby,
-    }),
-  );
-  return walk(sorted, needs.skills.length, after);
+      located: city === null ? members : located,
+    };
+  });
+  return generateRanks(groupedBlocks, skills.length, after);
 }
 
-/** The leading ranks, for as long as they are wanted. */
-export function takeWhile(ranks: Iterable<Rank>, wanted: (rank: Rank, index: number) => boolean): Rank[] {
-  const taken: Rank[] = [];
-  for (const next of ranks) {
-    if (!wanted(next, taken.length)) break;
-    taken.push(next);
+export function takeWhile(ranks: Iterable<Rank>, predicate: (rank: Rank, index: number) => boolean): Rank[] {
+  const prefix: Rank[] = [];
+  for (const rank of ranks) {
+    if (!predicate(rank, prefix.length)) break;
+    prefix.push(rank);
   }
-  return taken;
+  return prefix;
 }

@@ -36,7 +36,7 @@ export const indexedPeople = pgTable('search_people', {
   terms: text().array().notNull(),
 });
 
-/** People who have changed since they were indexed. Triggers fill it, so no writer can forget to. */
+/** People who have changed since they were indexed. Filled by triggers and by `addToBacklog`. */
 export const backlog = pgTable('search_backlog', {
   id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
   user_id: uuid().notNull(),

@@ -19,15 +19,17 @@ import { profiles } from '../profiles/schema';
 import { workedWithUs } from '../profiles/work-record';
 import { sizeOf } from './bitmaps';
 import { readBlocks } from './postings';
-import { rank, takeWhile } from './ranking';
+import { rankTalent, takeWhile } from './ranking';
 import { hasSkill } from './terms';
 
 type Search = Parsed<typeof searchRoutes.search>;
 
+const TOP_SKILL_COUNT = 3;
+
 const cursorRank = z.object({ score: z.number(), seq: z.number() });
 
 /** A search without a job is scored like a job made of its fields. */
-async function requirementsOf(db: Db, caller: Staff, search: Search, today: string): Promise<Requirements> {
+async function getRequirements(db: Db, caller: Staff, search: Search, today: string): Promise<Requirements> {
   if (search.job_id) return findOwnJob(db, caller, search.job_id);
   return {
     skills: search.skills,
@@ -37,40 +39,24 @@ async function requirementsOf(db: Db, caller: Staff, search: Search, today: stri
   };
 }
 
-/** Who passes the filters that the index does not hold. Undefined when there are none. */
-async function passingFilters(
-  db: Db,
-  caller: Staff,
-  { name, worked_with_us }: Search,
-): Promise<number[] | undefined> {
-  const filters = and(
-    name ? nameMatches(name) : undefined,
-    worked_with_us ? workedWithUs(caller.company_id, users.id) : undefined,
-  );
-  if (!filters) return undefined;
-  const people = sql<number[]>`coalesce(json_agg(${users.seq}), '[]')`;
-  return only(await db.select({ people }).from(users).where(filters)).people;
+/** Names are not in the bitmap index. */
+async function findSeqsByName(db: Db, name: string): Promise<number[]> {
+  const seqs = sql<number[]>`coalesce(json_agg(${users.seq}), '[]')`;
+  return only(await db.select({ seqs }).from(users).where(nameMatches(name))).seqs;
 }
 
 export const searchTalent: Handler<typeof searchRoutes.search> = async ({ db, caller, now }, search) => {
   const pool = search.pool_id ? await findOwnPool(db, caller, search.pool_id) : undefined;
+  const scope = { company_id: caller.company_id, pool_ids: pool ? [pool.id] : [] };
   const today = dateIn(caller.company_zone, now);
-  const needs = await requirementsOf(db, caller, search, today);
-  const ranks = await rank(
-    db,
-    { company_id: caller.company_id, pool_ids: pool ? [pool.id] : [] },
-    needs,
-    today,
-    {
-      among: await passingFilters(db, caller, search),
-      after: search.cursor ? decodeCursor(search.cursor, cursorRank) : undefined,
-    },
-  );
-  const leading = takeWhile(ranks, (_, index) => index <= search.limit);
-  const page = toPage(
-    leading.map((position) => ({ position })),
-    search.limit,
-  );
+  const requirements = await getRequirements(db, caller, search, today);
+  const ranks = await rankTalent(db, scope, requirements, today, {
+    allowedSeqs: search.name ? await findSeqsByName(db, search.name) : undefined,
+    workedWithUs: search.worked_with_us,
+    after: search.cursor ? decodeCursor(search.cursor, cursorRank) : undefined,
+  });
+  const rows = takeWhile(ranks, (_, index) => index <= search.limit).map((position) => ({ position }));
+  const page = toPage(rows, search.limit);
 
   const order = page.items.map(({ position }) => position.seq);
   const people = await db
@@ -90,7 +76,12 @@ export const searchTalent: Handler<typeof searchRoutes.search> = async ({ db, ca
     .innerJoin(profiles, eq(profiles.user_id, users.id))
     .where(isAnyOf(users.seq, order));
   people.sort((a, b) => order.indexOf(a.seq) - order.indexOf(b.seq));
-  return { ...page, items: people.map((person) => ({ ...person, fit: assessFit(needs, person, today) })) };
+  const items = people.map((person) => ({
+    ...person,
+    top_skills: person.skills.slice(0, TOP_SKILL_COUNT).map(({ name }) => name),
+    fit: assessFit(requirements, person, today),
+  }));
+  return { ...page, items };
 };
 
 export const countQualified: Handler<typeof searchRoutes.count> = async (

@@ -1,13 +1,14 @@
 import { addDays } from '@shoal/core/rules/dates';
 import type { RequiredSkill } from '@shoal/core/rules/fit';
 import { matchKey } from '@shoal/core/rules/text';
-import { type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 // A term is one fact about a person: "kind, name, value", joined by tabs, which no match key holds.
-// Values sort as text, so "level 3 or more" and "expires today or later" are each one range of terms.
+// Values sort as text, so "level 3 or more" is one range of terms.
 
-/** A date is indexed by its year, its month and its day, so that "before this date" reads a few dozen terms. */
+/** A date is indexed by its year, its month and its day, so that a comparison with any date reads a few dozen terms. */
 const DATE_PRECISIONS = ['YYYY', 'YYYY-MM', 'YYYY-MM-DD'].map(({ length }) => length);
+const DATE_PRECISION_ROWS = sql`unnest(${sql.param(DATE_PRECISIONS)}::int[]) digits`;
 const AFTER_ANY_VALUE = '~';
 
 function term(kind: string, name: string, value = `''`): SQL {
@@ -17,11 +18,13 @@ function term(kind: string, name: string, value = `''`): SQL {
 /** The terms of the person in a query's `users` and `profiles`. */
 export const termsOfPerson = sql`array(
   select ${term('skill', 'name_key', 'level')} from skills where user_id = users.id
-  union select ${term('certification', 'name_key', `coalesce(expires_on::text, 'never')`)}
-    from certifications where user_id = users.id
+  union select ${term('certification', `digits || ' ' || name_key`, `left(coalesce(expires_on, '9999-12-31')::text, digits)`)}
+    from certifications, ${DATE_PRECISION_ROWS} where user_id = users.id
+  union select ${term('employer', 'hire.company_id')} from assignments hire
+    where talent_id = users.id and exists (select from time_entries where assignment_id = hire.id and status = 'approved')
   union select ${term('pool', 'pool_id')} from pool_members where user_id = users.id and status in ('member', 'invited')
   union select ${term('available', 'digits', 'left(profiles.available_from::text, digits)')}
-    from unnest(${sql.param(DATE_PRECISIONS)}::int[]) digits where profiles.available_from is not null
+    from ${DATE_PRECISION_ROWS} where profiles.available_from is not null
   union select ${term('city', 'users.city_key')} where users.city <> ''
   union select ${term('remote', `''`)} where profiles.remote_ok)`;
 
@@ -40,7 +43,27 @@ function range(kind: string, name: string, from = '', until = AFTER_ANY_VALUE): 
 
 export function hasSkill({ name, min_level }: RequiredSkill, today: string): Criterion {
   const key = matchKey(name);
-  return [range('skill', key, String(min_level)), range('certification', key, today)];
+  const yesterday = addDays(today, -1);
+  // Expires in a later year, in a later month of this year, or on a later day of this month.
+  const validCertifications = DATE_PRECISIONS.map((digits, index) =>
+    range(
+      'certification',
+      `${digits} ${key}`,
+      yesterday.slice(0, digits) + AFTER_ANY_VALUE,
+      yesterday.slice(0, DATE_PRECISIONS[index - 1] ?? 0) + AFTER_ANY_VALUE,
+    ),
+  );
+  return [range('skill', key, String(min_level)), ...validCertifications];
+}
+
+/** The SQL form of the first range of `hasSkill`, for a query on `search_postings`. */
+export function isSkillTerm(nameKey: SQLWrapper, minLevel: SQLWrapper): SQL {
+  const prefix = sql`E'skill\\t' || ${nameKey} || E'\\t'`;
+  return sql`term >= ${prefix} || ${minLevel} and term < ${prefix} || ${AFTER_ANY_VALUE}`;
+}
+
+export function hasWorkedFor(companyId: string): Criterion {
+  return [range('employer', companyId)];
 }
 
 export function isAvailableBy(date: string): Criterion {

@@ -15,10 +15,19 @@ interface Props {
   match: Match;
   href: Href;
   isOpen: boolean;
+  /** False for a search without criteria, where the score carries no information. */
+  showFit: boolean;
   checkbox: Pick<ComponentProps<typeof Checkbox>, 'value' | 'onChange'>;
 }
 
-export function MatchCard({ match, href, isOpen, checkbox }: Props): ReactElement {
+export function MatchCard({ match, href, isOpen, showFit, checkbox }: Props): ReactElement {
+  const statusPills = (
+    <>
+      {match.worked_with_us && <Pill tone="accent" label="Worked with us" />}
+      {match.invited && <Pill tone="info" label="Invited" />}
+      {match.stage && <Pill {...STAGE_LOOKS[match.stage]} />}
+    </>
+  );
   return (
     <Card selected={isOpen} className="flex-row items-start gap-0 p-0">
       <View className="py-3 pl-1">
@@ -34,13 +43,18 @@ export function MatchCard({ match, href, isOpen, checkbox }: Props): ReactElemen
               {[match.city, match.headline].filter(Boolean).join(' · ')}
             </Text>
           </View>
-          <FitScore score={match.fit.score} size={44} />
+          {showFit && <FitScore score={match.fit.score} size={44} />}
         </View>
-        <FitSummary fit={match.fit}>
-          {match.worked_with_us && <Pill tone="accent" label="Worked with us" />}
-          {match.invited && <Pill tone="info" label="Invited" />}
-          {match.stage && <Pill {...STAGE_LOOKS[match.stage]} />}
-        </FitSummary>
+        {showFit ? (
+          <FitSummary fit={match.fit}>{statusPills}</FitSummary>
+        ) : (
+          <View className="flex-row flex-wrap gap-1.5">
+            {match.top_skills.map((name) => (
+              <Pill key={name} label={name} />
+            ))}
+            {statusPills}
+          </View>
+        )}
       </Tap>
     </Card>
   );

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useMatches, useSearchFilters } from '@/hooks/search';
+import { hasFitCriteria, useMatches, useSearchFilters } from '@/hooks/search';
 import { useSelection } from '@/hooks/selection';
 import { AddToPipeline } from './AddToPipeline';
 import { MatchCard } from './MatchCard';
@@ -40,6 +40,7 @@ export function TalentSearch(): ReactElement {
   const [params] = useSearchFilters();
   const matches = useMatches();
   const pathname = usePathname();
+  const showFit = hasFitCriteria(params);
   const selection = useSelection();
   const selectedIds = selection.items.map(({ id }) => id);
   const shortlist = (matches.data ?? [])
@@ -77,7 +78,7 @@ export function TalentSearch(): ReactElement {
         header={
           <>
             <SearchHeader />
-            {shortlist.length > 1 && selectionHeader}
+            {(selectedIds.length > 0 || (showFit && shortlist.length > 1)) && selectionHeader}
           </>
         }
         empty={<EmptyResults />}
@@ -86,6 +87,7 @@ export function TalentSearch(): ReactElement {
             match={match}
             href={{ pathname: '/talent/[id]', params: { ...params, id: match.talent_id } }}
             isOpen={pathname === `/talent/${match.talent_id}`}
+            showFit={showFit}
             checkbox={selection.checkbox([{ id: match.talent_id }])}
           />
         )}
