@@ -1,5 +1,6 @@
 import { type Entry, entryRoutes } from '@shoal/core/contract/entries';
 import type { QueryClient } from '@tanstack/react-query';
+import { flushCache } from '@/lib/query-cache';
 import type { QueueListener } from '@/lib/queue/dependencies';
 import type { LocalEntry } from '@/lib/queue/record';
 import { keys } from './reads';
@@ -29,17 +30,19 @@ export async function replaceCachedEntry(
 }
 
 /** Writes confirmed changes into `cache`, so that the lists are correct even if the following refetch fails. */
-export function createCacheUpdater(cache: QueryClient): QueueListener {
+export function createCacheUpdater(cache: QueryClient, userId: string): QueueListener {
   let hasChanges = false;
+
+  async function saveChange(entry: LocalEntry, replacements: Entry[]): Promise<void> {
+    hasChanges = true;
+    await replaceCachedEntry(cache, entry, replacements);
+    // Otherwise an app that is killed now would reopen offline without the entry, and the user would add it again.
+    await flushCache(cache, userId);
+  }
+
   return {
-    onEntrySaved(entry) {
-      hasChanges = true;
-      return replaceCachedEntry(cache, entry, [entry]);
-    },
-    onEntryDeleted(entry) {
-      hasChanges = true;
-      return replaceCachedEntry(cache, entry, []);
-    },
+    onEntrySaved: (entry) => saveChange(entry, [entry]),
+    onEntryDeleted: (entry) => saveChange(entry, []),
     onSyncFinished() {
       if (hasChanges) void cache.invalidateQueries();
       hasChanges = false;

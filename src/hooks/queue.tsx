@@ -21,7 +21,7 @@ export function QueueProvider({ children }: { children: ReactNode }): ReactEleme
   const cache = useQueryClient();
   const isRestoringCache = useIsRestoring();
   const queue = useMemo(() => {
-    const listener = createCacheUpdater(cache);
+    const listener = createCacheUpdater(cache, userId);
     return new EntryQueue({
       userId,
       api,

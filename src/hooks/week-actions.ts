@@ -1,6 +1,7 @@
 import { entryRoutes } from '@shoal/core/contract/entries';
 import { sumHours } from '@shoal/core/rules/hours';
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { formatHours, plural } from '@/lib/format';
 import type { LocalEntry, QueueRecord } from '@/lib/queue/record';
 import type { Week } from '@/lib/week';
@@ -24,6 +25,8 @@ function formatEntrySummary(entries: LocalEntry[]): string {
 }
 
 interface WeekActions {
+  /** True while `copyLastWeek` is adding entries: a submit would then miss the remaining days. */
+  isCopying: boolean;
   copyLastWeek: () => Promise<void>;
   submitWeek: () => Promise<void>;
   recallWeek: () => Promise<void>;
@@ -39,6 +42,7 @@ export function useWeekActions({
   const queue = useQueue();
   const api = useApi();
   const cache = useQueryClient();
+  const [isCopying, setIsCopying] = useState(false);
 
   const hasPendingSubmit = ({ entry, submit, error }: QueueRecord): boolean =>
     entry.assignment_id === assignment.id && submit?.weekStart === start && !error;
@@ -60,8 +64,14 @@ export function useWeekActions({
   }
 
   return {
+    isCopying,
     async copyLastWeek() {
-      for (const values of copyableHours) await queue.addEntry(assignment.id, { ...values, note: '' });
+      setIsCopying(true);
+      try {
+        for (const values of copyableHours) await queue.addEntry(assignment.id, { ...values, note: '' });
+      } finally {
+        setIsCopying(false);
+      }
     },
     async submitWeek() {
       const isConfirmed = await confirm({

@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  type PersistedClient,
+  persistQueryClient,
+  type PersistQueryClientOptions,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 const KEPT_MS = 21 * 24 * 3600 * 1000;
@@ -37,15 +42,8 @@ function serialize({ clientState, ...rest }: PersistedClient): string {
   return JSON.stringify({ ...rest, clientState: { queries, mutations: [] } });
 }
 
-/**
- * Restores the cache and keeps storing it. The device holds one cache, marked with its user, and one with another
- * mark is erased: so signing out leaves nothing that was read. Gives the way to stop, and the end of the restore.
- */
-export function persistCache(
-  queryClient: QueryClient,
-  userId: string | undefined,
-): [() => void, Promise<void>] {
-  return persistQueryClient({
+function getPersistOptions(queryClient: QueryClient, userId: string | undefined): PersistQueryClientOptions {
+  return {
     queryClient,
     persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'shoal.cache', serialize }),
     buster: `${userId} ${Constants.expoConfig?.version}`,
@@ -54,5 +52,21 @@ export function persistCache(
       shouldDehydrateQuery: ({ state, meta }) =>
         state.data !== undefined && !meta?.transient && (state.error?.isTemporary ?? true),
     },
-  });
+  };
+}
+
+/**
+ * Restores the cache and keeps storing it. The device holds one cache, marked with its user, and one with another
+ * mark is erased: so signing out leaves nothing that was read. Gives the way to stop, and the end of the restore.
+ */
+export function persistCache(
+  queryClient: QueryClient,
+  userId: string | undefined,
+): [() => void, Promise<void>] {
+  return persistQueryClient(getPersistOptions(queryClient, userId));
+}
+
+/** Writes the cache to storage immediately, whereas `persistCache` throttles its writes to one a second. */
+export function flushCache(queryClient: QueryClient, userId: string): Promise<void> {
+  return persistQueryClientSave(getPersistOptions(queryClient, userId));
 }

@@ -53,6 +53,20 @@ test('an expense and its receipt survive a reload while offline', async () => {
     .toMatchObject([{ amount: '38.40', receipt_url: expect.any(String) }]);
 });
 
+test('an entry is in the persisted cache before its queue record is removed', async () => {
+  const { worker } = await shoal.working();
+  const page = await shoal.open(worker, '/work', PHONE);
+  await page.evaluate(() => {
+    const { removeItem } = Storage.prototype;
+    Storage.prototype.removeItem = function (key) {
+      if (key.startsWith('shoal.queue.')) window.cacheAtRemoval = this.getItem('shoal.cache');
+      removeItem.call(this, key);
+    };
+  });
+  await addHours(page, '7.25');
+  await expect.poll(() => page.evaluate(() => window.cacheAtRemoval ?? '')).toContain('"hours":"7.25"');
+});
+
 test('two tabs share one queue and sync each entry once', async () => {
   const { worker } = await shoal.working();
   const firstTab = await openWorkOffline(worker);

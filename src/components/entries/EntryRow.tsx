@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { cn } from '@/lib/cn';
 import { formatDate, formatHours, formatMoney } from '@/lib/format';
 import { categories } from './categories';
 import { EntryStatusPill } from './EntryStatusPill';
@@ -23,10 +24,16 @@ export function entryTitle(entry: EntrySummary): string {
 export type EntryRowData = EntrySummary &
   Pick<TimeEntry, 'note' | 'status' | 'reject_reason' | 'entered_by_name'>;
 
+function EntryIcon({ entry }: { entry: EntrySummary }): ReactElement {
+  if ('hours' in entry) return <IconTile icon={Clock} size={36} />;
+  return <IconTile icon={categories[entry.category].icon} tone="coral" size={36} />;
+}
+
 interface Props {
   entry: EntryRowData;
   /** For a row under a heading that gives its day. */
   hideDate?: boolean;
+  hideIcon?: boolean;
   /** In place of the status. */
   trailing?: ReactNode;
   actions?: ReactNode;
@@ -36,6 +43,7 @@ interface Props {
 export function EntryRow({
   entry,
   hideDate,
+  hideIcon,
   trailing = <EntryStatusPill status={entry.status} />,
   ...row
 }: Props): ReactElement {
@@ -49,18 +57,12 @@ export function EntryRow({
       <Row
         title={entryTitle(entry)}
         subtitle={details.filter(Boolean).join(' · ')}
-        leading={
-          'hours' in entry ? (
-            <IconTile icon={Clock} size={36} />
-          ) : (
-            <IconTile icon={categories[entry.category].icon} tone="coral" size={36} />
-          )
-        }
+        leading={!hideIcon && <EntryIcon entry={entry} />}
         trailing={trailing}
         {...row}
       />
       {entry.status === 'rejected' && (
-        <Text variant="small" tone="bad" className="pb-2 pl-14 pr-2">
+        <Text variant="small" tone="bad" className={cn('px-2 pb-2', !hideIcon && 'pl-14')}>
           {entry.reject_reason}
         </Text>
       )}

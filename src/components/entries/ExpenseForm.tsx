@@ -1,8 +1,7 @@
-import { LONGEST_NOTE, typedExpense } from '@shoal/core/contract/entries';
+import { typedExpense } from '@shoal/core/contract/entries';
 import { byRule } from '@shoal/core/contract/fields';
 import { checkAmount, EXPENSE_CATEGORIES, RECEIPT_THRESHOLD } from '@shoal/core/rules/entries';
 import Banknote from 'lucide-react-native/icons/banknote';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -16,7 +15,7 @@ import { formatMoney } from '@/lib/format';
 import type { LocalExpense } from '@/lib/queue/record';
 import { categories } from './categories';
 import { EntryFormSheet } from './EntryFormSheet';
-import { type EntryFormProps, getDateBounds } from './form-props';
+import { type EntryFormProps, getDateBounds, NOTE_FIELD_PROPS } from './form-props';
 import { ReceiptField } from './ReceiptField';
 import type { Receipt } from './ReceiptPreview';
 
@@ -68,14 +67,7 @@ export function ExpenseForm(props: EntryFormProps<LocalExpense>): ReactElement {
       />
       <ChoiceField control={control} name="category" label="Category" options={categoryOptions} />
       <DateField control={control} name="spent_on" label="Date" {...getDateBounds(assignment)} />
-      <TextField
-        control={control}
-        name="note"
-        label="Note"
-        placeholder="Optional"
-        icon={PenLine}
-        maxLength={LONGEST_NOTE}
-      />
+      <TextField control={control} name="note" {...NOTE_FIELD_PROPS} />
     </EntryFormSheet>
   );
 }

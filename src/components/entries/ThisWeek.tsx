@@ -31,7 +31,8 @@ function DayTile({ day: { date, hours } }: { day: Day }): ReactElement {
   );
 }
 
-function WeekCard({ week }: { week: Week }): ReactElement {
+/** Omits the totals until `isLoaded`, because a false "0 h" would prompt the user to log the week twice. */
+function WeekCard({ week, isLoaded }: { week: Week; isLoaded: boolean }): ReactElement {
   const { id, job_title } = week.assignment;
   return (
     <Card aria-label={`This week on ${job_title}`} className="gap-3">
@@ -41,12 +42,16 @@ function WeekCard({ week }: { week: Week }): ReactElement {
         </Text>
         <Button small label="Log this week" href={`/work?assignment=${id}`} />
       </View>
-      <View className="flex-row gap-1">
-        {week.days.map((day) => (
-          <DayTile key={day.date} day={day} />
-        ))}
-      </View>
-      <WeekTotals week={week} />
+      {isLoaded && (
+        <>
+          <View className="flex-row gap-1">
+            {week.days.map((day) => (
+              <DayTile key={day.date} day={day} />
+            ))}
+          </View>
+          <WeekTotals week={week} />
+        </>
+      )}
     </Card>
   );
 }
@@ -54,7 +59,7 @@ function WeekCard({ week }: { week: Week }): ReactElement {
 /** The Home section for talent. Its queries also cache the data that the Work tab needs offline. */
 export function ThisWeek(): ReactElement {
   const { data: assignments = [] } = useOwnAssignments();
-  const { items } = useOwnEntries(today());
+  const { items, isComplete } = useOwnEntries(today());
   const weeks = assignments.map((assignment) => buildWeek(assignment, items, today(), today()));
   const activeWeeks = weeks.filter(({ days }) => days.some(({ isLoggable }) => isLoggable));
   return (
@@ -65,7 +70,7 @@ export function ThisWeek(): ReactElement {
       {activeWeeks.length > 0 && (
         <Section title="This week">
           {activeWeeks.map((week) => (
-            <WeekCard key={week.assignment.id} week={week} />
+            <WeekCard key={week.assignment.id} week={week} isLoaded={isComplete} />
           ))}
         </Section>
       )}

@@ -1,13 +1,12 @@
-import { LONGEST_NOTE, typedTime } from '@shoal/core/contract/entries';
+import { typedTime } from '@shoal/core/contract/entries';
 import Clock from 'lucide-react-native/icons/clock';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { DateField } from '@/components/ui/DateField';
 import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/form';
 import type { LocalTimeEntry } from '@/lib/queue/record';
 import { EntryFormSheet } from './EntryFormSheet';
-import { type EntryFormProps, getDateBounds } from './form-props';
+import { type EntryFormProps, getDateBounds, NOTE_FIELD_PROPS } from './form-props';
 
 export function TimeForm(props: EntryFormProps<LocalTimeEntry>): ReactElement {
   const { assignment, date, entry, saver, onClose } = props;
@@ -33,14 +32,7 @@ export function TimeForm(props: EntryFormProps<LocalTimeEntry>): ReactElement {
         selectTextOnFocus
       />
       <DateField control={control} name="work_date" label="Date" {...getDateBounds(assignment)} />
-      <TextField
-        control={control}
-        name="note"
-        label="Note"
-        placeholder="Optional"
-        icon={PenLine}
-        maxLength={LONGEST_NOTE}
-      />
+      <TextField control={control} name="note" {...NOTE_FIELD_PROPS} />
     </EntryFormSheet>
   );
 }

@@ -1,13 +1,15 @@
 import type { Assignment } from '@shoal/core/contract/assignments';
 import { date as dateSchema } from '@shoal/core/contract/fields';
 import { clampDate } from '@shoal/core/rules/timesheets';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { MessageButton } from '@/components/messages/MessageButton';
-import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
@@ -30,7 +32,8 @@ interface Props {
 export function Timesheet({ assignment, assignments }: Props): ReactElement {
   const { isWide } = useLayout();
   const [filters, setFilters] = useFilters('assignment', 'week');
-  const [target, setTarget] = useState<SheetTarget | null>(null);
+  // The open sheet keeps its own assignment, because a refetch may change the default `assignment`.
+  const [entrySheet, setEntrySheet] = useState<{ assignment: Assignment; target: SheetTarget } | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date = clampDate(dateSchema.safeParse(filters.week).data ?? today(), assignment);
   const ownEntries = useOwnEntries(date);
@@ -47,21 +50,11 @@ export function Timesheet({ assignment, assignments }: Props): ReactElement {
   return (
     <Screen
       title="Work"
-      subtitle={`${assignment.job_title} · ${assignment.company_name}`}
       width={isWide ? 'wide' : 'readable'}
       actions={
         <>
           <MessageButton iconOnly userId={assignment.approver_id} name={assignment.approver_name} />
           <IconButton label="Earnings" icon={Wallet} href="/earnings" />
-          {!isWide && (
-            <Button
-              variant="secondary"
-              small
-              label="Assignments"
-              icon={ClipboardList}
-              onPress={() => setIsPickerOpen(true)}
-            />
-          )}
         </>
       }
       footer={hasWeekActions(week) && <WeekButtons week={week} />}
@@ -73,24 +66,33 @@ export function Timesheet({ assignment, assignments }: Props): ReactElement {
           </Section>
         )}
         <View className="flex-1 gap-3">
+          {!isWide && (
+            <Card className="px-2 py-0">
+              <Row
+                title={assignment.job_title}
+                subtitle={assignment.company_name}
+                trailing={<Icon icon={ChevronDown} />}
+                onPress={() => setIsPickerOpen(true)}
+              />
+            </Card>
+          )}
           <WeekPicker
             assignment={assignment}
             start={week.start}
             onChange={(day) => setFilters({ week: day })}
           />
-          <WeekView week={week} ownEntries={ownEntries} onOpen={setTarget} />
+          <WeekView
+            week={week}
+            ownEntries={ownEntries}
+            onOpen={(target) => setEntrySheet({ assignment, target })}
+          />
         </View>
       </View>
       <Sheet open={isPickerOpen} title="Assignments" onClose={() => setIsPickerOpen(false)}>
         {picker}
       </Sheet>
-      {target && (
-        <OwnEntrySheet
-          assignment={assignment}
-          items={ownEntries.items}
-          target={target}
-          onClose={() => setTarget(null)}
-        />
+      {entrySheet && (
+        <OwnEntrySheet {...entrySheet} items={ownEntries.items} onClose={() => setEntrySheet(null)} />
       )}
     </Screen>
   );

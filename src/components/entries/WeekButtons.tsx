@@ -15,7 +15,7 @@ const BUTTON_CLASSES = 'grow px-3 md:grow-0 md:px-5';
 
 /** The actions available for `week`, with the primary action last. */
 export function WeekButtons({ week }: { week: Week }): ReactElement {
-  const { copyLastWeek, submitWeek, recallWeek } = useWeekActions(week);
+  const { isCopying, copyLastWeek, submitWeek, recallWeek } = useWeekActions(week);
   const { copyableHours, drafts, recallableEntries, status } = week;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -37,7 +37,7 @@ export function WeekButtons({ week }: { week: Week }): ReactElement {
           className={BUTTON_CLASSES}
         />
       )}
-      {drafts.length > 0 && (
+      {drafts.length > 0 && !isCopying && (
         <Button label="Submit week" icon={Send} onPress={submitWeek} className={BUTTON_CLASSES} />
       )}
     </View>

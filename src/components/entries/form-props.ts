@@ -1,5 +1,7 @@
 import type { Assignment } from '@shoal/core/contract/assignments';
+import { LONGEST_NOTE } from '@shoal/core/contract/entries';
 import { clampDate } from '@shoal/core/rules/timesheets';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import type { EntrySaver } from '@/hooks/entry-savers';
 import type { QueuedReceipt, LocalEntry } from '@/lib/queue/record';
 import { today } from '@/lib/today';
@@ -21,6 +23,13 @@ export interface EntryFormProps<Edited extends LocalEntry = LocalEntry> {
   saver: EntrySaver;
   onClose: () => void;
 }
+
+export const NOTE_FIELD_PROPS = {
+  label: 'Note',
+  placeholder: 'Optional',
+  icon: PenLine,
+  maxLength: LONGEST_NOTE,
+};
 
 export function getDateBounds(assignment: Assignment): { min: string; max: string } {
   return { min: assignment.start_date, max: clampDate(today(), assignment) };

@@ -45,33 +45,11 @@ export class QueueSimulation {
   }
 
   async runHistory() {
-    const {
-      addEntry,
-      editEntry,
-      deleteEntry,
-      submitWeek,
-      cancelSubmit,
-      retryFailedRecords,
-      changeFaultRate,
-      restartApp,
-      switchAccount,
-    } = this;
-    const actions = [
-      addEntry,
-      addEntry,
-      addEntry,
-      editEntry,
-      editEntry,
-      editEntry,
-      deleteEntry,
-      submitWeek,
-      cancelSubmit,
-      retryFailedRecords,
-      changeFaultRate,
-      restartApp,
-      switchAccount,
-    ];
-    await changeFaultRate();
+    const frequentActions = [this.addEntry, this.editEntry];
+    const otherActions = [this.deleteEntry, this.submitWeek, this.cancelSubmit, this.retryFailedRecords];
+    const faults = [this.changeFaultRate, this.restartApp, this.switchAccount];
+    const actions = [...frequentActions, ...frequentActions, ...frequentActions, ...otherActions, ...faults];
+    await this.changeFaultRate();
     this.openTabs();
     for (let index = 0; index < ACTIONS_PER_HISTORY; index++) {
       await this.random.pick(actions)();
@@ -82,8 +60,8 @@ export class QueueSimulation {
     this.device.transport = ONLINE;
     for (const server of this.servers) {
       this.server = server;
-      await restartApp();
-      await retryFailedRecords();
+      await this.restartApp();
+      await this.retryFailedRecords();
       await this.tabs[0].syncRecords();
       await this.assertServerMatchesModel();
     }
