@@ -49,8 +49,8 @@ export function StaffHome(): ReactElement {
         side={
           <>
             <UnreadMessages />
-            <ScarceSkills />
             <RedeploymentSection />
+            <ScarceSkills />
             <UpcomingEvents />
           </>
         }
