@@ -55,7 +55,7 @@ export function useDecisions(): Decisions {
   const lastApprovalTime = useRef(0);
   return {
     approveEntries: async (entries) => {
-      if (Date.now() - lastApprovalTime.current < DOUBLE_PRESS_INTERVAL_MS) return;
+      if (Math.abs(Date.now() - lastApprovalTime.current) < DOUBLE_PRESS_INTERVAL_MS) return;
       lastApprovalTime.current = Date.now();
       await sendDecision({ ...buildSelection(entries), decision: 'approve' });
       toast(`${formatEntryCount(entries.length)} approved`);

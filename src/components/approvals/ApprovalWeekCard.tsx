@@ -30,11 +30,11 @@ export function ApprovalWeekCard({ week, actions, defaultExpanded }: Props): Rea
     (entry) => isExpanded || entry.kind === 'expense' || hasWarning(entry),
   );
   const toolbar = (
-    <View className="flex-row flex-wrap items-center justify-between gap-2">
+    <View className="flex-row flex-wrap items-center justify-between gap-1">
       <Tap
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        className="min-h-11 min-w-28 flex-row items-center gap-1 rounded-xl px-2 hover:bg-white/5 md:min-h-9"
+        className="min-h-11 flex-row items-center gap-1 rounded-xl px-2 hover:bg-white/5 md:min-h-9 lg:min-w-28"
       >
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} />
         <Text variant="label">{formatEntryCount(week.entries.length)}</Text>

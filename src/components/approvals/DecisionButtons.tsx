@@ -85,7 +85,12 @@ export function BulkDecisionButtons({ entries, actions }: Props): ReactElement {
   return (
     <View className="flex-row gap-2">
       <Button variant="secondary" label="Reject all" onPress={() => actions.onRequestReason(entries)} />
-      <Button label={`Approve all (${entries.length})`} icon={Check} className="grow" onPress={approveAll} />
+      <Button
+        label={`Approve all (${entries.length})`}
+        icon={Check}
+        className="shrink grow px-3 md:px-5"
+        onPress={approveAll}
+      />
     </View>
   );
 }

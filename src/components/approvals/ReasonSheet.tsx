@@ -1,7 +1,6 @@
 import { type QueuedEntry, withReason } from '@shoal/core/contract/approvals';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { type QueueStatus, useDecisions } from '@/hooks/approvals';
@@ -33,17 +32,17 @@ export function ReasonSheet({ status, entries, onClose }: Props): ReactElement {
     },
   }[status];
   const form = useCheckedForm(withReason, { reason: '' });
-  const submitForm = form.submit(({ reason }) => sendRequest(entries, reason).then(onClose));
   return (
-    <Sheet
-      open
+    <FormSheet
+      destructive
       title={title}
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel={buttonLabel}
+      onSubmit={({ reason }) => sendRequest(entries, reason)}
       onClose={onClose}
-      footer={<Button variant="danger" label={buttonLabel} onPress={submitForm} />}
     >
       <Text tone="soft">{describeEntries(entries)}.</Text>
       <TextField control={form.control} name="reason" label="Reason" hint={hint} multiline autoFocus />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,9 +2,8 @@ import { approvalRoutes } from '@shoal/core/contract/approvals';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StaffField } from '@/components/companies/StaffField';
-import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useCheckedForm } from '@/hooks/form';
 import { useWrite } from '@/hooks/writes';
 import { today } from '@/lib/today';
@@ -20,23 +19,20 @@ export function SubstituteFormSheet({ onClose }: { onClose: () => void }): React
   });
   const { control } = form;
   const [approverId, startDate] = useWatch({ control, name: ['approver_id', 'start_date'] });
-  const submitForm = form.submit(async (values) => {
-    const substitute = await addSubstitute(values);
-    toast(`${substitute.substitute_name} has been told`);
-    onClose();
-  });
   return (
-    <Sheet
-      open
+    <FormSheet
       title="Add a substitute"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save substitute"
+      onSubmit={(values) =>
+        addSubstitute(values).then(({ substitute_name }) => toast(`${substitute_name} has been told`))
+      }
       onClose={onClose}
-      footer={<Button label="Save substitute" onPress={submitForm} />}
     >
       {user.role === 'admin' && <StaffField control={control} name="approver_id" label="Who is away" />}
       <StaffField control={control} name="substitute_id" label="Substitute" except={approverId} />
       <DateField control={control} name="start_date" label="First day" min={today()} />
       <DateField control={control} name="end_date" label="Last day" min={startDate} />
-    </Sheet>
+    </FormSheet>
   );
 }

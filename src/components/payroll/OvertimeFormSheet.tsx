@@ -2,7 +2,7 @@ import type { Assignment } from '@shoal/core/contract/assignments';
 import { payTermRoutes } from '@shoal/core/contract/payroll';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/form';
@@ -33,11 +33,6 @@ export function OvertimeFormSheet({
     weekly_hours: formatThreshold(overtime?.weekly_hours),
     multiplier: overtime?.multiplier ?? DEFAULT_MULTIPLIER,
   });
-  const submitForm = form.submit(async (values) => {
-    await setOvertime(values);
-    toast('Overtime saved');
-    onClose();
-  });
 
   async function disableOvertime(): Promise<void> {
     const isConfirmed = await confirm({
@@ -53,12 +48,12 @@ export function OvertimeFormSheet({
   }
 
   return (
-    <Sheet
-      open
+    <FormSheet
       title="Overtime"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save overtime"
+      onSubmit={(values) => setOvertime(values).then(() => toast('Overtime saved'))}
       onClose={onClose}
-      footer={<Button label="Save overtime" onPress={submitForm} />}
     >
       <Text variant="small">Set a daily threshold, a weekly one or both. No hour counts twice.</Text>
       <TextField
@@ -86,6 +81,6 @@ export function OvertimeFormSheet({
         These terms cover the whole assignment. The next pay run adjusts work that is already paid.
       </Text>
       {overtime && <Button variant="danger" label="Turn overtime off" onPress={disableOvertime} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,9 +2,8 @@ import type { Assignment } from '@shoal/core/contract/assignments';
 import { payTermRoutes } from '@shoal/core/contract/payroll';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/form';
 import { useWrite } from '@/hooks/writes';
@@ -25,18 +24,13 @@ export function RateFormSheet({
     hourly_rate: '',
     from_date: status === 'active' ? today() : start_date,
   });
-  const submitForm = form.submit(async (values) => {
-    await addRate(values);
-    toast('Rate saved');
-    onClose();
-  });
   return (
-    <Sheet
-      open
+    <FormSheet
       title="Change the rate"
-      dirty={form.formState.isDirty}
+      form={form}
+      submitLabel="Save rate"
+      onSubmit={(values) => addRate(values).then(() => toast('Rate saved'))}
       onClose={onClose}
-      footer={<Button label="Save rate" onPress={submitForm} />}
     >
       <TextField
         control={form.control}
@@ -54,6 +48,6 @@ export function RateFormSheet({
         min={start_date}
         max={end_date}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
