@@ -1,4 +1,5 @@
 import { profileRoutes } from '@shoal/core/contract/profiles';
+import { useQueryClient } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,12 +14,14 @@ import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/hooks/reads';
 
 export default function OwnProfile(): ReactElement {
+  const queryClient = useQueryClient();
   const query = useRead(profileRoutes.mine, {});
   return (
     <Screen
       title="Profile"
       width="wide"
       wash
+      onRefresh={() => queryClient.invalidateQueries()}
       actions={<Button small label="Edit profile" icon={Pencil} href="/edit-profile" />}
     >
       <Loadable query={query}>

@@ -1,3 +1,4 @@
+import type { Assignment } from '@shoal/core/contract/assignments';
 import { applicationRoutes } from '@shoal/core/contract/applications';
 import type { Job } from '@shoal/core/contract/jobs';
 import { pipelineRoutes } from '@shoal/core/contract/pipeline';
@@ -29,14 +30,22 @@ const DEMO_CARDS: DemoCard[] = [
   { stage: 'rejected', note: 'Not enough experience for this one. Worth another look next season.' },
 ];
 
-async function hireWorker(staff: Actor, job: Job, worker: Worker, end_date: string): Promise<void> {
+export async function hireWorker(
+  staff: Actor,
+  job: Job,
+  worker: Worker,
+  end_date: string,
+): Promise<Assignment> {
   const { id } = await staff.call(pipelineRoutes.add, { id: job.id, talent_id: worker.id });
   const terms = { start_date: job.start_date, end_date, hourly_rate: '22.50', currency: 'EUR' };
-  await staff.call(pipelineRoutes.hire, { id, ...terms, approver_id: staff.id });
+  return staff.call(pipelineRoutes.hire, { id, ...terms, approver_id: staff.id });
 }
 
 async function createCard(staff: Actor, job: Job, worker: Worker, { stage, note }: DemoCard): Promise<void> {
-  if (stage === 'hired') return hireWorker(staff, job, worker, job.end_date ?? day(120));
+  if (stage === 'hired') {
+    await hireWorker(staff, job, worker, job.end_date ?? day(120));
+    return;
+  }
   if (stage === 'interested') await worker.call(applicationRoutes.expressInterest, { id: job.id });
   const entry = await staff.call(pipelineRoutes.add, { id: job.id, talent_id: worker.id });
   await staff.call(pipelineRoutes.move, { id: entry.id, from_stage: entry.stage, stage });

@@ -11,6 +11,7 @@ import { fillPipelines, finishEarlierJob } from './pipeline';
 import { seedMessages } from './messages';
 import { seedNews } from './news';
 import { backdateNotices } from './notices';
+import { seedProfiles } from './profiles';
 
 /** Invented companies and people, dated from today. */
 export async function seedDemo(server: RunningServer): Promise<void> {
@@ -29,6 +30,8 @@ export async function seedDemo(server: RunningServer): Promise<void> {
   await seedMessages(cast, server);
   await seedEvents(cast);
   await seedNews(cast);
+
+  await seedProfiles(cast, crew, server);
 
   await backdateNotices(server);
 

@@ -31,6 +31,12 @@ test('the profile shows an added skill after a save', async () => {
   await expectAccessible(page);
 });
 
+test('skill suggestions scroll above the pinned footer', async () => {
+  const { page } = await openEditor();
+  await page.getByRole('textbox', { name: 'Skills', exact: true }).fill('scaf');
+  await expect(page.getByRole('button', { name: 'Scaffolding' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a certification is saved with its file and marked as expired', async () => {
   const { talent, page } = await openEditor();
   await pressButton(page, 'Add a certification');

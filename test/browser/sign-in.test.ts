@@ -28,6 +28,14 @@ test('a wrong code shows an inline error', async () => {
   await expectAccessible(page);
 });
 
+test('typing after a wrong code starts a new code', async () => {
+  const { page } = await openCodeStep();
+  await getCodeField(page).fill('999999');
+  await page.getByText('That code is wrong').waitFor();
+  await page.keyboard.type('012345');
+  await expectHeading(page, 'What brings you here?');
+});
+
 test('a code with a leading zero signs in when pasted after other digits', async () => {
   const { page } = await openCodeStep();
   await getCodeField(page).pressSequentially('99');
@@ -109,5 +117,16 @@ test('an unknown URL shows the not-found screen', async () => {
   const page = await shoal.open(await shoal.talent(), '/no/such/page', PHONE);
   await expectHeading(page, 'Page not found');
   await pressButton(page, 'Go to Home');
+  await expectHeading(page, /Hello, Inês/);
+});
+
+test('a failed chunk download shows the error screen, which restarts the app at Home', async () => {
+  const page = await shoal.open(await shoal.talent(), '/profile', PHONE);
+  await page.route('**/edit-profile-*.js', (route) => route.abort());
+  await page.getByRole('link', { name: 'Edit profile' }).click();
+  await expectHeading(page, 'Something went wrong');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Restart Shoal');
   await expectHeading(page, /Hello, Inês/);
 });

@@ -20,6 +20,8 @@ describe('CV parsing', () => {
     ['JavaScript (Node.js), .NET; CI/CD', ['JavaScript', 'Node.js', '.NET', 'CI/CD']],
     ['PIPE\nﬁtting, scaf-\nfolding and rig\u00ADging', ['Pipe fitting', 'Scaffolding', 'Rigging']],
     ['Excellent salesman', []],
+    ['I excel at rust removal and react quickly', []],
+    ['MS Excel, react', ['Excel', 'React']],
   ])('extracts from %j the skills %j', (text, expected) => expect(extractSkillNames(text)).toEqual(expected));
 
   test('a vocabulary spelling takes precedence over the built-in one', () => {
@@ -49,6 +51,7 @@ describe('CV parsing', () => {
       'Ana Reis\nPorto, Portugal\nP R O F I L E\nElectrician with ten\nyears on site. Tidy.',
       'Electrician with ten years on site',
     ],
+    ['Ana Reis\rSite electrician\rSkills', 'Site electrician'],
     ['Ana Reis\nana@example.com\nWork history\nDouro Marine', null],
   ])('the headline of %j is %j', (text, expected) => expect(parseText(text).headline).toBe(expected));
 
@@ -73,6 +76,21 @@ describe('CV parsing', () => {
         expect(parseCertificationLine(line).expires_on).toBe(expected);
       }),
     );
+  });
+
+  test.each([
+    'Banksman\nPort Authority\nIssued Mar 2024 · Expires Mar 2029',
+    'Banksman\nIssued by Port Authority\nValid until 31 March 2029',
+    'Banksman, Port Authority\nExpires 2029-03-31',
+  ])('parses the multi-line entry %j', (entry) => {
+    expect(parseText(`Certifications\n${entry}`).certifications).toEqual([
+      { name: 'Banksman', issuer: 'Port Authority', expires_on: '2029-03-31' },
+    ]);
+  });
+
+  test('a letter-spaced heading of several words starts a section', () => {
+    const text = 'L I C E N C E S & C E R T I F I C A T I O N S\nBanksman';
+    expect(parseText(text).certifications).toMatchObject([{ name: 'Banksman' }]);
   });
 
   test('certifications come from their section, and well-known ones from anywhere', () => {

@@ -13,12 +13,13 @@ interface Props extends InputProps<string> {
   onComplete: () => void;
 }
 
-/** Returns the digits of `text`. A complete code pasted after `previousCode` replaces it. */
+/** Returns the digits of `text`. Appended digits start a new code when they, or `previousCode`, are already complete. */
 function parseCode(text: string, previousCode: string): string {
   const digits = text.normalize('NFKC').replace(/\D/g, '');
-  const isAppendedPaste =
-    digits.startsWith(previousCode) && digits.length >= previousCode.length + CODE_DIGITS;
-  return digits.slice(isAppendedPaste ? previousCode.length : 0).slice(0, CODE_DIGITS);
+  const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : '';
+  const isNewCode =
+    appendedDigits !== '' && Math.max(appendedDigits.length, previousCode.length) >= CODE_DIGITS;
+  return (isNewCode ? appendedDigits : digits).slice(0, CODE_DIGITS);
 }
 
 /** The boxes are decorative. One transparent `TextInput` covers them, so paste, autofill and screen readers work. */

@@ -50,10 +50,7 @@ export function RoleChoice(): ReactElement {
   const signOut = useSignOut();
   const [isDeleting, setIsDeleting] = useState(false);
   return (
-    <AuthFrame
-      title="What brings you here?"
-      subtitle="An account is for one of the two, so choose the one that fits."
-    >
+    <AuthFrame title="What brings you here?" subtitle="An account is either for finding work or for hiring.">
       <RecruiterInvitations />
       <RoleCard
         side="talent"

@@ -1,5 +1,5 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Redirect, router, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 import { useCurrentAccount } from '@/hooks/accounts';
 import { useSession } from '@/stores/session';
 
@@ -9,9 +9,20 @@ function AccountSync({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
 
+/** Redirects to `href` and removes the sign-up screens, so that the back gesture cannot return to them. */
+function ResetStack({ href }: { href: string }): null {
+  useFocusEffect(
+    useCallback(() => {
+      if (router.canDismiss()) router.dismissAll();
+      router.replace(href);
+    }, [href]),
+  );
+  return null;
+}
+
 /** Renders `children` while the user has no role, then redirects to the stored `destination`. */
 export function SignUpGuard({ children }: { children: ReactNode }): ReactNode {
   const { session, destination } = useSession();
   if (!session) return <Redirect href="/sign-in" />;
-  return session.user.role ? <Redirect href={destination} /> : <AccountSync>{children}</AccountSync>;
+  return session.user.role ? <ResetStack href={destination} /> : <AccountSync>{children}</AccountSync>;
 }

@@ -6,6 +6,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { MessageButton } from '@/components/messages/MessageButton';
+import { AvailabilityOffer } from '@/components/profiles/AvailabilityOffer';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -86,6 +87,7 @@ export function Timesheet({ assignment, assignments }: Props): ReactElement {
             ownEntries={ownEntries}
             onOpen={(target) => setEntrySheet({ assignment, target })}
           />
+          <AvailabilityOffer />
         </View>
       </View>
       <Sheet open={isPickerOpen} title="Assignments" onClose={() => setIsPickerOpen(false)}>

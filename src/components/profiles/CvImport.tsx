@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useApi } from '@/hooks/api';
 import type { ProfileForm, ProfileValues } from '@/hooks/profiles';
@@ -42,18 +43,20 @@ function getNewSuggestions(suggested: CvSuggestions, profile: ProfileValues): Cv
 export function CvImport({ form }: { form: ProfileForm }): ReactElement {
   const api = useApi();
   const [suggestions, setSuggestions] = useState<CvSuggestions>();
+  const [uploadProgress, setUploadProgress] = useState<number>();
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function importCv(): Promise<void> {
     setErrorMessage(undefined);
     try {
       const file = await pickDocument(CV_MIME_TYPES);
-      if (file)
-        setSuggestions(
-          getNewSuggestions(await api.call(profileRoutes.parseCv, {}, { file }), form.getValues()),
-        );
+      if (!file) return;
+      const response = await api.call(profileRoutes.parseCv, {}, { file, onProgress: setUploadProgress });
+      setSuggestions(getNewSuggestions(response, form.getValues()));
     } catch (error) {
       setErrorMessage(toApiError(error).message);
+    } finally {
+      setUploadProgress(undefined);
     }
   }
 
@@ -78,6 +81,7 @@ export function CvImport({ form }: { form: ProfileForm }): ReactElement {
         </View>
         <Button variant="secondary" small label="Choose a CV" onPress={importCv} />
       </View>
+      {uploadProgress !== undefined && <ProgressBar label="Uploading" value={uploadProgress} max={1} />}
       {!!errorMessage && <Banner tone="warn" message={errorMessage} />}
       {suggestions && (
         <CvReview

@@ -21,7 +21,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
         <Text tone="muted" className="text-center">
           Shoal could not show this screen. Everything that you have saved is safe.
         </Text>
-        <Button label="Try again" onPress={restartApp} />
+        <Button label="Restart Shoal" onPress={restartApp} />
       </Main>
     </RootFrame>
   );

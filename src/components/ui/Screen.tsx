@@ -1,19 +1,19 @@
 import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '@/hooks/page-title';
 import { useRefreshControl } from '@/hooks/refresh-control';
 import { cn } from '@/lib/cn';
 import { goBack } from '@/lib/go-back';
 import { ColumnContext } from './column';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { BesideListContext } from './ListDetail';
 import { Main } from './Main';
 import { Text } from './Text';
 import { Wash } from './Wash';
-import { scrolling } from './scrolling';
 
 const widths = { readable: 'max-w-3xl', wide: 'max-w-7xl', full: '' };
 
@@ -85,14 +85,13 @@ export function Screen({
         {actions}
       </View>
       {body === 'scroll' && (
-        <ScrollView
-          {...scrolling}
+        <FormScrollView
           refreshControl={refreshControl}
           className="flex-1"
           contentContainerClassName={cn('gap-4 pb-8 pt-1', column)}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {body === 'list' && (
         <ColumnContext value={column}>

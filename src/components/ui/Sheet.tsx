@@ -1,16 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/layout';
 import { cn } from '@/lib/cn';
 import { confirmDiscard } from '@/stores/confirm';
 import { Appear } from './Appear';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { ColumnContext } from './column';
-import { scrolling } from './scrolling';
 
 interface Props {
   open: boolean;
@@ -52,9 +52,9 @@ function Panel({
         </View>
         <ColumnContext value={gutter}>
           {scroll ? (
-            <ScrollView {...scrolling} contentContainerClassName={cn('gap-4 pb-6 pt-1', gutter)}>
+            <FormScrollView contentContainerClassName={cn('gap-4 pb-6 pt-1', gutter)}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View className="flex-1">{children}</View>
           )}

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { cn } from '@/lib/cn';
 import { bindField } from './bind-field';
 import { Chip } from './Chip';
+import { useScrollIntoView } from './FormScrollView';
 import { TextBox, type TextBoxProps } from './TextField';
 
 interface Props extends TextBoxProps {
@@ -11,22 +12,24 @@ interface Props extends TextBoxProps {
   onPick?: (suggestion: string) => void;
 }
 
-const MOST_SHOWN = 6;
+const MAX_VISIBLE_SUGGESTIONS = 6;
 
-export function SuggestBox({ suggestions, onPick, onChange, className, ...box }: Props): ReactElement {
-  // They stay after the field is left: hiding them would move whatever is being pressed below.
+export function SuggestBox({ suggestions, onPick, onChange, className, ...inputProps }: Props): ReactElement {
+  const suggestionsRef = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView();
+  // `typing` is not reset on blur, because hiding the suggestions would move the control being pressed below them.
   const [typing, setTyping] = useState(false);
-  const shown =
-    typing && box.value
-      ? suggestions.filter((suggestion) => suggestion !== box.value).slice(0, MOST_SHOWN)
+  const visibleSuggestions =
+    typing && inputProps.value
+      ? suggestions.filter((suggestion) => suggestion !== inputProps.value).slice(0, MAX_VISIBLE_SUGGESTIONS)
       : [];
 
-  function type(text: string): void {
+  function handleChange(text: string): void {
     setTyping(true);
     onChange(text);
   }
 
-  function pick(suggestion: string): void {
+  function pickSuggestion(suggestion: string): void {
     setTyping(false);
     onChange(suggestion);
     onPick?.(suggestion);
@@ -34,11 +37,17 @@ export function SuggestBox({ suggestions, onPick, onChange, className, ...box }:
 
   return (
     <View className={cn('gap-2', className)}>
-      <TextBox autoComplete="off" autoCorrect={false} {...box} onChange={type} />
-      {shown.length > 0 && (
-        <View role="group" aria-label="Suggestions" className="flex-row flex-wrap gap-2">
-          {shown.map((suggestion) => (
-            <Chip key={suggestion} label={suggestion} onPress={() => pick(suggestion)} />
+      <TextBox autoComplete="off" autoCorrect={false} {...inputProps} onChange={handleChange} />
+      {visibleSuggestions.length > 0 && (
+        <View
+          ref={suggestionsRef}
+          onLayout={() => scrollIntoView(suggestionsRef.current)}
+          role="group"
+          aria-label="Suggestions"
+          className="flex-row flex-wrap gap-2"
+        >
+          {visibleSuggestions.map((suggestion) => (
+            <Chip key={suggestion} label={suggestion} onPress={() => pickSuggestion(suggestion)} />
           ))}
         </View>
       )}

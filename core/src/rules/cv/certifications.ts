@@ -5,6 +5,8 @@ import type { CvSuggestions } from '../../contract/profiles';
 
 dayjs.extend(customParseFormat);
 
+type ParsedCertification = CvSuggestions['certifications'][number];
+
 const DAY_FORMATS = ['D MMM YYYY', 'MMM D YYYY', 'D M YYYY', 'M D YYYY', 'YYYY M D'];
 const MONTH_FORMATS = ['MMM YYYY', 'M YYYY', 'YYYY M'];
 
@@ -12,6 +14,8 @@ const EXPIRY_PREFIX = /\b(?:valid (?:until|to|through|till)|until|expir\w+(?: da
 const FIELD_SEPARATOR = /\s[-–—|·]\s|[,;()\t]/;
 const ISSUE_DATE =
   /^(issued |obtained |completed )?(in )?(\d+ )?((jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)\w* )?\d{4}$/i;
+const ISSUER_PREFIX = /^issued by /i;
+const MAX_SECTION_LINES = 200;
 const MAX_NAME_WORDS = 8;
 const MAX_NAME_LENGTH = 80;
 
@@ -55,11 +59,33 @@ function isName(field: string): boolean {
  * Parses a line such as "First aid – Red Cross, valid until 1 March 2028".
  * Returns null when `line` has no name, and an empty `issuer` when it has no issuer.
  */
-export function parseCertificationLine(line: string): CvSuggestions['certifications'][number] | null {
+export function parseCertificationLine(line: string): ParsedCertification | null {
   const [description = '', expiryText = ''] = line.split(EXPIRY_PREFIX);
   const [name, issuer = ''] = description
     .split(FIELD_SEPARATOR)
-    .map((field) => field.trim().replace(/^issued by /i, ''))
+    .map((field) => field.trim().replace(ISSUER_PREFIX, ''))
     .filter(isName);
   return name ? { name, issuer, expires_on: parseExpiryDate(expiryText) } : null;
+}
+
+/** Joins the lines of each multi-line entry with tabs. */
+function joinEntryLines(lines: string[]): string[] {
+  const entries: string[] = [];
+  for (const line of lines) {
+    const isDateLine = parseCertificationLine(line) === null;
+    if (!isDateLine && !ISSUER_PREFIX.test(line)) {
+      entries.push(line);
+      continue;
+    }
+    // A common layout has three lines: the name, the issuer, and "Issued <date> · Expires <date>".
+    const isThirdLine = isDateLine && /^issued /i.test(line) && !entries.slice(-2).join().includes('\t');
+    const previousLines = entries.splice(isThirdLine ? -2 : -1);
+    entries.push([...previousLines, line].join('\t'));
+  }
+  return entries;
+}
+
+export function parseCertificationSection(lines: string[]): ParsedCertification[] {
+  const entries = joinEntryLines(lines.slice(0, MAX_SECTION_LINES));
+  return entries.flatMap((entry) => parseCertificationLine(entry) ?? []);
 }

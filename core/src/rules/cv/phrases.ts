@@ -6,6 +6,9 @@ const MAX_PHRASE_LENGTH = 80;
 /** A name of one or two letters (C, R, Go) is also an initial or a common word, so it must be a whole list item. */
 const SHORT_NAME = /^\p{L}{1,2}$/u;
 
+/** Product names that are also English words ("rust removal"). They must be capitalized or a whole list item. */
+const HOMONYMS = ['angular', 'excel', 'react', 'ruby', 'rust', 'sap'];
+
 /** Includes the punctuation of .NET, C++ and C#. */
 const WORD = /\.?[\p{L}\p{M}\p{N}]+[+#]*/gu;
 const CLAUSE_SEPARATOR = /[,;|•·]/;
@@ -15,6 +18,7 @@ const ITEM_SEPARATOR = /[,;|•·:/()\t]| and /;
 export function splitLines(text: string): string[] {
   return text
     .normalize('NFKC')
+    .replace(/\r\n?/g, '\n')
     .replace(/\u00AD\n?/g, '')
     .replace(/\u2010/g, '-')
     .replace(/(?![\n\t])[\p{Cc}\p{Cs}\p{Co}\u200B\uFEFF]/gu, ' ')
@@ -44,10 +48,13 @@ export function extractPhraseKeys(lines: readonly string[]): string[] {
     .flatMap((variant) => matchKey(variant).split(CLAUSE_SEPARATOR))
     .flatMap(extractNgrams);
   const listItemKeys = lines.flatMap((line) => line.replace(/\.$/, '').split(ITEM_SEPARATOR)).map(matchKey);
+  const capitalizedKeys = new Set(text.match(/\p{Lu}\p{L}+/gu)?.map(matchKey));
+  const isAmbiguous = (key: string): boolean =>
+    SHORT_NAME.test(key) || (HOMONYMS.includes(key) && !capitalizedKeys.has(key));
   return [
     ...new Set([
-      ...ngramKeys.filter((key) => key.length <= MAX_PHRASE_LENGTH && !SHORT_NAME.test(key)),
-      ...listItemKeys.filter((key) => SHORT_NAME.test(key)),
+      ...ngramKeys.filter((key) => key.length <= MAX_PHRASE_LENGTH && !isAmbiguous(key)),
+      ...listItemKeys.filter(isAmbiguous),
     ]),
   ];
 }

@@ -18,13 +18,19 @@ const STOP_WORDS = splitWords(
   'and & / me my key core other additional personal professional relevant technical work career',
 );
 
+const KNOWN_WORD = new RegExp(
+  `(${[...HEADING_WORDS, ...STOP_WORDS].sort((a, b) => b.length - a.length).join('|')})`,
+);
+
+/** PDF extraction returns letter-spaced text as "k e y s k i l l s", without the word boundaries. */
+function splitTitle(key: string): string[] {
+  const isLetterSpaced = /^(\S )+\S$/.test(key);
+  return isLetterSpaced ? key.replaceAll(' ', '').split(KNOWN_WORD).filter(Boolean) : splitWords(key);
+}
+
 /** Returns null when `title` is not a heading. */
 function classifyHeading(title: string): keyof Sections | null {
-  const key = matchKey(title);
-  // PDF extraction returns letter-spaced text as "p r o f i l e".
-  const isLetterSpaced = /^(\S )+\S$/.test(key);
-  const words = splitWords(isLetterSpaced ? key.replaceAll(' ', '') : key);
-  const keywords = words.filter((word) => !STOP_WORDS.includes(word));
+  const keywords = splitTitle(matchKey(title)).filter((word) => !STOP_WORDS.includes(word));
   if (keywords.length === 0 || !keywords.every((word) => HEADING_WORDS.has(word))) return null;
   if (keywords.some((word) => CERTIFICATION_WORDS.includes(word))) return 'certifications';
   return keywords.every((word) => SUMMARY_WORDS.includes(word)) ? 'summary' : 'other';

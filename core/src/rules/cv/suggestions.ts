@@ -1,7 +1,7 @@
 import type { CvSuggestions } from '../../contract/profiles';
 import { LIMITS } from '../../limits';
 import { matchKey } from '../text';
-import { parseCertificationLine } from './certifications';
+import { parseCertificationSection } from './certifications';
 import { extractHeadline } from './headline';
 import { extractPhraseKeys } from './phrases';
 import { splitSections } from './sections';
@@ -24,7 +24,7 @@ function extractCertifications(
   sectionLines: string[],
   mentionedNames: string[],
 ): CvSuggestions['certifications'] {
-  const parsed = sectionLines.flatMap((line) => parseCertificationLine(line) ?? []);
+  const parsed = parseCertificationSection(sectionLines);
   const parsedKeys = new Set(extractPhraseKeys(parsed.map(({ name }) => name)));
   const mentioned = mentionedNames
     .filter((name) => !parsedKeys.has(matchKey(name)))
