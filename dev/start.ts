@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { folderStore } from '@shoal/server/files/store';
+import { openDirectoryStore } from '@shoal/server/files/store';
 import { startServer } from '@shoal/server/server';
 import { readSettings, SetupError } from '@shoal/server/settings';
 import { Router } from 'express';
@@ -46,7 +46,7 @@ async function develop({ lan, reset }: { lan?: boolean; reset?: boolean }): Prom
     push,
     sms: createLocalSmsSender(mailer),
     site,
-    fileStore: await folderStore(join(ROOT, '.data', DEV_DATABASE)),
+    fileStore: await openDirectoryStore(join(ROOT, '.data', DEV_DATABASE)),
     clock: () => new Date(),
     log: pino({ level: 'warn' }),
   });

@@ -17,7 +17,7 @@ async function buildServer(): Promise<void> {
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['server/src/main.ts', 'server/src/daily.ts'],
+    entryPoints: ['server/src/main.ts', 'server/src/daily.ts', 'server/src/backup.ts'],
     outdir,
     bundle: true,
     splitting: true,

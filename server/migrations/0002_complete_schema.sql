@@ -12,6 +12,11 @@ CREATE TABLE "message_reports" (
 	CONSTRAINT "message_reports_message_id_unique" UNIQUE("message_id")
 );
 --> statement-breakpoint
+CREATE TABLE "task_leases" (
+	"job_id" bigint PRIMARY KEY NOT NULL,
+	"renewed_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "assignments" ADD COLUMN "frozen_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "companies" ADD COLUMN "closed_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "thread_members" ADD COLUMN "unread_since" timestamp with time zone;--> statement-breakpoint

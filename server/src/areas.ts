@@ -11,7 +11,7 @@ import { jobsArea } from './jobs/routes';
 import { messagesArea } from './messages/routes';
 import { newsArea } from './news/routes';
 import { noticesArea } from './notices/routes';
-import { operationsArea } from './operations/routes';
+import { createOperationsArea } from './operations/routes';
 import { payrollArea } from './payroll/routes';
 import { pipelineArea } from './pipeline/routes';
 import type { Area } from './platform/area';
@@ -35,7 +35,7 @@ export const areas: Area[] = [
   messagesArea,
   newsArea,
   noticesArea,
-  operationsArea,
+  createOperationsArea(() => areas),
   payrollArea,
   pipelineArea,
   poolsArea,

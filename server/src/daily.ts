@@ -1,4 +1,4 @@
-import { withProductionParts } from './production';
+import { runWithProductionParts } from './production';
 import { runDailyJob } from './server';
 
-await withProductionParts(runDailyJob);
+await runWithProductionParts(runDailyJob);

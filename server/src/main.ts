@@ -1,10 +1,18 @@
-import { once } from 'node:events';
-import { withProductionParts } from './production';
+import { runWithProductionParts } from './production';
 import { startServer } from './server';
 
-await withProductionParts(async (parts) => {
+await runWithProductionParts(async (parts) => {
+  const { log, settings } = parts;
   const server = await startServer(parts);
-  parts.log.info({ port: server.port }, 'listening');
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay registered, because npm forwards a signal that the terminal has already delivered.
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  log.info({ port: server.port }, 'listening');
+
+  log.info({ signal: await stopSignal }, 'stopping');
+  setTimeout(() => {
+    log.error(`work was still running after SHUTDOWN_SECONDS (${settings.SHUTDOWN_SECONDS})`);
+    process.exit(1);
+  }, settings.SHUTDOWN_SECONDS * 1000).unref();
   await server.stop();
+  log.info('stopped');
 });

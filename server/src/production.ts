@@ -1,25 +1,39 @@
-import { pino } from 'pino';
-import { folderStore } from './files/store';
+import { type Logger, pino } from 'pino';
+import { runCommand } from './command';
+import { openDirectoryStore } from './files/store';
 import { WEB_DIR } from './paths';
+import { isOutage, redactError } from './platform/failures';
 import { webApp } from './platform/http/web-app';
-import { smtpMailer } from './platform/mail/smtp';
+import { createSmtpMailer } from './platform/mail/smtp';
 import type { Parts } from './platform/parts';
-import { readProductionSettings, SetupError } from './settings';
+import { readProductionSettings } from './settings';
 
-/** Runs a command with the real parts. A wrong setting ends the process with a sentence that names it. */
-export async function withProductionParts(command: (parts: Parts) => Promise<void>): Promise<void> {
-  try {
+function handleUncaughtErrors(log: Logger): void {
+  process.on('uncaughtException', (thrown, origin) => {
+    const error = redactError(thrown);
+    // graphile-worker does not await the query that completes a job. The job runs again when its lease expires.
+    if (origin === 'unhandledRejection' && isOutage(error)) {
+      log.warn({ reason: error.message }, 'background query failed');
+      return;
+    }
+    log.fatal({ stack: error.stack }, origin);
+    process.exit(1);
+  });
+}
+
+/** Runs `command` with the parts that the environment's settings describe. */
+export function runWithProductionParts(command: (parts: Parts) => Promise<void>): Promise<void> {
+  return runCommand(async () => {
     const settings = readProductionSettings(process.env);
+    const log = pino({ level: settings.LOG_LEVEL });
+    handleUncaughtErrors(log);
     await command({
       settings,
-      mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-      fileStore: await folderStore(settings.FILES_DIR),
+      mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+      fileStore: await openDirectoryStore(settings.FILES_DIR),
       clock: () => new Date(),
-      log: pino({ level: settings.LOG_LEVEL }),
+      log,
       site: webApp(WEB_DIR, settings.PUBLIC_URL),
     });
-  } catch (error) {
-    console.error(error instanceof SetupError ? error.message : error);
-    process.exit(1);
-  }
+  });
 }

@@ -1,87 +1,97 @@
-import { once } from 'node:events';
+import { EventEmitter } from 'node:events';
 import { createServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { areas } from './areas';
-import { connect } from './platform/db/connect';
+import { startMetricsServer } from './operations/metrics';
+import { connect, type Database } from './platform/db/connect';
 import { migrateDatabase } from './platform/db/migrate';
+import { closePool, releaseClosedClients } from './platform/db/pool-lifecycle';
 import { createApp } from './platform/http/app';
+import { bindServer, disableKeepAlive } from './platform/http/listener';
 import type { Parts, Runtime } from './platform/parts';
+import { type AdapterEvents, createObservedAdapter } from './platform/realtime/adapter';
 import { serveClientEvents } from './platform/realtime/events';
-import { admitSockets, createIo } from './platform/realtime/io';
+import { authenticateSockets, createIo } from './platform/realtime/io';
+import { startSocketRecovery } from './platform/realtime/recovery';
 import { LANES } from './platform/tasks/task';
-import { runDailySteps, runWaitingJobs, startWorker } from './platform/tasks/worker';
-import { SetupError } from './settings';
+import { runDailySteps, runDueJobs, startWorker } from './platform/tasks/worker';
 
 const REQUEST_STATEMENT_TIMEOUT_MS = 30_000;
 const JOB_STATEMENT_TIMEOUT_MS = 600_000;
+/** Releases the row locks of a process whose machine has failed without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 180_000;
+const TCP_KEEPALIVE_DELAY_MS = 10_000;
+/** Socket.IO and each lane hold one connection for LISTEN, and need another for queries. */
+const BACKGROUND_POOL_SIZE = LANES.work + 2 * (1 + Object.keys(LANES).length);
 
 export interface RunningServer {
   http: Server;
   port: number;
   runtime: Runtime;
-  /** Finishes the requests and jobs that are under way. */
+  /** Stops accepting work, and resolves after the running requests, socket events and jobs have finished. */
   stop(): Promise<void>;
 }
 
-/** Jobs have connections of their own, so that a busy queue never starves requests. */
-async function openBackground(parts: Parts): Promise<Runtime> {
+function openPool({ settings, log }: Parts, poolSize: number, statementTimeoutMs: number): Database {
   const database = connect(
     {
-      connectionString: parts.settings.DATABASE_URL,
-      // Socket.IO and each lane keep one connection to listen on, and need another to speak.
-      max: LANES.work + 2 * (1 + Object.keys(LANES).length),
-      statement_timeout: JOB_STATEMENT_TIMEOUT_MS,
+      connectionString: settings.DATABASE_URL,
+      max: poolSize,
+      statement_timeout: statementTimeoutMs,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: TCP_KEEPALIVE_DELAY_MS,
     },
-    parts.log,
+    log,
   );
+  releaseClosedClients(database.connections);
+  return database;
+}
+
+/** Jobs have a separate connection pool, so that a busy queue never starves requests. */
+async function openBackgroundRuntime(parts: Parts, adapterEvents: AdapterEvents): Promise<Runtime> {
+  const database = openPool(parts, BACKGROUND_POOL_SIZE, JOB_STATEMENT_TIMEOUT_MS);
   await migrateDatabase(database.connections, parts.log);
-  return { ...parts, ...database, io: createIo(database.connections, parts.log) };
+  const adapter = createObservedAdapter(database.connections, adapterEvents, parts.log);
+  return { ...parts, ...database, io: createIo(adapter) };
 }
 
 export async function startServer(parts: Parts): Promise<RunningServer> {
-  const { DATABASE_URL, DATABASE_CONNECTIONS, HOST, PORT } = parts.settings;
-  const background = await openBackground(parts);
-  const runtime: Runtime = {
-    ...background,
-    ...connect(
-      {
-        connectionString: DATABASE_URL,
-        max: DATABASE_CONNECTIONS,
-        statement_timeout: REQUEST_STATEMENT_TIMEOUT_MS,
-      },
-      parts.log,
-    ),
-  };
+  const { DATABASE_CONNECTIONS, HOST, PORT, METRICS_PORT } = parts.settings;
+  const adapterEvents: AdapterEvents = new EventEmitter();
+  const background = await openBackgroundRuntime(parts, adapterEvents);
+  const runtime = { ...background, ...openPool(parts, DATABASE_CONNECTIONS, REQUEST_STATEMENT_TIMEOUT_MS) };
+  const pools = { requests: runtime.connections, background: background.connections };
 
   const http = createServer(createApp(runtime, areas));
-  admitSockets(runtime);
-  serveClientEvents(runtime, areas);
+  authenticateSockets(runtime);
+  const drainClientEvents = serveClientEvents(runtime, areas);
+  const stopSocketRecovery = startSocketRecovery(runtime, adapterEvents);
   for (const area of areas) area.listen?.(runtime);
   runtime.io.attach(http);
-  await once(http.listen(PORT, HOST), 'listening').catch((error: Error) => {
-    throw new SetupError(`HOST and PORT name an address that cannot be used: ${error.message}.`);
-  });
-  const worker = await startWorker(background, areas);
 
-  return {
-    http,
-    port: (http.address() as AddressInfo).port,
-    runtime,
-    async stop() {
-      await Promise.all([worker.stop(), runtime.io.close()]);
-      await Promise.all([runtime.connections.end(), background.connections.end()]);
-    },
-  };
+  const stopMetrics = METRICS_PORT ? await startMetricsServer({ runtime, http, pools }, METRICS_PORT) : null;
+  const port = await bindServer(http, HOST, PORT, 'HOST and PORT');
+  const stopWorker = await startWorker(background, areas);
+
+  async function stop(): Promise<void> {
+    disableKeepAlive(http);
+    await drainClientEvents();
+    // Closing Socket.IO also closes `http`.
+    await Promise.all([runtime.io.close(), stopWorker(), stopSocketRecovery(), stopMetrics?.()]);
+    await Promise.all(Object.values(pools).map(closePool));
+  }
+
+  return { http, port, runtime, stop };
 }
 
-/** Runs the daily job and what it queues, to the end. */
+/** Runs the daily steps, then every job that is due. */
 export async function runDailyJob(parts: Parts): Promise<void> {
-  const runtime = await openBackground(parts);
+  const runtime = await openBackgroundRuntime(parts, new EventEmitter());
   try {
     await runDailySteps(runtime, areas);
-    await runWaitingJobs(runtime, areas);
+    await runDueJobs(runtime, areas);
   } finally {
     await runtime.io.sockets.adapter.close();
-    await runtime.connections.end();
+    await closePool(runtime.connections);
   }
 }

@@ -1,4 +1,4 @@
-import { smtpMailer } from '@shoal/server/platform/mail/smtp';
+import { createSmtpMailer } from '@shoal/server/platform/mail/smtp';
 import { pino } from 'pino';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { openMailbox } from '../../tools/mailbox';
@@ -15,7 +15,7 @@ afterAll(() => faultyMailbox.close());
 
 function sendMail(mail) {
   const mailbox = recipientHandlers.has(mail.to) ? faultyMailbox : shoal.mailbox;
-  return smtpMailer(mailbox.url, 'shoal@example.com').send(mail);
+  return createSmtpMailer(mailbox.url, 'shoal@example.com').send(mail);
 }
 
 const logLines = [];

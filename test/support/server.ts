@@ -1,5 +1,5 @@
-import { folderStore } from '@shoal/server/files/store';
-import { smtpMailer } from '@shoal/server/platform/mail/smtp';
+import { openDirectoryStore } from '@shoal/server/files/store';
+import { createSmtpMailer } from '@shoal/server/platform/mail/smtp';
 import { runDailyJob, startServer } from '@shoal/server/server';
 import { readSettings } from '@shoal/server/settings';
 import dayjs from 'dayjs';
@@ -15,8 +15,8 @@ export async function startShoal(extraParts = {}) {
   const clock = () => new Date(Date.now() + offset);
   const parts = {
     settings: readSettings({ ...site.settings, PUBLIC_URL: 'https://shoal.example', PORT: '0' }),
-    mailer: smtpMailer(site.settings.SMTP_URL, site.settings.MAIL_FROM),
-    fileStore: await folderStore(site.settings.FILES_DIR),
+    mailer: createSmtpMailer(site.settings.SMTP_URL, site.settings.MAIL_FROM),
+    fileStore: await openDirectoryStore(site.settings.FILES_DIR),
     clock,
     log: pino({ level: 'warn' }),
     ...extraParts,

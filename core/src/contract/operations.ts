@@ -11,4 +11,12 @@ export const operationRoutes = {
     input: nothing,
     output: z.object({ status: z.literal('ok') }),
   },
+  openApi: {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'Get the OpenAPI document of this API',
+    access: 'anyone',
+    input: nothing,
+    output: z.looseObject({ openapi: z.string() }),
+  },
 } satisfies Routes;

@@ -10,22 +10,29 @@ export interface FileStore {
   remove(id: string): Promise<void>;
 }
 
-export async function folderStore(folder: string): Promise<FileStore> {
+export async function openDirectoryStore(directory: string): Promise<FileStore> {
   try {
-    await mkdir(folder, { recursive: true, mode: 0o700 });
-    await access(folder, constants.W_OK);
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    await access(directory, constants.W_OK);
   } catch {
-    throw new SetupError(`FILES_DIR must name a folder that can be written to, and ${folder} is not one.`);
+    throw new SetupError(`FILES_DIR must name a writable directory, and ${directory} is not one.`);
   }
 
-  // Spread over 256 folders, since one with a million files is slow to list and back up.
-  const pathOf = (id: string): string => join(folder, id.slice(0, 2), id);
+  // 256 subdirectories, because one directory with a million files is slow to list and back up.
+  const getPath = (id: string): string => join(directory, id.slice(0, 2), id);
+  const remove = (id: string): Promise<void> => rm(getPath(id), { force: true });
   return {
     async put(id, bytes) {
-      await mkdir(dirname(pathOf(id)), { recursive: true });
-      await writeFile(pathOf(id), bytes, { flush: true, mode: 0o600 });
+      await mkdir(dirname(getPath(id)), { recursive: true });
+      try {
+        await writeFile(getPath(id), bytes, { flush: true, mode: 0o600 });
+      } catch (error) {
+        // A full disk leaves a partial file.
+        await remove(id);
+        throw error;
+      }
     },
-    read: async (id) => (await open(pathOf(id))).createReadStream(),
-    remove: (id) => rm(pathOf(id), { force: true }),
+    read: async (id) => (await open(getPath(id))).createReadStream(),
+    remove,
   };
 }

@@ -8,7 +8,9 @@ import sharp from 'sharp';
 import type { Handler } from '../platform/area';
 import { only } from '../platform/db/sql';
 import { DAY_SECONDS, type RateLimit, spend } from '../platform/rate-limit';
+import { dequeue, enqueue } from '../platform/tasks/task';
 import { fileVisibleTo } from './access';
+import { removeStoredFiles } from './cleanup';
 import { files } from './schema';
 
 const LONGEST_SIDE = 3000;
@@ -45,14 +47,20 @@ export const uploadFile: Handler<typeof fileRoutes.upload> = async (context) => 
   const content_type = FILE_TYPES.find((type) => type === detected?.mime);
   if (!content_type) throw invalid('Choose a JPEG, PNG, WebP or PDF file.', 'file');
 
+  const bytes = content_type === 'application/pdf' ? upload.bytes : await cleanPhoto(upload.bytes);
   const id = randomUUID();
-  await fileStore.put(id, content_type === 'application/pdf' ? upload.bytes : await cleanPhoto(upload.bytes));
-  return only(
-    await db
-      .insert(files)
-      .values({ url: FILE_URL_PREFIX + id, uploader_id: caller.id, content_type })
-      .returning(),
-  );
+  // If the process or the database fails before the row is committed, this job removes the orphaned bytes.
+  await enqueue(db, removeStoredFiles, { ids: [id] }, { key: id, delaySeconds: DAY_SECONDS });
+  await fileStore.put(id, bytes);
+  return db.transaction(async (tx) => {
+    await dequeue(tx, removeStoredFiles, id);
+    return only(
+      await tx
+        .insert(files)
+        .values({ url: FILE_URL_PREFIX + id, uploader_id: caller.id, content_type })
+        .returning(),
+    );
+  });
 };
 
 export const downloadFile: Handler<typeof fileRoutes.download> = async (

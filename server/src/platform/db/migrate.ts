@@ -5,21 +5,29 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { MIGRATIONS_DIR } from '../../paths';
 import { SetupError } from '../../settings';
-import { workerLogger } from '../tasks/worker';
+import { createWorkerLogger } from '../tasks/worker';
 
-/** Processes that start together take turns, so each migration runs once. */
-export async function migrateDatabase(connections: Pool, log: Logger): Promise<void> {
-  const client = await connections.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new SetupError(
-      `DATABASE_URL names a database that cannot be opened: ${error.message || error.code}.`,
-    );
-  });
+export function throwConnectionError(error: NodeJS.ErrnoException): never {
+  throw new SetupError(
+    `DATABASE_URL names a database that cannot be opened: ${error.message || error.code}.`,
+  );
+}
+
+/** Holds an advisory lock, so that each migration runs once when several processes start together. */
+export async function migrateDatabase(
+  connections: Pool,
+  log: Logger,
+  migrationsDirectory = MIGRATIONS_DIR,
+): Promise<void> {
+  const client = await connections.connect().catch(throwConnectionError);
   try {
+    // Migrating a large table, or waiting for the process that does, can exceed the pool's statement timeout.
+    await client.query('set statement_timeout = 0');
     await client.query(`select pg_advisory_lock(hashtext('shoal migrations'))`);
-    await runMigrations({ pgPool: connections, logger: workerLogger(log) });
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    await runMigrations({ pgPool: connections, logger: createWorkerLogger(log) });
+    await migrate(drizzle(client), { migrationsFolder: migrationsDirectory });
   } finally {
-    // Closing the connection gives the lock back.
+    // Closing the connection releases the lock.
     client.release(true);
   }
 }

@@ -11,22 +11,25 @@ interface SmtpError extends Error {
   responseCode?: number;
 }
 
-/** Leaves out the mail server's own words: they quote the address, and a job's error is stored and logged. */
-function toFailure({ code, command, responseCode, message }: SmtpError): Error {
+/** Omits the SMTP response text, because it quotes the recipient and a job's error is stored and logged. */
+function toJobError({ code, command, responseCode, message }: SmtpError): Error {
   if (!responseCode) return new Error(`The mail was not sent: ${code === 'EENVELOPE' ? code : message}`);
   const reason = `The mail server answered ${responseCode} to ${command}.`;
-  // A refused login or sender can be put right, and the mail then goes out. A refused recipient or text cannot.
-  const isFinal = responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
-  return isFinal ? new PermanentFailure(reason) : new Error(reason);
+  // The operator can fix a rejected login or sender, so only a rejected recipient or message is permanent.
+  const isPermanent = responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+  return isPermanent ? new PermanentFailure(reason) : new Error(reason);
 }
 
-export function smtpMailer(url: string, from: string): Mailer {
-  // Mail carries sign-in codes, so it leaves this machine only over TLS.
-  const onThisMachine = LOOPBACK.test(new URL(url).hostname);
+/** Mail contains sign-in codes, so TLS is mandatory unless the host of `url` is a loopback address. */
+export function getTlsOptions(url: string): { requireTLS: boolean; ignoreTLS: boolean } {
+  const isLoopback = LOOPBACK.test(new URL(url).hostname);
+  return { requireTLS: !isLoopback, ignoreTLS: isLoopback };
+}
+
+export function createSmtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
-    requireTLS: !onThisMachine,
-    ignoreTLS: onThisMachine,
+    ...getTlsOptions(url),
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
@@ -34,7 +37,7 @@ export function smtpMailer(url: string, from: string): Mailer {
   return {
     async send(mail) {
       await transport.sendMail({ ...mail, from }).catch((error: SmtpError) => {
-        throw toFailure(error);
+        throw toJobError(error);
       });
     },
   };

@@ -4,7 +4,7 @@ import { found, tooOften } from '@shoal/core/errors';
 import { checkAccess } from '@shoal/core/rules/access';
 import { findCaller } from '../../accounts/caller';
 import type { Area } from '../area';
-import { toRefusal } from '../http/errors';
+import { createUnavailableError, toApiError } from '../http/errors';
 import type { Runtime } from '../parts';
 
 type UntypedHandler = (context: object, input: object) => Promise<unknown>;
@@ -12,8 +12,13 @@ type AcknowledgeCallback = (response: unknown) => void;
 
 const MAX_QUEUED_EVENTS = 500;
 
-/** Serves the contract's client events. One socket's events run sequentially, so they take effect in the order sent. */
-export function serveClientEvents(runtime: Runtime, areas: Area[]): void {
+/**
+ * Serves the contract's client events. One socket's events run sequentially, so they take effect in the order sent.
+ * The returned function rejects further events with 503, and resolves after the accepted ones are acknowledged.
+ */
+export function serveClientEvents(runtime: Runtime, areas: Area[]): () => Promise<void> {
+  const pendingEvents = new Set<Promise<void>>();
+  let isDraining = false;
   const handlers = new Map(
     areas.flatMap((area) => Object.entries(area.events ?? {}) as [string, UntypedHandler][]),
   );
@@ -29,7 +34,7 @@ export function serveClientEvents(runtime: Runtime, areas: Area[]): void {
   }
 
   function serializeError(error: unknown): ErrorAcknowledgement {
-    const { body, status } = toRefusal(error, runtime.log);
+    const { body, status } = toApiError(error, runtime.log);
     return { error: { ...body.error, status } };
   }
 
@@ -38,6 +43,10 @@ export function serveClientEvents(runtime: Runtime, areas: Area[]): void {
     let queuedEventCount = 0;
     socket.onAny((name: ClientEventName, ...args: unknown[]) => {
       const acknowledge = args.find((arg): arg is AcknowledgeCallback => typeof arg === 'function');
+      if (isDraining) {
+        acknowledge?.(serializeError(createUnavailableError()));
+        return;
+      }
       if (queuedEventCount >= MAX_QUEUED_EVENTS) {
         acknowledge?.(
           serializeError(tooOften(`A socket can have at most ${MAX_QUEUED_EVENTS} unacknowledged events.`)),
@@ -45,11 +54,19 @@ export function serveClientEvents(runtime: Runtime, areas: Area[]): void {
         return;
       }
       queuedEventCount += 1;
-      queueTail = queueTail.then(async () => {
+      const pendingEvent = queueTail.then(async () => {
         const response = await handleEvent(socket.data.token, name, args[0]).catch(serializeError);
         queuedEventCount -= 1;
+        pendingEvents.delete(pendingEvent);
         acknowledge?.(response);
       });
+      pendingEvents.add(pendingEvent);
+      queueTail = pendingEvent;
     });
   });
+
+  return async () => {
+    isDraining = true;
+    await Promise.all(pendingEvents);
+  };
 }

@@ -22,6 +22,8 @@ export interface Task<Payload> {
 
 interface Schedule {
   runAt?: Date;
+  /** An alternative to `runAt`, measured on the database's clock. */
+  delaySeconds?: number;
   /** Replaces a waiting job of this task that has the same key. */
   key?: string;
 }
@@ -39,7 +41,8 @@ export async function enqueue<Payload>(
     select from graphile_worker.add_job(
       ${task.name}::text,
       ${JSON.stringify(payload)}::json,
-      run_at => ${schedule.runAt ?? null}::timestamptz,
+      run_at => coalesce(
+        ${schedule.runAt ?? null}::timestamptz, now() + make_interval(secs => ${schedule.delaySeconds ?? 0})),
       job_key => ${schedule.key === undefined ? null : buildJobKey(task, schedule.key)}::text,
       priority => ${task.priority ?? 0}::int
     )`);

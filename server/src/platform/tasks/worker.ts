@@ -1,28 +1,36 @@
+import { EventEmitter } from 'node:events';
 import {
   Logger as WorkerLogger,
   parseCrontab,
   run,
-  type Runner,
   runOnce,
   type RunnerOptions,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type { Logger } from 'pino';
 import type { Area } from '../area';
+import { redactError } from '../failures';
 import type { Runtime } from '../parts';
+import { startLeaseRenewal } from './leases';
 import { LANES, PermanentFailure, type Task } from './task';
 
-export function workerLogger(log: Logger): WorkerLogger {
+export function createWorkerLogger(log: Logger): WorkerLogger {
   return new WorkerLogger(() => (level: string, message) => {
     if (level === 'error' || level === 'warning') log.warn(message);
   });
 }
 
+/** Runs every step even if one fails, then throws the first error. */
 export async function runDailySteps(runtime: Runtime, areas: Area[]): Promise<void> {
-  for (const step of areas.flatMap((area) => area.daily ?? [])) await step(runtime);
+  const errors: unknown[] = [];
+  for (const step of areas.flatMap((area) => area.daily ?? [])) {
+    await step(runtime).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) throw errors[0];
 }
 
-function tasksOf(areas: Area[]): Task<never>[] {
-  // Every hour, because a day begins at a different hour in each company's zone.
+function listTasks(areas: Area[]): Task<never>[] {
+  // Hourly, because a day begins at a different hour in each company's time zone.
   const daily: Task<never> = {
     name: 'daily',
     cron: '5 * * * *',
@@ -31,43 +39,53 @@ function tasksOf(areas: Area[]): Task<never>[] {
   return [daily, ...areas.flatMap((area) => area.tasks ?? [])];
 }
 
-async function attempt(runtime: Runtime, task: Task<never>, payload: unknown): Promise<void> {
+async function runTask(runtime: Runtime, task: Task<never>, payload: unknown): Promise<void> {
   try {
     await task.run(runtime, payload as never);
   } catch (error) {
-    if (!(error instanceof PermanentFailure)) throw error;
-    runtime.log.warn({ task: task.name, reason: error.message }, 'gave up a job');
+    // graphile-worker logs the error, and stores its message in `last_error`.
+    if (!(error instanceof PermanentFailure)) throw redactError(error);
+    runtime.log.warn({ task: task.name, reason: error.message }, 'job failed permanently');
   }
 }
 
-function options(runtime: Runtime, tasks: Task<never>[]): RunnerOptions {
+function buildRunnerOptions(runtime: Runtime, tasks: Task<never>[], events: WorkerEvents): RunnerOptions {
   return {
     pgPool: runtime.connections,
-    logger: workerLogger(runtime.log),
+    logger: createWorkerLogger(runtime.log),
+    events,
     noHandleSignals: true,
     taskList: Object.fromEntries(
-      tasks.map((task) => [task.name, (payload: unknown): Promise<void> => attempt(runtime, task, payload)]),
+      tasks.map((task) => [task.name, (payload: unknown): Promise<void> => runTask(runtime, task, payload)]),
     ),
   };
 }
 
-export async function startWorker(runtime: Runtime, areas: Area[]): Promise<Pick<Runner, 'stop'>> {
+/** Starts every lane. The returned function waits for the running jobs, then stops them. */
+export async function startWorker(runtime: Runtime, areas: Area[]): Promise<() => Promise<void>> {
+  const events: WorkerEvents = new EventEmitter();
+  const stopLeaseRenewal = startLeaseRenewal(runtime, events);
   const runners = await Promise.all(
     Object.entries(LANES).map(([lane, concurrency]) => {
-      const tasks = tasksOf(areas).filter((task) => (task.lane ?? 'work') === lane);
+      const tasks = listTasks(areas).filter((task) => (task.lane ?? 'work') === lane);
       const crontab = tasks.flatMap(({ cron, name }) =>
         cron ? `${cron} ${name} ?max=3&jobKey=${name}` : [],
       );
       return run({
-        ...options(runtime, tasks),
+        ...buildRunnerOptions(runtime, tasks, events),
         concurrency,
         parsedCronItems: parseCrontab(crontab.join('\n')),
       });
     }),
   );
-  return { stop: async () => void (await Promise.all(runners.map((runner) => runner.stop()))) };
+  return async () => {
+    await Promise.all(runners.map((runner) => runner.stop()));
+    await stopLeaseRenewal();
+  };
 }
 
-export function runWaitingJobs(runtime: Runtime, areas: Area[]): Promise<void> {
-  return runOnce(options(runtime, tasksOf(areas)));
+export function runDueJobs(runtime: Runtime, areas: Area[]): Promise<void> {
+  const events: WorkerEvents = new EventEmitter();
+  const stopLeaseRenewal = startLeaseRenewal(runtime, events);
+  return runOnce(buildRunnerOptions(runtime, listTasks(areas), events)).finally(stopLeaseRenewal);
 }
