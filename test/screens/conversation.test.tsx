@@ -41,7 +41,7 @@ function LiveSlot() {
 }
 
 async function renderConversation() {
-  const server = createInMemoryChatServer({ threads: [THREAD] });
+  const server = createInMemoryChatServer({ listThreads: () => [THREAD] });
   const listMessages = () => server.listMessages(THREAD.id);
   async function call(route) {
     if (route === threadRoutes.read) return THREAD;

@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { Message } from '@shoal/core/contract/messages';
 import { parse } from '@shoal/core/contract/parse';
-import { clientEvents } from '@shoal/core/contract/socket';
-import { ApiError, notFound } from '@shoal/core/errors';
+import { type Acknowledgement, type ClientEventName, clientEvents } from '@shoal/core/contract/socket';
+import { ApiError, found } from '@shoal/core/errors';
 import type { RealtimeConnection } from '@/services/realtime-connection';
 
+type Thread = { id: string; member_ids: string[] };
+
 interface ChatServerOptions {
-  threads?: { id: string; member_ids: string[] }[];
+  listThreads: () => Thread[];
   /** Throws an `ApiError` to reject a new message. */
   validateMessage?: (message: Message) => void;
 }
@@ -18,8 +20,8 @@ export interface InMemoryConnection extends RealtimeConnection {
 }
 
 /** An in-process stand-in for the Socket.IO server, with the same event names and payloads. */
-export function createInMemoryChatServer({ threads = [], validateMessage }: ChatServerOptions = {}) {
-  const messages: Message[] = [];
+export function createInMemoryChatServer({ listThreads, validateMessage }: ChatServerOptions) {
+  let messages: Message[] = [];
   const userRooms = new EventEmitter();
 
   function emitToUsers(userIds: string[], event: string, payload: unknown) {
@@ -28,7 +30,14 @@ export function createInMemoryChatServer({ threads = [], validateMessage }: Chat
 
   const listMessages = (threadId: string) => messages.filter(({ thread_id }) => thread_id === threadId);
 
-  function sendMessage(senderId, thread, { body, client_id = null }) {
+  function getOwnThread(userId: string, threadId: string) {
+    const thread = listThreads().find(({ id, member_ids }) => id === threadId && member_ids.includes(userId));
+    return found(thread, 'conversation');
+  }
+
+  function sendMessage(senderId: string, payload: unknown) {
+    const { thread_id, body, client_id = null } = parse(clientEvents['message:send'].input, payload);
+    const thread = getOwnThread(senderId, thread_id);
     const history = listMessages(thread.id);
     const duplicate =
       client_id &&
@@ -38,7 +47,7 @@ export function createInMemoryChatServer({ threads = [], validateMessage }: Chat
     const message = {
       id: randomUUID(),
       thread_id: thread.id,
-      seq: history.length + 1,
+      seq: (history.at(-1)?.seq ?? 0) + 1,
       sender_id: senderId,
       client_id,
       body,
@@ -51,7 +60,9 @@ export function createInMemoryChatServer({ threads = [], validateMessage }: Chat
     return { message };
   }
 
-  function markRead(readerId, thread, { seq }) {
+  function markRead(readerId: string, payload: unknown) {
+    const { thread_id, seq } = parse(clientEvents['message:read'].input, payload);
+    const thread = getOwnThread(readerId, thread_id);
     for (const message of listMessages(thread.id)) {
       if (message.seq <= seq && message.sender_id !== readerId) message.read_at ??= new Date().toISOString();
     }
@@ -62,18 +73,13 @@ export function createInMemoryChatServer({ threads = [], validateMessage }: Chat
 
   const handlers = { 'message:send': sendMessage, 'message:read': markRead };
 
-  function handleEvent(userId, event, payload) {
-    const input = parse(clientEvents[event].input, payload);
-    const thread = threads.find(
-      ({ id, member_ids }) => id === input.thread_id && member_ids.includes(userId),
-    );
-    if (!thread) throw notFound('conversation');
-    return handlers[event](userId, thread, input);
+  function deleteMessagesFrom(senderId: string) {
+    messages = messages.filter(({ sender_id }) => sender_id !== senderId);
   }
 
   function createConnection(userId: string): InMemoryConnection {
     const listeners = new EventEmitter();
-    const forwardEvent = (event, payload) => listeners.emit(event, payload);
+    const forwardEvent = (event: string, payload: unknown) => listeners.emit(event, payload);
     let isConnected = false;
     let shouldDropResponse = false;
 
@@ -106,15 +112,17 @@ export function createInMemoryChatServer({ threads = [], validateMessage }: Chat
         listeners.on(event, listener);
         return () => void listeners.off(event, listener);
       },
-      async send(event, payload) {
+      async send<Name extends ClientEventName>(event: Name, payload: unknown) {
         assertConnected();
         if (shouldDropResponse) close();
-        const response = handleEvent(userId, event, payload);
+        const response = handlers[event](userId, payload) as Acknowledgement<Name>;
         assertConnected();
         return response;
       },
     };
   }
 
-  return { listMessages, emitToUsers, createConnection };
+  return { listMessages, deleteMessagesFrom, emitToUsers, createConnection };
 }
+
+export type InMemoryChatServer = ReturnType<typeof createInMemoryChatServer>;

@@ -1,4 +1,4 @@
-import { day } from './cast';
+import { day } from './sample-data';
 
 const VENUE_COORDINATES = { lat: 41.15, lng: -8.61 };
 const KM_PER_DEGREE = 111.195;

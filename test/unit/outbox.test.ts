@@ -15,7 +15,7 @@ const getBodies = (messages) => messages.map(({ body }) => body);
 
 /** A server and one device. The device's storage persists across `startApp` calls. */
 function createFixture(validateMessage?) {
-  const server = createInMemoryChatServer({ threads: [THREAD], validateMessage });
+  const server = createInMemoryChatServer({ listThreads: () => [THREAD], validateMessage });
   const records = new Map();
   const store = {
     // Reversed, because AsyncStorage guarantees no key order.
