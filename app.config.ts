@@ -2,10 +2,28 @@ import type { ExpoConfig } from 'expo/config';
 
 const page = '#09090b';
 
+/** Declared by Expo's template or by a library, for features that Shoal does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'READ_CALENDAR',
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_CALENDAR',
+];
+
+/** The hosts whose links open the app. iOS and Android verify a host only over HTTPS. */
+function getLinkHosts(publicUrl: string | undefined): string[] {
+  return publicUrl?.startsWith('https://') ? [new URL(publicUrl).hostname] : [];
+}
+
 /** `root` leads from the Expo project that uses this config to the repository's root. */
 export function describeApp(root: string): ExpoConfig {
   const asset = (name: string): string => `${root}/assets/${name}.png`;
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_KEY;
+  const linkHosts = getLinkHosts(process.env.PUBLIC_URL);
   return {
     name: 'Shoal',
     slug: 'shoal',
@@ -18,6 +36,7 @@ export function describeApp(root: string): ExpoConfig {
     ios: {
       bundleIdentifier: 'app.shoal.mobile',
       supportsTablet: true,
+      associatedDomains: linkHosts.map((host) => `applinks:${host}`),
       config: { usesNonExemptEncryption: false },
     },
     android: {
@@ -27,7 +46,13 @@ export function describeApp(root: string): ExpoConfig {
         monochromeImage: asset('adaptive-icon'),
         backgroundColor: '#7B2CBF',
       },
-      blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+      intentFilters: linkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: { scheme: 'https', host },
+      })),
     },
     web: { bundler: 'metro', output: 'single', favicon: asset('favicon'), themeColor: page },
     extra: { serverUrl: process.env.PUBLIC_URL, hasMapsKey: !!androidGoogleMapsApiKey },
@@ -46,7 +71,8 @@ export function describeApp(root: string): ExpoConfig {
       [
         'expo-location',
         {
-          locationWhenInUsePermission: 'Shoal uses your location to find pools and events near you.',
+          locationWhenInUsePermission:
+            'Shoal uses your location to show events near you, or to set the venue of an event that you create.',
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
           motionUsagePermission: false,
@@ -56,6 +82,9 @@ export function describeApp(root: string): ExpoConfig {
         'expo-calendar',
         {
           calendarPermission: 'Shoal adds the events that you choose to your calendar.',
+          // From iOS 17 the system's event form needs no permission, so neither of that version's keys is declared.
+          writeOnlyAccess: true,
+          writeOnlyCalendarPermission: false,
           remindersPermission: false,
         },
       ],

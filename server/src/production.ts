@@ -3,6 +3,7 @@ import { runCommand } from './command';
 import { openDirectoryStore } from './files/store';
 import { WEB_DIR } from './paths';
 import { isOutage, redactError } from './platform/failures';
+import { createAppLinksRouter } from './platform/http/app-links';
 import { webApp } from './platform/http/web-app';
 import { createSmtpMailer } from './platform/mail/smtp';
 import type { Parts } from './platform/parts';
@@ -33,7 +34,7 @@ export function runWithProductionParts(command: (parts: Parts) => Promise<void>)
       fileStore: await openDirectoryStore(settings.FILES_DIR),
       clock: () => new Date(),
       log,
-      site: webApp(WEB_DIR, settings.PUBLIC_URL),
+      site: createAppLinksRouter(settings).use(webApp(WEB_DIR, settings.PUBLIC_URL)),
     });
   });
 }

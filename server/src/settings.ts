@@ -44,6 +44,14 @@ const productionSchema = schema.extend({
   SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@host:465'),
   MAIL_FROM: z.string('must be a sender like "Shoal <shoal@example.com>"').includes('@'),
   FILES_DIR: z.string('must name the directory for uploads'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must have 10 capital letters and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must be a SHA-256 fingerprint like 14:6D:E9:…')
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),
 });
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { FieldErrors, FieldValues, Path } from 'react-hook-form';
+import { useAndroidBack } from './android-back';
 import type { Form } from './form';
 
 export interface Step<Values> {
@@ -23,6 +24,8 @@ export function useSteps<Values extends FieldValues, Output>(
   steps: Step<Values>[],
 ): Stepper {
   const [stepIndex, setStepIndex] = useState(0);
+  const goToPreviousStep = (): void => setStepIndex(stepIndex - 1);
+  useAndroidBack(goToPreviousStep, stepIndex > 0);
 
   function findInvalidStepIndex(errors: FieldErrors<Values>): number {
     return steps.findIndex(({ fields }) => fields.some((name) => name in errors));
@@ -53,7 +56,7 @@ export function useSteps<Values extends FieldValues, Output>(
     stepIndex,
     isLastStep: stepIndex === steps.length - 1,
     goToNextStep,
-    goToPreviousStep: () => setStepIndex(stepIndex - 1),
+    goToPreviousStep,
     goToFirstInvalidStep,
   };
 }

@@ -1,4 +1,5 @@
 import { decimalsOf } from '@shoal/core/rules/money';
+import { createDateTimeFormat } from '@shoal/core/rules/time-zones';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { getLocales } from 'expo-localization';
@@ -20,7 +21,7 @@ function remembered<Options, Format>(build: (options: Options) => Format): (opti
   };
 }
 
-const dates = remembered((options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options));
+const dates = remembered((options: Intl.DateTimeFormatOptions) => createDateTimeFormat(locale, options));
 const numbers = remembered((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
 
 const dayStyles = {

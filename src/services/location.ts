@@ -1,15 +1,29 @@
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+import { offerSettings } from './permissions';
 
 export interface Coordinates {
   lat: number;
   lng: number;
 }
 
-/** Asks for permission if it must. Null when that is denied, or when the device cannot tell where it is. */
+/** Offers the system settings only if an earlier denial prevents the prompt, not directly after the user declines it. */
+async function requestLocationAccess(): Promise<boolean> {
+  const { granted, canAskAgain } = await getForegroundPermissionsAsync();
+  if (granted) return true;
+  if (canAskAgain) return (await requestForegroundPermissionsAsync()).granted;
+  await offerSettings('your location');
+  return false;
+}
+
+/** Returns null if the permission is denied or the position is unavailable. */
 export async function locateDevice(): Promise<Coordinates | null> {
   try {
-    const { granted } = await requestForegroundPermissionsAsync();
-    if (!granted) return null;
+    if (!(await requestLocationAccess())) return null;
     const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.Balanced });
     return { lat: coords.latitude, lng: coords.longitude };
   } catch {

@@ -1,32 +1,28 @@
 import { createFileSizeError, invalid } from '@shoal/core/errors';
 import { LIMITS } from '@shoal/core/limits';
 import { getDocumentAsync } from 'expo-document-picker';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
-} from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import type { LocalFile } from './api-client';
 import { offerSettings } from './permissions';
 import { preparePhoto } from './photos';
 
 const PHOTO_SOURCES = {
-  camera: { what: 'the camera', ask: requestCameraPermissionsAsync, launch: launchCameraAsync },
-  gallery: { what: 'your photos', ask: requestMediaLibraryPermissionsAsync, launch: launchImageLibraryAsync },
+  camera: { sourceName: 'the camera', launchPicker: launchCameraAsync },
+  gallery: { sourceName: 'your photos', launchPicker: launchImageLibraryAsync },
 };
 
 export type PhotoSource = keyof typeof PHOTO_SOURCES;
 
-/** A photo that is ready to upload. Null when the user backs out, or refuses access and has been offered the settings. */
+/** Returns a photo that is ready to upload, or null if the user cancels or denies the camera permission. */
 export async function pickPhoto(source: PhotoSource): Promise<LocalFile | null> {
-  const { what, ask, launch } = PHOTO_SOURCES[source];
-  if (!(await ask()).granted) {
-    await offerSettings(what);
+  const { sourceName, launchPicker } = PHOTO_SOURCES[source];
+  // The gallery is the system's photo picker, which needs no permission.
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+    await offerSettings(sourceName);
     return null;
   }
-  const { assets } = await launch({ mediaTypes: ['images'] }).catch(() => {
-    throw invalid(`No picture came from ${what}. Try again.`);
+  const { assets } = await launchPicker({ mediaTypes: ['images'] }).catch(() => {
+    throw invalid(`No picture came from ${sourceName}. Try again.`);
   });
   const photo = assets?.[0];
   if (!photo) return null;

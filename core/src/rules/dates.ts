@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import { invalid } from '../errors';
+import { createDateTimeFormat } from './time-zones';
 
 dayjs.extend(utc);
 
@@ -44,7 +45,7 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
   const key = timeZone.toLowerCase();
   const formatter =
     formatters.get(key) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    createDateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
   formatters.set(key, formatter);
   return formatter;
 }

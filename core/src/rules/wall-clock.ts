@@ -1,15 +1,16 @@
 import { dateIn } from './dates';
+import { createDateTimeFormat } from './time-zones';
 
 const DAY_MS = 86_400_000;
 
 /** The `HH:mm` that a clock in that zone shows at that instant. */
 export function timeIn(timeZone: string, instant: Date): string {
-  return instant.toLocaleTimeString('en-GB', {
+  return createDateTimeFormat('en-GB', {
     timeZone,
     hour: '2-digit',
     minute: '2-digit',
     hourCycle: 'h23',
-  });
+  }).format(instant);
 }
 
 const asUtc = (date: string, time: string): number => Date.parse(`${date}T${time}:00Z`);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AuthFrame } from '@/components/shell/AuthFrame';
 import { Button } from '@/components/ui/Button';
+import { useAndroidBack } from '@/hooks/android-back';
 import { useBusyPress } from '@/hooks/busy-press';
 import { useCheckedForm } from '@/hooks/form';
 import { useWrite } from '@/hooks/writes';
@@ -21,6 +22,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   const verifyCode = useWrite(accountRoutes.verifyCode);
   const form = useCheckedForm(completeCodeSchema, { email, code: '' }, { hasRootError: true });
   const [busy, signIn] = useBusyPress(form.submit(async (values) => startSession(await verifyCode(values))));
+  useAndroidBack(onBack);
   return (
     <AuthFrame
       title="Check your mail"

@@ -1,12 +1,19 @@
 import { typedTime } from '@shoal/core/contract/entries';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { DateField } from '@/components/ui/DateField';
 import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/form';
 import type { LocalTimeEntry } from '@/lib/queue/record';
 import { EntryFormSheet } from './EntryFormSheet';
 import { type EntryFormProps, getDateBounds, NOTE_FIELD_PROPS } from './form-props';
+
+// "7:30" needs a colon, which the numeric keypads lack. On Android, `visible-password` has a number row.
+const HOURS_KEYBOARD_TYPE = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'visible-password',
+} as const);
 
 export function TimeForm(props: EntryFormProps<LocalTimeEntry>): ReactElement {
   const { assignment, date, entry, saver, onClose } = props;
@@ -25,8 +32,7 @@ export function TimeForm(props: EntryFormProps<LocalTimeEntry>): ReactElement {
         label="Hours"
         hint="Like 7.5 or 7:30"
         icon={Clock}
-        // The decimal keypad has no colon, which "7:30" needs.
-        keyboardType="numbers-and-punctuation"
+        keyboardType={HOURS_KEYBOARD_TYPE}
         autoComplete="off"
         autoFocus={!entry}
         selectTextOnFocus

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { TextBox, type TextBoxProps, TextField } from '@/components/ui/TextField';
 import { coordinatesFormSchema } from '@/lib/event-form';
 import { locateDevice } from '@/services/location';
-import { offerSettings } from '@/services/permissions';
+import { toast } from '@/stores/toast';
 import type { StepProps } from './step-props';
 import { VenueMap } from './VenueMap';
 
@@ -55,7 +55,7 @@ export function VenueStep({ form }: StepProps): ReactElement {
   async function fillFromDeviceLocation(): Promise<void> {
     const location = await locateDevice();
     if (location) setCoordinates(writeDegrees(location.lat), writeDegrees(location.lng));
-    else await offerSettings('your location');
+    else toast('Your location is not available. Type or paste the coordinates instead.', { tone: 'warn' });
   }
 
   return (

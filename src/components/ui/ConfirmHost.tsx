@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Platform } from 'react-native';
 import { useQuestion } from '@/stores/confirm';
 import { Button } from './Button';
+import { InlineDialog } from './InlineDialog';
 import { ModalFrame } from './ModalFrame';
 import { Text } from './Text';
+
+// An answer often closes the sheet below. When two nested native modals close together, iOS dismisses only the
+// upper one, and the invisible lower one blocks every touch.
+const DialogFrame = Platform.OS === 'ios' ? InlineDialog : ModalFrame;
 
 export function ConfirmHost(): ReactElement | null {
   const question = useQuestion((state) => state.open);
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
   return (
-    <ModalFrame label={title} onClose={() => answer(false)} className="items-center justify-center p-4">
+    <DialogFrame label={title} onClose={() => answer(false)} className="items-center justify-center p-4">
       <View className="w-full max-w-sm gap-2 rounded-3xl border border-line bg-field p-6">
         <Text variant="heading">{title}</Text>
         {!!message && <Text tone="soft">{message}</Text>}
@@ -24,6 +30,6 @@ export function ConfirmHost(): ReactElement | null {
           />
         </View>
       </View>
-    </ModalFrame>
+    </DialogFrame>
   );
 }

@@ -1,10 +1,10 @@
-import { BlurView } from 'expo-blur';
-import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SideContext } from '@/hooks/accent';
 import { cn } from '@/lib/cn';
 import { AccentProvider } from './AccentProvider';
+import { Backdrop } from './Backdrop';
 
 export interface ModalFrameProps {
   label: string;
@@ -17,6 +17,19 @@ export interface ModalFrameProps {
   children: ReactNode;
 }
 
+/** iOS ignores a modal that is presented while another is being dismissed, as when a menu item opens a sheet. */
+const IOS_PRESENTATION_DELAY_MS = 50;
+
+function useCanPresent(): boolean {
+  const [canPresent, setCanPresent] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    if (canPresent) return undefined;
+    const timer = setTimeout(() => setCanPresent(true), IOS_PRESENTATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [canPresent]);
+  return canPresent;
+}
+
 /** A modal is drawn outside the root view, so it needs its own accent, safe area and room for the keyboard. */
 export function ModalFrame({
   label,
@@ -27,8 +40,10 @@ export function ModalFrame({
   children,
 }: ModalFrameProps): ReactElement {
   const side = useContext(SideContext);
+  const canPresent = useCanPresent();
   return (
     <Modal
+      visible={canPresent}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -40,19 +55,7 @@ export function ModalFrame({
       <SafeAreaProvider>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <AccentProvider side={side} className={cn('flex-1 overflow-hidden', className)}>
-            {/* Not a Pressable, which would take the dialog's first focus. */}
-            <View
-              aria-hidden
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={(event) => {
-                // Or a browser follows the touch with a click on whatever was behind.
-                event.preventDefault();
-                onClose();
-              }}
-              className={cn('absolute inset-0', !clear && 'bg-black/60')}
-            >
-              {!clear && <BlurView tint="dark" intensity={12} style={StyleSheet.absoluteFill} />}
-            </View>
+            <Backdrop clear={clear} onPress={onClose} />
             {children}
           </AccentProvider>
         </KeyboardAvoidingView>

@@ -12,21 +12,19 @@ interface Props {
 }
 
 export function ProgressBar({ label, value, max = 100, tone = 'accent', className }: Props): ReactElement {
-  const reached = Math.max(0, Math.min(value, max));
+  const percent = max > 0 ? (100 * Math.max(0, Math.min(value, max))) / max : 0;
   return (
     <View
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={max}
-      aria-valuenow={reached}
+      aria-valuemax={100}
+      // The native prop is an integer, and its conversion throws on a fraction.
+      aria-valuenow={Math.round(percent)}
       className={cn('h-1.5 overflow-hidden rounded-full bg-raised', className)}
     >
-      <View
-        className={cn('h-full rounded-full', tints[tone].solid)}
-        style={{ width: `${max > 0 ? (reached / max) * 100 : 0}%` }}
-      />
+      <View className={cn('h-full rounded-full', tints[tone].solid)} style={{ width: `${percent}%` }} />
     </View>
   );
 }

@@ -34,7 +34,7 @@ function Panel({
   children,
 }: Omit<Props, 'open' | 'dirty'>): ReactElement {
   const { isPhone } = useLayout();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom } = useSafeAreaInsets();
   const place: ViewStyle = isPhone
     ? { marginTop: top + 24, flexShrink: 1, flexGrow: scroll ? 0 : 1 }
     : { flex: 1, width: 460, alignSelf: 'flex-end' };
@@ -42,7 +42,7 @@ function Panel({
     <Appear x={isPhone ? 0 : 48} y={isPhone ? 64 : 0} style={place}>
       <View
         className={cn('shrink grow border-line bg-card', isPhone ? 'rounded-t-3xl border-t' : 'border-l')}
-        style={{ paddingTop: isPhone ? 0 : top, paddingBottom: bottom }}
+        style={{ paddingTop: isPhone ? 0 : top, paddingRight: right, paddingBottom: bottom }}
       >
         <View className={cn('min-h-16 flex-row items-center gap-2', gutter)}>
           <Text variant="heading" numberOfLines={2} className="flex-1">

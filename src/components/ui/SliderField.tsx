@@ -41,6 +41,8 @@ export function SliderBox({
     <FieldFrame {...frame} aside={format(current)}>
       <Slider
         aria-label={frame.label}
+        // The native slider ignores `aria-label`.
+        accessibilityLabel={frame.label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={current}

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnounce } from '@/hooks/announce';
+import { useLayers } from '@/stores/layers';
 import { dismissToast, useToasts, type Toast } from '@/stores/toast';
 import { Banner } from './Banner';
 
@@ -9,7 +10,10 @@ const BRIEF_MS = 4000;
 const LONG_MS = 8000;
 
 function ToastCard({ toast }: { toast: Toast }): ReactElement {
-  const { message, tone = 'good', action } = toast;
+  const { message, tone = 'good' } = toast;
+  // An action navigates, which would close two nested modals together: see `DialogFrame` in ConfirmHost.
+  const isActionUnsafe = useLayers(({ ids }) => Platform.OS === 'ios' && ids.length > 1);
+  const action = isActionUnsafe ? undefined : toast.action;
   useAnnounce(message);
   useEffect(() => {
     const timer = setTimeout(
