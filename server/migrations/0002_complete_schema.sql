@@ -12,11 +12,20 @@ CREATE TABLE "message_reports" (
 	CONSTRAINT "message_reports_message_id_unique" UNIQUE("message_id")
 );
 --> statement-breakpoint
+CREATE TABLE "data_versions" (
+	"company_id" uuid NOT NULL,
+	"table_name" text NOT NULL,
+	"version" text NOT NULL,
+	CONSTRAINT "data_versions_company_id_table_name_pk" PRIMARY KEY("company_id","table_name")
+);
+--> statement-breakpoint
 CREATE TABLE "task_leases" (
 	"job_id" bigint PRIMARY KEY NOT NULL,
 	"renewed_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+DROP INDEX "open_jobs_by_need";--> statement-breakpoint
+DROP INDEX "open_jobs_by_need_count";--> statement-breakpoint
 ALTER TABLE "assignments" ADD COLUMN "frozen_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "companies" ADD COLUMN "closed_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "thread_members" ADD COLUMN "unread_since" timestamp with time zone;--> statement-breakpoint
@@ -36,5 +45,6 @@ CREATE INDEX "entry_history_actor_id_index" ON "entry_history" USING btree ("act
 CREATE INDEX "thread_members_unread_since_index" ON "thread_members" USING btree ("unread_since") WHERE unread_since is not null;--> statement-breakpoint
 CREATE INDEX "pool_members_pool_id_status_user_id_index" ON "pool_members" USING btree ("pool_id","status","user_id");--> statement-breakpoint
 CREATE INDEX "certifications_expires_on_id_index" ON "certifications" USING btree ("expires_on","id");--> statement-breakpoint
+ALTER TABLE "jobs" DROP COLUMN "needs";--> statement-breakpoint
 ALTER TABLE "thread_members" DROP COLUMN "reminded";--> statement-breakpoint
 ALTER TABLE "pools" ADD CONSTRAINT "pools_invite_token_unique" UNIQUE("invite_token");

@@ -1,5 +1,6 @@
 import { assessFit } from '@shoal/core/rules/fit';
-import { jobMatcher, SUGGESTED_JOBS } from '@shoal/core/rules/redeployment';
+import { JobIndex } from '@shoal/core/rules/job-index';
+import { SUGGESTED_JOBS, suggestJobs } from '@shoal/core/rules/redeployment';
 import { matchKey } from '@shoal/core/rules/text';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -23,14 +24,16 @@ const jobs = fc
   .array(fc.record({ skills: skills({ min_level: level }), start_date: date, city, remote: fc.boolean() }))
   .map((list) => list.map((job, index) => ({ ...job, id: String(index) })));
 
-test('the matcher gives what scoring every job and sorting gives', () => {
+test('suggestJobs returns the same jobs as scoring and sorting all of them', () => {
   fc.assert(
     fc.property(jobs, person, fc.subarray(['0', '1', '2']), (open, candidate, except) => {
       const sorted = open
         .filter(({ id }) => !except.includes(id))
         .map((job) => ({ ...job, fit: assessFit(job, candidate, TODAY) }))
         .sort((a, b) => b.fit.score - a.fit.score);
-      expect(jobMatcher(open)(candidate, TODAY, except)).toEqual(sorted.slice(0, SUGGESTED_JOBS));
+      expect(suggestJobs(new JobIndex(open), candidate, TODAY, except)).toEqual(
+        sorted.slice(0, SUGGESTED_JOBS),
+      );
     }),
     { numRuns: 500 },
   );

@@ -11,7 +11,9 @@ const match = z.object({
   headline: z.string(),
   city: z.string(),
   available_from: z.string().nullable(),
-  top_skills: z.array(z.string()).describe('Their highest-level skills'),
+  top_skills: z
+    .array(z.string())
+    .describe('Their highest-level skills, among the required ones if there are any'),
   invited: z.boolean().describe('Imported by the company, and not yet a member'),
   worked_with_us: z.boolean(),
   stage: z.enum(STAGES).nullable().describe("Their stage in the job's pipeline"),

@@ -112,7 +112,7 @@ function locationFit(job: Requirements, person: Candidate): Fit['location'] {
 }
 
 /** A candidate's skill levels and valid certifications, by match key. */
-interface SkillIndex {
+export interface SkillIndex {
   levels: Map<string, number>;
   certifiedKeys: Set<string>;
 }

@@ -5,8 +5,12 @@ const UNDECOMPOSED = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g')
 // Only the Latin, Greek and Cyrillic accents: in other scripts a mark makes another word.
 const ACCENTS = /[\u0300-\u036f]/g;
 
+// The fast path of `matchKey`, which runs hundreds of times for a page of scored rows.
+const SINGLE_SPACED_ASCII = /^[!-~]+(?: [!-~]+)*$/;
+
 /** What skills, cities and names are compared by. Case, accents and extra spaces go; punctuation stays. */
 export function matchKey(text: string): string {
+  if (SINGLE_SPACED_ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

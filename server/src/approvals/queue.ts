@@ -54,6 +54,8 @@ export const listQueue: Handler<typeof approvalRoutes.list> = async (
   const waiting = filter.status === 'submitted';
   const direction = waiting ? 'asc' : 'desc';
   const merged = keyset(direction, sql`entry.since`, sql`entry.assignment_id`, sql`entry.id`);
+  // A literal: with a parameter as its limit, PostgreSQL plans this query again at every execution.
+  const rowLimit = sql.raw(String(limit + 1));
   const inOrder = sql.join(merged.order, sql`, `);
 
   function firstOf(table: EntryTable, columns: SQL): SQL {
@@ -62,7 +64,7 @@ export const listQueue: Handler<typeof approvalRoutes.list> = async (
     return sql`(
       select id, assignment_id, client_id, entered_by, note, status, reject_reason, ${since} as since, ${columns}
       from ${table} where ${and(inQueue(table, caller, now, filter), after(filter.cursor))}
-      order by ${sql.join(order, sql`, `)} limit ${limit + 1})`;
+      order by ${sql.join(order, sql`, `)} limit ${rowLimit})`;
   }
 
   const { rows } = await db.execute<QueuedEntry & { position: string[] }>(sql`
@@ -72,7 +74,7 @@ export const listQueue: Handler<typeof approvalRoutes.list> = async (
       ${MARKS}, ${merged.position} as position
     from (
       select * from (${firstOf(timeEntries, TIME_COLUMNS)} union all ${firstOf(expenses, EXPENSE_COLUMNS)}) entry
-      order by ${inOrder} limit ${limit + 1}
+      order by ${inOrder} limit ${rowLimit}
     ) entry
     join assignments on assignments.id = entry.assignment_id
     join users talent on talent.id = assignments.talent_id

@@ -8,12 +8,12 @@ import type { Db } from '../platform/db/connect';
 import { isAnyOf } from '../platform/db/sql';
 import { assignmentVisibleTo, findAssignment, nextEndFirst, pageOfAssignments } from './queries';
 import { assignments } from './schema';
-import { ownToday } from './zones';
+import { selectLocalToday } from './zones';
 
 const { start_date, end_date } = assignments;
 
 async function hasStatus(db: Db, status: AssignmentStatus, now: Date): Promise<SQL | undefined> {
-  const today = await ownToday(db, now);
+  const today = await selectLocalToday(db, now);
   // No zone is more than a day from UTC, which gives each status a bound that an index can use.
   const inUtc = dateIn('UTC', now);
   return {

@@ -3,7 +3,7 @@ import { and, gte, type SQL, sql } from 'drizzle-orm';
 import { isAnyOf, subquery } from '../platform/db/sql';
 import { assignments } from './schema';
 
-/** Scalar subquery: scheduled or active assignments matching `assignmentFilter`. `today` comes from `ownToday`. */
+/** Scalar subquery: scheduled or active assignments matching `assignmentFilter`. `today` comes from `selectLocalToday`. */
 export function countRunningAssignments(assignmentFilter: SQL | undefined, today: SQL<string>): SQL<number> {
   return subquery(
     sql`select count(*)::int from ${assignments} where ${and(assignmentFilter, gte(assignments.end_date, today))}`,

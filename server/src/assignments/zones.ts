@@ -19,7 +19,12 @@ export async function todayByZone(db: Db, now: Date): Promise<Record<string, str
   return Object.fromEntries(rows.map(({ name }) => [name, dateIn(name, now)]));
 }
 
+/** For a query on `assignments`: the value of `datesByZone` for each row's `time_zone`. */
+export function selectLocalDate(datesByZone: Record<string, string>): SQL<string> {
+  return sql`(${JSON.stringify(datesByZone)}::jsonb ->> ${assignments.time_zone})::date`;
+}
+
 /** For a query on `assignments`: today's date in each row's own zone. */
-export async function ownToday(db: Db, now: Date): Promise<SQL<string>> {
-  return sql`(${JSON.stringify(await todayByZone(db, now))}::jsonb ->> ${assignments.time_zone})::date`;
+export async function selectLocalToday(db: Db, now: Date): Promise<SQL<string>> {
+  return selectLocalDate(await todayByZone(db, now));
 }

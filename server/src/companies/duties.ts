@@ -6,7 +6,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import { assignments } from '../assignments/schema';
 import { countEntries, countRunningAssignments } from '../assignments/workload';
-import { ownToday } from '../assignments/zones';
+import { selectLocalToday } from '../assignments/zones';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { getRequiredAccess, isStaffMember } from './access';
@@ -18,7 +18,7 @@ export async function findDuties(db: Db, companyId: string, id: string, now: Dat
     .select({
       has_colleagues: sql<boolean>`exists (${colleagues})`,
       is_only_admin: sql<boolean>`not exists (${colleagues} and other.role = 'admin')`,
-      running_assignments: countRunningAssignments(isApprover, await ownToday(db, now)),
+      running_assignments: countRunningAssignments(isApprover, await selectLocalToday(db, now)),
       waiting_entries: countEntries(isApprover, ['submitted']),
     })
     .from(users)

@@ -4,7 +4,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { nameOf } from '../accounts/queries';
 import { assignmentVisibleTo } from '../assignments/queries';
 import { assignments } from '../assignments/schema';
-import { ownToday } from '../assignments/zones';
+import { selectLocalToday } from '../assignments/zones';
 import { companies } from '../companies/schema';
 import { jobs } from '../jobs/schema';
 import { notifyFrom } from '../notices/notify';
@@ -60,7 +60,7 @@ interface PreviousWeek {
 const MAX_LOOKBACK_DAYS = 14;
 
 async function getPreviousWeek(db: Db, now: Date): Promise<PreviousWeek> {
-  const today = await ownToday(db, now);
+  const today = await selectLocalToday(db, now);
   const start = sql<string>`(${getWeekStart(today)} - 7)`;
   const earliestStart = addDays(dateIn('UTC', now), -MAX_LOOKBACK_DAYS);
   return {

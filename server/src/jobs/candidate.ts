@@ -1,64 +1,77 @@
-import { TOP_LEVEL } from '@shoal/core/contract/skills';
 import { found } from '@shoal/core/errors';
 import { dateIn } from '@shoal/core/rules/dates';
-import { type Candidate, isExpired } from '@shoal/core/rules/fit';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { type Candidate, indexSkills, type SkillIndex } from '@shoal/core/rules/fit';
+import { groupBy } from '@shoal/core/rules/groups';
+import type { JobIndex } from '@shoal/core/rules/job-index';
+import type { Stage } from '@shoal/core/rules/stages';
+import { eq, sql } from 'drizzle-orm';
 import type { Talent } from '../accounts/caller';
 import { users } from '../accounts/schema';
 import type { Db } from '../platform/db/connect';
 import { rowsOf } from '../platform/db/sql';
+import { selectDataVersion } from '../platform/db/versioned-cache';
 import { poolsOf } from '../pools/access';
 import { candidateColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
-import { needsUpTo } from './search-columns';
+import { getOpenJobIndex, type OpenJob } from './open-jobs';
+import { jobs } from './schema';
+
+/** A company that owns at least one of the talent's pools. */
+interface Employer {
+  id: string;
+  name: string;
+  time_zone: string;
+  /** The company's pools of which the talent is a member. */
+  pool_ids: string[];
+  jobs_version: string;
+}
+
+interface Application {
+  job_id: string;
+  stage: Stage;
+  known_to_talent: true;
+}
 
 export interface JobCandidate extends Candidate {
-  /** The companies that own the pools the talent is a member of. */
-  employers: { id: string; name: string; time_zone: string }[];
+  employers: Employer[];
+  applications: Application[];
 }
 
 export async function findJobCandidate(db: Db, caller: Talent): Promise<JobCandidate> {
-  const employers = rowsOf<JobCandidate['employers'][number]>(sql`
-    select id, name, time_zone from companies where id in (select company_id from pools where id in ${poolsOf(caller)})`);
+  const employers = rowsOf<Employer>(sql`
+    select company.id, company.name, time_zone, array_agg(pool.id) as pool_ids,
+      ${selectDataVersion(jobs, sql`company.id`)} as jobs_version
+    from pools pool join companies company on company.id = pool.company_id
+    where pool.id in ${poolsOf(caller)} group by company.id`);
+  const applications = rowsOf<Application>(sql`
+    select job_id, stage, known_to_talent from pipeline_entries where talent_id = ${caller.id} and known_to_talent`);
   const [candidate] = await db
-    .select({ ...candidateColumns, employers })
+    .select({ ...candidateColumns, employers, applications })
     .from(users)
     .innerJoin(profiles, eq(profiles.user_id, users.id))
     .where(eq(users.id, caller.id));
   return found(candidate, 'profile');
 }
 
-/** The distinct `jobs.needs` tokens that the candidate meets on `date`. */
-function listMetNeeds({ skills, certifications }: Candidate, date: string): string[] {
-  const validCertifications = certifications.filter((certification) => !isExpired(certification, date));
-  const skillTokens = skills.flatMap(({ name, level }) => needsUpTo(name, level));
-  const certificationTokens = validCertifications.flatMap(({ name }) => needsUpTo(name, TOP_LEVEL));
-  return [...new Set([...skillTokens, ...certificationTokens])];
+export interface EmployerJobs {
+  companyName: string;
+  openJobs: JobIndex<OpenJob>;
+  /** As of the employer's local date: a certification can be expired in one time zone and valid in another. */
+  skillIndex: SkillIndex;
+  /** Whether `job` is published to one of the candidate's pools. */
+  isVisible: (job: OpenJob) => boolean;
 }
 
-/**
- * The CTE `candidate(company_ids, met_needs)`. It has one row per local date among the employers, because at `now`
- * a certification can be expired in one time zone and valid in another.
- */
-export function buildCandidateCte(candidate: JobCandidate, now: Date): SQL {
-  const employerDates = candidate.employers.map(({ id, time_zone }) => ({
-    id,
-    today: dateIn(time_zone, now),
-  }));
-  const distinctDates = [...new Set(employerDates.map(({ today }) => today))];
-  const rows = distinctDates.map((date) => ({
-    company_ids: employerDates.filter(({ today }) => today === date).map(({ id }) => id),
-    met_needs: listMetNeeds(candidate, date),
-  }));
-  return sql`candidate as (
-    select * from json_to_recordset(${JSON.stringify(rows)}) as input(company_ids uuid[], met_needs text[]))`;
-}
-
-/** The join condition between `jobs` and the `candidate` CTE. */
-export const IS_OPEN_AT_EMPLOYER = sql`jobs.company_id = any(candidate.company_ids) and jobs.status = 'open'`;
-
-/** Matches jobs of the caller's pools, or of `poolId` alone. `is true` selects a hashed subplan over one index probe per job. */
-export function isPublishedToTalent(caller: Talent, poolId?: string): SQL {
-  return sql`(jobs.id in (
-    select job_id from job_pools where pool_id in ${poolsOf(caller)} ${sql`and pool_id = ${poolId}`.if(poolId)})) is true`;
+export function loadEmployerJobs(db: Db, candidate: JobCandidate, now: Date): Promise<EmployerJobs[]> {
+  const employersByZone = groupBy(candidate.employers, ({ time_zone }) => time_zone);
+  const loads = [...employersByZone].flatMap(([timeZone, employers]) => {
+    const skillIndex = indexSkills(candidate, dateIn(timeZone, now));
+    return employers.map(async ({ id, name, pool_ids, jobs_version }) => ({
+      companyName: name,
+      openJobs: await getOpenJobIndex(db, id, jobs_version),
+      skillIndex,
+      isVisible: (job: OpenJob) => job.pool_ids.some((poolId) => pool_ids.includes(poolId)),
+    }));
+  });
+  return Promise.all(loads);
 }

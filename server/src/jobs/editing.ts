@@ -13,7 +13,7 @@ import { checkOwnPools } from '../pools/access';
 import { announce } from './announcing';
 import { findOwnJob } from './queries';
 import { jobPools, jobs, jobSkills } from './schema';
-import { searchColumns } from './search-columns';
+import { buildSearchColumns } from './search-columns';
 
 type JobInput = Parsed<typeof jobRoutes.create>;
 
@@ -45,7 +45,7 @@ export const createJob: Handler<typeof jobRoutes.create> = ({ db, caller }, inpu
     const job = only(
       await tx
         .insert(jobs)
-        .values({ ...fields, ...searchColumns(input), contact_id, company_id: caller.company_id })
+        .values({ ...fields, ...buildSearchColumns(input), contact_id, company_id: caller.company_id })
         .returning(),
     );
     await link(tx, job.id, input);
@@ -60,7 +60,7 @@ export const updateJob: Handler<typeof jobRoutes.update> = ({ db, caller }, { id
     const { pool_ids, ...fields } = input;
     await tx
       .update(jobs)
-      .set({ ...fields, ...searchColumns(input), status })
+      .set({ ...fields, ...buildSearchColumns(input), status })
       .where(eq(jobs.id, id));
     await tx.delete(jobSkills).where(eq(jobSkills.job_id, id));
     await tx.delete(jobPools).where(eq(jobPools.job_id, id));

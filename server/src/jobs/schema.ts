@@ -39,8 +39,6 @@ export const jobs = pgTable(
     status: jobStatus().notNull().default('draft'),
     /** As they were typed, so that a list reads them with the row. `job_skills` has them for joins. */
     skills: json().$type<RequiredSkill[]>().notNull(),
-    /** The same as skill-at-level tokens, by which a person's jobs are found. */
-    needs: text().array().notNull(),
     /** The match key of all the job's words. */
     search_key: text().notNull(),
     /** Whom talent write to. An admin stands in for a contact who has left. */
@@ -51,13 +49,6 @@ export const jobs = pgTable(
   (table) => [
     index().on(table.company_id, table.created_at, table.id),
     index().on(table.company_id, table.status, table.created_at, table.id),
-    index('open_jobs_by_need')
-      .using('gin', table.needs)
-      .with({ fastupdate: false })
-      .where(sql`status = 'open'`),
-    index('open_jobs_by_need_count')
-      .on(table.company_id, sql`cardinality(needs)`)
-      .where(sql`status = 'open'`),
     index().on(table.contact_id),
     check('filled_within_openings', sql`openings >= 1 and filled between 0 and openings`),
   ],

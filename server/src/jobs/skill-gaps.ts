@@ -1,41 +1,72 @@
 import type { JobFilters, jobRoutes, SkillGap } from '@shoal/core/contract/jobs';
 import { TOP_LEVEL } from '@shoal/core/contract/skills';
-import { type SQL, sql } from 'drizzle-orm';
+import type { Candidate } from '@shoal/core/rules/fit';
+import { groupBy } from '@shoal/core/rules/groups';
+import type { JobWithMissingSkill } from '@shoal/core/rules/job-index';
+import { matchKey } from '@shoal/core/rules/text';
+import { z } from 'zod';
 import type { Handler } from '../platform/area';
-import { keyset, toPage } from '../platform/db/keyset';
-import { buildCandidateCte, findJobCandidate, IS_OPEN_AT_EMPLOYER, isPublishedToTalent } from './candidate';
-import { needsUpTo } from './search-columns';
+import { decodeCursor, toPage } from '../platform/db/keyset';
+import { type EmployerJobs, findJobCandidate, loadEmployerJobs } from './candidate';
+import type { OpenJob } from './open-jobs';
 
-/** Matches jobs whose only unmet need is `gap_skill`, at `gap_level` or lower. Requires the `candidate` CTE. */
-export function buildSkillGapFilter({ gap_skill, gap_level = TOP_LEVEL }: JobFilters): SQL | undefined {
-  if (gap_skill === undefined) return undefined;
-  const gapNeeds = sql.param(needsUpTo(gap_skill, gap_level));
-  return sql`not jobs.needs <@ candidate.met_needs and jobs.needs <@ (candidate.met_needs || ${gapNeeds}::text[])`;
+function findVisibleJobsMissingOneSkill(
+  candidate: Candidate,
+  employers: EmployerJobs[],
+): JobWithMissingSkill<OpenJob>[] {
+  return employers.flatMap(({ openJobs, skillIndex, isVisible }) =>
+    openJobs.findJobsMissingOneSkill(candidate, skillIndex).filter(({ job }) => isVisible(job)),
+  );
 }
 
-const mostJobsFirst = keyset('asc', sql`-jobs`, sql`name_key`, sql`min_level`);
+/** The jobs whose only missing skill is `gap_skill`, at `gap_level` or lower. Returns undefined without `gap_skill`. */
+export function findJobIdsCompletedBy(
+  candidate: Candidate,
+  employers: EmployerJobs[],
+  { gap_skill, gap_level = TOP_LEVEL }: JobFilters,
+): Set<string> | undefined {
+  if (gap_skill === undefined) return undefined;
+  const completedJobs = findVisibleJobsMissingOneSkill(candidate, employers).filter(
+    ({ missingSkill }) =>
+      missingSkill.min_level <= gap_level && matchKey(missingSkill.name) === matchKey(gap_skill),
+  );
+  return new Set(completedJobs.map(({ job }) => job.id));
+}
 
-/** A level also completes the jobs that need a lower one, so each level's count includes theirs. */
+const positionSchema = z.object({ jobs: z.number(), key: z.string(), min_level: z.number() });
+type Position = z.output<typeof positionSchema>;
+
+/** Most jobs first, then by skill and level. */
+function comparePositions(first: Position, second: Position): number {
+  if (first.jobs !== second.jobs) return second.jobs - first.jobs;
+  if (first.key !== second.key) return first.key < second.key ? -1 : 1;
+  return first.min_level - second.min_level;
+}
+
 export const listSkillGaps: Handler<typeof jobRoutes.skillGaps> = async (
   { db, caller, now },
   { cursor, limit },
 ) => {
+  const lastPosition = cursor ? decodeCursor(cursor, positionSchema) : undefined;
   const candidate = await findJobCandidate(db, caller);
-  const { rows } = await db.execute<SkillGap & { position: string[] }>(sql`
-    with ${buildCandidateCte(candidate, now)},
-    unmet as materialized (
-      select jobs.id, array(select need from unnest(jobs.needs) need where need <> all(candidate.met_needs)) as needs
-      from candidate join jobs on ${IS_OPEN_AT_EMPLOYER}
-      where (jobs.needs && candidate.met_needs or cardinality(jobs.needs) = 1) and ${isPublishedToTalent(caller)}
-    ), by_need as (
-      select left(needs[1], 1)::int as min_level, substr(needs[1], 3) as name_key, array_agg(id) as job_ids
-      from unmet where cardinality(needs) = 1 group by needs[1]
-    ), gaps as (
-      select *, sum(cardinality(job_ids)) over (partition by name_key order by min_level)::int as jobs from by_need
-    )
-    select (select name from job_skills where job_id = job_ids[1] and name_key = gaps.name_key),
-      min_level, jobs, ${mostJobsFirst.position} as position
-    from gaps where ${mostJobsFirst.after(cursor) ?? sql`true`}
-    order by ${sql.join(mostJobsFirst.order, sql`, `)} limit ${limit + 1}`);
-  return toPage(rows, limit);
+  const employers = await loadEmployerJobs(db, candidate, now);
+  const missingSkills = findVisibleJobsMissingOneSkill(candidate, employers).map(
+    ({ missingSkill }) => missingSkill,
+  );
+
+  const gaps: (SkillGap & { position: Position })[] = [];
+  for (const [key, skills] of groupBy(missingSkills, ({ name }) => matchKey(name))) {
+    for (const min_level of new Set(skills.map((skill) => skill.min_level))) {
+      // A level also completes the jobs that require a lower one.
+      const jobs = skills.filter((skill) => skill.min_level <= min_level).length;
+      gaps.push({ name: skills[0].name, min_level, jobs, position: { jobs, key, min_level } });
+    }
+  }
+  const remainingGaps = gaps.filter(
+    ({ position }) => !lastPosition || comparePositions(lastPosition, position) < 0,
+  );
+  return toPage(
+    remainingGaps.sort((first, second) => comparePositions(first.position, second.position)),
+    limit,
+  );
 };

@@ -7,6 +7,7 @@ import { users } from '../accounts/schema';
 import { findOwnJob } from '../jobs/queries';
 import type { Handler } from '../platform/area';
 import { keyset, toPage } from '../platform/db/keyset';
+import { selectFitColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
 import { workedWithUs } from '../profiles/work-record';
 import { cardColumns, findCard, scoreCard } from './queries';
@@ -26,7 +27,12 @@ export const listCards: Handler<typeof pipelineRoutes.list> = async ({ db, calle
   const job = await findOwnJob(db, caller, input.id);
   const { position, order, after } = input.stage ? inColumn : acrossColumns;
   const rows = await db
-    .select({ ...cardColumns, worked_with_us: workedWithUs(caller.company_id, users.id), position })
+    .select({
+      ...cardColumns,
+      ...selectFitColumns(job.skills),
+      worked_with_us: workedWithUs(caller.company_id, users.id),
+      position,
+    })
     .from(pipelineEntries)
     .innerJoin(users, eq(users.id, talent_id))
     .leftJoin(profiles, eq(profiles.user_id, talent_id))

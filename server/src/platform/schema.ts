@@ -1,4 +1,14 @@
-import { bigint, bigserial, customType, integer, pgTable, varchar } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  bigserial,
+  customType,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  varchar,
+} from 'drizzle-orm/pg-core';
 import { instantOfInsert } from './db/columns';
 
 // Tables whose shape a library sets.
@@ -16,3 +26,10 @@ export const socketAttachments = pgTable('socket_io_attachments', {
   created_at: instantOfInsert(),
   payload: bytea(),
 });
+
+/** Written by the `bump_data_version` trigger, and read through `selectDataVersion`. */
+export const dataVersions = pgTable(
+  'data_versions',
+  { company_id: uuid().notNull(), table_name: text().notNull(), version: text().notNull() },
+  (table) => [primaryKey({ columns: [table.company_id, table.table_name] })],
+);

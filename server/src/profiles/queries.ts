@@ -1,5 +1,6 @@
 import type { Profile } from '@shoal/core/contract/profiles';
-import { isExpired } from '@shoal/core/rules/fit';
+import { isExpired, type RequiredSkill } from '@shoal/core/rules/fit';
+import { matchKey } from '@shoal/core/rules/text';
 import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import type { Db } from '../platform/db/connect';
@@ -18,6 +19,20 @@ export const candidateColumns = {
     sql`select id, name, issuer, expires_on, file_url from certifications where user_id = ${users.id} order by name_key`,
   ),
 };
+
+/** `candidateColumns` with only the skills and certifications that can meet `requiredSkills`: far less to read for a page of people. */
+export function selectFitColumns(requiredSkills: readonly RequiredSkill[]): typeof candidateColumns {
+  const keys = sql.param(requiredSkills.map(({ name }) => matchKey(name)));
+  // `is true` makes this a filter on one index scan, instead of one index scan per key.
+  const condition = sql`user_id = users.id and (name_key = any(${keys})) is true`;
+  return {
+    ...candidateColumns,
+    skills: rowsOf(sql`select name, level from skills where ${condition}`),
+    certifications: rowsOf(
+      sql`select id, name, issuer, expires_on, file_url from certifications where ${condition}`,
+    ),
+  };
+}
 
 export async function findProfiles(db: Db, where: SQL | undefined, today: string): Promise<Profile[]> {
   const rows = await db

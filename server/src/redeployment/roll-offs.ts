@@ -1,19 +1,21 @@
 import type { redeploymentRoutes } from '@shoal/core/contract/redeployment';
 import { addDays, dateIn } from '@shoal/core/rules/dates';
-import { PLACED_AGAIN_DAYS, ROLL_OFF_DAYS } from '@shoal/core/rules/redeployment';
+import { PLACED_AGAIN_DAYS, ROLL_OFF_DAYS, suggestJobs } from '@shoal/core/rules/redeployment';
 import type { Stage } from '@shoal/core/rules/stages';
-import { and, between, countDistinct, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, between, countDistinct, eq, isNull, not, type SQL, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { users } from '../accounts/schema';
 import { assignmentVisibleTo, nextEndFirst } from '../assignments/queries';
 import { assignments } from '../assignments/schema';
-import { ownToday } from '../assignments/zones';
-import type { Handler } from '../platform/area';
+import { selectLocalToday, selectLocalDate, todayByZone } from '../assignments/zones';
+import { getOpenJobIndex } from '../jobs/open-jobs';
+import { jobs } from '../jobs/schema';
+import type { Handler, Result } from '../platform/area';
 import { toPage } from '../platform/db/keyset';
 import { only, rowsOf, subquery } from '../platform/db/sql';
+import { readDataVersion, VersionedCache } from '../platform/db/versioned-cache';
 import { candidateColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
-import { openJobMatcher } from './open-jobs';
 
 const { id, company_id, job_id, talent_id, end_date } = assignments;
 
@@ -39,15 +41,14 @@ function ending(caller: Staff, [first, last]: [number, number], today: SQL, now:
 }
 
 function rollingOff(caller: Staff, today: SQL, now: Date): SQL | undefined {
-  const hasProfile = sql`exists (select from profiles kept where kept.user_id = ${talent_id})`;
-  return and(ending(caller, [0, ROLL_OFF_DAYS], today, now), not(isFollowed), hasProfile);
+  return and(ending(caller, [0, ROLL_OFF_DAYS], today, now), not(isFollowed), isNull(assignments.frozen_at));
 }
 
 export const listRollOffs: Handler<typeof redeploymentRoutes.list> = async (
   { db, caller, now },
   { cursor, limit },
 ) => {
-  const today = await ownToday(db, now);
+  const today = await selectLocalToday(db, now);
   const people = db
     .select({
       ...candidateColumns,
@@ -69,35 +70,42 @@ export const listRollOffs: Handler<typeof redeploymentRoutes.list> = async (
     .where(and(rollingOff(caller, today, now), nextEndFirst.after(cursor)))
     .orderBy(...nextEndFirst.order)
     .limit(limit + 1);
-  const [rows, bestJobs] = await Promise.all([people, openJobMatcher(db, caller.company_id)]);
+  const [rows, jobsVersion] = await Promise.all([people, readDataVersion(db, jobs, caller.company_id)]);
+  const openJobs = await getOpenJobIndex(db, caller.company_id, jobsVersion);
 
   const companyToday = dateIn(caller.company_zone, now);
   const rollOffs = rows.map(({ pipelines, ...person }) => {
     const hiredFor = pipelines.filter(({ stage }) => stage === 'hired').map((entry) => entry.job_id);
-    const jobs = bestJobs(person, companyToday, hiredFor).map((job) => ({
+    const suggestedJobs = suggestJobs(openJobs, person, companyToday, hiredFor).map((job) => ({
       ...job,
       stage: pipelines.find((entry) => entry.job_id === job.id)?.stage ?? null,
     }));
-    return { ...person, jobs };
+    return { ...person, jobs: suggestedJobs };
   });
   return toPage(rollOffs, limit);
 };
 
+const MAX_CACHED_SUMMARIES = 1000;
+const summaryCache = new VersionedCache<Result<typeof redeploymentRoutes.summary>>(MAX_CACHED_SUMMARIES);
+
+/** The counts read every recent assignment, and depend only on `assignments` and on each time zone's date. */
 export const summariseRedeployment: Handler<typeof redeploymentRoutes.summary> = async ({
   db,
   caller,
   now,
 }) => {
-  const today = await ownToday(db, now);
-  const [rolling_off, lately] = await Promise.all([
-    db.$count(assignments, rollingOff(caller, today, now)),
-    db
+  const dataVersion = await readDataVersion(db, assignments, caller.company_id);
+  const datesByZone = await todayByZone(db, now);
+  return summaryCache.getOrLoad(caller.company_id, JSON.stringify([dataVersion, datesByZone]), async () => {
+    const today = selectLocalDate(datesByZone);
+    const rolling_off = await db.$count(assignments, rollingOff(caller, today, now));
+    const recentCounts = await db
       .select({
         finished: countDistinct(talent_id),
         placed_again: sql<number>`(count(distinct ${talent_id}) filter (where ${isOutlasted}))::int`,
       })
       .from(assignments)
-      .where(ending(caller, [-PLACED_AGAIN_DAYS, -1], today, now)),
-  ]);
-  return { rolling_off, ...only(lately) };
+      .where(ending(caller, [-PLACED_AGAIN_DAYS, -1], today, now));
+    return { rolling_off, ...only(recentCounts) };
+  });
 };

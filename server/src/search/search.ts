@@ -14,7 +14,7 @@ import type { Db } from '../platform/db/connect';
 import { decodeCursor, toPage } from '../platform/db/keyset';
 import { isAnyOf, only, subquery } from '../platform/db/sql';
 import { checkOwnPools, findOwnPool } from '../pools/access';
-import { candidateColumns } from '../profiles/queries';
+import { candidateColumns, selectFitColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
 import { workedWithUs } from '../profiles/work-record';
 import { sizeOf } from './bitmaps';
@@ -58,10 +58,11 @@ export const searchTalent: Handler<typeof searchRoutes.search> = async ({ db, ca
   const rows = takeWhile(ranks, (_, index) => index <= search.limit).map((position) => ({ position }));
   const page = toPage(rows, search.limit);
 
+  const hasRequiredSkills = requirements.skills.length > 0;
   const order = page.items.map(({ position }) => position.seq);
   const people = await db
     .select({
-      ...candidateColumns,
+      ...(hasRequiredSkills ? selectFitColumns(requirements.skills) : candidateColumns),
       seq: users.seq,
       talent_id: users.id,
       display_name: users.display_name,

@@ -1,6 +1,7 @@
 import { redeploymentRoutes, type RollOff } from '@shoal/core/contract/redeployment';
 import { addDays, daysBetween } from '@shoal/core/rules/dates';
-import { jobMatcher, ROLL_OFF_DAYS } from '@shoal/core/rules/redeployment';
+import { JobIndex } from '@shoal/core/rules/job-index';
+import { ROLL_OFF_DAYS, suggestJobs } from '@shoal/core/rules/redeployment';
 import { listAssignments } from './assignments';
 import { buildPage, defineEndpoint, isInRange, type RequestContext } from './endpoint';
 import { findPipelineEntry } from './jobs';
@@ -9,7 +10,7 @@ import { createCompanyFilter } from './relationships';
 
 function listRollOffs(context: RequestContext): RollOff[] {
   const { store, caller, today } = context;
-  const matchJobs = jobMatcher(
+  const openJobs = new JobIndex(
     store.jobs.listRows(createCompanyFilter(caller)).filter(({ status }) => status === 'open'),
   );
   return listAssignments(context)
@@ -20,7 +21,7 @@ function listRollOffs(context: RequestContext): RollOff[] {
     .map((assignment) => {
       const { id, job_id, talent_id, end_date } = assignment;
       const candidate = { ...getProfile(context, talent_id), available_from: addDays(end_date, 1) };
-      const jobs = matchJobs(candidate, today, [job_id]).map((job) => ({
+      const jobs = suggestJobs(openJobs, candidate, today, [job_id]).map((job) => ({
         ...job,
         stage: findPipelineEntry(store, job.id, talent_id)?.stage ?? null,
       }));

@@ -5,7 +5,7 @@ import { entrySpans } from '../../assignments/entry-spans';
 import { STAFF_LINK } from '../../assignments/notices';
 import { assignments } from '../../assignments/schema';
 import { countEntries, countRunningAssignments } from '../../assignments/workload';
-import { ownToday } from '../../assignments/zones';
+import { selectLocalToday } from '../../assignments/zones';
 import { deletedEntries, expenses, timeEntries, weeksNotWorked } from '../../entries/schema';
 import { deleteUnattachedFiles } from '../../files/cleanup';
 import { files } from '../../files/schema';
@@ -19,7 +19,7 @@ import { users } from '../schema';
 export const previewDeletion: Handler<typeof accountRoutes.previewDeletion> = async ({ db, caller, now }) => {
   const isOwnAssignment = eq(assignments.talent_id, caller.id);
   const counts = {
-    running_assignments: countRunningAssignments(isOwnAssignment, await ownToday(db, now)),
+    running_assignments: countRunningAssignments(isOwnAssignment, await selectLocalToday(db, now)),
     waiting_entries: countEntries(isOwnAssignment, ['submitted']),
     unsubmitted_entries: countEntries(isOwnAssignment, ['draft', 'rejected']),
   };
