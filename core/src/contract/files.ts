@@ -29,7 +29,7 @@ export const fileRoutes = {
   download: {
     method: 'GET',
     path: '/files/:id',
-    summary: 'Fetch a file that you uploaded, or whose record you may see',
+    summary: 'Fetch a file whose record you may see, or an upload of yours that is not attached yet',
     access: 'signed-in',
     input: byId,
     output: { contentType: 'application/octet-stream' },

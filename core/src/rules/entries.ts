@@ -105,15 +105,17 @@ export function checkEntryDate(
   if (date > assignment.end_date) throw invalid('This date is after the assignment ends.', field);
 }
 
-/** `others` are the day's other entries on the same assignment. */
+/** `others` are the day's other entries on the same assignment. The error states the total only if `canSeeDrafts`. */
 export function checkDayTotal(
   hours: string,
   others: readonly { hours: string; status: EntryStatus }[],
+  canSeeDrafts = true,
 ): void {
-  const counted = others.filter(({ status }) => status !== 'rejected');
-  const total = sum([hours, ...counted.map((entry) => entry.hours)]);
+  const countedEntries = others.filter(({ status }) => status !== 'rejected');
+  const total = sum([hours, ...countedEntries.map((entry) => entry.hours)]);
   if (total.gt(HOURS_IN_A_DAY)) {
-    throw invalid(`That takes the day over 24 hours, to ${total.toString()}.`, 'hours');
+    const totalText = canSeeDrafts ? `, to ${total.toString()}` : '';
+    throw invalid(`That takes the day over 24 hours${totalText}.`, 'hours');
   }
 }
 
@@ -141,16 +143,18 @@ interface Circumstances {
   /** The day's other hours on the same assignment. */
   sameDay: readonly { hours: string; status: EntryStatus }[];
   hasReceipt: boolean;
+  /** False for staff. Defaults to true. */
+  canSeeDrafts?: boolean;
 }
 
 /** Every rule that an entry must meet besides those of its single fields. */
 export function checkEntry(
   entry: { work_date: string; hours: string } | ({ spent_on: string } & Money),
-  { assignment, today, sameDay, hasReceipt }: Circumstances,
+  { assignment, today, sameDay, hasReceipt, canSeeDrafts }: Circumstances,
 ): void {
   if ('hours' in entry) {
     checkEntryDate(entry.work_date, 'work_date', assignment, today);
-    checkDayTotal(entry.hours, sameDay);
+    checkDayTotal(entry.hours, sameDay, canSeeDrafts);
   } else {
     checkEntryDate(entry.spent_on, 'spent_on', assignment, today);
     checkReceipt(entry, hasReceipt, assignment.currency);

@@ -21,9 +21,9 @@ export const sameDay = rowsOf<DayMate>(sql`
   where other.assignment_id = ${timeEntries.assignment_id} and other.work_date = ${timeEntries.work_date}
     and other.id <> ${timeEntries.id}`);
 
-/** Checks an entry as it was written, under its assignment's lock. A refusal rolls the write back. */
+/** Checks an entry as it was written, under its assignment's lock. An error rolls the write back. */
 export function checkWritten(
-  { now, deviceZone }: Saving,
+  { caller, now, deviceZone }: Saving,
   assignment: typeof assignments.$inferSelect,
   entry: Entry & { same_day?: DayMate[] },
 ): void {
@@ -32,6 +32,7 @@ export function checkWritten(
     today: dateIn(deviceZone ?? assignment.time_zone, now),
     sameDay: entry.same_day ?? [],
     hasReceipt: 'receipt_url' in entry && entry.receipt_url !== null,
+    canSeeDrafts: caller.role === 'talent',
   });
 }
 

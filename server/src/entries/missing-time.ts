@@ -1,4 +1,5 @@
 import type { missingTimeRoutes } from '@shoal/core/contract/missing-time';
+import { notFound } from '@shoal/core/errors';
 import { addDays, dateIn } from '@shoal/core/rules/dates';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { nameOf } from '../accounts/queries';
@@ -128,6 +129,7 @@ export const sendNudges: Handler<typeof missingTimeRoutes.sendNudges> = async (
 ) => {
   const week = await getPreviousWeek(db, now);
   const filter = sql`${assignmentVisibleTo(caller)} and ${isAnyOf(assignments.id, assignment_ids)}`;
+  if ((await db.$count(assignments, filter)) < assignment_ids.length) throw notFound('assignment');
   const sent_count = await sendNotices(db, week, filter, {
     title: `${caller.display_name} is waiting for last week's hours`,
     deduplicationKey: week.nudgeKey,

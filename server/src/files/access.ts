@@ -20,7 +20,7 @@ interface Attachment {
 }
 
 /** Every column that can hold a file. */
-export const ATTACHMENTS: Attachment[] = [
+const ATTACHMENTS: Attachment[] = [
   {
     column: companies.logo_url,
     visibleTo: (caller) => (caller.role === 'talent' ? sql`true` : eq(companies.id, caller.company_id)),
@@ -33,14 +33,21 @@ export const ATTACHMENTS: Attachment[] = [
   { column: newsPosts.image_url, visibleTo: postVisibleTo },
 ];
 
-export function fileVisibleTo(caller: Caller): SQL | undefined {
-  const own = eq(files.uploader_id, caller.id);
-  if (!caller.role) return own;
-  const throughRecords = ATTACHMENTS.map(
+export const isUnattached = and(
+  ...ATTACHMENTS.map(
+    ({ column }) => sql`not exists (select from ${column.table} where ${column} = ${files.url})`,
+  ),
+);
+
+/** Matches the files of records that `caller` may see, and their own uploads that no record references yet. */
+export function buildVisibleFileFilter(caller: Caller): SQL | undefined {
+  const isOwnPendingUpload = and(eq(files.uploader_id, caller.id), isUnattached);
+  if (!caller.role) return isOwnPendingUpload;
+  const recordFilters = ATTACHMENTS.map(
     ({ column, visibleTo }) =>
       sql`exists (select from ${column.table} where ${column} = ${files.url} and ${visibleTo(caller)})`,
   );
-  return or(own, ...throughRecords);
+  return or(...recordFilters, isOwnPendingUpload);
 }
 
 type Urls = (string | null | undefined)[];

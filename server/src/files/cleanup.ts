@@ -1,10 +1,10 @@
 import { fileIdOf } from '@shoal/core/contract/files';
 import dayjs from 'dayjs';
-import { and, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, inArray, lt, type SQL } from 'drizzle-orm';
 import type { DailyStep } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { enqueue, type Task } from '../platform/tasks/task';
-import { ATTACHMENTS } from './access';
+import { isUnattached } from './access';
 import { files } from './schema';
 
 /** A device can upload a receipt, go offline, and sync its expense weeks later. */
@@ -20,11 +20,6 @@ export const removeStoredFiles: Task<{ ids: string[] }> = {
 
 /** Deletes files that match `fileFilter` and that no record references. Skips rows locked by a concurrent attach. */
 export async function deleteUnattachedFiles(tx: Db, fileFilter: SQL | undefined): Promise<void> {
-  const isUnattached = and(
-    ...ATTACHMENTS.map(
-      ({ column }) => sql`not exists (select from ${column.table} where ${column} = ${files.url})`,
-    ),
-  );
   const unattachedUrls = tx
     .select({ url: files.url })
     .from(files)

@@ -9,7 +9,7 @@ import type { Handler } from '../platform/area';
 import { only } from '../platform/db/sql';
 import { DAY_SECONDS, type RateLimit, spend } from '../platform/rate-limit';
 import { dequeue, enqueue } from '../platform/tasks/task';
-import { fileVisibleTo } from './access';
+import { buildVisibleFileFilter } from './access';
 import { removeStoredFiles } from './cleanup';
 import { files } from './schema';
 
@@ -70,7 +70,7 @@ export const downloadFile: Handler<typeof fileRoutes.download> = async (
   const [file] = await db
     .select()
     .from(files)
-    .where(and(eq(files.url, FILE_URL_PREFIX + id), fileVisibleTo(caller)));
+    .where(and(eq(files.url, FILE_URL_PREFIX + id), buildVisibleFileFilter(caller)));
   const contentType = found(file, 'file').content_type;
   return { name: `${id}.${contentType.split('/')[1]}`, contentType, body: await fileStore.read(id) };
 };

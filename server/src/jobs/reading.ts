@@ -93,7 +93,8 @@ export async function findJobForTalent(
     );
   const job = found(row, 'job');
   const fit = assessFit(job, await findJobCandidate(db, caller), dateIn(job.time_zone, now));
-  return { ...job, fit, application: job.entry && applicationStatus(job.entry) };
+  const pool_ids = job.pools.map((pool) => pool.id);
+  return { ...job, pool_ids, fit, application: job.entry && applicationStatus(job.entry) };
 }
 
 export const getJob: Handler<typeof jobRoutes.get> = async ({ db, caller, now }, { id }) => {

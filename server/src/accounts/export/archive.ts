@@ -4,13 +4,15 @@ import type { accountRoutes } from '@shoal/core/contract/accounts';
 import { fileIdOf } from '@shoal/core/contract/files';
 import { LIMITS } from '@shoal/core/limits';
 import { makeZip } from 'client-zip';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { buildVisibleFileFilter } from '../../files/access';
 import { files } from '../../files/schema';
 import type { Handler } from '../../platform/area';
 import type { Db } from '../../platform/db/connect';
 import { everyPage, keyset, toPage } from '../../platform/db/keyset';
 import type { Runtime } from '../../platform/parts';
 import { HOUR_SECONDS, type RateLimit, spend } from '../../platform/rate-limit';
+import type { Caller } from '../caller';
 import { buildExportSections, type ExportSection } from './sections';
 
 const EXPORT_RATE_LIMIT: RateLimit = {
@@ -45,11 +47,12 @@ async function* streamJsonArray(db: Db, section: ExportSection): AsyncGenerator<
 
 async function* generateArchiveEntries(
   { db, fileStore }: Runtime,
-  userId: string,
+  caller: Caller,
 ): AsyncGenerator<ArchiveEntry> {
-  for (const section of buildExportSections(userId))
+  for (const section of buildExportSections(caller.id))
     yield { name: `${section.name}.json`, input: streamJsonArray(db, section) };
-  for (const { url, content_type } of await db.select().from(files).where(eq(files.uploader_id, userId))) {
+  const isVisibleUpload = and(eq(files.uploader_id, caller.id), buildVisibleFileFilter(caller));
+  for (const { url, content_type } of await db.select().from(files).where(isVisibleUpload)) {
     const id = fileIdOf(url);
     yield {
       name: `files/${id}.${content_type.split('/')[1]}`,
@@ -60,6 +63,6 @@ async function* generateArchiveEntries(
 
 export const exportMe: Handler<typeof accountRoutes.exportMe> = async (context) => {
   await spend(context, EXPORT_RATE_LIMIT, context.caller.id);
-  const archive = makeZip(generateArchiveEntries(context, context.caller.id));
+  const archive = makeZip(generateArchiveEntries(context, context.caller));
   return { name: 'shoal-data.zip', body: Readable.from(archive, { objectMode: false }) };
 };
