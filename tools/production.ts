@@ -20,14 +20,16 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-/** Starts the production build on loopback, as `npm start` does. */
+/** Starts the production build on loopback, as `npm start` does. `launcher` is the command that runs Node.js. */
 export async function startProduction(
   settings: Record<string, string>,
   onLog?: (line: string) => void,
+  launcher: [string, ...string[]] = [process.execPath],
 ): Promise<ServerProcess> {
+  const [command, ...args] = launcher;
   const PORT = settings.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${PORT}`;
-  const child = spawn(process.execPath, ['server/dist/main.js'], {
+  const child = spawn(command, [...args, 'server/dist/main.js'], {
     cwd: ROOT,
     env: { ...process.env, HOST: '127.0.0.1', PORT, PUBLIC_URL: url, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -5,13 +5,13 @@ import { afterAll } from 'vitest';
 import { openMailbox } from '../../tools/mailbox';
 import { query, scratchDatabase } from '../../tools/postgres';
 
-/** All that a server needs around it: an empty database, an SMTP server and a folder. They go when the file ends. */
-export async function prepareSite() {
+/** Creates an empty database, an SMTP server and a files directory, and removes them after the test file. */
+export async function prepareSite(smtpOptions = {}) {
   const database = await scratchDatabase('test');
-  const mailbox = await openMailbox();
-  const folder = await mkdtemp(join(tmpdir(), 'shoal-files-'));
+  const mailbox = await openMailbox(smtpOptions);
+  const filesDirectory = await mkdtemp(join(tmpdir(), 'shoal-files-'));
   afterAll(() =>
-    Promise.all([database.drop(), mailbox.close(), rm(folder, { recursive: true, force: true })]),
+    Promise.all([database.drop(), mailbox.close(), rm(filesDirectory, { recursive: true, force: true })]),
   );
   return {
     mailbox,
@@ -21,7 +21,7 @@ export async function prepareSite() {
       SMTP_URL: mailbox.url,
       MAIL_FROM: 'Shoal <shoal@example.com>',
       APP_SECRET: 'a secret that only the tests ever use',
-      FILES_DIR: folder,
+      FILES_DIR: filesDirectory,
     },
   };
 }
