@@ -24,6 +24,9 @@ CREATE TABLE "task_leases" (
 	"renewed_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+DROP INDEX "expenses_assignment_id_spent_on_index";--> statement-breakpoint
+DROP INDEX "time_entries_assignment_id_work_date_index";--> statement-breakpoint
+DROP INDEX "time_entries_company_id_work_date_index";--> statement-breakpoint
 DROP INDEX "open_jobs_by_need";--> statement-breakpoint
 DROP INDEX "open_jobs_by_need_count";--> statement-breakpoint
 ALTER TABLE "assignments" ADD COLUMN "frozen_at" timestamp with time zone;--> statement-breakpoint
@@ -42,6 +45,9 @@ CREATE INDEX "message_reports_reporter_id_index" ON "message_reports" USING btre
 CREATE INDEX "companies_logo_url_index" ON "companies" USING btree ("logo_url") WHERE logo_url is not null;--> statement-breakpoint
 CREATE INDEX "invitations_company_id_expires_at_id_index" ON "invitations" USING btree ("company_id","expires_at","id");--> statement-breakpoint
 CREATE INDEX "entry_history_actor_id_index" ON "entry_history" USING btree ("actor_id") WHERE detail is not null;--> statement-breakpoint
+CREATE INDEX "expenses_by_assignment_index" ON "expenses" USING btree ("assignment_id","spent_on","status","pay_run_id");--> statement-breakpoint
+CREATE INDEX "time_entries_by_assignment_index" ON "time_entries" USING btree ("assignment_id","work_date","status","pay_run_id","hours");--> statement-breakpoint
+CREATE INDEX "time_entries_by_company_index" ON "time_entries" USING btree ("company_id","work_date","status","hours");--> statement-breakpoint
 CREATE INDEX "thread_members_unread_since_index" ON "thread_members" USING btree ("unread_since") WHERE unread_since is not null;--> statement-breakpoint
 CREATE INDEX "pool_members_pool_id_status_user_id_index" ON "pool_members" USING btree ("pool_id","status","user_id");--> statement-breakpoint
 CREATE INDEX "certifications_expires_on_id_index" ON "certifications" USING btree ("expires_on","id");--> statement-breakpoint

@@ -24,6 +24,15 @@ export function weekStart(date: string, firstDay: number): string {
   return addDays(date, -((dayjs.utc(date).day() - firstDay + 7) % 7));
 }
 
+const MILLISECONDS_PER_DAY = 86_400_000;
+/** 1 January 1970 was a Thursday. */
+const EPOCH_WEEKDAY = 4;
+
+/** Equal for two dates that have the same `weekStart`, and cheap enough to call for every day of a large report. */
+export function getWeekIndex(date: string, firstDay: number): number {
+  return Math.floor((Date.parse(date) / MILLISECONDS_PER_DAY + EPOCH_WEEKDAY - firstDay) / 7);
+}
+
 export function weekDays(date: string, firstDay: number): string[] {
   const start = weekStart(date, firstDay);
   return Array.from({ length: 7 }, (_, index) => addDays(start, index));

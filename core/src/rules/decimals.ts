@@ -13,7 +13,3 @@ export function fitsPlaces(value: Big, places: number): boolean {
 export function sum(values: readonly string[]): Big {
   return values.reduce((total, value) => total.plus(value), new Big(0));
 }
-
-export function atMost(value: Big, limit: Big): Big {
-  return value.gt(limit) ? limit : value;
-}

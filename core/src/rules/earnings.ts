@@ -1,6 +1,6 @@
 import { groupBy } from './groups';
 import { type Money, totalsByCurrency } from './money';
-import { addBands, bandsOf, type Pay, type PayTerms, splitDays, type Work } from './pay';
+import { addBands, buildPayBands, type Pay, type PayTerms, splitDays, type Work } from './pay';
 import { type DateRange, monthOf, weekOf } from './periods';
 import { subtractBands } from './settlement';
 
@@ -40,7 +40,7 @@ export function earningsOf({ terms, sentTerms, work, expenses }: Earned, by: Ear
   const starts = new Set([...layers.flatMap(({ days }) => [...days.keys()]), ...spent.keys()]);
 
   return [...starts].flatMap((start) => {
-    const soFar = layers.map(({ priced, days }) => bandsOf(priced, days.get(start) ?? []));
+    const soFar = layers.map(({ priced, days }) => buildPayBands(priced, days.get(start) ?? []));
     return EARNING_STAGES.map((stage, index) => ({
       ...periodOf(start),
       ...addBands(subtractBands(soFar[index] ?? [], soFar[index - 1] ?? [], terms.currency), terms.currency),

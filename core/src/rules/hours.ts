@@ -19,6 +19,15 @@ export function parseHours(typed: string | number): string {
   return hours.toFixed(2);
 }
 
+/** Hours have at most two decimals, so arithmetic on integer hundredths is exact, and much faster than `Big`. */
+export function toHundredths(hours: string): number {
+  return Math.round(Number(hours) * 100);
+}
+
+export function fromHundredths(hundredths: number): string {
+  return (hundredths / 100).toFixed(2);
+}
+
 export function sumHours(hours: readonly string[]): string {
-  return sum(hours).toFixed(2);
+  return fromHundredths(hours.reduce((total, value) => total + toHundredths(value), 0));
 }

@@ -1,8 +1,9 @@
 import Big from 'big.js';
-import { atMost, sum } from './decimals';
-import { sumHours } from './hours';
+import { getWeekIndex } from './dates';
+import { sum } from './decimals';
+import { groupBy } from './groups';
+import { fromHundredths, sumHours, toHundredths } from './hours';
 import { decimalsOf, payFor } from './money';
-import { weekOf } from './periods';
 
 export interface DatedRate {
   from_date: string;
@@ -37,16 +38,17 @@ export interface SplitHours {
   overtime_hours: string;
 }
 
-export interface RatedHours extends SplitHours {
-  hourly_rate: string;
-}
-
-export interface WorkDay extends RatedHours {
+/** One day's hours, in hundredths of an hour. */
+export interface WorkDay {
   work_date: string;
+  hourly_rate: string;
+  regularHundredths: number;
+  overtimeHundredths: number;
 }
 
 /** All the hours at one rate, and their pay. */
-export interface PayBand extends RatedHours {
+export interface PayBand extends SplitHours {
+  hourly_rate: string;
   pay: string;
 }
 
@@ -60,71 +62,81 @@ export function rateOn(terms: Pick<PayTerms, 'hourly_rate' | 'rates'>, date: str
   return terms.rates.filter(({ from_date }) => from_date <= date).at(-1)?.hourly_rate ?? terms.hourly_rate;
 }
 
-function dayTotals(work: readonly Work[]): [string, Big][] {
-  const days = new Map<string, Big>();
-  for (const { work_date, hours } of work) days.set(work_date, new Big(hours).plus(days.get(work_date) ?? 0));
-  return [...days].sort(([one], [other]) => (one < other ? -1 : 1));
+interface DayTotal {
+  work_date: string;
+  hundredths: number;
+}
+
+/** The total for each date in `work`, in ascending date order. */
+export function sumWorkByDate(work: readonly Work[]): DayTotal[] {
+  const sortedWork = [...work].sort((first, second) => (first.work_date < second.work_date ? -1 : 1));
+  const totals: DayTotal[] = [];
+  for (const { work_date, hours } of sortedWork) {
+    const lastTotal = totals.at(-1);
+    if (lastTotal?.work_date === work_date) lastTotal.hundredths += toHundredths(hours);
+    else totals.push({ work_date, hundredths: toHundredths(hours) });
+  }
+  return totals;
 }
 
 /**
- * Gives each day its rate and parts its hours into regular and overtime. `work` must hold each week from its first
- * day. Only regular hours count towards the weekly threshold, so that no hour is overtime twice.
+ * Assigns each day its rate, and splits its hours into regular and overtime. `work` must contain each week from its
+ * first day. Only regular hours count towards the weekly threshold, so that no hour is overtime twice.
  */
 export function splitDays(terms: PayTerms, work: readonly Work[]): WorkDay[] {
   const { daily_hours, weekly_hours } = terms.overtime ?? {};
-  let weekEnd = '';
-  let leftOfWeek = new Big(0);
-  return dayTotals(work).map(([work_date, hours]) => {
-    let regular = daily_hours ? atMost(hours, new Big(daily_hours)) : hours;
-    if (weekly_hours) {
-      if (work_date > weekEnd) {
-        weekEnd = weekOf(work_date, terms.week_starts_on).to;
-        leftOfWeek = new Big(weekly_hours);
-      }
-      regular = atMost(regular, leftOfWeek);
-      leftOfWeek = leftOfWeek.minus(regular);
-    }
+  const dailyThreshold = daily_hours ? toHundredths(daily_hours) : Infinity;
+  const weeklyThreshold = weekly_hours ? toHundredths(weekly_hours) : Infinity;
+  const regularTotalsByWeek = new Map<number, number>();
+  return sumWorkByDate(work).map(({ work_date, hundredths }) => {
+    const weekIndex = getWeekIndex(work_date, terms.week_starts_on);
+    const weekTotal = regularTotalsByWeek.get(weekIndex) ?? 0;
+    const regularHundredths = Math.min(hundredths, dailyThreshold, weeklyThreshold - weekTotal);
+    regularTotalsByWeek.set(weekIndex, weekTotal + regularHundredths);
     return {
       work_date,
       hourly_rate: rateOn(terms, work_date),
-      regular_hours: regular.toFixed(2),
-      overtime_hours: hours.minus(regular).toFixed(2),
+      regularHundredths,
+      overtimeHundredths: hundredths - regularHundredths,
     };
   });
 }
 
 type Prices = Pick<PayTerms, 'overtime' | 'currency'>;
 
-function addHours(parts: readonly SplitHours[]): SplitHours {
-  return {
-    regular_hours: sumHours(parts.map((part) => part.regular_hours)),
-    overtime_hours: sumHours(parts.map((part) => part.overtime_hours)),
-  };
-}
-
 function sumAmounts(amounts: readonly string[], currency: string): string {
   return sum(amounts).toFixed(decimalsOf(currency));
 }
 
-/** Adds up the hours at each rate, then rounds once for its regular hours and once for its overtime. */
-export function bandsOf({ overtime, currency }: Prices, days: readonly RatedHours[]): PayBand[] {
-  return [...new Set(days.map((day) => day.hourly_rate))].map((hourly_rate) => {
-    const hours = addHours(days.filter((day) => day.hourly_rate === hourly_rate));
-    const regularPay = payFor(hours.regular_hours, hourly_rate, currency);
-    if (!overtime) return { hourly_rate, ...hours, pay: regularPay };
+/** Sums the hours at each rate, then rounds once for the rate's regular hours and once for its overtime. */
+export function buildPayBands({ overtime, currency }: Prices, days: readonly WorkDay[]): PayBand[] {
+  return [...groupBy(days, (day) => day.hourly_rate)].map(([hourly_rate, daysAtRate]) => {
+    const regular_hours = fromHundredths(daysAtRate.reduce((total, day) => total + day.regularHundredths, 0));
+    const overtime_hours = fromHundredths(
+      daysAtRate.reduce((total, day) => total + day.overtimeHundredths, 0),
+    );
+    const regularPay = payFor(regular_hours, hourly_rate, currency);
+    if (!overtime) return { hourly_rate, regular_hours, overtime_hours, pay: regularPay };
     const overtimeRate = new Big(hourly_rate).times(overtime.multiplier).toFixed();
-    const overtimePay = payFor(hours.overtime_hours, overtimeRate, currency);
-    return { hourly_rate, ...hours, pay: sumAmounts([regularPay, overtimePay], currency) };
+    const overtimePay = payFor(overtime_hours, overtimeRate, currency);
+    return {
+      hourly_rate,
+      regular_hours,
+      overtime_hours,
+      pay: sumAmounts([regularPay, overtimePay], currency),
+    };
   });
 }
 
 export function addBands(bands: PayBand[], currency: string): Pay {
-  const split = addHours(bands);
-  const pays = bands.map((band) => band.pay);
+  const regular_hours = sumHours(bands.map((band) => band.regular_hours));
+  const overtime_hours = sumHours(bands.map((band) => band.overtime_hours));
+  const amounts = bands.map((band) => band.pay);
   return {
-    ...split,
-    hours: sumHours([split.regular_hours, split.overtime_hours]),
-    pay: sumAmounts(pays, currency),
+    regular_hours,
+    overtime_hours,
+    hours: sumHours([regular_hours, overtime_hours]),
+    pay: sumAmounts(amounts, currency),
     bands,
   };
 }
@@ -132,5 +144,5 @@ export function addBands(bands: PayBand[], currency: string): Pay {
 /** The pay for one assignment's work. Days before `from` are left out, but still count towards their week's overtime. */
 export function payOf(terms: PayTerms, work: readonly Work[], from = ''): Pay {
   const days = splitDays(terms, work).filter((day) => day.work_date >= from);
-  return addBands(bandsOf(terms, days), terms.currency);
+  return addBands(buildPayBands(terms, days), terms.currency);
 }

@@ -1,14 +1,14 @@
 import Big from 'big.js';
-import { atMost, sum } from './decimals';
 import { groupBy } from './groups';
 import { decimalsOf } from './money';
 import {
   addBands,
-  bandsOf,
+  buildPayBands,
   type Pay,
   type PayBand,
   type PayTerms,
   splitDays,
+  sumWorkByDate,
   type Work,
   type WorkDay,
 } from './pay';
@@ -56,15 +56,16 @@ export function subtractBands(
     .filter((band) => hasHours(band) || !isZero(band.pay));
 }
 
-/** The new hours' part of each day. They come after the day's paid hours, so they take its overtime first. */
-function newPartOf(days: readonly WorkDay[], newWork: readonly Work[]): WorkDay[] {
-  const byDate = groupBy(newWork, (work) => work.work_date);
+/** The share of each day that `newWork` adds. New hours follow the day's paid hours, so they take its overtime first. */
+function extractNewHours(days: readonly WorkDay[], newWork: readonly Work[]): WorkDay[] {
+  const newHundredthsByDate = new Map(
+    sumWorkByDate(newWork).map((total) => [total.work_date, total.hundredths]),
+  );
   return days.flatMap((day) => {
-    const added = byDate.get(day.work_date);
-    if (!added) return [];
-    const hours = sum(added.map((work) => work.hours));
-    const overtime = atMost(hours, new Big(day.overtime_hours));
-    return { ...day, regular_hours: hours.minus(overtime).toFixed(2), overtime_hours: overtime.toFixed(2) };
+    const newHundredths = newHundredthsByDate.get(day.work_date);
+    if (newHundredths === undefined) return [];
+    const overtimeHundredths = Math.min(newHundredths, day.overtimeHundredths);
+    return { ...day, regularHundredths: newHundredths - overtimeHundredths, overtimeHundredths };
   });
 }
 
@@ -80,8 +81,8 @@ function isRounding(band: PayBand, currency: string): boolean {
 export function settle(terms: PayTerms, { paidWork, paidBands, newWork }: Account): Settlement {
   const { currency } = terms;
   const days = splitDays(terms, [...paidWork, ...newWork]);
-  const balance = bandsOf(terms, days);
-  const work = addBands(bandsOf(terms, newPartOf(days, newWork)), currency);
+  const balance = buildPayBands(terms, days);
+  const work = addBands(buildPayBands(terms, extractNewHours(days, newWork)), currency);
   const rest = subtractBands(balance, [...paidBands, ...work.bands], currency);
   if (rest.length === 0) return { work, correction: null, balance };
   const kind = rest.every((band) => isRounding(band, currency)) ? 'rounding' : 'adjustment';

@@ -25,3 +25,12 @@ export function totalsOf(lines: readonly Line[]): Totals {
     expenses: totalsByCurrency(lines.flatMap((line) => line.expenses)),
   };
 }
+
+export function addTotals(subtotals: readonly Totals[]): Totals {
+  return {
+    hours: sumHours(subtotals.map((subtotal) => subtotal.hours)),
+    overtime_hours: sumHours(subtotals.map((subtotal) => subtotal.overtime_hours)),
+    pay: totalsByCurrency(subtotals.flatMap((subtotal) => subtotal.pay)),
+    expenses: totalsByCurrency(subtotals.flatMap((subtotal) => subtotal.expenses)),
+  };
+}

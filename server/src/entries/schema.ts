@@ -70,8 +70,15 @@ export const timeEntries = pgTable(
   { ...entryColumns, work_date: date().notNull(), hours: numeric({ precision: 4, scale: 2 }).notNull() },
   (table) => [
     unique().on(table.entered_by, table.client_id),
-    index().on(table.assignment_id, table.work_date),
-    index().on(table.company_id, table.work_date),
+    // The columns after `work_date` let reports and pay runs sum hours with index-only scans.
+    index('time_entries_by_assignment_index').on(
+      table.assignment_id,
+      table.work_date,
+      table.status,
+      table.pay_run_id,
+      table.hours,
+    ),
+    index('time_entries_by_company_index').on(table.company_id, table.work_date, table.status, table.hours),
     ...whileOpen('time_entries', table),
     check('hours_in_a_day', sql`hours > 0 and hours <= 24`),
   ],
@@ -90,7 +97,12 @@ export const expenses = pgTable(
   },
   (table) => [
     unique().on(table.entered_by, table.client_id),
-    index().on(table.assignment_id, table.spent_on),
+    index('expenses_by_assignment_index').on(
+      table.assignment_id,
+      table.spent_on,
+      table.status,
+      table.pay_run_id,
+    ),
     index().on(table.company_id, table.spent_on),
     index()
       .on(table.receipt_url)

@@ -1,18 +1,24 @@
 import type { payRunRoutes, RunExclusions } from '@shoal/core/contract/payroll';
 import { addDays, dateIn } from '@shoal/core/rules/dates';
-import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
+import { lte, type SQL, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { isWaiting } from '../approvals/states';
 import { assignmentVisibleTo } from '../assignments/queries';
-import { assignments } from '../assignments/schema';
 import type { EntryTable } from '../entries/access';
 import { selectMissingWeeks } from '../entries/missing-time';
 import { dateColumn } from '../entries/queries';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { pageOfPayees } from '../reports/payees';
-import { draftAll, draftFor, dueFor, namedLines, payableThrough, sumUp } from './drafting';
+import { type PayeeFilter, readPayeeIdPage } from '../reports/payees';
+import {
+  buildDrafts,
+  buildRunPayeeFilter,
+  draftRun,
+  type EntryCondition,
+  isPayableThrough,
+  toRunLines,
+} from './drafting';
 
 const MAX_LISTED_EXCLUSIONS = 50;
 
@@ -22,16 +28,17 @@ const MISSING_LOOKBACK_DAYS = 35;
 /** A run that closes between two of a preview's reads would otherwise show as an adjustment. */
 const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 
-/** The `assignment_id` and `date` of such hours and expenses. */
-function entriesWhere(picks: (table: EntryTable) => SQL | undefined): SQL {
-  const of = (table: EntryTable): SQL =>
-    sql`select assignment_id, ${dateColumn(table)} as date from ${table} where ${picks(table)}`;
-  return sql`${of(timeEntries)} union all ${of(expenses)}`;
+/** Selects `assignment_id, date` for the company's time entries and expenses that match `condition`. */
+function selectEntries(caller: Staff, condition: EntryCondition): SQL {
+  const selectFrom = (table: EntryTable): SQL => sql`
+    select assignment_id, ${dateColumn(table)} as date from ${table}
+    where company_id = ${caller.company_id} and ${condition(table)}`;
+  return sql`${selectFrom(timeEntries)} union all ${selectFrom(expenses)}`;
 }
 
-function dueThrough(caller: Staff, through: string): SQL | undefined {
-  const payable = entriesWhere(payableThrough(caller, through));
-  return dueFor(caller, sql`${assignments.id} in (select distinct assignment_id from (${payable}) payable)`);
+function buildPreviewFilter(caller: Staff, through: string): PayeeFilter {
+  const payableEntries = selectEntries(caller, isPayableThrough(through));
+  return buildRunPayeeFilter(caller, sql`select distinct assignment_id from (${payableEntries}) payable`);
 }
 
 /** Groups the rows of `excludedRows`, a query for `assignment_id, date`, by assignment. */
@@ -62,12 +69,13 @@ function selectRecentMissingWeeks(caller: Staff, through: string, now: Date): SQ
 
 export const previewRun: Handler<typeof payRunRoutes.preview> = ({ db, caller, now }, { through }) =>
   db.transaction(async (tx) => {
-    const undecided = entriesWhere((table) =>
-      and(eq(table.company_id, caller.company_id), isWaiting(table), lte(dateColumn(table), through)),
+    const undecided = selectEntries(
+      caller,
+      (table) => sql`${isWaiting(table)} and ${lte(dateColumn(table), through)}`,
     );
     return {
       through,
-      ...sumUp(await draftAll(tx, dueThrough(caller, through), payableThrough(caller, through))),
+      ...(await draftRun(tx, buildPreviewFilter(caller, through), isPayableThrough(through))),
       undecided: await listExclusions(tx, undecided),
       missing: await listExclusions(tx, selectRecentMissingWeeks(caller, through, now)),
     };
@@ -78,7 +86,7 @@ export const previewLines: Handler<typeof payRunRoutes.previewLines> = (
   { through, ...paging },
 ) =>
   db.transaction(async (tx) => {
-    const { items, next_cursor } = await pageOfPayees(tx, dueThrough(caller, through), paging);
-    const drafts = await draftFor(tx, items, payableThrough(caller, through));
-    return { items: drafts.flatMap(namedLines), next_cursor };
+    const { items, next_cursor } = await readPayeeIdPage(tx, buildPreviewFilter(caller, through), paging);
+    const drafts = await buildDrafts(tx, items, isPayableThrough(through));
+    return { items: drafts.flatMap(toRunLines), next_cursor };
   }, ONE_SNAPSHOT);

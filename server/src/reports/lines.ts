@@ -1,46 +1,35 @@
-import type { Page } from '@shoal/core/contract/fields';
-import type { ReportFilter, ReportLine, reportRoutes } from '@shoal/core/contract/reports';
-import { sumHours } from '@shoal/core/rules/hours';
+import type { ReportLine, reportRoutes } from '@shoal/core/contract/reports';
 import { totalsByCurrency } from '@shoal/core/rules/money';
 import { payOf } from '@shoal/core/rules/pay';
-import { and } from 'drizzle-orm';
-import type { Staff } from '../accounts/caller';
-import { isApproved } from '../approvals/states';
-import { assignments } from '../assignments/schema';
+import type { DateRange } from '@shoal/core/rules/periods';
+import { and, between } from 'drizzle-orm';
+import { isWaiting } from '../approvals/states';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import type { Paging } from '../platform/db/keyset';
-import { isAmong, pageOfPayees, type Payee } from './payees';
-import { approvedIn, reportedIn, timePricedIn } from './scope';
-import { sumExpenses, sumWork } from './sums';
+import { readPayeeIdPage, readPayees } from './payees';
+import { approvedIn, buildReportPayeeFilter, selectApprovedWork } from './scope';
+import { selectExpenseTotals, selectTotalHours } from './sums';
 
-export async function linesOf(db: Db, payees: Payee[], filter: ReportFilter): Promise<ReportLine[]> {
-  const [workOf, expensesOf] = await Promise.all([
-    sumWork(db, and(isAmong(payees, assignments.id), timePricedIn(filter)), isApproved(timeEntries)),
-    sumExpenses(db, and(isAmong(payees, expenses.assignment_id), approvedIn(expenses, filter))),
-  ]);
-  return payees.map((payee) => {
-    const work = workOf(payee.assignment_id);
-    const approved = work.filter(({ marked }) => marked);
-    return {
-      ...payee,
-      ...payOf(payee, approved, filter.from),
-      submitted_hours: sumHours(work.filter(({ marked }) => !marked).map(({ hours }) => hours)),
-      expenses: totalsByCurrency(expensesOf(payee.assignment_id)),
-    };
-  });
-}
-
-export async function pageOfLines(
+export async function readReportLines(
   db: Db,
-  caller: Staff,
-  filter: ReportFilter,
-  paging: Paging,
-): Promise<Page<ReportLine>> {
-  const { items, next_cursor } = await pageOfPayees(db, reportedIn(caller, filter), paging);
-  return { items: await linesOf(db, items, filter), next_cursor };
+  assignmentIds: string[],
+  dateRange: DateRange,
+): Promise<ReportLine[]> {
+  const { from, to } = dateRange;
+  const payees = await readPayees(db, assignmentIds, {
+    work: selectApprovedWork(dateRange),
+    submitted_hours: selectTotalHours(and(isWaiting(timeEntries), between(timeEntries.work_date, from, to))),
+    expenses: selectExpenseTotals(approvedIn(expenses, dateRange)),
+  });
+  return payees.map((payee) => ({
+    ...payee,
+    ...payOf(payee, payee.work, from),
+    expenses: totalsByCurrency(payee.expenses),
+  }));
 }
 
-export const listLines: Handler<typeof reportRoutes.lines> = ({ db, caller }, input) =>
-  pageOfLines(db, caller, input, input);
+export const listLines: Handler<typeof reportRoutes.lines> = async ({ db, caller }, input) => {
+  const { items, next_cursor } = await readPayeeIdPage(db, buildReportPayeeFilter(caller, input), input);
+  return { items: await readReportLines(db, items, input), next_cursor };
+};

@@ -2,12 +2,12 @@ import { reportRoutes } from '@shoal/core/contract/reports';
 import { type Area, implement } from '../platform/area';
 import { exportEntries, exportLines } from './exports';
 import { listLines } from './lines';
-import { summarise } from './summary';
+import { getSummary } from './summary';
 
 export const reportsArea: Area = {
   endpoints: implement(reportRoutes, {
     lines: listLines,
-    summary: summarise,
+    summary: getSummary,
     linesCsv: exportLines,
     entriesCsv: exportEntries,
   }),

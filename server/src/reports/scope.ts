@@ -1,7 +1,7 @@
 import type { ReportFilter } from '@shoal/core/contract/reports';
-import { addDays } from '@shoal/core/rules/dates';
+import type { Work } from '@shoal/core/rules/pay';
 import type { DateRange } from '@shoal/core/rules/periods';
-import { and, between, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gte, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { nameMatches } from '../accounts/queries';
 import { isApproved, isClaimed } from '../approvals/states';
@@ -9,6 +9,8 @@ import { assignments } from '../assignments/schema';
 import type { EntryTable } from '../entries/access';
 import { dateColumn } from '../entries/queries';
 import { expenses, timeEntries } from '../entries/schema';
+import type { PayeeFilter } from './payees';
+import { selectWork } from './sums';
 
 /** The assignments that the filter picks out, or undefined if it takes them all. */
 function narrowedBy({ job_id, talent_id, assignment_id, name }: ReportFilter): SQL | undefined {
@@ -42,23 +44,24 @@ export function timeClaimedIn({ from, to }: DateRange): SQL | undefined {
   return and(isClaimed(timeEntries), between(timeEntries.work_date, from, to));
 }
 
-/** With the days that lead up to the range, which decide how much of its first week is overtime. */
-export function timePricedIn({ from, to }: DateRange): SQL | undefined {
-  return and(
-    timeClaimedIn({ from: addDays(from, -6), to }),
-    sql`(${timeEntries.work_date} >= ${from} or (${assignments.overtime} is not null and ${isApproved(timeEntries)}))`,
-  );
+/** With overtime, includes the six days before `from`, which count towards the first week's threshold. */
+export function selectApprovedWork({ from, to }: DateRange): SQL<Work[]> {
+  const firstDate = sql`${from}::date - case when ${assignments.overtime} is null then 0 else 6 end`;
+  return selectWork(and(isApproved(timeEntries), between(timeEntries.work_date, firstDate, to)));
 }
 
-/** Whether the assignment has such an entry. */
-export function hasEntry(table: EntryTable, where: SQL | undefined): SQL {
-  return sql`exists (select from ${table} where ${table.assignment_id} = ${assignments.id} and ${where})`;
+/** `offset 0` keeps this an index probe per assignment. Without it the planner may scan every company's entries. */
+function hasEntry(table: EntryTable, condition: SQL | undefined): SQL {
+  return sql`exists (select from ${table} where ${table.assignment_id} = ${assignments.id} and ${condition} offset 0)`;
 }
 
-/** The assignments that have a line in the report. */
-export function reportedIn(caller: Staff, filter: ReportFilter): SQL | undefined {
-  return and(
-    assignmentsIn(caller, filter),
-    sql`(${hasEntry(timeEntries, timeClaimedIn(filter))} or ${hasEntry(expenses, approvedIn(expenses, filter))})`,
-  );
+/** Matches the assignments that have a line in the report. */
+export function buildReportPayeeFilter(caller: Staff, filter: ReportFilter): PayeeFilter {
+  return {
+    scope: assignmentsIn(caller, filter),
+    postFilter: or(
+      hasEntry(timeEntries, timeClaimedIn(filter)),
+      hasEntry(expenses, approvedIn(expenses, filter)),
+    ),
+  };
 }

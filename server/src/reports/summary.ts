@@ -2,41 +2,45 @@ import type { ReportFilter, reportRoutes, ReportSummary } from '@shoal/core/cont
 import { weekStart } from '@shoal/core/rules/dates';
 import { groupBy } from '@shoal/core/rules/groups';
 import { sumHours } from '@shoal/core/rules/hours';
-import { payFor, totalsByCurrency } from '@shoal/core/rules/money';
-import { type Line, totalsOf } from '@shoal/core/rules/totals';
-import { and, desc, not, sql } from 'drizzle-orm';
+import { totalsByCurrency } from '@shoal/core/rules/money';
+import { payOf } from '@shoal/core/rules/pay';
+import { addTotals, type Totals, totalsOf } from '@shoal/core/rules/totals';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { isApproved } from '../approvals/states';
+import { assignments } from '../assignments/schema';
+import { companies } from '../companies/schema';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { linesOf } from './lines';
-import { batchesOfPayees } from './payees';
-import { approvedIn, assignmentsIn, entriesIn, timeClaimedIn } from './scope';
-import { HAS_ONE_PRICE } from './sums';
+import { isAnyOf } from '../platform/db/sql';
+import { listIds, readInBatches } from './batches';
+import { PAY_TERMS_COLUMNS } from './payees';
+import { approvedIn, assignmentsIn, entriesIn, selectApprovedWork, timeClaimedIn } from './scope';
 
-/** Most assignments have one price, and need no more than one sum each. */
-async function linesAtOnePrice(db: Db, caller: Staff, filter: ReportFilter): Promise<Line[]> {
-  const { rows } = await db.execute<{ hours: string; hourly_rate: string; currency: string }>(sql`
-    select hours, hourly_rate, currency from (
-      select assignment_id, sum(hours) as hours from time_entries
-      where ${and(entriesIn(timeEntries, caller, filter), approvedIn(timeEntries, filter))} group by 1
-    ) worked join assignments on assignments.id = assignment_id where ${HAS_ONE_PRICE}`);
-  return rows.map(({ hours, hourly_rate, currency }) => ({
-    hours,
-    overtime_hours: '0',
-    pay: payFor(hours, hourly_rate, currency),
-    currency,
-    expenses: [],
-  }));
+async function sumBatchPay(db: Db, assignmentIds: string[], filter: ReportFilter): Promise<Totals> {
+  const rows = await db
+    .select({ ...PAY_TERMS_COLUMNS, work: selectApprovedWork(filter) })
+    .from(assignments)
+    .innerJoin(companies, eq(companies.id, assignments.company_id))
+    .where(isAnyOf(assignments.id, assignmentIds));
+  return totalsOf(
+    rows.map((row) => {
+      const { hours, overtime_hours, pay } = payOf(row, row.work, filter.from);
+      return { hours, overtime_hours, pay, currency: row.currency, expenses: [] };
+    }),
+  );
 }
 
-async function linesPricedByDay(db: Db, caller: Staff, filter: ReportFilter): Promise<Line[]> {
-  const lines: Line[] = [];
-  for await (const payees of batchesOfPayees(db, and(assignmentsIn(caller, filter), not(HAS_ONE_PRICE)))) {
-    lines.push(...(await linesOf(db, payees, filter)));
-  }
-  return lines;
+async function sumPay(db: Db, caller: Staff, filter: ReportFilter): Promise<Totals> {
+  const assignmentIds = await listIds(
+    db,
+    sql`select id from assignments where ${assignmentsIn(caller, filter)}`,
+  );
+  const subtotals = readInBatches(assignmentIds, (batchIds) => sumBatchPay(db, batchIds, filter));
+  let totals = totalsOf([]);
+  for await (const subtotal of subtotals) totals = addTotals([totals, subtotal]);
+  return totals;
 }
 
 async function hoursByWeek(
@@ -79,17 +83,11 @@ export function expensesByCategory(
     .orderBy(expenses.currency, desc(amount));
 }
 
-export const summarise: Handler<typeof reportRoutes.summary> = async ({ db, caller }, filter) => {
-  const [atOnePrice, pricedByDay, hours, categories] = await Promise.all([
-    linesAtOnePrice(db, caller, filter),
-    linesPricedByDay(db, caller, filter),
+export const getSummary: Handler<typeof reportRoutes.summary> = async ({ db, caller }, filter) => {
+  const [totals, weeklyHours, categories] = await Promise.all([
+    sumPay(db, caller, filter),
     hoursByWeek(db, caller, filter),
     expensesByCategory(db, caller, filter),
   ]);
-  return {
-    ...totalsOf([...atOnePrice, ...pricedByDay]),
-    ...hours,
-    expenses: totalsByCurrency(categories),
-    categories,
-  };
+  return { ...totals, ...weeklyHours, expenses: totalsByCurrency(categories), categories };
 };

@@ -1,42 +1,38 @@
-import { groupBy } from '@shoal/core/rules/groups';
 import type { Money } from '@shoal/core/rules/money';
 import type { Work } from '@shoal/core/rules/pay';
 import { type SQL, sql } from 'drizzle-orm';
-import type { Db } from '../platform/db/connect';
+import { rowsOf, subquery } from '../platform/db/sql';
 
-/** Sums for many assignments, read at once and then asked for one by one. */
-export type ByAssignment<Sum> = (assignmentId: string) => Sum[];
+// Each function returns a column for a query on `assignments`, over that assignment's entries that match `condition`.
 
-export async function byAssignment<Sum>(db: Db, query: SQL): Promise<ByAssignment<Sum>> {
-  const { rows } = await db.execute<{ assignment_id: string }>(query);
-  const groups = groupBy(rows, (row) => row.assignment_id);
-  return (assignmentId) => (groups.get(assignmentId) ?? []) as Sum[];
+const HAS_FLAT_RATE = sql`assignments.rates = '[]' and assignments.overtime is null`;
+
+/** Parallel arrays, which PostgreSQL serializes several times faster than an array of objects. */
+type PackedWork = [dates: string[] | null, hours: string[]];
+
+function unpackWork([dates, hours]: PackedWork): Work[] {
+  return (dates ?? []).map((work_date, index) => ({ work_date, hours: hours[index] as string }));
 }
 
-export const HAS_ONE_PRICE = sql`(assignments.rates = '[]' and assignments.overtime is null)`;
-
-/**
- * Hours in two heaps: those that `mark` holds for, and the rest. They are summed by day only where the day decides
- * the price; an assignment with one price gives one sum for each heap, under its last date.
- */
-export function sumWork(
-  db: Db,
-  where: SQL | undefined,
-  mark: SQL,
-): Promise<ByAssignment<Work & { marked: boolean }>> {
-  return byAssignment(
-    db,
-    sql`
-    select assignment_id, ${mark} as marked, max(work_date) as work_date, sum(hours) as hours
-    from time_entries join assignments on assignments.id = assignment_id
-    where ${where}
-    group by 1, 2, case when not ${HAS_ONE_PRICE} then work_date end`,
-  );
+/** With a flat rate the date does not affect pay, so all hours are summed into one item with the latest date. */
+export function selectWork(condition: SQL | undefined): SQL<Work[]> {
+  const entries = sql`time_entries where time_entries.assignment_id = assignments.id and ${condition}`;
+  const total = sql`select max(work_date) as work_date, sum(hours) as hours from ${entries} having sum(hours) > 0`;
+  const packedWork = sql`json_build_array(array_agg(work_date), array_agg(hours::text))`;
+  return sql`case
+    when ${HAS_FLAT_RATE} then (select ${packedWork} from (${total}) total)
+    else (select ${packedWork} from ${entries})
+  end`.mapWith(unpackWork);
 }
 
-export function sumExpenses(db: Db, where: SQL | undefined): Promise<ByAssignment<Money>> {
-  return byAssignment(
-    db,
-    sql`select assignment_id, currency, sum(amount) as amount from expenses where ${where} group by 1, 2`,
-  );
+export function selectTotalHours(condition: SQL | undefined): SQL<string> {
+  return subquery(sql`
+    select coalesce(sum(hours), 0.00) from time_entries
+    where time_entries.assignment_id = assignments.id and ${condition}`);
+}
+
+export function selectExpenseTotals(condition: SQL | undefined): SQL<Money[]> {
+  return rowsOf(sql`
+    select expenses.currency, sum(amount)::text as amount from expenses
+    where expenses.assignment_id = assignments.id and ${condition} group by 1`);
 }
