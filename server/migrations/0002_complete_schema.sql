@@ -31,6 +31,7 @@ DROP INDEX "open_jobs_by_need";--> statement-breakpoint
 DROP INDEX "open_jobs_by_need_count";--> statement-breakpoint
 ALTER TABLE "assignments" ADD COLUMN "frozen_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "companies" ADD COLUMN "closed_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "jobs" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "thread_members" ADD COLUMN "unread_since" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "pools" ADD COLUMN "invite_token" text;--> statement-breakpoint
 ALTER TABLE "pools" ADD COLUMN "cached_headcounts" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint

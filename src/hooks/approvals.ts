@@ -44,6 +44,13 @@ function removeFromQueue(
   );
 }
 
+function getLatestSince(entries: QueuedEntry[]): string | undefined {
+  return entries
+    .map(({ since }) => since)
+    .sort()
+    .at(-1);
+}
+
 /** Each decision removes its entries from the cached queue optimistically. */
 export function useDecisions(): Decisions {
   const sendDecision = useWrite(approvalRoutes.decide, {
@@ -57,11 +64,20 @@ export function useDecisions(): Decisions {
     approveEntries: async (entries) => {
       if (Math.abs(Date.now() - lastApprovalTime.current) < DOUBLE_PRESS_INTERVAL_MS) return;
       lastApprovalTime.current = Date.now();
-      await sendDecision({ ...buildSelection(entries), decision: 'approve' });
+      await sendDecision({
+        ...buildSelection(entries),
+        latest_since: getLatestSince(entries),
+        decision: 'approve',
+      });
       toast(`${formatEntryCount(entries.length)} approved`);
     },
     rejectEntries: async (entries, reason) => {
-      await sendDecision({ ...buildSelection(entries), decision: 'reject', reason });
+      await sendDecision({
+        ...buildSelection(entries),
+        latest_since: getLatestSince(entries),
+        decision: 'reject',
+        reason,
+      });
       toast(`${formatEntryCount(entries.length)} rejected`);
     },
     undoApprovals: async (entries, reason) => {

@@ -33,8 +33,9 @@ export function useJobEditor(job: JobDetail | undefined): JobEditorState {
   const create = useWrite(jobRoutes.create);
   const update = useWrite(jobRoutes.update);
   const publishJob = usePublishJob();
-  // A retry after a failed publish updates `savedId` instead of creating a second draft.
-  const [savedId, setSavedId] = useState(job?.id);
+  // A retry after a failed publish updates `savedJob` instead of creating a second draft.
+  // A refetch of `job` must not replace its `revision`, or a conflict would go undetected.
+  const [savedJob, setSavedJob] = useState(job && { id: job.id, revision: job.revision });
   const emptyValues = {
     title: '',
     description: '',
@@ -52,8 +53,8 @@ export function useJobEditor(job: JobDetail | undefined): JobEditorState {
   const createSubmitHandler = ({ shouldPublish }: { shouldPublish: boolean }): (() => Promise<void>) =>
     form.submit(async (values) => {
       if (shouldPublish) checkHasPool(values);
-      const { id } = await (savedId ? update({ ...values, id: savedId }) : create(values));
-      setSavedId(id);
+      const { id, revision } = await (savedJob ? update({ ...values, ...savedJob }) : create(values));
+      setSavedJob({ id, revision });
       if (shouldPublish) await publishJob(id);
       else toast('Saved.', { tone: 'good' });
       releaseLeaveGuard();

@@ -155,3 +155,38 @@ describe('handling a report', () => {
     ).toEqual([200, 409]);
   });
 });
+
+describe("a report about an admin's message", () => {
+  async function createAdminMessageFixture() {
+    const { employer: sender, worker: recipient } = await shoal.sourcing();
+    const message = await sendMessage(sender, await openThread(sender, recipient), BODY);
+    return { sender, recipient, message };
+  }
+
+  async function createTwoAdminFixture() {
+    const { sender, recipient, message } = await createAdminMessageFixture();
+    const otherAdmin = await shoal.recruiter(sender);
+    await sender.patch(`/company/staff/${otherAdmin.id}`, { role: 'admin' });
+    await reportMessage(recipient, message);
+    const [report] = await otherAdmin.all('/message-reports');
+    return { sender, report };
+  }
+
+  test('cannot be handled by that admin when there is another', async () => {
+    const { sender, report } = await createTwoAdminFixture();
+    await expect(handleReport(sender, report, 'dismissed')).rejects.toMatchObject({ status: 403 });
+  });
+
+  test('is hidden from that admin when there is another', async () => {
+    const { sender } = await createTwoAdminFixture();
+    expect(await sender.all('/message-reports')).toEqual([]);
+    expect(await listNoticeTitles(sender)).toEqual([]);
+  });
+
+  test('is handled by that admin when there is no other', async () => {
+    const { sender, recipient, message } = await createAdminMessageFixture();
+    await reportMessage(recipient, message);
+    const [report] = await sender.all('/message-reports');
+    expect(await handleReport(sender, report, 'removed')).toMatchObject({ outcome: 'removed' });
+  });
+});

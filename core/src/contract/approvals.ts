@@ -15,6 +15,7 @@ import {
   optionalText,
   page,
   paging,
+  sentInstant,
 } from './fields';
 import type { Routes } from './route';
 
@@ -82,7 +83,15 @@ export const approvalRoutes = {
     summary: 'Approve or reject entries, all of them or none',
     access: 'staff',
     input: selection
-      .extend({ decision: z.enum(DECISIONS), reason: reason.nullish() })
+      .extend({
+        decision: z.enum(DECISIONS),
+        reason: reason.nullish(),
+        latest_since: sentInstant
+          .optional()
+          .describe(
+            'The latest `since` of the entries as you saw them: one that has changed after it answers 409',
+          ),
+      })
       .transform(byRule(checkDecision)),
     output: changed,
   },

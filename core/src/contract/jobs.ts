@@ -35,6 +35,7 @@ export const job = z.object({
   status: z.enum(JOB_STATUSES),
   skills: z.array(requiredSkill),
   pool_ids: z.array(id),
+  revision: z.number().describe('Goes up with each edit'),
 });
 export type Job = z.output<typeof job>;
 
@@ -51,7 +52,9 @@ const forItsReader = {
   funnel: funnel.optional().describe('For staff: how many people are at each stage'),
 };
 
-const listedJob = job.omit({ description: true, pool_ids: true, skills: true }).extend(forItsReader);
+const listedJob = job
+  .omit({ description: true, pool_ids: true, skills: true, revision: true })
+  .extend(forItsReader);
 export type ListedJob = z.output<typeof listedJob>;
 
 const named = z.object({ id, name: z.string() });
@@ -131,7 +134,9 @@ export const jobRoutes = {
     path: '/jobs/:id',
     summary: 'Rewrite a job that is not closed',
     access: 'staff',
-    input: jobFields.extend({ id }).transform(byRule(checkPeriod)),
+    input: jobFields
+      .extend({ id, revision: z.int().optional().describe('The revision that you edited') })
+      .transform(byRule(checkPeriod)),
     output: job,
   },
   publish: {

@@ -44,6 +44,15 @@ export function checkDecidable(status: EntryStatus, decision: Decision): void {
   }
 }
 
+/** An edit resubmits an entry, so a `submitted_at` after `latestSince` means that the decider saw other values. */
+export function validateEntryUnchanged(
+  entry: { submitted_at: string },
+  latestSince: string | undefined,
+): void {
+  if (latestSince && new Date(entry.submitted_at) > new Date(latestSince))
+    throw stale('An entry here has just been edited, so nothing was decided. Check it again.');
+}
+
 export function checkUndoable(entry: { status: EntryStatus; pay_run_id: string | null }): void {
   if (entry.pay_run_id) throw stale('An entry here is in a closed pay run, so its approval stands.');
   if (entry.status === 'rejected') throw stale('An entry here has been rejected, so nothing was changed.');

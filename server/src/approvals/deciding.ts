@@ -1,6 +1,6 @@
 import type { approvalRoutes, Selection } from '@shoal/core/contract/approvals';
 import { forbidden, notFound } from '@shoal/core/errors';
-import { checkDecidable, checkUndoable, OUTCOMES } from '@shoal/core/rules/approvals';
+import { checkDecidable, checkUndoable, OUTCOMES, validateEntryUnchanged } from '@shoal/core/rules/approvals';
 import type { EntryStatus } from '@shoal/core/rules/entries';
 import { sql } from 'drizzle-orm';
 import { type EntryTable, entryVisibleTo } from '../entries/access';
@@ -16,11 +16,17 @@ import { decidableBy } from './deciders';
 import { type Decided, decisionNotices, type Verdict } from './notices';
 
 type StaffContext = Context<(typeof approvalRoutes)['decide' | 'undo']>;
-type Held = Decided & { id: string; status: EntryStatus; pay_run_id: string | null; allowed: boolean };
+type LockedEntry = Decided & {
+  id: string;
+  status: EntryStatus;
+  submitted_at: string;
+  pay_run_id: string | null;
+  allowed: boolean;
+};
 
 interface Move extends Verdict {
   /** Refuses the whole request if one entry cannot make the move. */
-  check: (entry: Held) => void;
+  check: (entry: LockedEntry) => void;
   columns: { status: EntryStatus } & Pick<
     EntryTable['$inferInsert'],
     'reject_reason' | 'submitted_at' | 'decided_at' | 'decided_by'
@@ -28,15 +34,15 @@ interface Move extends Verdict {
 }
 
 /** Locks in the order of the ids, so that two people who decide the same entries cannot deadlock. */
-async function hold(
+async function lockEntries(
   tx: Db,
   { caller, now }: StaffContext,
   table: EntryTable,
   ids: string[],
-): Promise<Held[]> {
-  const { rows } = await tx.execute<Pick<Held, keyof Held>>(sql`
-    select ${table.id}, ${table.status}, pay_run_id, assignment_id, talent_id, ${dateColumn(table)} as date,
-      ${decidableBy(caller, now)} as allowed
+): Promise<LockedEntry[]> {
+  const { rows } = await tx.execute<Pick<LockedEntry, keyof LockedEntry>>(sql`
+    select ${table.id}, ${table.status}, submitted_at, pay_run_id, assignment_id, talent_id,
+      ${dateColumn(table)} as date, ${decidableBy(caller, now)} as allowed
     from ${table} join assignments on assignments.id = assignment_id
     where ${isAnyOf(table.id, ids)} and ${entryVisibleTo(caller, table)}
     order by ${table.id} for no key update of ${table}`);
@@ -49,11 +55,11 @@ async function hold(
 
 function moveAll(context: StaffContext, selection: Selection, move: Move): Promise<{ changed: number }> {
   return context.db.transaction(async (tx) => {
-    async function moveIn(table: EntryTable, ids: string[]): Promise<Held[]> {
+    async function moveIn(table: EntryTable, ids: string[]): Promise<LockedEntry[]> {
       if (ids.length === 0) return [];
-      const held = await hold(tx, context, table, ids);
-      held.forEach(move.check);
-      const moving = held.filter(({ status }) => status !== move.columns.status);
+      const lockedEntries = await lockEntries(tx, context, table, ids);
+      lockedEntries.forEach(move.check);
+      const moving = lockedEntries.filter(({ status }) => status !== move.columns.status);
       await tx
         .update(table)
         .set(move.columns)
@@ -77,7 +83,7 @@ function moveAll(context: StaffContext, selection: Selection, move: Move): Promi
   });
 }
 
-const idsOf = (entries: Held[]): string[] => entries.map(({ id }) => id);
+const idsOf = (entries: LockedEntry[]): string[] => entries.map(({ id }) => id);
 
 export const decide: Handler<typeof approvalRoutes.decide> = (context, input) => {
   const status = OUTCOMES[input.decision];
@@ -85,7 +91,10 @@ export const decide: Handler<typeof approvalRoutes.decide> = (context, input) =>
   return moveAll(context, input, {
     action: status,
     reason,
-    check: (entry) => checkDecidable(entry.status, input.decision),
+    check: (entry) => {
+      checkDecidable(entry.status, input.decision);
+      validateEntryUnchanged(entry, input.latest_since);
+    },
     columns: { status, reject_reason: reason, decided_at: context.now, decided_by: context.caller.id },
   });
 };

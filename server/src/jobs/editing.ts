@@ -1,6 +1,6 @@
 import { jobInput, type jobRoutes } from '@shoal/core/contract/jobs';
 import type { Parsed } from '@shoal/core/contract/route';
-import { invalid } from '@shoal/core/errors';
+import { invalid, stale } from '@shoal/core/errors';
 import { statusAfterEditing } from '@shoal/core/rules/jobs';
 import { and, eq } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
@@ -52,21 +52,24 @@ export const createJob: Handler<typeof jobRoutes.create> = ({ db, caller }, inpu
     return { ...job, pool_ids };
   });
 
-export const updateJob: Handler<typeof jobRoutes.update> = ({ db, caller }, { id, ...input }) =>
+export const updateJob: Handler<typeof jobRoutes.update> = ({ db, caller }, { id, revision, ...input }) =>
   db.transaction(async (tx) => {
     const job = await findOwnJob(tx, caller, id, { lock: true });
+    if (revision !== undefined && revision !== job.revision)
+      throw stale('Someone else has edited this job. Open it again to see their changes.');
     const status = statusAfterEditing(job, input);
     await checkReferences(tx, caller, input);
     const { pool_ids, ...fields } = input;
+    const changes = { ...fields, status, revision: job.revision + 1 };
     await tx
       .update(jobs)
-      .set({ ...fields, ...buildSearchColumns(input), status })
+      .set({ ...changes, ...buildSearchColumns(input) })
       .where(eq(jobs.id, id));
     await tx.delete(jobSkills).where(eq(jobSkills.job_id, id));
     await tx.delete(jobPools).where(eq(jobPools.job_id, id));
     await link(tx, id, input);
     if (status === 'open') await announce(tx, id);
-    return { ...job, ...fields, pool_ids, status };
+    return { ...job, ...changes, pool_ids };
   });
 
 export const duplicateJob: Handler<typeof jobRoutes.duplicate> = async (context, { id }) =>

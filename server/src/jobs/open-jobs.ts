@@ -6,7 +6,7 @@ import { VersionedCache } from '../platform/db/versioned-cache';
 import { jobColumns, listedJobColumns } from './queries';
 import { jobs } from './schema';
 
-export interface OpenJob extends Omit<Job, 'description'> {
+export interface OpenJob extends Omit<Job, 'description' | 'revision'> {
   /** Unique, and greater for a newer job. */
   sortKey: string;
 }

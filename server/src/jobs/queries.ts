@@ -27,6 +27,7 @@ export const jobColumns = {
   ...listedJobColumns,
   description: jobs.description,
   skills: jobs.skills,
+  revision: jobs.revision,
   pool_ids: subquery<string[]>(sql`array(select pool_id from job_pools where job_id = ${jobs.id})`),
 };
 

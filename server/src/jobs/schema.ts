@@ -43,6 +43,7 @@ export const jobs = pgTable(
     search_key: text().notNull(),
     /** Whom talent write to. An admin stands in for a contact who has left. */
     contact_id: uuid().references(() => users.id, { onDelete: 'set null' }),
+    revision: integer().notNull().default(0),
     created_at: instantOfInsert(),
     published_at: instant(),
   },

@@ -1,6 +1,7 @@
 import type { moderationRoutes } from '@shoal/core/contract/messages';
-import { found, invalid, stale } from '@shoal/core/errors';
-import { and, eq, getTableColumns, isNotNull, isNull, sql } from 'drizzle-orm';
+import { forbidden, found, invalid, stale } from '@shoal/core/errors';
+import { and, eq, getTableColumns, isNotNull, isNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Staff } from '../accounts/caller';
 import { nameOf } from '../accounts/queries';
 import { broadcast, type NoticeFor, notify } from '../notices/notify';
 import type { Handler } from '../platform/area';
@@ -8,6 +9,18 @@ import { keyset, toPage } from '../platform/db/keyset';
 import { userRoom } from '../platform/realtime/io';
 import { messageReports, messages, threads } from './schema';
 import { getThreadLink } from './unread';
+
+/** Selects the `user_id` of each admin of `companyId` except `senderId`, who moderates only as the sole admin. */
+function selectModerators(companyId: string, senderId: SQLWrapper | string): SQL {
+  const admins = sql`select id as user_id from users where users.company_id = ${companyId} and role = 'admin'`;
+  const otherAdmins = sql`${admins} and id <> ${senderId}`;
+  return sql`${otherAdmins} union all ${admins} and not exists (${otherAdmins})`;
+}
+
+/** A condition on `messages`. */
+function isModeratedBy(caller: Staff): SQL<boolean> {
+  return sql`${caller.id}::uuid in (${selectModerators(caller.company_id, messages.sender_id)})`;
+}
 
 export const reportMessage: Handler<typeof moderationRoutes.report> = ({ db, caller, now }, { id, reason }) =>
   db.transaction(async (tx) => {
@@ -27,8 +40,7 @@ export const reportMessage: Handler<typeof moderationRoutes.report> = ({ db, cal
       .values({ message_id: id, company_id, reporter_id: caller.id, body, reason, created_at: now })
       .onConflictDoNothing();
     if (rowCount) {
-      const admins = sql`select id as user_id from users where company_id = ${company_id} and role = 'admin'`;
-      await broadcast(tx, admins, {
+      await broadcast(tx, selectModerators(company_id, sender_id), {
         topic: 'messages',
         title: 'A message was reported',
         body: 'Read it, then remove it or dismiss the report.',
@@ -64,6 +76,7 @@ export const listReports: Handler<typeof moderationRoutes.list> = async (
     .where(
       and(
         eq(messageReports.company_id, caller.company_id),
+        isModeratedBy(caller),
         (handled ? isNotNull : isNull)(messageReports.outcome),
         newestFirst.after(cursor),
       ),
@@ -104,12 +117,13 @@ export const handleReport: Handler<typeof moderationRoutes.handle> = async (
 ) => {
   const handledReport = await db.transaction(async (tx) => {
     const [row] = await tx
-      .select(reportColumns)
+      .select({ ...reportColumns, isModerator: isModeratedBy(caller) })
       .from(messageReports)
       .innerJoin(messages, eq(messages.id, messageReports.message_id))
       .where(and(eq(messageReports.id, id), eq(messageReports.company_id, caller.company_id)))
       .for('update', { of: messageReports });
     const report = found(row, 'report');
+    if (!report.isModerator) throw forbidden('Another admin must handle a report about your own message.');
     if (report.outcome === outcome) return report;
     if (report.outcome) throw stale('This report has already been handled.');
 

@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
 const DATA_EXCEPTION_SQLSTATE = /^22/;
+const FOREIGN_KEY_VIOLATION_SQLSTATE = '23503';
 /** Connection failure, read-only standby, rollback, insufficient resources, and shutdown or statement timeout. */
 const OUTAGE_SQLSTATE = /^(08|25006|40|53|57)/;
 
@@ -13,6 +14,11 @@ export function unwrapError(thrown: unknown): Error {
 
 export function isDataException(error: Error): error is pg.DatabaseError {
   return error instanceof pg.DatabaseError && DATA_EXCEPTION_SQLSTATE.test(error.code ?? '');
+}
+
+/** Handlers verify their references first, so a violation means that a concurrent request deleted the record. */
+export function isForeignKeyViolation(error: Error): boolean {
+  return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION_SQLSTATE;
 }
 
 /** Returns an error that is safe to log or store. A data exception's message quotes the rejected value. */

@@ -82,6 +82,7 @@ export const jobEndpoints = [
       company_id: getOwnCompany(context).id,
       contact_id: fields.contact_id ?? context.caller.id,
       filled: 0,
+      revision: 0,
       status: 'draft',
       published_at: null,
     });
@@ -90,7 +91,10 @@ export const jobEndpoints = [
   defineEndpoint(jobRoutes.update, (fields, context) => {
     const job = getVisibleJob(context, fields.id);
     validateOwnPools(context, fields.pool_ids);
-    return Object.assign(job, fields, { status: statusAfterEditing(job, fields) });
+    return Object.assign(job, fields, {
+      status: statusAfterEditing(job, fields),
+      revision: job.revision + 1,
+    });
   }),
 
   defineEndpoint(jobRoutes.publish, ({ id }, context) => {

@@ -1,8 +1,8 @@
-import { ApiError, invalid, tooLarge } from '@shoal/core/errors';
+import { ApiError, invalid, stale, tooLarge } from '@shoal/core/errors';
 import { KB, LIMITS } from '@shoal/core/limits';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { isDataException, isOutage, unwrapError } from '../failures';
+import { isDataException, isForeignKeyViolation, isOutage, unwrapError } from '../failures';
 
 export const createUnavailableError = (): ApiError =>
   new ApiError(503, 'Shoal is unavailable just now. Try again in a moment.');
@@ -12,6 +12,7 @@ function toClientError(error: Error): ApiError | undefined {
   if (isDataException(error)) {
     return invalid('A value in this request cannot be read.');
   }
+  if (isForeignKeyViolation(error)) return stale('Something that this refers to has just been deleted.');
   // Express and its body parser mark a request that they cannot read with a status.
   const status = 'status' in error ? Number(error.status) : 500;
   if (status === 413) return tooLarge(`A request can have at most ${LIMITS.jsonBytes / KB} KB.`);
