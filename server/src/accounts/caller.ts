@@ -1,11 +1,15 @@
 import type { Access } from '@shoal/core/rules/access';
 import dayjs from 'dayjs';
 import { eq, sql } from 'drizzle-orm';
+import { companies } from '../companies/schema';
 import type { Db } from '../platform/db/connect';
+import { definePreparedQuery } from '../platform/db/prepared';
 import { tokenHash } from '../platform/secrets';
-import { sessions } from './schema';
+import { sessions, users } from './schema';
 
 const SESSION_DAYS = 30;
+/** `sessions.last_used_at` is updated at most this often, so that most reads cause no write. */
+const LAST_USED_RESOLUTION_MS = 60_000;
 
 interface Person {
   id: string;
@@ -34,19 +38,33 @@ export function sessionCutoff(now: Date): Date {
     .toDate();
 }
 
-/** Read at every request and never cached, so that a sign-out or a change of role holds at once. */
+const getCallerQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      id: users.id,
+      role: users.role,
+      display_name: users.display_name,
+      company_id: users.company_id,
+      company_zone: companies.time_zone,
+      session_id: sessions.id,
+      last_used_at: sessions.last_used_at,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.user_id))
+    .leftJoin(companies, eq(companies.id, users.company_id))
+    .where(eq(sessions.token_hash, sql.placeholder('tokenHash')))
+    .prepare('find_caller'),
+);
+
+/** Queries on every request, so that a sign-out or a role change takes effect immediately. */
 export async function findCaller(db: Db, token: string, now: Date): Promise<Caller | null> {
   if (!token) return null;
-  const { rows } = await db.execute(sql`
-    select users.id, users.role, users.display_name, users.company_id, companies.time_zone as company_zone,
-      sessions.id as session_id, sessions.last_used_at < ${now}::timestamptz - interval '1 minute' as idle
-    from sessions
-    join users on users.id = sessions.user_id
-    left join companies on companies.id = users.company_id
-    where sessions.token_hash = ${tokenHash(token)} and sessions.last_used_at > ${sessionCutoff(now)}`);
-  const caller = rows[0] as (Caller & { idle: boolean }) | undefined;
-  // At most once a minute, so that reading does not turn into writing.
-  if (caller?.idle)
+  const [row] = await getCallerQuery(db).execute({ tokenHash: tokenHash(token) });
+  if (!row) return null;
+  const { last_used_at, ...caller } = row;
+  if (now.getTime() - last_used_at.getTime() > LAST_USED_RESOLUTION_MS) {
+    if (last_used_at <= sessionCutoff(now)) return null;
     await db.update(sessions).set({ last_used_at: now }).where(eq(sessions.id, caller.session_id));
-  return caller ?? null;
+  }
+  return caller as Caller;
 }

@@ -8,9 +8,9 @@ import { eq, sql } from 'drizzle-orm';
 import type { Talent } from '../accounts/caller';
 import { users } from '../accounts/schema';
 import type { Db } from '../platform/db/connect';
+import { definePreparedQuery } from '../platform/db/prepared';
 import { rowsOf } from '../platform/db/sql';
 import { selectDataVersion } from '../platform/db/versioned-cache';
-import { poolsOf } from '../pools/access';
 import { candidateColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
 import { getOpenJobIndex, type OpenJob } from './open-jobs';
@@ -37,19 +37,24 @@ export interface JobCandidate extends Candidate {
   applications: Application[];
 }
 
-export async function findJobCandidate(db: Db, caller: Talent): Promise<JobCandidate> {
+const getCandidateQuery = definePreparedQuery((db) => {
   const employers = rowsOf<Employer>(sql`
     select company.id, company.name, time_zone, array_agg(pool.id) as pool_ids,
       ${selectDataVersion(jobs, sql`company.id`)} as jobs_version
-    from pools pool join companies company on company.id = pool.company_id
-    where pool.id in ${poolsOf(caller)} group by company.id`);
+    from pool_members join pools pool on pool.id = pool_id join companies company on company.id = pool.company_id
+    where pool_members.user_id = ${users.id} and status = 'member' group by company.id`);
   const applications = rowsOf<Application>(sql`
-    select job_id, stage, known_to_talent from pipeline_entries where talent_id = ${caller.id} and known_to_talent`);
-  const [candidate] = await db
+    select job_id, stage, known_to_talent from pipeline_entries where talent_id = ${users.id} and known_to_talent`);
+  return db
     .select({ ...candidateColumns, employers, applications })
     .from(users)
     .innerJoin(profiles, eq(profiles.user_id, users.id))
-    .where(eq(users.id, caller.id));
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('find_job_candidate');
+});
+
+export async function findJobCandidate(db: Db, caller: Talent): Promise<JobCandidate> {
+  const [candidate] = await getCandidateQuery(db).execute({ userId: caller.id });
   return found(candidate, 'profile');
 }
 

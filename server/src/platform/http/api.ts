@@ -1,10 +1,11 @@
 import { pipeline } from 'node:stream/promises';
 import { parseInput } from '@shoal/core/contract/parse';
 import { isDownload, type Route, takesJsonBody } from '@shoal/core/contract/route';
-import { ApiError, notFound } from '@shoal/core/errors';
+import { ApiError, found, notFound } from '@shoal/core/errors';
 import { checkAccess } from '@shoal/core/rules/access';
 import { isTimeZone } from '@shoal/core/rules/dates';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
+import { z } from 'zod';
 import { findCaller } from '../../accounts/caller';
 import type { Context, Endpoint, FileReply } from '../area';
 import type { Runtime } from '../parts';
@@ -37,9 +38,10 @@ async function run({ route, handle, replay }: Endpoint, context: Context, fields
   }
 }
 
-/** The caller is checked before the body is read, so a stranger cannot make the server hold an upload. */
-function serve(runtime: Runtime, endpoint: Endpoint): RequestHandler {
+/** Checks access before it reads the body, so that an unauthorized request cannot make the server buffer an upload. */
+function createRequestHandler(runtime: Runtime, endpoint: Endpoint): RequestHandler {
   const { route } = endpoint;
+  let compiledOutput: z.ZodType | undefined;
   return async (request, response) => {
     const now = runtime.clock();
     const caller = route.access === 'anyone' ? null : await findCaller(runtime.db, bearerToken(request), now);
@@ -59,18 +61,27 @@ function serve(runtime: Runtime, endpoint: Endpoint): RequestHandler {
     const result = await run(endpoint, context, { ...fields, ...request.params });
 
     response.set('Cache-Control', 'no-store');
-    if (isDownload(route.output)) await sendFile(response, result as FileReply, route.output.contentType);
-    else response.json(route.output.parse(result));
+    if (isDownload(route.output)) return sendFile(response, result as FileReply, route.output.contentType);
+    compiledOutput ??= z.compile(route.output);
+    response.json(compiledOutput.parse(result));
   };
 }
 
-export function apiRouter(runtime: Runtime, endpoints: Endpoint[]): Router {
-  const router = Router();
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/')[1];
+}
+
+/** Express tries a router's routes one by one, so each first path segment has a short router of its own. */
+export function createApiRouter(runtime: Runtime, endpoints: Endpoint[]): RequestHandler {
+  const routers = new Map<string | undefined, Router>();
   for (const endpoint of endpoints) {
     const { method, path } = endpoint.route;
-    router[method.toLowerCase() as Lowercase<Route['method']>](path, serve(runtime, endpoint));
+    const router = routers.get(getFirstSegment(path)) ?? Router();
+    router[method.toLowerCase() as Lowercase<Route['method']>](path, createRequestHandler(runtime, endpoint));
+    routers.set(getFirstSegment(path), router);
   }
-  return router.use(() => {
-    throw notFound('route');
-  });
+  return (request, response, next) => {
+    const router = found(routers.get(getFirstSegment(request.path)), 'route');
+    router(request, response, (error: unknown) => next(error ?? notFound('route')));
+  };
 }

@@ -3,7 +3,7 @@ import { API_PREFIX } from '@shoal/core/contract/route';
 import express, { type Express } from 'express';
 import type { Area } from '../area';
 import type { Runtime } from '../parts';
-import { apiRouter } from './api';
+import { createApiRouter } from './api';
 import { sendError } from './errors';
 import { createRequestLogger } from './request-log';
 import { securityHeaders } from './security-headers';
@@ -18,7 +18,7 @@ export function createApp(runtime: Runtime, areas: Area[]): Express {
     request.url = API_PREFIX + request.url;
     next();
   });
-  app.use(API_PREFIX, securityHeaders(runtime.settings.PUBLIC_URL), apiRouter(runtime, endpoints));
+  app.use(API_PREFIX, securityHeaders(runtime.settings.PUBLIC_URL), createApiRouter(runtime, endpoints));
   if (runtime.site) app.use(runtime.site);
   return app.use(sendError);
 }
