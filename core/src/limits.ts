@@ -8,6 +8,13 @@ export const LIMITS = {
   imagePixels: 50_000_000,
   importBytes: 20 * MB,
   importRows: 50_000,
+  importColumns: 200,
+  /** The same as Excel's. */
+  importCellCharacters: 32_767,
+  importPreviewRows: 200,
+  importPreviewHours: 2,
+  importPreviewsPerCompany: 10,
+  importResultDays: 7,
   profileSkills: 100,
   certifications: 50,
   headlineCharacters: 120,

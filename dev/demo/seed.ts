@@ -5,6 +5,7 @@ import { gatherCast } from './cast';
 import { seedCompanies } from './companies';
 import { seedEvents } from './events';
 import { seedEntries } from './entries';
+import { seedImports } from './imports';
 import { hireCrew, publishJobs } from './jobs';
 import { seedPayroll } from './payroll';
 import { fillPipelines, finishEarlierJob } from './pipeline';
@@ -30,6 +31,7 @@ export async function seedDemo(server: RunningServer): Promise<void> {
   await seedMessages(cast, server);
   await seedEvents(cast);
   await seedNews(cast);
+  await seedImports(cast);
 
   await seedProfiles(cast, crew, server);
 

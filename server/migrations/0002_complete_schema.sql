@@ -1,4 +1,55 @@
+CREATE TYPE "public"."date_order" AS ENUM('day_first', 'month_first');--> statement-breakpoint
+CREATE TYPE "public"."import_status" AS ENUM('preview', 'running', 'done');--> statement-breakpoint
 CREATE TYPE "public"."report_outcome" AS ENUM('dismissed', 'removed');--> statement-breakpoint
+CREATE TABLE "declined_invitations" (
+	"company_id" uuid NOT NULL,
+	"address_hash" text NOT NULL,
+	CONSTRAINT "declined_invitations_company_id_address_hash_pk" PRIMARY KEY("company_id","address_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "import_rows" (
+	"import_id" uuid NOT NULL,
+	"line" integer NOT NULL,
+	"cells" json NOT NULL,
+	"problem" text,
+	CONSTRAINT "import_rows_import_id_line_pk" PRIMARY KEY("import_id","line")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"pool_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"status" "import_status" DEFAULT 'preview' NOT NULL,
+	"columns" json NOT NULL,
+	"date_order" date_order,
+	"ambiguous_date" text,
+	"uploaded_on" date NOT NULL,
+	"row_count" integer NOT NULL,
+	"problem_count" integer DEFAULT 0 NOT NULL,
+	"added_count" integer DEFAULT 0 NOT NULL,
+	"existing_count" integer DEFAULT 0 NOT NULL,
+	"last_line" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"expires_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "invitation_quotas" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"day" date NOT NULL,
+	"mail_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invitees" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"decline_token" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"is_mail_pending" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "invitees_decline_token_unique" UNIQUE("decline_token"),
+	CONSTRAINT "invitees_email_company_id_unique" UNIQUE("email","company_id")
+);
+--> statement-breakpoint
 CREATE TABLE "message_reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"message_id" uuid NOT NULL,
@@ -37,10 +88,20 @@ ALTER TABLE "pools" ADD COLUMN "invite_token" text;--> statement-breakpoint
 ALTER TABLE "pools" ADD COLUMN "cached_headcounts" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "shares_work_record" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "declined_offer_key" text;--> statement-breakpoint
+ALTER TABLE "declined_invitations" ADD CONSTRAINT "declined_invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_rows" ADD CONSTRAINT "import_rows_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_pool_id_pools_id_fk" FOREIGN KEY ("pool_id") REFERENCES "public"."pools"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitation_quotas" ADD CONSTRAINT "invitation_quotas_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitees" ADD CONSTRAINT "invitees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitees" ADD CONSTRAINT "invitees_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_handled_by_users_id_fk" FOREIGN KEY ("handled_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "imports_pool_id_created_at_id_index" ON "imports" USING btree ("pool_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "imports_company_id_index" ON "imports" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "invitees_company_id_index" ON "invitees" USING btree ("company_id") WHERE is_mail_pending;--> statement-breakpoint
 CREATE INDEX "message_reports_company_id_created_at_id_index" ON "message_reports" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "message_reports_reporter_id_index" ON "message_reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "companies_logo_url_index" ON "companies" USING btree ("logo_url") WHERE logo_url is not null;--> statement-breakpoint

@@ -1,11 +1,6 @@
-// Child process that extracts the text of one PDF or DOCX. A small file can decompress to gigabytes outside the
-// JavaScript heap, so a worker thread parses it while the main thread polls the resident set size.
-// This file is JavaScript so that Node runs it unchanged from both server/src and server/dist.
-import { once } from 'node:events';
-import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
+// Child process that extracts the text of one PDF or DOCX.
+import { serveRequest, TOO_LARGE } from './supervisor.js';
 
-const MEMORY_POLL_INTERVAL_MS = 10;
-const TOO_LARGE = { error: 'too_large' };
 const DOCX_SEPARATORS = { paragraph: '\n', break: '\n', tab: '\t' };
 
 async function extractPdfText({ bytes, maxPages }) {
@@ -45,19 +40,4 @@ async function parseDocument(request) {
   }
 }
 
-async function superviseWorker() {
-  process.on('disconnect', () => process.exit());
-  const [request] = await once(process, 'message');
-  const worker = new Worker(new URL(import.meta.url), { workerData: request });
-  function sendResult(result) {
-    void worker.terminate();
-    process.send(result);
-  }
-  worker.on('message', sendResult);
-  setInterval(() => {
-    if (process.memoryUsage.rss() > request.maxMemoryBytes) sendResult(TOO_LARGE);
-  }, MEMORY_POLL_INTERVAL_MS);
-}
-
-if (isMainThread) await superviseWorker();
-else parentPort.postMessage(await parseDocument(workerData));
+await serveRequest(import.meta.url, parseDocument);

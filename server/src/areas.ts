@@ -7,6 +7,7 @@ import { entriesArea } from './entries/routes';
 import { eventsArea } from './events/routes';
 import { filesArea } from './files/routes';
 import { homeArea } from './home/routes';
+import { importsArea } from './imports/routes';
 import { jobsArea } from './jobs/routes';
 import { messagesArea } from './messages/routes';
 import { newsArea } from './news/routes';
@@ -31,6 +32,7 @@ export const areas: Area[] = [
   eventsArea,
   filesArea,
   homeArea,
+  importsArea,
   jobsArea,
   messagesArea,
   newsArea,

@@ -37,6 +37,7 @@ const schema = z.object({
   DATABASE_CONNECTIONS: createIntegerSchema(2, 500).default(10),
   JOB_LEASE_SECONDS: createIntegerSchema(3, 3600).default(30),
   SHUTDOWN_SECONDS: createIntegerSchema(1, 3600).default(60),
+  IMPORT_INVITATIONS_DAILY: createIntegerSchema(1, 1_000_000).default(1000),
 });
 
 /** Adds the settings that only the production parts read. */

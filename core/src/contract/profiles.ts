@@ -22,6 +22,8 @@ import { skillLevel, skillList, skillName } from './skills';
 export const EMPLOYMENT_STATUSES = ['employed', 'unemployed', 'contracting', 'student'] as const;
 export const MAX_HOURS_PER_WEEK = 80;
 
+export const headline = optionalText(LIMITS.headlineCharacters);
+
 export const profile = z.object({
   user_id: id,
   display_name: z.string(),
@@ -123,7 +125,7 @@ export const profileRoutes = {
       display_name: personName,
       city,
       employment_status: z.enum(EMPLOYMENT_STATUSES),
-      headline: optionalText(LIMITS.headlineCharacters).default(''),
+      headline: headline.default(''),
       available_from: date.nullable().default(null),
       hours_per_week: wholeNumber(0, MAX_HOURS_PER_WEEK),
       remote_ok: z.boolean(),
@@ -192,7 +194,13 @@ export const profileRoutes = {
       'Read what you may see of a person: staff get the profile, pool members the name, headline and city',
     access: 'any-role',
     input: byId,
-    output: z.union([profile.extend({ work_record: workRecord }), peer]),
+    output: z.union([
+      profile.extend({
+        work_record: workRecord,
+        invited: z.boolean().describe('An imported record, whose `employment_status` is a default'),
+      }),
+      peer,
+    ]),
   },
   suggestSkills: {
     method: 'GET',

@@ -6,6 +6,9 @@ import { text, wholeNumber } from './fields';
 
 export const skillName = text(80);
 export const TOP_LEVEL = 5;
+export const LEVEL_NAMES = ['Beginner', 'Basic', 'Competent', 'Advanced', 'Expert'];
+/** The level of a skill that is added or imported without one. */
+export const DEFAULT_LEVEL = 3;
 export const skillLevel = wholeNumber(1, TOP_LEVEL);
 
 export function skillList<Skill extends z.ZodType<{ name: string }>>(

@@ -25,3 +25,12 @@ export function repeatedName(list: readonly { name: string }[]): string | undefi
   const keys = list.map(({ name }) => matchKey(name));
   return list.find(({ name }, index) => keys.indexOf(matchKey(name)) < index)?.name;
 }
+
+/** Returns the `items` whose `name` is not in `existing`, in any spelling. */
+export function excludeExistingNames<Item extends { name: string }>(
+  items: Item[],
+  existing: { name: string }[] = [],
+): Item[] {
+  const existingKeys = new Set(existing.map(({ name }) => matchKey(name)));
+  return items.filter(({ name }) => !existingKeys.has(matchKey(name)));
+}

@@ -4,6 +4,7 @@ import { statusAfterJoining } from '@shoal/core/rules/membership';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Talent } from '../accounts/caller';
 import { lockAccount } from '../accounts/me';
+import { acceptPendingInvitation } from '../imports/accepting';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { only } from '../platform/db/sql';
@@ -35,6 +36,8 @@ async function lockMembership(
 export function upsertMembership(db: Db, caller: Talent, poolFilter: SQL, now: Date): Promise<Membership> {
   return db.transaction(async (tx) => {
     const { pool, membership } = await lockMembership(tx, caller, poolFilter);
+    if (await acceptPendingInvitation(tx, caller.id, pool.id, now))
+      return only(await tx.select().from(poolMembers).where(matchMembership(pool.id, caller.id)));
     const status = statusAfterJoining(pool, membership);
     if (membership?.status === status) return membership;
     if (status === 'requested') await notifyOfRequest(tx, caller, pool, now);

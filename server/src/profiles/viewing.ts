@@ -4,6 +4,7 @@ import { dateIn } from '@shoal/core/rules/dates';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Talent } from '../accounts/caller';
 import { users } from '../accounts/schema';
+import { invitees } from '../imports/schema';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { poolsOf } from '../pools/access';
@@ -36,5 +37,6 @@ export const readTalent: Handler<typeof profileRoutes.get> = async (
   if (caller.role === 'talent' && caller.id !== id) return findPeer(db, caller, id);
   const visible = and(eq(users.id, id), profileVisibleTo(caller, users.id));
   const [profile] = await findProfiles(db, visible, dateIn(deviceZone, now));
-  return { ...found(profile, 'person'), work_record: await findWorkRecord(db, caller, id) };
+  const invited = (await db.$count(invitees, eq(invitees.user_id, id))) > 0;
+  return { ...found(profile, 'person'), invited, work_record: await findWorkRecord(db, caller, id) };
 };

@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { NewUserInvitations } from '@/components/imports/NewUserInvitations';
 import { AuthFrame } from '@/components/shell/AuthFrame';
 import { AccentProvider } from '@/components/ui/AccentProvider';
 import { Button } from '@/components/ui/Button';
@@ -52,6 +53,7 @@ export function RoleChoice(): ReactElement {
   return (
     <AuthFrame title="What brings you here?" subtitle="An account is either for finding work or for hiring.">
       <RecruiterInvitations />
+      <NewUserInvitations />
       <RoleCard
         side="talent"
         href="/onboarding"

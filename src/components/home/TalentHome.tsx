@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { OpenOffers } from '@/components/applications/OpenOffers';
 import { ThisWeek } from '@/components/entries/ThisWeek';
 import { UpcomingEvents } from '@/components/events/UpcomingEvents';
+import { InvitationBanners } from '@/components/imports/InvitationBanners';
 import { JobsSection } from '@/components/jobs/JobsSection';
 import { NoJobs } from '@/components/jobs/NoJobs';
 import { OneSkillAway } from '@/components/jobs/OneSkillAway';
@@ -22,6 +23,7 @@ export function TalentHome(): ReactElement {
   return (
     <>
       <OpenOffers />
+      <InvitationBanners />
       <HomeColumns
         main={
           <>

@@ -23,7 +23,7 @@ export function MembershipTerms({ pool }: { pool: PublicPool }): ReactElement {
       />
       <Row
         leading={<IconTile icon={Eye} tone="info" />}
-        title="Its recruiters see your profile"
+        title="Its recruiters see your profile and e-mail"
         subtitle="Other members see only your name, headline and city."
       />
     </Card>

@@ -1,15 +1,18 @@
+import { importRoutes } from '@shoal/core/contract/imports';
 import { type Pool, poolRoutes } from '@shoal/core/contract/pools';
 import { router, useLocalSearchParams } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactElement, useState } from 'react';
+import { buildImportAction } from '@/components/imports/labels';
 import { type Action, Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
 import { useLayout } from '@/hooks/layout';
-import { useWrite } from '@/hooks/writes';
+import { useDownload, useWrite } from '@/hooks/writes';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 import { InviteLinkSheet } from './InviteLinkSheet';
@@ -26,14 +29,19 @@ export function StaffPoolActions({ pool }: { pool: Pool }): ReactElement {
   const { invite } = useLocalSearchParams<{ invite?: string }>();
   const { isPhone } = useLayout();
   const [isEditing, setIsEditing] = useState(false);
+  const exportMembers = useDownload(importRoutes.exportMembers);
+  const importAction = buildImportAction(pool.id);
   return (
     <>
+      {!isPhone && <Button {...importAction} variant="secondary" small />}
       {isPhone ? <IconButton {...INVITE_ACTION} /> : <Button {...INVITE_ACTION} variant="secondary" small />}
       <Menu
         label="Pool actions"
         items={[
           { label: 'Edit pool', icon: Pencil, onPress: () => setIsEditing(true) },
           { label: 'Search by skill', icon: UserSearch, href: `/talent?pool_id=${pool.id}` },
+          isPhone && importAction,
+          { label: 'Export members', icon: Download, onPress: () => exportMembers({ id: pool.id }) },
         ]}
       />
       {isEditing && <PoolEditor pool={pool} onClose={() => setIsEditing(false)} />}

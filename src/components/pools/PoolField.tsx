@@ -13,7 +13,7 @@ export function usePoolOptions(): Option[] {
     .map(({ id, name }) => ({ value: id, label: name }));
 }
 
-function PoolBox({ label = 'Pool', ...input }: PresetInputProps<string>): ReactElement {
+export function PoolBox({ label = 'Pool', ...input }: PresetInputProps<string>): ReactElement {
   return (
     <SelectBox {...input} label={label} icon={Users} placeholder="Choose a pool" options={usePoolOptions()} />
   );

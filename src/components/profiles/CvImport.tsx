@@ -1,6 +1,6 @@
 import { type CvSuggestions, profileRoutes } from '@shoal/core/contract/profiles';
 import { invalid } from '@shoal/core/errors';
-import { matchKey } from '@shoal/core/rules/text';
+import { excludeExistingNames } from '@shoal/core/rules/text';
 import FileUser from 'lucide-react-native/icons/file-user';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -21,18 +21,10 @@ const CV_MIME_TYPES = [
   'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
 ];
 
-function excludeExisting<Item extends { name: string }>(
-  suggested: Item[],
-  existing: { name: string }[] = [],
-): Item[] {
-  const existingKeys = new Set(existing.map(({ name }) => matchKey(name)));
-  return suggested.filter(({ name }) => !existingKeys.has(matchKey(name)));
-}
-
 function getNewSuggestions(suggested: CvSuggestions, profile: ProfileValues): CvSuggestions {
   const headline = suggested.headline === profile.headline ? null : suggested.headline;
-  const skills = excludeExisting(suggested.skills, profile.skills);
-  const certifications = excludeExisting(suggested.certifications, profile.certifications);
+  const skills = excludeExistingNames(suggested.skills, profile.skills);
+  const certifications = excludeExistingNames(suggested.certifications, profile.certifications);
   if (!headline && skills.length + certifications.length === 0) {
     throw invalid('We found nothing new in this CV. You can add your skills below.');
   }

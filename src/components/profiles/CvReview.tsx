@@ -1,4 +1,5 @@
 import type { CvSuggestions, Profile } from '@shoal/core/contract/profiles';
+import { DEFAULT_LEVEL } from '@shoal/core/contract/skills';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/format';
-import { levelName, USUAL_LEVEL } from './labels';
+import { levelName } from './labels';
 import { LevelPicker } from './LevelPicker';
 
 export type CvSelection = Omit<CvSuggestions, 'skills'> & Pick<Profile, 'skills'>;
@@ -31,7 +32,7 @@ function updateItem<Item>(items: Item[], target: Item, changes: Partial<Item>): 
 export function CvReview({ suggestions, hasHeadline, onAdd, onClose }: Props): ReactElement {
   const [isHeadlineChecked, setHeadlineChecked] = useState(!hasHeadline);
   const [skills, setSkills] = useState(
-    suggestions.skills.map(({ name }) => ({ name, level: USUAL_LEVEL, checked: true })),
+    suggestions.skills.map(({ name }) => ({ name, level: DEFAULT_LEVEL, checked: true })),
   );
   // Certifications start unchecked, because each one satisfies a required skill at any level.
   const [certifications, setCertifications] = useState(
@@ -48,7 +49,7 @@ export function CvReview({ suggestions, hasHeadline, onAdd, onClose }: Props): R
     <Sheet
       open
       title="Found in your CV"
-      dirty={skills.some(({ level }) => level !== USUAL_LEVEL)}
+      dirty={skills.some(({ level }) => level !== DEFAULT_LEVEL)}
       onClose={onClose}
       footer={<Button label="Add to my profile" onPress={() => onAdd(selection)} />}
     >

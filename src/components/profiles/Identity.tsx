@@ -20,12 +20,25 @@ function availabilityTone(from: string | null): Tone {
   return from <= today() ? 'good' : 'info';
 }
 
+function WorkPreferences({ profile }: { profile: Profile }): ReactElement {
+  return (
+    <>
+      <Pill tone="accent" label={STATUS_LABELS[profile.employment_status]} />
+      <Pill icon={Clock} label={`${formatHours(profile.hours_per_week)} a week`} />
+      <Pill
+        icon={profile.remote_ok ? Laptop : MapPin}
+        label={profile.remote_ok ? 'Open to remote' : 'On site only'}
+      />
+    </>
+  );
+}
+
 /** Who a person is and, where the reader may know it, when and how they can work. */
 export function Identity({
   person,
   children,
 }: {
-  person: Peer | Profile;
+  person: Peer | (Profile & { invited?: boolean });
   children?: ReactNode;
 }): ReactElement {
   return (
@@ -45,12 +58,11 @@ export function Identity({
             tone={availabilityTone(person.available_from)}
             label={availabilityLabel(person.available_from)}
           />
-          <Pill tone="accent" label={STATUS_LABELS[person.employment_status]} />
-          <Pill icon={Clock} label={`${formatHours(person.hours_per_week)} a week`} />
-          <Pill
-            icon={person.remote_ok ? Laptop : MapPin}
-            label={person.remote_ok ? 'Open to remote' : 'On site only'}
-          />
+          {person.invited ? (
+            <Pill tone="info" label="Invited: details from your import" />
+          ) : (
+            <WorkPreferences profile={person} />
+          )}
         </View>
       )}
       {!!children && <View className="flex-row flex-wrap gap-2">{children}</View>}

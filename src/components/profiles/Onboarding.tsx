@@ -26,9 +26,22 @@ const STEPS: Step<ProfileValues>[] = [
   { title: 'When you can work', fields: ['available_from', 'hours_per_week', 'remote_ok'] },
 ];
 
-export function Onboarding(): ReactElement {
+interface Props {
+  initialValues?: Partial<ProfileValues>;
+  subtitle?: string;
+  finishLabel?: string;
+  /** Runs after the profile is saved, before the redirect. */
+  onSaved?: () => Promise<void>;
+}
+
+export function Onboarding({
+  initialValues,
+  subtitle,
+  finishLabel = 'Finish',
+  onSaved,
+}: Props): ReactElement {
   const updateMe = useWrite(accountRoutes.updateMe, { refresh: [] });
-  const saveProfile = useWrite(profileRoutes.save);
+  const saveProfile = useWrite(profileRoutes.save, { refresh: [] });
   const refreshUser = useRefreshUser();
   const uploading = useIsUploading();
   const [coordinates, setCoordinates] = useState<Coordinates | null>(null);
@@ -42,6 +55,7 @@ export function Onboarding(): ReactElement {
     available_from: today(),
     hours_per_week: 40,
     remote_ok: false,
+    ...initialValues,
   });
   const { control } = form;
   const { stepIndex, isLastStep, goToNextStep, goToPreviousStep } = useSteps(form, STEPS);
@@ -51,12 +65,14 @@ export function Onboarding(): ReactElement {
     if (coordinates) await updateMe(coordinates);
     await saveProfile(values);
     releaseGuard();
+    await onSaved?.();
     await refreshUser();
   });
 
   return (
     <Screen
       title="Set up your profile"
+      subtitle={subtitle}
       back="/welcome"
       wash
       footer={
@@ -65,7 +81,7 @@ export function Onboarding(): ReactElement {
             <Button variant="secondary" label="Previous" disabled={uploading} onPress={goToPreviousStep} />
           )}
           <Button
-            label={isLastStep ? 'Finish' : 'Continue'}
+            label={isLastStep ? finishLabel : 'Continue'}
             onPress={isLastStep ? finishOnboarding : goToNextStep}
             disabled={uploading}
             className="grow"

@@ -1,4 +1,5 @@
 import { type Profile, profileRoutes } from '@shoal/core/contract/profiles';
+import { DEFAULT_LEVEL } from '@shoal/core/contract/skills';
 import { LIMITS } from '@shoal/core/limits';
 import type { RequiredSkill } from '@shoal/core/rules/fit';
 import { matchKey } from '@shoal/core/rules/text';
@@ -13,7 +14,7 @@ import { SuggestBox } from '@/components/ui/SuggestField';
 import { Text } from '@/components/ui/Text';
 import { useSuggestions } from '@/hooks/suggestions';
 import { cn } from '@/lib/cn';
-import { levelName, USUAL_LEVEL } from './labels';
+import { levelName } from './labels';
 import { LevelPicker } from './LevelPicker';
 
 type Skill = Profile['skills'][number];
@@ -52,14 +53,14 @@ function SkillList({
   function type(text: string): void {
     const counted = countsDraft && !refusalOf(text.trim()) ? text.trim() : undefined;
     setDraft({ text, counted });
-    if (countsDraft) onChange(counted ? [...skills, { name: counted, level: USUAL_LEVEL }] : skills);
+    if (countsDraft) onChange(counted ? [...skills, { name: counted, level: DEFAULT_LEVEL }] : skills);
   }
 
   function add(text: string): void {
     const name = text.trim();
     const refusal = refusalOf(name);
     setDraft({ text: refusal ? text : '', refusal });
-    if (!refusal) onChange([...skills, { name, level: USUAL_LEVEL }]);
+    if (!refusal) onChange([...skills, { name, level: DEFAULT_LEVEL }]);
   }
 
   function replace(skill: Skill, ...replacement: Skill[]): void {

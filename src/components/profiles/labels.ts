@@ -1,13 +1,9 @@
 import type { Profile } from '@shoal/core/contract/profiles';
+import { LEVEL_NAMES } from '@shoal/core/contract/skills';
 import { formatDate } from '@/lib/format';
 import { today } from '@/lib/today';
 
-const LEVEL_NAMES = ['Beginner', 'Basic', 'Competent', 'Advanced', 'Expert'];
-
 export const LEVELS = LEVEL_NAMES.map((_, index) => index + 1);
-
-/** The level that a skill has until its owner sets another. */
-export const USUAL_LEVEL = 3;
 
 export function levelName(level: number): string {
   return LEVEL_NAMES[level - 1] ?? '';

@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { lockCompany } from '../../companies/access';
 import { removeFromCompany } from '../../companies/departure';
 import { invitations } from '../../companies/schema';
+import { eraseImportedData } from '../../imports/declining';
 import type { Handler } from '../../platform/area';
 import { cityColumns, displayNameColumns } from '../../platform/db/match-keys';
 import { enqueue } from '../../platform/tasks/task';
@@ -37,6 +38,7 @@ export const deleteMe: Handler<typeof accountRoutes.deleteMe> = async (
     const account = await lockAccount(tx, caller);
     if (account.role !== caller.role) throw stale('Your account has just changed. Try again.');
 
+    if (account.email) await eraseImportedData(tx, settings, account.email, now);
     if (company) await removeFromCompany(tx, company, { id, successor_id }, now);
     await terminateAssignments(tx, id, now);
     await erasePersonalData(tx, id, now);

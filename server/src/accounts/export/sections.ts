@@ -50,6 +50,16 @@ export function buildExportSections(id: string): ExportSection[] {
       where user_id = ${id}`,
     ),
     defineSection(
+      'pool-invitations',
+      ['id'],
+      sql`
+      select users.id, companies.name as company, display_name, city, headline, available_from, hours_per_week, remote_ok,
+        (select json_object_agg(name, level) from skills where user_id = users.id) as skills
+      from invitees join profiles using (user_id) join users on users.id = user_id
+        join companies on companies.id = invitees.company_id
+      where invitees.email = (select email from users where id = ${id})`,
+    ),
+    defineSection(
       'applications',
       ['job_id'],
       sql`

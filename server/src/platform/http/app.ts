@@ -1,3 +1,4 @@
+import { poolInvitationRoutes } from '@shoal/core/contract/imports';
 import { alertRoutes } from '@shoal/core/contract/notices';
 import { API_PREFIX } from '@shoal/core/contract/route';
 import express, { type Express } from 'express';
@@ -14,7 +15,7 @@ export function createApp(runtime: Runtime, areas: Area[]): Express {
   app.set('trust proxy', runtime.settings.TRUST_PROXY);
   app.use(createRequestLogger(runtime.log));
   // One address in a mail serves both: a person opens it in the app, and a mail program posts to it (RFC 8058).
-  app.post(alertRoutes.unsubscribe.path, (request, _, next) => {
+  app.post([alertRoutes.unsubscribe.path, poolInvitationRoutes.decline.path], (request, _, next) => {
     request.url = API_PREFIX + request.url;
     next();
   });

@@ -1,0 +1,57 @@
+import { type ApiError, invalid } from '@shoal/core/errors';
+import { LIMITS, MB } from '@shoal/core/limits';
+import {
+  findTable,
+  HEADER_SEARCH_ROWS,
+  type ImportTable,
+  type SheetRow,
+} from '@shoal/core/rules/imports/table';
+import { READ_SPREADSHEET_SCRIPT } from '../paths';
+import { runIsolatedParser } from '../platform/isolated-parser';
+
+const MAX_MEMORY_BYTES = 512 * MB;
+const MAX_SHEETS = 20;
+const ROW_LIMIT = `An import can have at most ${LIMITS.importRows.toLocaleString('en')} rows`;
+
+const ERROR_MESSAGES = {
+  unsupported_type:
+    'Choose a CSV or an Excel file (.xlsx) that has no password. Save other formats as one of these.',
+  malformed: 'This file is damaged. Save it again as a CSV or an Excel file (.xlsx).',
+  too_large: `This file holds too much to read. ${ROW_LIMIT} and ${LIMITS.importColumns} columns.`,
+  too_many_rows: `${ROW_LIMIT}. Split the file, and import each part.`,
+  too_many_columns: `A row can have at most ${LIMITS.importColumns} columns.`,
+  cell_too_long: `A cell can have at most ${LIMITS.importCellCharacters.toLocaleString('en')} characters.`,
+  unbalanced_quote: 'A cell starts with a quotation mark (") and does not end with one.',
+  empty: 'This file is empty.',
+  no_email_column:
+    'No column of e-mail addresses was found. Put the column names in the first row, and call one of them “Email”.',
+  no_rows: 'This file has a header, but no people below it.',
+};
+
+type ErrorCode = keyof typeof ERROR_MESSAGES;
+type ReadResult = { sheets: SheetRow[][] } | { error: ErrorCode; line?: number };
+
+function createFileError({ error, line }: { error: ErrorCode; line?: number }): ApiError {
+  return invalid(line ? `Line ${line}: ${ERROR_MESSAGES[error]}` : ERROR_MESSAGES[error], 'file');
+}
+
+/** Returns the table of the first sheet in `bytes` that has a column of e-mail addresses and data rows. */
+export async function readTable(bytes: Buffer): Promise<ImportTable> {
+  const result = await runIsolatedParser<ReadResult>(READ_SPREADSHEET_SCRIPT, {
+    bytes,
+    maxRows: LIMITS.importRows + HEADER_SEARCH_ROWS,
+    maxColumns: LIMITS.importColumns,
+    maxCellCharacters: LIMITS.importCellCharacters,
+    maxMemoryBytes: MAX_MEMORY_BYTES,
+  });
+  if ('error' in result) throw createFileError(result);
+
+  const sheets = result.sheets.filter((rows) => rows.length > 0).slice(0, MAX_SHEETS);
+  if (sheets.length === 0) throw createFileError({ error: 'empty' });
+  const tables = sheets.flatMap((sheet) => findTable(sheet) ?? []);
+  if (tables.length === 0) throw createFileError({ error: 'no_email_column' });
+  const table = tables.find(({ rows }) => rows.length > 0);
+  if (!table) throw createFileError({ error: 'no_rows' });
+  if (table.rows.length > LIMITS.importRows) throw createFileError({ error: 'too_many_rows' });
+  return table;
+}

@@ -1,0 +1,116 @@
+import { LIMITS, MB } from '@shoal/core/limits';
+import { unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { photo } from '../support/cast';
+import { buildCsv, buildXlsx, CLEAN_HEADER, createImporter } from '../support/imports';
+import { refusal } from '../support/person';
+import { startShoal } from '../support/server';
+
+const shoal = await startShoal();
+const { uploadFile } = await createImporter(shoal);
+
+const TABLE = [
+  ['Email', 'Name', 'City', 'Skills', 'Available from'],
+  ['zoe@example.com', 'Zoë Müller', 'Köln', 'Welding:4, C#', '2027-02-15'],
+  ['joao@example.com', 'João O’Neil', 'Évora', '', '2027-03-01'],
+];
+const [HEADER, ...DATA_ROWS] = TABLE;
+
+const EXPECTED_ROWS = [
+  {
+    email: 'zoe@example.com',
+    display_name: 'Zoë Müller',
+    city: 'Köln',
+    skills: [
+      { name: 'Welding', level: 4 },
+      { name: 'C#', level: 3 },
+    ],
+    available_from: '2027-02-15',
+    problem: null,
+  },
+  {
+    email: 'joao@example.com',
+    display_name: 'João O’Neil',
+    city: 'Évora',
+    skills: [],
+    available_from: '2027-03-01',
+    problem: null,
+  },
+];
+
+function formatTable(rows, delimiter = ',', newline = '\r\n') {
+  const quoteCell = (cell) => (cell.includes(delimiter) ? `"${cell}"` : cell);
+  return rows.map((cells) => cells.map(quoteCell).join(delimiter) + newline).join('');
+}
+
+// Windows-1252 is Latin-1 plus a few characters, of which the table uses one.
+const encodeWindows1252 = (text) => Buffer.from(text.replaceAll('’', '\x92'), 'latin1');
+const rowsWithDateCells = DATA_ROWS.map((cells) => cells.with(4, new Date(cells[4])));
+
+test.each(
+  Object.entries({
+    commas: formatTable(TABLE),
+    semicolons: formatTable(TABLE, ';'),
+    'pipes and carriage returns': formatTable(TABLE, '|', '\r'),
+    'a UTF-8 byte-order mark': `\uFEFF${formatTable(TABLE)}`,
+    'Windows-1252': encodeWindows1252(formatTable(TABLE)),
+    'UTF-16 and tabs': Buffer.from(`\uFEFF${formatTable(TABLE, '\t')}`, 'utf16le'),
+    'a title and empty rows': formatTable(
+      [['Crew list'], [], HEADER, ['', '', '', '', ''], ...DATA_ROWS],
+      ';',
+    ),
+    'reordered columns': formatTable(TABLE.map((cells) => cells.toReversed())),
+    'XLSX date cells': await buildXlsx([HEADER, ...rowsWithDateCells]),
+    'an XLSX cover sheet': await buildXlsx([['Read me first']], TABLE),
+  }),
+)('a file with %s gives the same rows as a clean one', async (_, content) => {
+  expect((await uploadFile(content)).rows).toMatchObject(EXPECTED_ROWS);
+});
+
+test('line numbers are those of a spreadsheet, after empty lines and multi-line cells', async () => {
+  const { rows } = await uploadFile(
+    `\n${buildCsv('a@example.com,Ana,,"Welding\nRigging",', '', ',,,,', 'b@example.com,Bo,,,')}`,
+  );
+  expect(rows.map(({ line }) => line)).toEqual([3, 6]);
+});
+
+const validXlsx = await buildXlsx(TABLE);
+const buildRows = (rowCount) =>
+  Array.from({ length: rowCount }, (_, index) => `p${index}@example.com,Ana,,,`).join('\n');
+
+function buildZipBomb() {
+  const cells = Buffer.alloc(600 * MB, '<c/>');
+  return zipSync({ ...unzipSync(validXlsx), 'xl/worksheets/sheet1.xml': cells }, { level: 1 });
+}
+
+test.each([
+  ['an empty file', () => '', /is empty/],
+  ['a header alone', () => CLEAN_HEADER, /no people/],
+  ['a file without addresses', () => 'Name,City\nAna,Porto', /No column of e-mail addresses/],
+  ['an image', () => photo().toBuffer(), /Choose a CSV/],
+  ['a truncated XLSX', () => validXlsx.subarray(0, validXlsx.length / 2), /CSV or an Excel file/],
+  [
+    'an unclosed quotation mark',
+    () => buildCsv('a@example.com,"Ana,,,', 'b@example.com,Bo,,,'),
+    /^Line 2: .*quotation mark/,
+  ],
+  ['one row too many', () => buildCsv(buildRows(LIMITS.importRows + 1)), /at most 50,000 rows/],
+  ['20 MB of separators', () => 'x'.padStart(LIMITS.importBytes - 1, ';'), /200 columns/],
+  ['a zip bomb', buildZipBomb, /holds too much/],
+])('%s is rejected with its cause', async (_, buildContent, expectedMessage) => {
+  expect(await refusal(uploadFile(await buildContent()))).toMatchObject({
+    status: 422,
+    fields: { file: expect.stringMatching(expectedMessage) },
+  });
+});
+
+test('a file over 20 MB answers 413', async () => {
+  const error = await refusal(uploadFile(Buffer.alloc(LIMITS.importBytes + 1)));
+  expect(error).toMatchObject({ status: 413, message: 'A file can have at most 20 MB.' });
+});
+
+test('a preview has the first 200 rows, and the problems of later rows', async () => {
+  const preview = await uploadFile(buildCsv(buildRows(250), 'nobody,Bo,,,'));
+  expect(preview.rows).toHaveLength(200);
+  expect(preview).toMatchObject({ row_count: 251, problem_count: 1, problem_rows: [{ line: 252 }] });
+});
