@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { day, photo, PROFILE, TERMS } from '../support/cast';
 import { openThread, sendMessage } from '../support/chat';
 import { EVENT } from '../support/events';
-import { approve, reject } from '../support/pay';
+import { approve, reject, undo } from '../support/pay';
 import { startShoal } from '../support/server';
 
 const shoal = await startShoal();
@@ -188,6 +188,25 @@ describe('deleting a talent account', () => {
     const { employer, worker, assignment } = await shoal.working();
     await worker.delete('/me');
     await expect(shoal.logTime(employer, assignment)).rejects.toMatchObject({ status: 422 });
+  });
+
+  test.each([
+    ['a pay run', ({ employer }) => employer.post('/pay-runs', { through: day(0) })],
+    ['an undone approval', ({ employer, entry }) => undo(employer, 'Wrong day', entry)],
+    [
+      'a new rate',
+      ({ employer, assignment }) =>
+        employer.post(`/assignments/${assignment.id}/rates`, { hourly_rate: '25', from_date: day(-1) }),
+    ],
+  ])('stops %s from creating a notice for the account', async (_, performAction) => {
+    const { employer, worker, assignment } = await shoal.working();
+    const entry = await shoal.logTime(employer, assignment);
+    await approve(employer, entry);
+    await worker.delete('/me');
+
+    await performAction({ employer, assignment, entry });
+
+    expect(await shoal.query('select title from notices where user_id = $1', [worker.id])).toEqual([]);
   });
 
   test('concurrently with a hire leaves no running assignment', async () => {

@@ -151,6 +151,23 @@ describe('a substitute', () => {
     expect(await refusal(approve(colleague, other))).toMatchObject({ status: 403 });
   });
 
+  test.each([
+    ['is notified of a week submitted within their dates', 0, 1],
+    ['is not notified of a week submitted before their dates', 2, 0],
+  ])('%s', async (_, startOffset, expectedNoticeCount) => {
+    const { employer, submitTime } = await timesheet(shoal);
+    const colleague = await shoal.recruiter(employer);
+    await employer.post('/substitutes', {
+      substitute_id: colleague.id,
+      start_date: day(startOffset),
+      end_date: day(3),
+    });
+
+    await submitTime(march(9), '8');
+
+    expect(await titled(colleague, /submitted a week/)).toHaveLength(expectedNoticeCount);
+  });
+
   test('is a colleague, on dates that overlap no other, and is arranged by the approver or an admin', async () => {
     const [employer, stranger] = [await shoal.admin(), await shoal.admin()];
     const colleague = await shoal.recruiter(employer);

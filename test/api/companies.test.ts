@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { day, newAddress, photo } from '../support/cast';
+import { openThread, sendMessage } from '../support/chat';
 import { EVENT, listNoticeTitles } from '../support/events';
 import { startShoal } from '../support/server';
 
@@ -34,6 +35,12 @@ describe('company details', () => {
   test("another user's upload cannot be the logo", async () => {
     const [admin, uploader] = [await shoal.admin(), await shoal.admin()];
     const { url } = await uploader.upload('/files', await photo().toBuffer());
+    await expect(admin.patch('/company', { logo_url: url })).rejects.toHaveProperty('fields.logo_url');
+  });
+
+  test('a PDF cannot be the logo', async () => {
+    const admin = await shoal.admin();
+    const { url } = await admin.upload('/files', Buffer.from('%PDF-1.4'));
     await expect(admin.patch('/company', { logo_url: url })).rejects.toHaveProperty('fields.logo_url');
   });
 
@@ -138,6 +145,7 @@ describe('after a company closes', async () => {
   await employer.post('/approvals', { time_entry_ids: [approvedEntry.id], decision: 'approve' });
   const event = await employer.post('/events', { ...EVENT, pool_id: pool.id });
   await worker.put(`/events/${event.id}/rsvp`, { answer: 'going' });
+  const message = await sendMessage(employer, await openThread(employer, worker), 'We are closing.');
   await employer.delete('/company');
   const entries = await worker.all('/time-entries', { assignment_id: assignment.id });
 
@@ -156,6 +164,18 @@ describe('after a company closes', async () => {
 
   test('submitted entries are rejected', () => {
     expect(entries.find(({ id }) => id === submittedEntry.id).status).toBe('rejected');
+  });
+
+  test('the history of a submitted entry ends with its rejection', async () => {
+    const [latestStep] = await worker.all(`/time-entries/${submittedEntry.id}/history`);
+    expect(latestStep).toMatchObject({
+      action: 'rejected',
+      detail: 'The company closed before deciding this.',
+    });
+  });
+
+  test('reporting a message fails, because no admin would receive it', async () => {
+    await expect(worker.post(`/messages/${message.id}/report`)).rejects.toMatchObject({ status: 422 });
   });
 
   test('talent who worked for it are notified', async () => {

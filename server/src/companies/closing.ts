@@ -1,7 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { isWaiting } from '../approvals/states';
 import { assignments } from '../assignments/schema';
+import type { EntryTable } from '../entries/access';
+import { recordHistory } from '../entries/history';
 import { expenses, timeEntries } from '../entries/schema';
 import { jobs } from '../jobs/schema';
+import { threads } from '../messages/schema';
 import { newsPosts } from '../news/schema';
 import { broadcast } from '../notices/notify';
 import { pipelineNotes } from '../pipeline/schema';
@@ -10,13 +14,23 @@ import { pools } from '../pools/schema';
 import { companies, type CompanyRow, invitations } from './schema';
 
 /** A closed company has no approver, so its submitted entries would stay pending forever. */
-async function rejectSubmittedEntries(tx: Db, company: CompanyRow, now: Date): Promise<void> {
-  for (const table of [timeEntries, expenses]) {
-    await tx
+async function rejectSubmittedEntries(
+  tx: Db,
+  company: CompanyRow,
+  actorId: string,
+  now: Date,
+): Promise<void> {
+  const reason = 'The company closed before deciding this.';
+  async function rejectRows(table: EntryTable): Promise<string[]> {
+    const rows = await tx
       .update(table)
-      .set({ status: 'rejected', reject_reason: 'The company closed before deciding this.', decided_at: now })
-      .where(and(eq(table.company_id, company.id), eq(table.status, 'submitted')));
+      .set({ status: 'rejected', reject_reason: reason, decided_at: now, decided_by: actorId })
+      .where(and(eq(table.company_id, company.id), isWaiting(table)))
+      .returning({ id: table.id });
+    return rows.map(({ id }) => id);
   }
+  const entryIds = { time_entry_ids: await rejectRows(timeEntries), expense_ids: await rejectRows(expenses) };
+  await recordHistory(tx, entryIds, { action: 'rejected', actor_id: actorId, at: now, detail: reason });
 }
 
 async function notifyEventAttendees(tx: Db, company: CompanyRow, now: Date): Promise<void> {
@@ -33,11 +47,18 @@ async function notifyEventAttendees(tx: Db, company: CompanyRow, now: Date): Pro
 }
 
 /** Retains the company name, published jobs and assignments, which talent need for their work history. */
-export async function closeCompanyRecords(tx: Db, company: CompanyRow, now: Date): Promise<void> {
+export async function closeCompanyRecords(
+  tx: Db,
+  company: CompanyRow,
+  actorId: string,
+  now: Date,
+): Promise<void> {
   const { id } = company;
   await tx.update(companies).set({ closed_at: now, logo_url: null }).where(eq(companies.id, id));
   await tx.update(assignments).set({ frozen_at: now }).where(eq(assignments.company_id, id));
-  await rejectSubmittedEntries(tx, company, now);
+  await rejectSubmittedEntries(tx, company, actorId, now);
+  // A message report for this company would reach no admin.
+  await tx.update(threads).set({ company_id: null }).where(eq(threads.company_id, id));
   await tx.delete(invitations).where(eq(invitations.company_id, id));
   await tx.delete(pipelineNotes).where(sql`${pipelineNotes.entry_id} in (
     select entry.id from pipeline_entries entry join jobs on jobs.id = entry.job_id where jobs.company_id = ${id})`);

@@ -1,6 +1,6 @@
 import type { companyRoutes } from '@shoal/core/contract/companies';
 import { eq } from 'drizzle-orm';
-import { checkAttachable } from '../files/access';
+import { validateImageAttachment } from '../files/access';
 import type { Handler } from '../platform/area';
 import { only } from '../platform/db/sql';
 import { lockCompany } from './access';
@@ -23,7 +23,7 @@ export const readCompany: Handler<typeof companyRoutes.get> = async ({ db, calle
 export const updateCompany: Handler<typeof companyRoutes.update> = ({ db, caller }, changes) =>
   db.transaction(async (tx) => {
     const { id, name, logo_url } = await lockCompany(tx, caller, 'admin');
-    await checkAttachable(tx, caller, 'logo_url', [changes.logo_url], [logo_url]);
+    await validateImageAttachment(tx, caller, 'logo_url', changes.logo_url, logo_url);
     return only(
       await tx
         .update(companies)

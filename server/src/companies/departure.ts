@@ -69,7 +69,7 @@ export async function removeFromCompany(
   const duties = await findDuties(tx, company.id, id, now);
   validateDeparture(duties, departure.successor_id);
   if (duties.has_colleagues) await transferDuties(tx, company, departure, duties);
-  else await closeCompanyRecords(tx, company, now);
+  else await closeCompanyRecords(tx, company, id, now);
 
   await tx.update(users).set({ role: null, company_id: null }).where(eq(users.id, id));
   await tx.delete(substitutes).where(or(eq(substitutes.approver_id, id), eq(substitutes.substitute_id, id)));

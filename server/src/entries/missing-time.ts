@@ -3,7 +3,7 @@ import { notFound } from '@shoal/core/errors';
 import { addDays, dateIn } from '@shoal/core/rules/dates';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { nameOf } from '../accounts/queries';
-import { assignmentVisibleTo } from '../assignments/queries';
+import { assignmentVisibleTo, nextEndFirst } from '../assignments/queries';
 import { assignments } from '../assignments/schema';
 import { selectLocalToday } from '../assignments/zones';
 import { companies } from '../companies/schema';
@@ -11,7 +11,7 @@ import { jobs } from '../jobs/schema';
 import { notifyFrom } from '../notices/notify';
 import type { DailyStep, Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { keyset, toPage } from '../platform/db/keyset';
+import { toPage } from '../platform/db/keyset';
 import { isAnyOf, subquery } from '../platform/db/sql';
 
 // The SQL fragments in this file require `assignments` joined to `companies`.
@@ -81,21 +81,17 @@ interface MissingTimeNotice {
 
 /** Notifies the talent of each assignment that matches `filter` and is missing `week`. Returns the notice count. */
 function sendNotices(db: Db, week: PreviousWeek, filter: SQL, notice: MissingTimeNotice): Promise<number> {
-  return notifyFrom(
-    db,
-    sql`
-      select assignments.talent_id as user_id, 'entries'::notice_topic as topic, true as needs_action,
-        ${notice.title}::text as title, ${notice.deduplicationKey} as once, ${notice.senderId}::uuid as about_user_id,
-        format('Submit your hours for %s, or mark the week as not worked.', jobs.title) as body,
-        format('/work?assignment=%s&week=%s', assignments.id, ${week.start}) as link
-      from assignments
-      join companies on companies.id = assignments.company_id
-      join jobs on jobs.id = assignments.job_id
-      where ${filter} and ${week.isMissing}`,
-  );
+  const notices = sql`
+    select assignments.talent_id as user_id, 'entries'::notice_topic as topic, true as needs_action,
+      ${notice.title}::text as title, ${notice.deduplicationKey} as once, ${notice.senderId}::uuid as about_user_id,
+      format('Submit your hours for %s, or mark the week as not worked.', jobs.title) as body,
+      format('/work?assignment=%s&week=%s', assignments.id, ${week.start}) as link
+    from assignments
+    join companies on companies.id = assignments.company_id
+    join jobs on jobs.id = assignments.job_id
+    where ${filter} and ${week.isMissing}`;
+  return db.transaction((tx) => notifyFrom(tx, notices));
 }
-
-const earliestEndFirst = keyset('asc', assignments.end_date, assignments.id);
 
 export const listMissingTime: Handler<typeof missingTimeRoutes.list> = async (
   { db, caller, now },
@@ -112,13 +108,13 @@ export const listMissingTime: Handler<typeof missingTimeRoutes.list> = async (
       nudged_today: subquery<boolean>(
         sql`exists (select from notices where once = ${week.nudgeKey} and user_id = assignments.talent_id)`,
       ),
-      position: earliestEndFirst.position,
+      position: nextEndFirst.position,
     })
     .from(assignments)
     .innerJoin(companies, eq(companies.id, assignments.company_id))
     .innerJoin(jobs, eq(jobs.id, assignments.job_id))
-    .where(and(assignmentVisibleTo(caller), week.isMissing, earliestEndFirst.after(cursor)))
-    .orderBy(...earliestEndFirst.order)
+    .where(and(assignmentVisibleTo(caller), week.isMissing, nextEndFirst.after(cursor)))
+    .orderBy(...nextEndFirst.order)
     .limit(limit + 1);
   return toPage(rows, limit);
 };

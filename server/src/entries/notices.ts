@@ -5,11 +5,12 @@ import { sum } from '@shoal/core/rules/decimals';
 import { dateOf } from '@shoal/core/rules/entries';
 import { totalsByCurrency } from '@shoal/core/rules/money';
 import type { Staff, Talent } from '../accounts/caller';
-import { notify } from '../notices/notify';
+import { decidersOf } from '../approvals/deciders';
+import { type NoticeText, notify } from '../notices/notify';
 import type { Db } from '../platform/db/connect';
 
 /** "7.5 hours and 18.40 EUR in expenses". */
-function summary(entries: Entry[]): string {
+function formatEntryTotals(entries: Entry[]): string {
   const time = entries.filter((entry): entry is TimeEntry => 'hours' in entry);
   const hours = sum(time.map((entry) => entry.hours));
   const spent = totalsByCurrency(entries.filter((entry): entry is Expense => 'amount' in entry));
@@ -37,28 +38,30 @@ export async function tellTalent(
       about_user_id: caller.id,
       topic: 'entries',
       title: `${caller.display_name} ${deed} ${'hours' in entry ? 'hours' : 'an expense'} for you`,
-      body: `${summary([entry])} on ${spellDate(dateOf(entry))}.`,
+      body: `${formatEntryTotals([entry])} on ${spellDate(dateOf(entry))}.`,
       link: `/work?assignment=${entry.assignment_id}&week=${dateOf(entry)}`,
     },
   ]);
 }
 
-export async function tellApprover(
+/** Notifies the approver of `assignment` and their substitute at `now`. */
+export async function notifyApprovers(
   tx: Db,
   assignment: Assignment,
-  deed: 'submitted' | 'recalled',
-  weekStart: string,
-  entries: Entry[],
+  { action, weekStart, entries }: { action: 'submitted' | 'recalled'; weekStart: string; entries: Entry[] },
+  now: Date,
 ): Promise<void> {
-  await notify(tx, [
-    {
-      user_id: assignment.approver_id,
-      about_user_id: assignment.talent_id,
-      topic: 'entries',
-      title: `${assignment.talent_name} ${deed} a week`,
-      body: `${summary(entries)} on ${assignment.job_title}, in the week of ${spellDate(weekStart)}.`,
-      link: '/approvals',
-      needs_action: deed === 'submitted',
-    },
-  ]);
+  const notice: NoticeText = {
+    about_user_id: assignment.talent_id,
+    topic: 'entries',
+    title: `${assignment.talent_name} ${action} a week`,
+    body: `${formatEntryTotals(entries)} on ${assignment.job_title}, in the week of ${spellDate(weekStart)}.`,
+    link: '/approvals',
+    needs_action: action === 'submitted',
+  };
+  const approverIds = await decidersOf(tx, assignment, now);
+  await notify(
+    tx,
+    approverIds.map((user_id) => ({ ...notice, user_id })),
+  );
 }

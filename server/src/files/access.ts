@@ -69,3 +69,17 @@ export async function checkAttachable(
     .for('key share');
   if (own.length < added.length) throw invalid('Attach a file that you have uploaded.', field);
 }
+
+/** `checkAttachable` for a `field` that is rendered as an image, so it also rejects a PDF. */
+export async function validateImageAttachment(
+  tx: Db,
+  caller: Caller,
+  field: string,
+  url: string | null | undefined,
+  previousUrl?: string | null,
+): Promise<void> {
+  if (!url || url === previousUrl) return;
+  await checkAttachable(tx, caller, field, [url]);
+  const pdfCount = await tx.$count(files, and(eq(files.url, url), eq(files.content_type, 'application/pdf')));
+  if (pdfCount > 0) throw invalid('Choose a JPEG, PNG or WebP picture.', field);
+}

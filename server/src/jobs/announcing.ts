@@ -17,13 +17,16 @@ export const announceJob: Task<{ id: string }> = {
       .innerJoin(companies, eq(companies.id, jobs.company_id))
       .where(eq(jobs.id, id));
     if (job?.status !== 'open' || job.pool_ids.length === 0) return;
-    await broadcast(db, await wellFitting(db, job, dateIn(job.time_zone, clock())), {
-      topic: 'jobs',
-      title: `A new job fits you: ${job.title}`,
-      body: `${job.company_name} is hiring in ${job.city}${job.remote ? ', or remotely' : ''}.`,
-      link: `/jobs/${id}`,
-      once: `job:${id}`,
-    });
+    const audience = await wellFitting(db, job, dateIn(job.time_zone, clock()));
+    await db.transaction((tx) =>
+      broadcast(tx, audience, {
+        topic: 'jobs',
+        title: `A new job fits you: ${job.title}`,
+        body: `${job.company_name} is hiring in ${job.city}${job.remote ? ', or remotely' : ''}.`,
+        link: `/jobs/${id}`,
+        once: `job:${id}`,
+      }),
+    );
   },
 };
 

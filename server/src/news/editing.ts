@@ -1,10 +1,9 @@
 import type { newsRoutes } from '@shoal/core/contract/news';
 import { invalid, stale } from '@shoal/core/errors';
 import { validatePostAudience } from '@shoal/core/rules/news';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
-import { checkAttachable } from '../files/access';
-import { files } from '../files/schema';
+import { validateImageAttachment } from '../files/access';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { only } from '../platform/db/sql';
@@ -13,16 +12,6 @@ import { checkOwnPools } from '../pools/access';
 import { announcePost } from './announcing';
 import { findPost, lockPost } from './queries';
 import { newsPools, newsPosts } from './schema';
-
-async function checkImage(tx: Db, caller: Staff, url: string | null, held?: string | null): Promise<void> {
-  if (!url) return;
-  await checkAttachable(tx, caller, 'image_url', [url], [held]);
-  const documents = await tx.$count(
-    files,
-    and(eq(files.url, url), eq(files.content_type, 'application/pdf')),
-  );
-  if (documents > 0) throw invalid('Choose a JPEG, PNG or WebP picture.', 'image_url');
-}
 
 async function addPools(tx: Db, caller: Staff, post_id: string, poolIds: string[]): Promise<void> {
   if (poolIds.length === 0) return;
@@ -41,7 +30,7 @@ async function change<Changes extends Partial<typeof newsPosts.$inferSelect>>(
 
 export const createPost: Handler<typeof newsRoutes.create> = ({ db, caller, now }, { pool_ids, ...fields }) =>
   db.transaction(async (tx) => {
-    await checkImage(tx, caller, fields.image_url);
+    await validateImageAttachment(tx, caller, 'image_url', fields.image_url);
     const { id } = only(
       await tx
         .insert(newsPosts)
@@ -61,7 +50,7 @@ export const updatePost: Handler<typeof newsRoutes.update> = (
     if (revision !== undefined && revision !== post.revision) {
       throw stale('Someone else has edited this post. Open it again to see their changes.');
     }
-    await checkImage(tx, caller, fields.image_url, post.image_url);
+    await validateImageAttachment(tx, caller, 'image_url', fields.image_url, post.image_url);
     if (post.published_at) {
       validatePostAudience(pool_ids);
       if (pool_ids.some((pool) => !post.pool_ids.includes(pool))) await enqueue(tx, announcePost, { id });

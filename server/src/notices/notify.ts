@@ -26,31 +26,39 @@ const TYPES = sql.raw(
   'topic notice_topic, title text, body text, link text, once text, about_user_id uuid, needs_action boolean',
 );
 
-async function write(db: Db, source: SQL): Promise<number> {
+async function insertNotices(tx: Db, source: SQL): Promise<number> {
   const batch = randomUUID();
-  const { rowCount } = await db.execute(sql`
+  const { rowCount } = await tx.execute(sql`
     insert into notices (batch, user_id, needs_action, ${COLUMNS})
     select ${batch}::uuid, user_id, coalesce(needs_action, false), ${COLUMNS} from ${source}
     on conflict (once, user_id) where once is not null do nothing`);
-  if (rowCount) await enqueue(db, deliverNotices, { batch });
+  if (rowCount) await enqueue(tx, deliverNotices, { batch });
   return rowCount ?? 0;
 }
 
-/** Writes inbox rows and queues their alerts. Give it the transaction of the cause. Returns how many were new. */
-export async function notify(db: Db, list: NoticeFor[]): Promise<number> {
-  if (list.length === 0) return 0;
-  return write(db, sql`json_to_recordset(${JSON.stringify(list)}::json) as notice(user_id uuid, ${TYPES})`);
+/**
+ * Inserts `notices` and enqueues their delivery, so `tx` must be the transaction of the cause. Skips recipients whose
+ * account is deleted. Returns the number inserted.
+ */
+export async function notify(tx: Db, notices: NoticeFor[]): Promise<number> {
+  if (notices.length === 0) return 0;
+  return insertNotices(
+    tx,
+    sql`
+      json_to_recordset(${JSON.stringify(notices)}::json) as notice(user_id uuid, ${TYPES})
+      where (select deleted_at is null from users where users.id = notice.user_id)`,
+  );
 }
 
-/** One notice for everyone in `audience`, a query that gives distinct `user_id`s. Call it from a job if they are many. */
-export function broadcast(db: Db, audience: SQLWrapper, notice: NoticeText): Promise<number> {
-  return write(
-    db,
+/** Sends `notice` to `audience`, a query for the distinct `user_id`s of existing accounts. Use a job for a large one. */
+export function broadcast(tx: Db, audience: SQLWrapper, notice: NoticeText): Promise<number> {
+  return insertNotices(
+    tx,
     sql`(${audience}) audience, json_to_record(${JSON.stringify(notice)}::json) as notice(${TYPES})`,
   );
 }
 
-/** Notices that the database words by itself: `query` gives a column for every field of `NoticeFor`. */
-export function notifyFrom(db: Db, query: SQLWrapper): Promise<number> {
-  return write(db, sql`(${query}) notice`);
+/** Like `broadcast`, for notices whose text is built in SQL: `query` has a column for every field of `NoticeFor`. */
+export function notifyFrom(tx: Db, query: SQLWrapper): Promise<number> {
+  return insertNotices(tx, sql`(${query}) notice`);
 }

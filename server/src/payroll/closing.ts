@@ -71,7 +71,7 @@ function notifyPaidTalent(tx: Db, run: PayRunRow, companyName: string): Promise<
   return broadcast(
     tx,
     sql`select distinct talent_id as user_id from pay_run_lines join assignments on assignments.id = assignment_id
-      where pay_run_id = ${run.id}`,
+      where pay_run_id = ${run.id} and frozen_at is null`,
     {
       topic: 'entries',
       title: 'Sent to payroll',

@@ -21,18 +21,16 @@ const isNotRenewed = sql`not exists (
 export const sendExpiryNotices: DailyStep = async ({ db, clock }) => {
   const today = dateIn('UTC', clock());
   // Saving a profile regenerates certification ids, so the deduplication key uses `expires_on` and `name_key`.
-  await notifyFrom(
-    db,
-    sql`
-      select user_id, 'account'::notice_topic as topic, name || ' expires soon' as title,
-        'It is valid until ' || to_char(expires_on, 'FMDD Mon YYYY')
-          || '. Renew it and update your profile, so that it still counts towards jobs.' as body,
-        '/profile' as link, true as needs_action, null::uuid as about_user_id,
-        concat_ws(':', 'certification', expires_on, certifications.name_key) as once
-      from certifications join users on users.id = user_id
-      where expires_on between ${today} and ${addDays(today, EXPIRY_WARNING_DAYS)}
-        and users.email is not null and ${isNotRenewed}`,
-  );
+  const notices = sql`
+    select user_id, 'account'::notice_topic as topic, name || ' expires soon' as title,
+      'It is valid until ' || to_char(expires_on, 'FMDD Mon YYYY')
+        || '. Renew it and update your profile, so that it still counts towards jobs.' as body,
+      '/profile' as link, true as needs_action, null::uuid as about_user_id,
+      concat_ws(':', 'certification', expires_on, certifications.name_key) as once
+    from certifications join users on users.id = user_id
+    where expires_on between ${today} and ${addDays(today, EXPIRY_WARNING_DAYS)}
+      and users.email is not null and ${isNotRenewed}`;
+  await db.transaction((tx) => notifyFrom(tx, notices));
 };
 
 export const listExpiringCertifications: Handler<typeof profileRoutes.expiringCertifications> = async (
