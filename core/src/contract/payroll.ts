@@ -41,7 +41,7 @@ export const runPreview = payRun.pick({ through: true, people: true, totals: tru
 });
 export type RunPreview = z.output<typeof runPreview>;
 
-export const earning = payLine.extend({ company_name: z.string(), stage: z.enum(EARNING_STAGES) });
+const earning = payLine.extend({ company_name: z.string(), stage: z.enum(EARNING_STAGES) });
 export const earningsPeriod = z.object({ from: z.string(), to: z.string(), lines: z.array(earning) });
 export type EarningsPeriod = z.output<typeof earningsPeriod>;
 

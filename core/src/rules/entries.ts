@@ -94,7 +94,7 @@ export function changesBetween(before: FieldValues, after: FieldValues): FieldCh
   })).filter(({ from, to }) => from !== to);
 }
 
-export function checkEntryDate(
+function checkEntryDate(
   date: string,
   field: 'work_date' | 'spent_on',
   assignment: { start_date: string; end_date: string },

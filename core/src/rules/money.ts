@@ -3,7 +3,7 @@ import currencies from 'currency-codes';
 import { invalid } from '../errors';
 import { fitsPlaces, readDecimal, sum } from './decimals';
 
-export const LARGEST_AMOUNT = 100_000;
+const LARGEST_AMOUNT = 100_000;
 
 export interface Money {
   currency: string;

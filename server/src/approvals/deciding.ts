@@ -13,7 +13,7 @@ import type { Db } from '../platform/db/connect';
 import { isAnyOf } from '../platform/db/sql';
 import { addToBacklog } from '../search/indexing';
 import { decidableBy } from './deciders';
-import { type Decided, decisionNotices, type Verdict } from './notices';
+import { type Decided, buildDecisionNotices, type Verdict } from './notices';
 
 type StaffContext = Context<(typeof approvalRoutes)['decide' | 'undo']>;
 type LockedEntry = Decided & {
@@ -78,7 +78,7 @@ function moveAll(context: StaffContext, selection: Selection, move: Move): Promi
       tx,
       time.map(({ talent_id }) => talent_id),
     );
-    await notify(tx, decisionNotices([...time, ...spent], move));
+    await notify(tx, buildDecisionNotices([...time, ...spent], move));
     return { changed: time.length + spent.length };
   });
 }

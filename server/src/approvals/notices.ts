@@ -2,6 +2,7 @@ import { REMIND_AFTER_DAYS } from '@shoal/core/rules/approvals';
 import { dateIn, spellDate } from '@shoal/core/rules/dates';
 import { groupBy } from '@shoal/core/rules/groups';
 import { type SQL, sql } from 'drizzle-orm';
+import { buildWeekLink } from '../assignments/notices';
 import type { EntryTable } from '../entries/access';
 import { expenses, timeEntries } from '../entries/schema';
 import { type NoticeFor, notify } from '../notices/notify';
@@ -44,7 +45,7 @@ function wording(
 }
 
 /** One notice for each assignment, however many of its entries were decided. */
-export function decisionNotices(decided: Decided[], verdict: Verdict): NoticeFor[] {
+export function buildDecisionNotices(decided: Decided[], verdict: Verdict): NoticeFor[] {
   return [...groupBy(decided, (entry) => entry.assignment_id)].map(([assignmentId, entries]) => {
     const [first] = entries.sort((one, other) => (one.date < other.date ? -1 : 1));
     const last = entries.at(-1) ?? first;
@@ -53,7 +54,7 @@ export function decisionNotices(decided: Decided[], verdict: Verdict): NoticeFor
       ...wording(verdict, countOf(entries.length), days),
       user_id: first.talent_id,
       topic: 'entries',
-      link: `/work?assignment=${assignmentId}&week=${first.date}`,
+      link: buildWeekLink(assignmentId, first.date),
       needs_action: verdict.action === 'rejected',
     };
   });

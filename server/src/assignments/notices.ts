@@ -7,6 +7,10 @@ import type { NoticeFor, NoticeText } from '../notices/notify';
 export const TALENT_LINK = '/work?assignment=';
 export const STAFF_LINK = '/assignments/';
 
+/** The talent's timesheet for the week that contains `date`. */
+export const buildWeekLink = (assignmentId: string, date: string): string =>
+  `${TALENT_LINK}${assignmentId}&week=${date}`;
+
 function period({ start_date, end_date }: Assignment): string {
   return `from ${spellDate(start_date)} to ${spellDate(end_date)}`;
 }

@@ -5,7 +5,7 @@ import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import type { EntryTable } from './access';
 import { checkWritten, sameDay, savedStatus, type Saving } from './checks';
-import { tellTalent } from './notices';
+import { notifyTalent } from './notices';
 import { expenseFields, timeEntryFields } from './queries';
 import { unlessRepeated, wasDeleted } from './repeats';
 import { expenses, timeEntries } from './schema';
@@ -26,7 +26,7 @@ function add<Added extends Entry & { was_deleted: boolean }>(
     const origin = { company_id: assignment.company_id, entered_by: caller.id, created_at: now };
     const entry = unlessRepeated(await insert(tx, { ...origin, ...savedStatus(context) }));
     checkWritten(context, assignment, entry);
-    await tellTalent(tx, caller, assignment, 'entered', entry);
+    await notifyTalent(tx, caller, assignment, 'entered', entry);
     return entry;
   });
 }

@@ -11,7 +11,7 @@ import { only } from '../platform/db/sql';
 import { type EntryTable, entryVisibleTo } from './access';
 import { checkWritten, sameDay, savedStatus, type Saving } from './checks';
 import { recordHistory } from './history';
-import { tellTalent } from './notices';
+import { notifyTalent } from './notices';
 import { expenseFields, timeEntryFields } from './queries';
 import { leaveTombstone } from './repeats';
 import { expenses, timeEntries } from './schema';
@@ -78,7 +78,7 @@ function change<E extends Entry>(
 
     const subject = 'hours' in after ? { time_entry_ids: [id] } : { expense_ids: [id] };
     await recordHistory(tx, subject, { action: 'changed', actor_id: caller.id, at: now, changes });
-    await tellTalent(tx, caller, assignment, 'corrected', after);
+    await notifyTalent(tx, caller, assignment, 'corrected', after);
     return after;
   });
 }
@@ -108,7 +108,7 @@ function remove(kind: Kind<Entry>): Handler<typeof entryRoutes.deleteTime> {
     withEditable(context, kind, id, async (tx, entry, assignment) => {
       await tx.delete(kind.table).where(eq(kind.table.id, id));
       await leaveTombstone(tx, entry);
-      await tellTalent(tx, context.caller, assignment, 'deleted', entry);
+      await notifyTalent(tx, context.caller, assignment, 'deleted', entry);
       return {};
     });
 }

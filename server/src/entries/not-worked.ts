@@ -1,6 +1,6 @@
 import type { missingTimeRoutes } from '@shoal/core/contract/missing-time';
 import { invalid } from '@shoal/core/errors';
-import { addDays, weekStart } from '@shoal/core/rules/dates';
+import { weekOf } from '@shoal/core/rules/periods';
 import { and, between, eq, getTableColumns, ne } from 'drizzle-orm';
 import { assignmentVisibleTo, findAssignment, lockAssignment } from '../assignments/queries';
 import { assignments } from '../assignments/schema';
@@ -31,8 +31,7 @@ export const markNotWorked: Handler<typeof missingTimeRoutes.markNotWorked> = (
   db.transaction(async (tx) => {
     await lockAssignment(tx, caller, id);
     const { start_date, end_date, week_starts_on } = await findAssignment(tx, caller, id, now);
-    const firstDate = weekStart(week_of, week_starts_on);
-    const lastDate = addDays(firstDate, 6);
+    const { from: firstDate, to: lastDate } = weekOf(week_of, week_starts_on);
     const week = { assignment_id: id, week_start: firstDate };
 
     if (not_worked) {

@@ -6,6 +6,7 @@ import { dateOf } from '@shoal/core/rules/entries';
 import { totalsByCurrency } from '@shoal/core/rules/money';
 import type { Staff, Talent } from '../accounts/caller';
 import { decidersOf } from '../approvals/deciders';
+import { buildWeekLink } from '../assignments/notices';
 import { type NoticeText, notify } from '../notices/notify';
 import type { Db } from '../platform/db/connect';
 
@@ -23,12 +24,12 @@ function formatEntryTotals(entries: Entry[]): string {
     .join(' and ');
 }
 
-/** The talent hears of whatever staff do in their timesheet. */
-export async function tellTalent(
+/** Notifies the talent of an `action` by staff on `entry`. Does nothing if `caller` is the talent. */
+export async function notifyTalent(
   tx: Db,
   caller: Talent | Staff,
   { talent_id }: { talent_id: string },
-  deed: 'entered' | 'corrected' | 'deleted',
+  action: 'entered' | 'corrected' | 'deleted',
   entry: Entry,
 ): Promise<void> {
   if (caller.role === 'talent') return;
@@ -37,9 +38,9 @@ export async function tellTalent(
       user_id: talent_id,
       about_user_id: caller.id,
       topic: 'entries',
-      title: `${caller.display_name} ${deed} ${'hours' in entry ? 'hours' : 'an expense'} for you`,
+      title: `${caller.display_name} ${action} ${'hours' in entry ? 'hours' : 'an expense'} for you`,
       body: `${formatEntryTotals([entry])} on ${spellDate(dateOf(entry))}.`,
-      link: `/work?assignment=${entry.assignment_id}&week=${dateOf(entry)}`,
+      link: buildWeekLink(entry.assignment_id, dateOf(entry)),
     },
   ]);
 }

@@ -9,7 +9,7 @@ export function dateColumn(table: EntryTable): PgColumn {
 }
 
 /** The name of the member of staff who made an entry, or null if the talent did. */
-export function enteredByName(table: EntryTable): SQL<string | null> {
+function enteredByName(table: EntryTable): SQL<string | null> {
   return subquery(sql`
     select author.display_name from assignments worked, users author
     where worked.id = ${table.assignment_id} and worked.talent_id <> ${table.entered_by}

@@ -1,7 +1,8 @@
 import type { eventRoutes } from '@shoal/core/contract/events';
 import type { Parsed } from '@shoal/core/contract/route';
-import { invalid, stale } from '@shoal/core/errors';
+import { invalid } from '@shoal/core/errors';
 import { daysOf } from '@shoal/core/rules/events';
+import { validateRevision } from '@shoal/core/rules/revisions';
 import { eq } from 'drizzle-orm';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
@@ -58,9 +59,7 @@ export const updateEvent: Handler<typeof eventRoutes.update> = (
   db.transaction(async (tx) => {
     const event = await findEvent(tx, caller, id, { lock: true });
     if (event.cancelled_at) throw invalid('A cancelled event cannot be changed.');
-    if (revision !== undefined && revision !== event.revision) {
-      throw stale('Someone else has changed this event. Open it again to see their changes.');
-    }
+    validateRevision(event, revision, 'event');
     const columns = toColumns(fields, event.time_zone);
     const differs = (name: keyof Columns): boolean => columns[name].valueOf() !== event[name].valueOf();
     if (SHOWN.some(differs)) await enqueue(tx, announceChange, { id });

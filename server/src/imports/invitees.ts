@@ -2,8 +2,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import type { Db } from '../platform/db/connect';
 import { isAnyOf, rowsOf } from '../platform/db/sql';
-import { scheduleHeadcountRefresh } from '../pools/headcounts';
-import { poolMembers } from '../pools/schema';
+import { deleteMemberships } from '../pools/erase';
 import { type Invitee, invitees } from './schema';
 
 // Expressions for a query on `invitees`. An invitation ends when staff remove the invitee from their last pool.
@@ -33,8 +32,6 @@ export async function lockInvitee(tx: Db, filter: SQL | undefined): Promise<Invi
 
 /** The address, profile, skills, pipeline entries and notes cascade from `users`. */
 export async function deleteInvitees(tx: Db, userIds: string[], now: Date): Promise<void> {
-  const memberships = await tx.delete(poolMembers).where(isAnyOf(poolMembers.user_id, userIds)).returning();
+  await deleteMemberships(tx, userIds, now);
   await tx.delete(users).where(isAnyOf(users.id, userIds));
-  for (const poolId of new Set(memberships.map(({ pool_id }) => pool_id).sort()))
-    await scheduleHeadcountRefresh(tx, poolId, now);
 }

@@ -1,10 +1,12 @@
 import { jobInput, type jobRoutes } from '@shoal/core/contract/jobs';
 import type { Parsed } from '@shoal/core/contract/route';
-import { invalid, stale } from '@shoal/core/errors';
+import { invalid } from '@shoal/core/errors';
 import { statusAfterEditing } from '@shoal/core/rules/jobs';
-import { and, eq } from 'drizzle-orm';
+import { validateRevision } from '@shoal/core/rules/revisions';
+import { eq } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { users } from '../accounts/schema';
+import { isStaffMember } from '../companies/access';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { nameColumns } from '../platform/db/match-keys';
@@ -19,15 +21,12 @@ type JobInput = Parsed<typeof jobRoutes.create>;
 
 async function checkReferences(tx: Db, caller: Staff, { pool_ids, contact_id }: JobInput): Promise<void> {
   await checkOwnPools(tx, caller, 'pool_ids', pool_ids);
-  if (
-    contact_id &&
-    !(await tx.$count(users, and(eq(users.id, contact_id), eq(users.company_id, caller.company_id))))
-  ) {
+  if (contact_id && !(await tx.$count(users, isStaffMember(caller.company_id, contact_id)))) {
     throw invalid("Choose a contact from your company's staff.", 'contact_id');
   }
 }
 
-async function link(tx: Db, job_id: string, { skills, pool_ids }: JobInput): Promise<void> {
+async function insertSkillsAndPools(tx: Db, job_id: string, { skills, pool_ids }: JobInput): Promise<void> {
   const skillRows = skills.map(({ name, min_level }, position) => ({
     job_id,
     min_level,
@@ -48,15 +47,14 @@ export const createJob: Handler<typeof jobRoutes.create> = ({ db, caller }, inpu
         .values({ ...fields, ...buildSearchColumns(input), contact_id, company_id: caller.company_id })
         .returning(),
     );
-    await link(tx, job.id, input);
+    await insertSkillsAndPools(tx, job.id, input);
     return { ...job, pool_ids };
   });
 
 export const updateJob: Handler<typeof jobRoutes.update> = ({ db, caller }, { id, revision, ...input }) =>
   db.transaction(async (tx) => {
     const job = await findOwnJob(tx, caller, id, { lock: true });
-    if (revision !== undefined && revision !== job.revision)
-      throw stale('Someone else has edited this job. Open it again to see their changes.');
+    validateRevision(job, revision, 'job');
     const status = statusAfterEditing(job, input);
     await checkReferences(tx, caller, input);
     const { pool_ids, ...fields } = input;
@@ -67,7 +65,7 @@ export const updateJob: Handler<typeof jobRoutes.update> = ({ db, caller }, { id
       .where(eq(jobs.id, id));
     await tx.delete(jobSkills).where(eq(jobSkills.job_id, id));
     await tx.delete(jobPools).where(eq(jobPools.job_id, id));
-    await link(tx, id, input);
+    await insertSkillsAndPools(tx, id, input);
     if (status === 'open') await announce(tx, id);
     return { ...job, ...changes, pool_ids };
   });

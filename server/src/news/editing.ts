@@ -1,6 +1,7 @@
 import type { newsRoutes } from '@shoal/core/contract/news';
-import { invalid, stale } from '@shoal/core/errors';
+import { invalid } from '@shoal/core/errors';
 import { validatePostAudience } from '@shoal/core/rules/news';
+import { validateRevision } from '@shoal/core/rules/revisions';
 import { eq } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { validateImageAttachment } from '../files/access';
@@ -47,9 +48,7 @@ export const updatePost: Handler<typeof newsRoutes.update> = (
 ) =>
   db.transaction(async (tx) => {
     const post = await lockPost(tx, caller, id);
-    if (revision !== undefined && revision !== post.revision) {
-      throw stale('Someone else has edited this post. Open it again to see their changes.');
-    }
+    validateRevision(post, revision, 'post');
     await validateImageAttachment(tx, caller, 'image_url', fields.image_url, post.image_url);
     if (post.published_at) {
       validatePostAudience(pool_ids);

@@ -6,6 +6,7 @@ import { spellDate } from '@shoal/core/rules/dates';
 import { rateOn } from '@shoal/core/rules/pay';
 import { overtimeInWords, withRate } from '@shoal/core/rules/pay-terms';
 import { eq } from 'drizzle-orm';
+import { TALENT_LINK } from '../assignments/notices';
 import { findAssignment, lockAssignment } from '../assignments/queries';
 import { assignments } from '../assignments/schema';
 import { notify } from '../notices/notify';
@@ -36,7 +37,7 @@ function changeTerms(
         topic: 'assignments',
         title: `Your pay for ${after.job_title} has changed`,
         body: change.describe(after),
-        link: `/work?assignment=${id}`,
+        link: TALENT_LINK + id,
       },
     ]);
     return after;

@@ -39,7 +39,7 @@ async function replaceCertifications(
     .values(list.map((held) => ({ ...held, user_id: caller.id, ...nameColumns(held.name) })));
 }
 
-export async function findOwnProfile(db: Db, caller: Caller, now: Date, zone = 'UTC'): Promise<Profile> {
+async function findOwnProfile(db: Db, caller: Caller, now: Date, zone = 'UTC'): Promise<Profile> {
   return only(await findProfiles(db, eq(users.id, caller.id), dateIn(zone, now)));
 }
 

@@ -8,8 +8,7 @@ import { eraseNoticesOf } from '../../notices/erase';
 import { pipelineEntries, pipelineNotes } from '../../pipeline/schema';
 import type { Db } from '../../platform/db/connect';
 import type { Task } from '../../platform/tasks/task';
-import { scheduleHeadcountRefresh } from '../../pools/headcounts';
-import { poolMembers } from '../../pools/schema';
+import { deleteMemberships } from '../../pools/erase';
 import { profiles } from '../../profiles/schema';
 import { sessions } from '../schema';
 
@@ -21,18 +20,12 @@ async function deletePipelineEntries(tx: Db, id: string): Promise<void> {
   await tx.delete(pipelineEntries).where(and(isOwnEntry, ne(pipelineEntries.stage, 'hired')));
 }
 
-async function deleteMemberships(tx: Db, id: string, now: Date): Promise<void> {
-  const memberships = await tx.delete(poolMembers).where(eq(poolMembers.user_id, id)).returning();
-  for (const poolId of memberships.map(({ pool_id }) => pool_id).sort())
-    await scheduleHeadcountRefresh(tx, poolId, now);
-}
-
 /** Deletes the rows that user `id` owns. Skills and certifications cascade from the profile. */
 export async function erasePersonalData(tx: Db, id: string, now: Date): Promise<void> {
   for (const table of [sessions, profiles, rsvps, newsReads])
     await tx.delete(table).where(eq(table.user_id, id));
   await deletePipelineEntries(tx, id);
-  await deleteMemberships(tx, id, now);
+  await deleteMemberships(tx, [id], now);
   await eraseMessagesOf(tx, id);
   await eraseNoticesOf(tx, id);
   await deleteUnattachedFiles(tx, eq(files.uploader_id, id));
