@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { accountRoutes, type Succession } from '@shoal/core/contract/accounts';
 import { companyRoutes } from '@shoal/core/contract/companies';
+import { listKeysByPrefix } from '@/lib/key-value-storage';
 import { getMessageKeyPrefix } from '@/services/outbox-storage';
 import { useUser } from '@/stores/session';
 import { useSignOut } from './accounts';
@@ -8,8 +9,7 @@ import { deleteStoredQueue } from './queue';
 import { useWrite } from './writes';
 
 async function deleteStoredMessages(userId: string): Promise<void> {
-  const storageKeys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(storageKeys.filter((key) => key.startsWith(getMessageKeyPrefix(userId))));
+  await AsyncStorage.multiRemove(await listKeysByPrefix(AsyncStorage, getMessageKeyPrefix(userId)));
 }
 
 /** Deletes the account on the server, then the unsent entries and messages that a sign-out leaves on the device. */

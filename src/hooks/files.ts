@@ -1,4 +1,5 @@
 import { fileIdOf, fileRoutes } from '@shoal/core/contract/files';
+import type { JsonRoute, Reply, Sent } from '@shoal/core/contract/route';
 import {
   type QueryClient,
   useIsMutating,
@@ -8,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { LocalFile } from '@/services/api-client';
+import { toApiError } from '@/services/api-error';
 import { releaseBytes } from '@/services/local-files';
 import { useApi } from './api';
 import { keys } from './reads';
@@ -39,25 +41,44 @@ export function useStoredFile(url: string): UseQueryResult<LocalFile> {
   });
 }
 
-interface Upload {
-  /** Gives the stored file's address. */
-  send: (file: LocalFile) => Promise<string>;
-  /** From 0 to 1 while a file is on its way. */
-  progress: number | null;
+interface FileUploadOptions<R extends JsonRoute> {
+  /** Resolves to null if the user cancels. */
+  pickFile: () => Promise<LocalFile | null>;
+  onUploaded: (response: Reply<R>) => void;
 }
 
-export function useUpload(): Upload {
+interface FileUpload {
+  pickAndUpload: () => Promise<void>;
+  /** From 0 to 1 during the request, and null otherwise. */
+  progress: number | null;
+  /** The error of the last attempt, from `pickFile`, the request or `onUploaded`. */
+  errorMessage?: string;
+}
+
+export function useFileUpload<R extends JsonRoute>(
+  route: R,
+  input: Sent<R>,
+  { pickFile, onUploaded }: FileUploadOptions<R>,
+): FileUpload {
   const api = useApi();
   const [progress, setProgress] = useState(0);
-  const { mutateAsync, isPending } = useMutation({
-    mutationKey: keys.all(fileRoutes.upload),
-    mutationFn: async (file: LocalFile) => {
-      setProgress(0);
-      const { url } = await api.call(fileRoutes.upload, {}, { file, onProgress: setProgress });
-      return url;
-    },
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const { mutateAsync: uploadFile, isPending } = useMutation({
+    mutationKey: keys.all(route),
+    mutationFn: (file: LocalFile) => api.call(route, input, { file, onProgress: setProgress }),
   });
-  return { send: mutateAsync, progress: isPending ? progress : null };
+
+  async function pickAndUpload(): Promise<void> {
+    setErrorMessage(undefined);
+    setProgress(0);
+    try {
+      const file = await pickFile();
+      if (file) onUploaded(await uploadFile(file));
+    } catch (error) {
+      setErrorMessage(toApiError(error).message);
+    }
+  }
+  return { pickAndUpload, progress: isPending ? progress : null, errorMessage };
 }
 
 /** A form should not be saved while one of its files is still on its way. */

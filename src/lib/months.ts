@@ -1,12 +1,13 @@
 import { addDays, daysBetween, weekDays, weekStart } from '@shoal/core/rules/dates';
+import { monthOf } from '@shoal/core/rules/periods';
 
 // A month is a YYYY-MM string.
 
 export const getMonth = (day: string): string => day.slice(0, 7);
 export const getMonthStart = (month: string): string => `${month}-01`;
 export const getPreviousMonth = (month: string): string => getMonth(addDays(getMonthStart(month), -1));
-export const getNextMonth = (month: string): string => getMonth(addDays(getMonthStart(month), 31));
-export const getMonthEnd = (month: string): string => addDays(getMonthStart(getNextMonth(month)), -1);
+export const getNextMonth = (month: string): string => getMonth(addDays(getMonthEnd(month), 1));
+export const getMonthEnd = (month: string): string => monthOf(getMonthStart(month)).to;
 
 /** Returns the full weeks that cover `month`. `firstDay` is the first weekday, with 0 for Sunday. */
 export function buildMonthWeeks(month: string, firstDay: number): string[][] {

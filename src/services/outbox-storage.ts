@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { type KeyValueStorage, readValuesByPrefix } from '@/lib/key-value-storage';
 
 const FORMAT_VERSION = 1;
 
@@ -15,14 +16,6 @@ export type UnsentMessage = z.output<typeof unsentMessage>;
 
 const storedRecord = z.object({ version: z.literal(FORMAT_VERSION), message: unsentMessage });
 
-/** The subset of AsyncStorage that the outbox uses. */
-export interface KeyValueStore {
-  getAllKeys(): Promise<readonly string[]>;
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
-
 export interface OutboxStorage {
   loadMessages(): Promise<UnsentMessage[]>;
   saveMessage(message: UnsentMessage): Promise<void>;
@@ -33,25 +26,24 @@ export interface OutboxStorage {
 export const getMessageKeyPrefix = (userId: string): string => `shoal.messages.${userId}.`;
 
 /** Returns undefined for a corrupt record or an unknown `version`. Such a record stays in storage, untouched. */
-function parseRecord(json: string | null): UnsentMessage | undefined {
+function parseRecord(json: string): UnsentMessage | undefined {
   try {
-    return storedRecord.parse(JSON.parse(json ?? '')).message;
+    return storedRecord.parse(JSON.parse(json)).message;
   } catch {
     return undefined;
   }
 }
 
 /** Stores one record per message, so that concurrent writers never overwrite each other's messages. */
-export function createOutboxStorage(store: KeyValueStore, userId: string): OutboxStorage {
+export function createOutboxStorage(storage: KeyValueStorage, userId: string): OutboxStorage {
   const keyPrefix = `${getMessageKeyPrefix(userId)}unsent.`;
   return {
     async loadMessages() {
-      const keys = (await store.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-      const records = await Promise.all(keys.map((key) => store.getItem(key)));
+      const records = await readValuesByPrefix(storage, keyPrefix);
       return records.map(parseRecord).filter((message) => message !== undefined);
     },
     saveMessage: (message) =>
-      store.setItem(keyPrefix + message.client_id, JSON.stringify({ version: FORMAT_VERSION, message })),
-    deleteMessage: (clientId) => store.removeItem(keyPrefix + clientId),
+      storage.setItem(keyPrefix + message.client_id, JSON.stringify({ version: FORMAT_VERSION, message })),
+    deleteMessage: (clientId) => storage.removeItem(keyPrefix + clientId),
   };
 }

@@ -10,7 +10,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useDeleteAccount } from '@/hooks/account-deletion';
 import { useCheckedForm } from '@/hooks/form';
-import { deleteStoredQueue } from '@/hooks/queue';
 import { useRead } from '@/hooks/reads';
 import { useUser } from '@/stores/session';
 import { toast } from '@/stores/toast';
@@ -30,7 +29,6 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactElemen
   const submitDeletion = submit(async (succession) => {
     await deleteAccount(succession);
     toast('Your account is deleted.');
-    await deleteStoredQueue(id);
   });
 
   return (

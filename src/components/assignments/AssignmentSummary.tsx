@@ -9,6 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { formatTimeZone } from '@/components/companies/labels';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
@@ -41,7 +42,7 @@ export function AssignmentSummary({ assignment }: { assignment: Assignment }): R
         <Fact icon={Banknote} tone="soft">{`${formatCurrentRate(assignment)} an hour`}</Fact>
         <Fact icon={UserCheck} tone="soft">{`${assignment.approver_name} approves`}</Fact>
         <Fact icon={Globe} tone="soft">
-          {time_zone.replaceAll('_', ' ')}
+          {formatTimeZone(time_zone)}
         </Fact>
       </View>
       {assignment.is_frozen ? (

@@ -1,9 +1,8 @@
 import { type Assignment, assignmentChanges, assignmentRoutes } from '@shoal/core/contract/assignments';
 import type { ReactElement } from 'react';
 import { StaffField } from '@/components/companies/StaffField';
-import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useCheckedForm } from '@/hooks/form';
 import { useWrite } from '@/hooks/writes';
 import { toast } from '@/stores/toast';
@@ -16,28 +15,28 @@ interface Props {
 export function EditAssignmentSheet({ assignment, onClose }: Props): ReactElement {
   const { id, start_date, end_date, approver_id } = assignment;
   const updateAssignment = useWrite(assignmentRoutes.update);
-  const { control, formState, submit } = useCheckedForm(assignmentChanges, {
+  const form = useCheckedForm(assignmentChanges, {
     start_date,
     end_date,
     approver_id,
   });
-  const { isDirty, dirtyFields } = formState;
+  const { control } = form;
+  const { dirtyFields } = form.formState;
 
-  const saveChanges = submit(async (values) => {
+  async function saveChanges(values: Partial<Assignment>): Promise<void> {
     // Only `dirtyFields` are sent, so that a concurrent change to another field is not overwritten.
     const changes = Object.entries(values).filter(([name]) => name in dirtyFields);
     await updateAssignment({ id, ...Object.fromEntries(changes) });
-    onClose();
     toast('The assignment is saved.', { tone: 'good' });
-  });
+  }
 
   return (
-    <Sheet
-      open
+    <FormSheet
       title="Dates and approver"
-      dirty={isDirty}
+      form={form}
+      submitLabel="Save"
+      onSubmit={saveChanges}
       onClose={onClose}
-      footer={<Button label="Save" onPress={saveChanges} />}
     >
       <DateField control={control} name="start_date" label="Start date" />
       <DateField
@@ -51,6 +50,6 @@ export function EditAssignmentSheet({ assignment, onClose }: Props): ReactElemen
         name="approver_id"
         hint="Entries that are waiting go to the new approver."
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,7 +6,7 @@ import { SelectBox } from '@/components/ui/SelectField';
 
 const options = CURRENCIES.map(({ code, currency }) => ({ value: code, label: `${code} · ${currency}` }));
 
-export function CurrencyBox({ label = 'Currency', ...input }: PresetInputProps<string>): ReactElement {
+function CurrencyBox({ label = 'Currency', ...input }: PresetInputProps<string>): ReactElement {
   return <SelectBox {...input} label={label} icon={Coins} options={options} />;
 }
 

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Loadable } from '@/components/ui/Loadable';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
@@ -16,7 +17,6 @@ import { EntryEditor } from './EntryEditor';
 import { EntryRow } from './EntryRow';
 import { type NewEntry, getDateBounds } from './form-props';
 import { HistorySheet } from './HistorySheet';
-import { ShowEarlierButton } from './ShowEarlierButton';
 
 const ENTRY_KINDS = {
   time: {
@@ -87,7 +87,7 @@ export function AssignmentEntries({ assignment }: { assignment: Assignment }): R
             {loadedEntries.map((entry) => (
               <EntryRow key={entry.id} entry={entry} onPress={() => setTarget(entry)} />
             ))}
-            <ShowEarlierButton query={entries} />
+            <NextPageButton label="Show earlier" query={entries} />
           </Card>
         )}
       </Loadable>

@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Loadable } from '@/components/ui/Loadable';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { usePages } from '@/hooks/reads';
@@ -20,7 +21,6 @@ import { formatDate, formatHours, formatInstant } from '@/lib/format';
 import type { Tone } from '@/lib/theme';
 import { categories } from './categories';
 import type { EntrySummary } from './EntryRow';
-import { ShowEarlierButton } from './ShowEarlierButton';
 
 const ACTION_STYLES: Record<EntryAction, { label: string; icon: LucideIcon; tone: Tone }> = {
   created: { label: 'Created', icon: Plus, tone: 'neutral' },
@@ -94,7 +94,7 @@ export function EntryHistory({ entry, isCollapsed }: Props): ReactElement {
       <Loadable query={history}>
         {(steps) => steps.map((step, index) => <HistoryRow key={index} step={step} />)}
       </Loadable>
-      <ShowEarlierButton query={history} />
+      <NextPageButton label="Show earlier" query={history} />
     </Section>
   );
 }

@@ -1,8 +1,8 @@
-import { FILE_TYPES } from '@shoal/core/contract/files';
+import { FILE_TYPES, fileRoutes } from '@shoal/core/contract/files';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { bindField, type InputProps } from '@/components/ui/bind-field';
 import { Button } from '@/components/ui/Button';
@@ -10,9 +10,9 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useUpload } from '@/hooks/files';
+import { useFileUpload } from '@/hooks/files';
+import { formatPercent } from '@/lib/format';
 import type { LocalFile } from '@/services/api-client';
-import { toApiError } from '@/services/api-error';
 import { pickDocument, pickPhoto } from '@/services/pickers';
 import { StoredFile } from './StoredFile';
 
@@ -20,12 +20,12 @@ const KINDS = {
   image: {
     verb: 'Choose an image',
     icon: ImagePlus,
-    pick: (): Promise<LocalFile | null> => pickPhoto('gallery'),
+    pickFile: (): Promise<LocalFile | null> => pickPhoto('gallery'),
   },
   document: {
     verb: 'Attach a file',
     icon: Paperclip,
-    pick: (): Promise<LocalFile | null> => pickDocument([...FILE_TYPES, 'image/heic']),
+    pickFile: (): Promise<LocalFile | null> => pickDocument([...FILE_TYPES, 'image/heic']),
   },
 };
 
@@ -35,31 +35,17 @@ interface Props extends InputProps<string | null> {
 }
 
 /** Uploads a file as soon as it is picked. Its value is the stored file's address. */
-export function UploadBox({
-  kind = 'document',
-  value,
-  onChange,
-  error,
-  disabled,
-  ...frame
-}: Props): ReactElement {
-  const { verb, icon, pick } = KINDS[kind];
-  const { send, progress } = useUpload();
-  const [refusal, setRefusal] = useState<string>();
+function UploadBox({ kind = 'document', value, onChange, error, disabled, ...frame }: Props): ReactElement {
+  const { verb, icon, pickFile } = KINDS[kind];
+  const { pickAndUpload, progress, errorMessage } = useFileUpload(
+    fileRoutes.upload,
+    {},
+    { pickFile, onUploaded: ({ url }) => onChange(url) },
+  );
   const action = value ? 'Replace' : verb;
 
-  async function choose(): Promise<void> {
-    setRefusal(undefined);
-    try {
-      const file = await pick();
-      if (file) onChange(await send(file));
-    } catch (failure) {
-      setRefusal(toApiError(failure).message);
-    }
-  }
-
   return (
-    <FieldFrame {...frame} error={refusal ?? error}>
+    <FieldFrame {...frame} error={errorMessage ?? error}>
       <View className="flex-row items-center gap-2">
         {!!value && <StoredFile url={value} label={frame.label} />}
         <Button
@@ -69,7 +55,7 @@ export function UploadBox({
           aria-label={`${action}: ${frame.label}`}
           icon={icon}
           disabled={disabled}
-          onPress={choose}
+          onPress={pickAndUpload}
         />
         {!!value && progress === null && (
           <IconButton
@@ -82,7 +68,7 @@ export function UploadBox({
         {progress !== null && (
           <>
             <ProgressBar label="Uploading" value={progress} max={1} className="flex-1" />
-            <Text variant="small">{`${Math.round(progress * 100)}%`}</Text>
+            <Text variant="small">{formatPercent(progress)}</Text>
           </>
         )}
       </View>

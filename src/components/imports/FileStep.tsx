@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Upload from 'lucide-react-native/icons/upload';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { PoolBox } from '@/components/pools/PoolField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -13,11 +13,10 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useApi } from '@/hooks/api';
+import { useFileUpload } from '@/hooks/files';
 import { useCacheImport } from '@/hooks/imports';
 import { useDownload } from '@/hooks/writes';
 import { formatCount } from '@/lib/format';
-import { toApiError } from '@/services/api-error';
 import { pickDocument } from '@/services/pickers';
 import { RecentImports } from './RecentImports';
 import { StepHeading, StepScreen } from './StepScreen';
@@ -33,35 +32,28 @@ const SPREADSHEET_MIME_TYPES = [
 ];
 
 export function FileStep({ poolId }: { poolId: string | undefined }): ReactElement {
-  const api = useApi();
   const cacheImport = useCacheImport();
   const downloadTemplate = useDownload(importRoutes.template);
-  const [uploadedFraction, setUploadedFraction] = useState<number>();
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  async function uploadFile(): Promise<void> {
-    setErrorMessage(undefined);
-    try {
-      if (!poolId) throw invalid('Choose a pool first.');
-      const file = await pickDocument(SPREADSHEET_MIME_TYPES, LIMITS.importBytes);
-      if (!file) return;
-      setUploadedFraction(0);
-      const preview = await api.call(
-        importRoutes.create,
-        { id: poolId },
-        { file, onProgress: setUploadedFraction },
-      );
-      cacheImport(preview);
-      router.setParams({ import_id: preview.id, step: undefined });
-    } catch (error) {
-      setErrorMessage(toApiError(error).message);
-    } finally {
-      setUploadedFraction(undefined);
-    }
-  }
+  const { pickAndUpload, progress, errorMessage } = useFileUpload(
+    importRoutes.create,
+    { id: poolId ?? '' },
+    {
+      pickFile() {
+        if (!poolId) throw invalid('Choose a pool first.');
+        return pickDocument(SPREADSHEET_MIME_TYPES, LIMITS.importBytes);
+      },
+      onUploaded(preview) {
+        cacheImport(preview);
+        router.setParams({ import_id: preview.id, step: undefined });
+      },
+    },
+  );
 
   return (
-    <StepScreen poolId={poolId} footer={<Button label="Choose a file" icon={Upload} onPress={uploadFile} />}>
+    <StepScreen
+      poolId={poolId}
+      footer={<Button label="Choose a file" icon={Upload} onPress={pickAndUpload} />}
+    >
       <StepHeading step="file" />
       <PoolBox label="Import into" value={poolId} onChange={(pool_id) => router.setParams({ pool_id })} />
       {!!errorMessage && <Banner tone="bad" message={errorMessage} />}
@@ -72,7 +64,7 @@ export function FileStep({ poolId }: { poolId: string | undefined }): ReactEleme
           Each person needs an e-mail address and a name. City, skills and availability make them easier to
           find. Nobody is added or mailed until you confirm.
         </Text>
-        {uploadedFraction === undefined ? (
+        {progress === null ? (
           <>
             <Text variant="caption">{`Up to ${formatCount(LIMITS.importRows)} people and ${LIMITS.importBytes / MB} MB`}</Text>
             <Button
@@ -85,8 +77,8 @@ export function FileStep({ poolId }: { poolId: string | undefined }): ReactEleme
           </>
         ) : (
           <>
-            <ProgressBar label="Upload" value={uploadedFraction} max={1} className="w-full max-w-xs" />
-            <Text variant="small">{uploadedFraction < 1 ? 'Uploading…' : 'Reading the file…'}</Text>
+            <ProgressBar label="Upload" value={progress} max={1} className="w-full max-w-xs" />
+            <Text variant="small">{progress < 1 ? 'Uploading…' : 'Reading the file…'}</Text>
           </>
         )}
       </Card>

@@ -1,9 +1,9 @@
 import { type PipelineEntry, pipelineRoutes, type StageChange } from '@shoal/core/contract/pipeline';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Loadable } from '@/components/ui/Loadable';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { Row } from '@/components/ui/Row';
 import { usePages } from '@/hooks/reads';
 import { formatInstant } from '@/lib/format';
@@ -36,9 +36,7 @@ export function CandidateHistory({ card }: { card: PipelineEntry }): ReactElemen
           ))
         }
       </Loadable>
-      {history.hasNextPage && (
-        <Button label="Show older moves" variant="ghost" onPress={history.fetchNextPage} />
-      )}
+      <NextPageButton label="Show older moves" query={history} />
     </View>
   );
 }

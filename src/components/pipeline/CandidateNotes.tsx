@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loadable } from '@/components/ui/Loadable';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { Form } from '@/hooks/form';
@@ -69,7 +70,7 @@ export function CandidateNotes({ entryId, form }: Props): ReactElement {
       <View className="gap-2">
         <Loadable query={notes}>{(list) => list.map((note) => <Note key={note.id} note={note} />)}</Loadable>
       </View>
-      {notes.hasNextPage && <Button label="Show older notes" variant="ghost" onPress={notes.fetchNextPage} />}
+      <NextPageButton label="Show older notes" query={notes} />
     </>
   );
 }

@@ -10,9 +10,8 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useApi } from '@/hooks/api';
+import { useFileUpload } from '@/hooks/files';
 import type { ProfileForm, ProfileValues } from '@/hooks/profiles';
-import { toApiError } from '@/services/api-error';
 import { pickDocument } from '@/services/pickers';
 import { type CvSelection, CvReview } from './CvReview';
 
@@ -33,24 +32,15 @@ function getNewSuggestions(suggested: CvSuggestions, profile: ProfileValues): Cv
 
 /** Fills the form from a CV. Nothing is stored until the form is saved. */
 export function CvImport({ form }: { form: ProfileForm }): ReactElement {
-  const api = useApi();
   const [suggestions, setSuggestions] = useState<CvSuggestions>();
-  const [uploadProgress, setUploadProgress] = useState<number>();
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  async function importCv(): Promise<void> {
-    setErrorMessage(undefined);
-    try {
-      const file = await pickDocument(CV_MIME_TYPES);
-      if (!file) return;
-      const response = await api.call(profileRoutes.parseCv, {}, { file, onProgress: setUploadProgress });
-      setSuggestions(getNewSuggestions(response, form.getValues()));
-    } catch (error) {
-      setErrorMessage(toApiError(error).message);
-    } finally {
-      setUploadProgress(undefined);
-    }
-  }
+  const { pickAndUpload, progress, errorMessage } = useFileUpload(
+    profileRoutes.parseCv,
+    {},
+    {
+      pickFile: () => pickDocument(CV_MIME_TYPES),
+      onUploaded: (response) => setSuggestions(getNewSuggestions(response, form.getValues())),
+    },
+  );
 
   function applySelection(selection: CvSelection): void {
     const { skills, certifications = [] } = form.getValues();
@@ -71,9 +61,9 @@ export function CvImport({ form }: { form: ProfileForm }): ReactElement {
             <Text variant="small">A PDF or Word file. It is not kept.</Text>
           </View>
         </View>
-        <Button variant="secondary" small label="Choose a CV" onPress={importCv} />
+        <Button variant="secondary" small label="Choose a CV" onPress={pickAndUpload} />
       </View>
-      {uploadProgress !== undefined && <ProgressBar label="Uploading" value={uploadProgress} max={1} />}
+      {progress !== null && <ProgressBar label="Uploading" value={progress} max={1} />}
       {!!errorMessage && <Banner tone="warn" message={errorMessage} />}
       {suggestions && (
         <CvReview

@@ -125,7 +125,7 @@ function SkillList({
 }
 
 /** The skills that a person has. */
-export function SkillsBox(props: InputProps<Skill[]>): ReactElement {
+function SkillsBox(props: InputProps<Skill[]>): ReactElement {
   return <SkillList {...props} most={LIMITS.profileSkills} describe={levelName} countsDraft />;
 }
 

@@ -1,14 +1,7 @@
 import type { Entry } from '@shoal/core/contract/entries';
 import type { ApiClient, LocalFile } from '@/services/api-client';
+import type { KeyValueStorage } from '../key-value-storage';
 import type { LocalEntry, QueuedReceipt } from './record';
-
-/** The subset of AsyncStorage that the queue uses. */
-export interface KeyValueStorage {
-  getAllKeys(): Promise<readonly string[]>;
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
 
 /** Stores receipt files by name, outside any cache that the operating system may clear. */
 export interface ReceiptStore {

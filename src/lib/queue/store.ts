@@ -1,4 +1,5 @@
 import { stale } from '@shoal/core/errors';
+import { readValuesByPrefix } from '../key-value-storage';
 import type { QueueDependencies } from './dependencies';
 import { getNextOperation, parseRecord, type QueueRecord } from './record';
 
@@ -19,11 +20,9 @@ export class RecordStore {
   }
 
   async listRecords(): Promise<QueueRecord[]> {
-    const { storage } = this.dependencies;
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.keyPrefix));
-    const values = await Promise.all(keys.map((key) => storage.getItem(key)));
+    const values = await readValuesByPrefix(this.dependencies.storage, this.keyPrefix);
     return values
-      .map((json) => (json === null ? null : parseRecord(json)))
+      .map(parseRecord)
       .filter((record) => record !== null)
       .sort((a, b) => a.sequence - b.sequence);
   }
