@@ -80,6 +80,7 @@ DROP INDEX "time_entries_assignment_id_work_date_index";--> statement-breakpoint
 DROP INDEX "time_entries_company_id_work_date_index";--> statement-breakpoint
 DROP INDEX "open_jobs_by_need";--> statement-breakpoint
 DROP INDEX "open_jobs_by_need_count";--> statement-breakpoint
+DROP INDEX "notices_batch_index";--> statement-breakpoint
 ALTER TABLE "assignments" ADD COLUMN "frozen_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "companies" ADD COLUMN "closed_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "jobs" ADD COLUMN "revision" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
@@ -111,6 +112,7 @@ CREATE INDEX "expenses_by_assignment_index" ON "expenses" USING btree ("assignme
 CREATE INDEX "time_entries_by_assignment_index" ON "time_entries" USING btree ("assignment_id","work_date","status","pay_run_id","hours");--> statement-breakpoint
 CREATE INDEX "time_entries_by_company_index" ON "time_entries" USING btree ("company_id","work_date","status","hours");--> statement-breakpoint
 CREATE INDEX "thread_members_unread_since_index" ON "thread_members" USING btree ("unread_since") WHERE unread_since is not null;--> statement-breakpoint
+CREATE INDEX "notices_batch_seq_index" ON "notices" USING btree ("batch","seq");--> statement-breakpoint
 CREATE INDEX "pool_members_pool_id_status_user_id_index" ON "pool_members" USING btree ("pool_id","status","user_id");--> statement-breakpoint
 CREATE INDEX "certifications_expires_on_id_index" ON "certifications" USING btree ("expires_on","id");--> statement-breakpoint
 ALTER TABLE "jobs" DROP COLUMN "needs";--> statement-breakpoint

@@ -69,6 +69,19 @@ describe('a report', () => {
     expect(readCsv(await employer.get('/reports.csv', MARCH))).toMatchObject([{ hours, pay, currency }]);
   });
 
+  test('counts the days before its range towards the overtime of its first week', async () => {
+    const { employer, assignment, approveTime } = await timesheet(shoal);
+    await employer.put(`/assignments/${assignment.id}/overtime`, { weekly_hours: '10', multiplier: '2' });
+    await approveTime(march(9), '8');
+    await approveTime(march(10), '8');
+
+    expect(await employer.get('/reports/summary', { from: march(10), to: march(31) })).toMatchObject({
+      hours: '8.00',
+      overtime_hours: '6.00',
+      pay: [{ currency: 'EUR', amount: '280.00' }],
+    });
+  });
+
   test('keeps each currency apart, with its own decimals', async () => {
     const { employer, worker, approveExpense } = await timesheet(shoal);
     const spent = { EUR: '20.00', JPY: '1200', KWD: '4.125', USD: '20.00' };

@@ -39,3 +39,8 @@ test('reads no further than its reader has', async () => {
   await setImmediate();
   expect(read).toBeLessThan(3);
 });
+
+test('a value that repeats in consecutive rows is escaped in each of them', async () => {
+  const rows = readCsv(await text(csvFile('a.csv', COLUMNS, [['=1', '=1', null, '=1']]).body));
+  expect(rows.map(({ cell }) => cell)).toEqual(["'=1", "'=1", '', "'=1"]);
+});

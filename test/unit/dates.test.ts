@@ -1,5 +1,14 @@
 import { assignmentStatus } from '@shoal/core/rules/assignments';
-import { addDays, dateIn, daysBetween, isTimeZone, MONDAY, weekDays } from '@shoal/core/rules/dates';
+import {
+  addDays,
+  dateIn,
+  daysBetween,
+  getWeekIndex,
+  isTimeZone,
+  MONDAY,
+  weekDays,
+  weekStart,
+} from '@shoal/core/rules/dates';
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 
@@ -49,4 +58,14 @@ test.each([
 ])('at %s a week of work in Denver is %s', (now, status) => {
   const assignment = { start_date: '2026-03-09', end_date: '2026-03-13', time_zone: 'America/Denver' };
   expect(assignmentStatus(assignment, new Date(now))).toBe(status);
+});
+
+test('the week index increments exactly on the first day of the week', () => {
+  const dates = fc.integer({ min: -30_000, max: 30_000 }).map((offset) => addDays('1970-01-01', offset));
+  fc.assert(
+    fc.property(dates, fc.integer({ min: 0, max: 6 }), (date, firstDay) => {
+      const increment = getWeekIndex(date, firstDay) - getWeekIndex(addDays(date, -1), firstDay);
+      expect(increment).toBe(weekStart(date, firstDay) === date ? 1 : 0);
+    }),
+  );
 });

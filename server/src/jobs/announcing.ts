@@ -1,10 +1,10 @@
 import { dateIn } from '@shoal/core/rules/dates';
 import { eq } from 'drizzle-orm';
 import { companies } from '../companies/schema';
-import { broadcast } from '../notices/notify';
+import { broadcast, type NoticeText } from '../notices/notify';
 import type { Db } from '../platform/db/connect';
 import { enqueue, type Task } from '../platform/tasks/task';
-import { wellFitting } from '../search/audience';
+import { generateJobAudiences } from '../search/audience';
 import { jobColumns } from './queries';
 import { jobs } from './schema';
 
@@ -17,16 +17,16 @@ export const announceJob: Task<{ id: string }> = {
       .innerJoin(companies, eq(companies.id, jobs.company_id))
       .where(eq(jobs.id, id));
     if (job?.status !== 'open' || job.pool_ids.length === 0) return;
-    const audience = await wellFitting(db, job, dateIn(job.time_zone, clock()));
-    await db.transaction((tx) =>
-      broadcast(tx, audience, {
-        topic: 'jobs',
-        title: `A new job fits you: ${job.title}`,
-        body: `${job.company_name} is hiring in ${job.city}${job.remote ? ', or remotely' : ''}.`,
-        link: `/jobs/${id}`,
-        once: `job:${id}`,
-      }),
-    );
+    const notice: NoticeText = {
+      topic: 'jobs',
+      title: `A new job fits you: ${job.title}`,
+      body: `${job.company_name} is hiring in ${job.city}${job.remote ? ', or remotely' : ''}.`,
+      link: `/jobs/${id}`,
+      once: `job:${id}`,
+    };
+    for await (const audience of generateJobAudiences(db, job, dateIn(job.time_zone, clock()))) {
+      await db.transaction((tx) => broadcast(tx, audience, notice));
+    }
   },
 };
 

@@ -52,9 +52,11 @@ export async function notify(tx: Db, notices: NoticeFor[]): Promise<number> {
 
 /** Sends `notice` to `audience`, a query for the distinct `user_id`s of existing accounts. Use a job for a large one. */
 export function broadcast(tx: Db, audience: SQLWrapper, notice: NoticeText): Promise<number> {
+  // Sorting makes the index writes sequential, and gives two runs of one broadcast the same lock order.
+  const sortedAudience = sql`select user_id from (${audience}) audience order by user_id`;
   return insertNotices(
     tx,
-    sql`(${audience}) audience, json_to_record(${JSON.stringify(notice)}::json) as notice(${TYPES})`,
+    sql`(${sortedAudience}) audience, json_to_record(${JSON.stringify(notice)}::json) as notice(${TYPES})`,
   );
 }
 

@@ -39,7 +39,7 @@ export const notices = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.user_id, table.seq] }),
-    index().on(table.batch),
+    index().on(table.batch, table.seq),
     index('notices_unread')
       .on(table.user_id)
       .where(sql`read_at is null`),

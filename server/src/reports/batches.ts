@@ -1,21 +1,12 @@
-import { type SQL, sql } from 'drizzle-orm';
 import { pMapIterable } from 'p-map';
-import type { Db } from '../platform/db/connect';
-import { only } from '../platform/db/sql';
 
-// Reports and pay runs list their assignment ids once, and then read one batch of ids at a time. Only the id list
+// Exports and pay runs list their assignment ids once, and then read one batch of ids at a time. Only the id list
 // grows with the company.
 
 /** Small enough that pricing a batch blocks the event loop for only a few milliseconds. */
 const DEFAULT_BATCH_SIZE = 250;
 /** PostgreSQL reads the next batches while Node processes the current one. */
 const BATCH_CONCURRENCY = 3;
-
-/** Returns the single column of `query`, in order. One JSON array parses faster than a row for each id. */
-export async function listIds(db: Db, query: SQL): Promise<string[]> {
-  const { rows } = await db.execute<{ ids: string[] }>(sql`select to_json(array(${query})) as ids`);
-  return only(rows).ids;
-}
 
 export function* splitIntoBatches(ids: string[], batchSize = DEFAULT_BATCH_SIZE): Generator<string[]> {
   for (let start = 0; start < ids.length; start += batchSize) yield ids.slice(start, start + batchSize);

@@ -67,7 +67,15 @@ const ENTRY_COLUMNS: CsvColumns<ExportedEntry> = {
   note: ({ entry: [, note] }) => note,
 };
 
-async function readEntries(db: Db, assignmentIds: string[], filter: ReportFilter): Promise<ExportedEntry[]> {
+function* flattenEntries(payees: (Payee & { entries: Packed[] })[]): Generator<ExportedEntry> {
+  for (const payee of payees) for (const entry of payee.entries) yield { payee, entry };
+}
+
+async function readEntries(
+  db: Db,
+  assignmentIds: string[],
+  filter: ReportFilter,
+): Promise<Iterable<ExportedEntry>> {
   const entries = subquery<Packed[]>(sql`
     select coalesce(json_agg(packed order by date, entry.created_at), '[]') from (
       select work_date as date, created_at, array[work_date::text, note, hours::text] as packed
@@ -77,7 +85,7 @@ async function readEntries(db: Db, assignmentIds: string[], filter: ReportFilter
       from expenses where assignment_id = assignments.id and ${approvedIn(expenses, filter)}
     ) entry`);
   const payees = await readPayees(db, assignmentIds, { entries });
-  return payees.flatMap((payee) => payee.entries.map((entry) => ({ payee, entry })));
+  return flattenEntries(payees);
 }
 
 /** Smaller than the default, because each assignment can have hundreds of entries. */

@@ -23,9 +23,14 @@ export async function readReportLines(
     expenses: selectExpenseTotals(approvedIn(expenses, dateRange)),
   });
   return payees.map((payee) => ({
-    ...payee,
-    ...payOf(payee, payee.work, from),
+    assignment_id: payee.assignment_id,
+    talent_id: payee.talent_id,
+    talent_name: payee.talent_name,
+    job_title: payee.job_title,
+    currency: payee.currency,
+    submitted_hours: payee.submitted_hours,
     expenses: totalsByCurrency(payee.expenses),
+    ...payOf(payee, payee.work, from),
   }));
 }
 

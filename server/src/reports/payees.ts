@@ -8,8 +8,7 @@ import { assignments } from '../assignments/schema';
 import { companies } from '../companies/schema';
 import type { Db } from '../platform/db/connect';
 import { keyset, type Paging, toPage } from '../platform/db/keyset';
-import { isAnyOf, subquery } from '../platform/db/sql';
-import { listIds } from './batches';
+import { isAnyOf, only, subquery } from '../platform/db/sql';
 
 /** An assignment with its pay terms and display names. */
 export interface Payee extends PayTerms {
@@ -19,18 +18,13 @@ export interface Payee extends PayTerms {
   job_title: string;
 }
 
-/** Requires `assignments` joined to `companies`. */
-export const PAY_TERMS_COLUMNS = {
+// Names are subqueries, because for a join the planner prefers to scan all of `users`.
+const PAYEE_COLUMNS = {
   hourly_rate: assignments.hourly_rate,
   rates: assignments.rates,
   overtime: assignments.overtime,
   currency: assignments.currency,
   week_starts_on: companies.week_starts_on,
-};
-
-// Names are subqueries, because for a join the planner prefers to scan all of `users`.
-const PAYEE_COLUMNS = {
-  ...PAY_TERMS_COLUMNS,
   assignment_id: assignments.id,
   talent_id: assignments.talent_id,
   talent_name: nameOf(assignments.talent_id),
@@ -57,8 +51,11 @@ function selectSortedIds({ scope, postFilter = sql`true` }: PayeeFilter, cursor?
 }
 
 /** The assignment ids that match `filter`, ordered by talent name. */
-export function listPayeeIds(db: Db, filter: PayeeFilter): Promise<string[]> {
-  return listIds(db, sql`select id from (${selectSortedIds(filter)}) assignments`);
+export async function listPayeeIds(db: Db, filter: PayeeFilter): Promise<string[]> {
+  const { rows } = await db.execute<{ ids: string[] }>(
+    sql`select to_json(array(select id from (${selectSortedIds(filter)}) assignments)) as ids`,
+  );
+  return only(rows).ids;
 }
 
 export async function readPayeeIdPage(

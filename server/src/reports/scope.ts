@@ -31,16 +31,17 @@ export function assignmentsIn(caller: Staff, filter: ReportFilter): SQL | undefi
   );
 }
 
-export function entriesIn(table: EntryTable, caller: Staff, filter: ReportFilter): SQL | undefined {
-  const picked = sql`${table.assignment_id} in (select id from assignments where ${assignmentsIn(caller, filter)})`;
-  return narrowedBy(filter) ? picked : eq(table.company_id, caller.company_id);
+/** Matches the entries of the filter's assignments. As an array, their ids are selected once per statement. */
+export function buildEntryScope(table: EntryTable, caller: Staff, filter: ReportFilter): SQL {
+  if (!narrowedBy(filter)) return eq(table.company_id, caller.company_id);
+  return sql`${table.assignment_id} = any(array(select id from assignments where ${assignmentsIn(caller, filter)}))`;
 }
 
 export function approvedIn(table: EntryTable, { from, to }: DateRange): SQL | undefined {
   return and(isApproved(table), between(dateColumn(table), from, to));
 }
 
-export function timeClaimedIn({ from, to }: DateRange): SQL | undefined {
+function timeClaimedIn({ from, to }: DateRange): SQL | undefined {
   return and(isClaimed(timeEntries), between(timeEntries.work_date, from, to));
 }
 

@@ -1,71 +1,81 @@
 import type { ReportFilter, reportRoutes, ReportSummary } from '@shoal/core/contract/reports';
 import { weekStart } from '@shoal/core/rules/dates';
-import { groupBy } from '@shoal/core/rules/groups';
 import { sumHours } from '@shoal/core/rules/hours';
-import { totalsByCurrency } from '@shoal/core/rules/money';
-import { payOf } from '@shoal/core/rules/pay';
-import { addTotals, type Totals, totalsOf } from '@shoal/core/rules/totals';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { payFor, totalsByCurrency } from '@shoal/core/rules/money';
+import { payOf, type PayTerms } from '@shoal/core/rules/pay';
+import { addTotals, type Line, type Totals, totalsOf } from '@shoal/core/rules/totals';
+import { and, desc, type SQL, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
-import { isApproved } from '../approvals/states';
-import { assignments } from '../assignments/schema';
-import { companies } from '../companies/schema';
+import { isApproved, isWaiting } from '../approvals/states';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { isAnyOf } from '../platform/db/sql';
-import { listIds, readInBatches } from './batches';
-import { PAY_TERMS_COLUMNS } from './payees';
-import { approvedIn, assignmentsIn, entriesIn, selectApprovedWork, timeClaimedIn } from './scope';
+import { forEachBatch } from '../platform/db/cursor';
+import { only } from '../platform/db/sql';
+import { approvedIn, assignmentsIn, buildEntryScope, selectApprovedWork } from './scope';
+import { HAS_FLAT_RATE, type PackedWork, selectTotalHours, unpackWork } from './sums';
 
-async function sumBatchPay(db: Db, assignmentIds: string[], filter: ReportFilter): Promise<Totals> {
-  const rows = await db
-    .select({ ...PAY_TERMS_COLUMNS, work: selectApprovedWork(filter) })
-    .from(assignments)
-    .innerJoin(companies, eq(companies.id, assignments.company_id))
-    .where(isAnyOf(assignments.id, assignmentIds));
-  return totalsOf(
-    rows.map((row) => {
-      const { hours, overtime_hours, pay } = payOf(row, row.work, filter.from);
-      return { hours, overtime_hours, pay, currency: row.currency, expenses: [] };
-    }),
-  );
-}
-
-async function sumPay(db: Db, caller: Staff, filter: ReportFilter): Promise<Totals> {
-  const assignmentIds = await listIds(
-    db,
-    sql`select id from assignments where ${assignmentsIn(caller, filter)}`,
-  );
-  const subtotals = readInBatches(assignmentIds, (batchIds) => sumBatchPay(db, batchIds, filter));
+async function sumLines<Row>(db: Db, query: SQL<Row>, toLine: (row: Row) => Line): Promise<Totals> {
   let totals = totalsOf([]);
-  for await (const subtotal of subtotals) totals = addTotals([totals, subtotal]);
+  await forEachBatch(db, query, (rows) => {
+    const workedLines = rows.map(toLine).filter(({ hours }) => Number(hours) > 0);
+    totals = addTotals([totals, totalsOf(workedLines)]);
+  });
   return totals;
 }
 
-async function hoursByWeek(
+/** Most assignments have a flat rate, and need only one sum and one multiplication each. */
+function sumFlatRatePay(db: Db, caller: Staff, filter: ReportFilter): Promise<Totals> {
+  const query = sql<{ hourly_rate: string; currency: string; hours: string }>`
+    select hourly_rate, currency, ${selectTotalHours(approvedIn(timeEntries, filter))} as hours
+    from assignments where ${assignmentsIn(caller, filter)} and ${HAS_FLAT_RATE}`;
+  return sumLines(db, query, ({ hourly_rate, currency, hours }) => {
+    const pay = payFor(hours, hourly_rate, currency);
+    return { hours, overtime_hours: '0', pay, currency, expenses: [] };
+  });
+}
+
+function sumVariableRatePay(db: Db, caller: Staff, filter: ReportFilter): Promise<Totals> {
+  const query = sql<PayTerms & { work: PackedWork }>`
+    select hourly_rate, rates, overtime, assignments.currency, week_starts_on, ${selectApprovedWork(filter)} as work
+    from assignments join companies on companies.id = assignments.company_id
+    where ${assignmentsIn(caller, filter)} and not ${HAS_FLAT_RATE}`;
+  return sumLines(db, query, (row) => {
+    const { hours, overtime_hours, pay } = payOf(row, unpackWork(row.work), filter.from);
+    return { hours, overtime_hours, pay, currency: row.currency, expenses: [] };
+  });
+}
+
+/** One index range scan per week, which costs half as much as grouping all entries by date. */
+async function sumHoursByWeek(
   db: Db,
   caller: Staff,
   filter: ReportFilter,
 ): Promise<Pick<ReportSummary, 'weeks' | 'submitted_hours'>> {
-  const { rows } = await db.execute<{
-    work_date: string;
-    approved: boolean;
-    hours: string;
+  const dateSpans = await db.execute<{
+    first_date: string | null;
+    last_date: string | null;
     week_starts_on: number;
   }>(sql`
-    select work_date, ${isApproved(timeEntries)} as approved, sum(hours) as hours,
+    select min(work_date) as first_date, max(work_date) as last_date,
       (select week_starts_on from companies where id = ${caller.company_id})
-    from time_entries where ${and(entriesIn(timeEntries, caller, filter), timeClaimedIn(filter))}
-    group by 1, 2 order by 1`);
-  const total = (days: typeof rows): string => sumHours(days.map(({ hours }) => hours));
-  const weeks = groupBy(
-    rows.filter(({ approved }) => approved),
-    (day) => weekStart(day.work_date, day.week_starts_on),
-  );
+    from time_entries where company_id = ${caller.company_id} and work_date between ${filter.from} and ${filter.to}`);
+  const { first_date, last_date, week_starts_on } = only(dateSpans.rows);
+  if (!first_date) return { weeks: [], submitted_hours: sumHours([]) };
+
+  const { rows } = await db.execute<{ week_start: string; hours: string; submitted_hours: string }>(sql`
+    select week::date as week_start, totals.*
+    from generate_series(${weekStart(first_date, week_starts_on)}::timestamp, ${last_date}, '7 days') week, lateral (
+      select coalesce(sum(hours) filter (where ${isApproved(timeEntries)}), 0) as hours,
+        coalesce(sum(hours) filter (where ${isWaiting(timeEntries)}), 0) as submitted_hours
+      from time_entries
+      where ${buildEntryScope(timeEntries, caller, filter)}
+        and work_date between greatest(week::date, ${filter.from}) and least(week::date + 6, ${filter.to})
+    ) totals
+    order by week`);
   return {
-    weeks: [...weeks].map(([week_start, days]) => ({ week_start, hours: total(days) })),
-    submitted_hours: total(rows.filter(({ approved }) => !approved)),
+    weeks: rows.filter(({ hours }) => Number(hours) > 0),
+    submitted_hours: sumHours(rows.map((week) => week.submitted_hours)),
   };
 }
 
@@ -78,16 +88,22 @@ export function expensesByCategory(
   return db
     .select({ category: expenses.category, currency: expenses.currency, amount })
     .from(expenses)
-    .where(and(entriesIn(expenses, caller, filter), approvedIn(expenses, filter)))
+    .where(and(buildEntryScope(expenses, caller, filter), approvedIn(expenses, filter)))
     .groupBy(expenses.currency, expenses.category)
     .orderBy(expenses.currency, desc(amount));
 }
 
 export const getSummary: Handler<typeof reportRoutes.summary> = async ({ db, caller }, filter) => {
-  const [totals, weeklyHours, categories] = await Promise.all([
-    sumPay(db, caller, filter),
-    hoursByWeek(db, caller, filter),
+  const [flatRateTotals, variableRateTotals, weeklyHours, categories] = await Promise.all([
+    sumFlatRatePay(db, caller, filter),
+    sumVariableRatePay(db, caller, filter),
+    sumHoursByWeek(db, caller, filter),
     expensesByCategory(db, caller, filter),
   ]);
-  return { ...totals, ...weeklyHours, expenses: totalsByCurrency(categories), categories };
+  return {
+    ...addTotals([flatRateTotals, variableRateTotals]),
+    ...weeklyHours,
+    expenses: totalsByCurrency(categories),
+    categories,
+  };
 };

@@ -3,14 +3,14 @@ import type { Work } from '@shoal/core/rules/pay';
 import { type SQL, sql } from 'drizzle-orm';
 import { rowsOf, subquery } from '../platform/db/sql';
 
-// Each function returns a column for a query on `assignments`, over that assignment's entries that match `condition`.
+// The `select` functions return a column for a query on `assignments`, over its entries that match `condition`.
 
-const HAS_FLAT_RATE = sql`assignments.rates = '[]' and assignments.overtime is null`;
+export const HAS_FLAT_RATE = sql`(assignments.rates = '[]' and assignments.overtime is null)`;
 
 /** Parallel arrays, which PostgreSQL serializes several times faster than an array of objects. */
-type PackedWork = [dates: string[] | null, hours: string[]];
+export type PackedWork = [dates: string[] | null, hours: string[]];
 
-function unpackWork([dates, hours]: PackedWork): Work[] {
+export function unpackWork([dates, hours]: PackedWork): Work[] {
   return (dates ?? []).map((work_date, index) => ({ work_date, hours: hours[index] as string }));
 }
 

@@ -2,10 +2,28 @@ import { GOOD_FIT, type Requirements } from '@shoal/core/rules/fit';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../platform/db/connect';
 import type { Scope } from './postings';
-import { rankTalent, takeWhile } from './ranking';
+import { rankTalent } from './ranking';
 
-/** The members of a job's pools whom it fits well, as an audience for `broadcast`. Imported people have no inbox. */
-export async function wellFitting(db: Db, job: Scope & Requirements, today: string): Promise<SQL> {
-  const ranks = takeWhile(await rankTalent(db, job, job, today), ({ score }) => score >= GOOD_FIT);
-  return sql`select id as user_id from users where seq = any(${sql.param(ranks.map(({ seq }) => seq))}) and email is not null`;
+const AUDIENCE_BATCH_SIZE = 20_000;
+
+/** Imported people have no `email`, and no inbox. */
+function selectRecipients(userSeqs: number[]): SQL {
+  return sql`select id as user_id from users where seq = any(${sql.param(userSeqs)}) and email is not null`;
+}
+
+/** Yields the members of the job's pools whose fit is at least `GOOD_FIT`, as disjoint audiences for `broadcast`. */
+export async function* generateJobAudiences(
+  db: Db,
+  job: Scope & Requirements,
+  today: string,
+): AsyncGenerator<SQL> {
+  let userSeqs: number[] = [];
+  for (const { score, seq } of await rankTalent(db, job, job, today)) {
+    if (score < GOOD_FIT) break;
+    userSeqs.push(seq);
+    if (userSeqs.length < AUDIENCE_BATCH_SIZE) continue;
+    yield selectRecipients(userSeqs);
+    userSeqs = [];
+  }
+  if (userSeqs.length > 0) yield selectRecipients(userSeqs);
 }
