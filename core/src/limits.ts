@@ -6,6 +6,8 @@ export const LIMITS = {
   uploadBytes: 10 * MB,
   uploadsDaily: 300,
   imagePixels: 50_000_000,
+  progressiveImagePixels: 16_000_000,
+  imageSidePixels: 20_000,
   importBytes: 20 * MB,
   importRows: 50_000,
   importColumns: 200,

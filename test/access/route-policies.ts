@@ -84,6 +84,20 @@ export const ROUTE_POLICIES = {
   'POST /talent/count': ANY_STAFF,
   'GET /pool-health': ANY_STAFF,
 
+  'GET /import-template.csv': ANY_STAFF,
+  'GET /pools/:id/members.csv': COMPANY_STAFF,
+  'GET /pools/:id/imports': COMPANY_STAFF,
+  'POST /pools/:id/imports': COMPANY_STAFF,
+  'GET /imports/:id': COMPANY_STAFF,
+  'PATCH /imports/:id': COMPANY_STAFF,
+  'DELETE /imports/:id': COMPANY_STAFF,
+  'POST /imports/:id/confirm': COMPANY_STAFF,
+  'GET /imports/:id/failed-rows.csv': COMPANY_STAFF,
+  'GET /me/pool-invitations': SIGNED_IN,
+  'POST /pool-invitations/:id/accept': OWNER,
+  'GET /decline-links/:token': PUBLIC,
+  'POST /decline': PUBLIC,
+
   'GET /jobs': ANY_ROLE,
   // `pool_ids` is a form field, so another company's pool is a validation error.
   'POST /jobs': { ...ANY_STAFF, otherAdmin: 422 },

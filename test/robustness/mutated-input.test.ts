@@ -3,10 +3,13 @@ import { clientEvents } from '@shoal/core/contract/socket';
 import { describe, expect, test } from 'vitest';
 import { sendRequest } from '../../tools/scenario/sample';
 import { SAMPLES } from '../../tools/scenario/samples';
+import { newAddress } from '../support/cast';
 import { createScenarioOn } from '../support/contract';
+import { createImporter } from '../support/imports';
 import { Person } from '../support/person';
 import { startShoal } from '../support/server';
 import { applyMutation, assertForMutations, listInputFields } from './mutations';
+import { CELL_VALUES } from './values';
 
 const shoal = await startShoal({ sms: { send: async () => undefined } });
 const scenario = await createScenarioOn(shoal);
@@ -45,6 +48,26 @@ describe('a mutated input causes no server error', () => {
       expect(error?.status ?? 200).toBeLessThan(500);
     });
   });
+});
+
+test('an import with a boundary value in each column finishes', async () => {
+  const validRow = {
+    Name: 'Ana',
+    City: 'Porto',
+    Skills: 'Welding:4',
+    Headline: 'Welder',
+    'Available from': '2027-03-15',
+    'Hours per week': '40',
+    Remote: 'No',
+  };
+  const rows = ['Email', ...Object.keys(validRow)].flatMap((header) =>
+    CELL_VALUES.map((value) => ({ Email: newAddress(), ...validRow, [header]: value })),
+  );
+  const formatLine = (cells) => cells.map((cell) => `"${cell.replaceAll('"', '""')}"`).join();
+  const csv = [Object.keys(rows[0]), ...rows.map(Object.values)].map(formatLine).join('\n');
+
+  const { importFile } = await createImporter(shoal);
+  expect((await importFile(csv)).added_count).toBeGreaterThan(0);
 });
 
 describe('with the accepted mutations stored', () => {

@@ -112,6 +112,14 @@ function listStringValues({ format, maxLength = 1000 }) {
   return VALUES_BY_FORMAT[format] ?? [...TEXTS, ...longestTexts, 'a'.repeat(maxLength + 1)];
 }
 
+/** For a spreadsheet cell, which has no declared type. */
+export const CELL_VALUES = [
+  ...listStringValues({ maxLength: 80 }),
+  ...NUMBERS.map(String),
+  ...NUMERIC_TEXTS,
+  ...DATES,
+];
+
 /** Returns values of the type that `schema` declares, at and beyond its bounds. */
 export function listBoundaryValues(fieldName, schema) {
   if (fieldName in VALUES_BY_FIELD_NAME) return VALUES_BY_FIELD_NAME[fieldName];

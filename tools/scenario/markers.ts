@@ -7,6 +7,7 @@ const TEXT_MARKER_NAMES = [
   'ownerSkill',
   'ownerCertification',
   'removedMemberSkill',
+  'importedName',
   'jobDescription',
   'draftJobTitle',
   'pipelineNote',

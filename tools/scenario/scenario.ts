@@ -3,6 +3,7 @@ import { applicationRoutes } from '@shoal/core/contract/applications';
 import { companyRoutes } from '@shoal/core/contract/companies';
 import { entryRoutes } from '@shoal/core/contract/entries';
 import { eventRoutes } from '@shoal/core/contract/events';
+import type { PoolInvitation } from '@shoal/core/contract/imports';
 import { threadRoutes } from '@shoal/core/contract/messages';
 import { payRunRoutes } from '@shoal/core/contract/payroll';
 import { pipelineRoutes } from '@shoal/core/contract/pipeline';
@@ -11,6 +12,7 @@ import { profileRoutes } from '@shoal/core/contract/profiles';
 import { found } from '@shoal/core/errors';
 import { type CompanyFixture, createCompanyFixture } from './company';
 import { ENTRY_DATE, getDate, PAY_RUN_DATE, PROFILE_FIELDS } from './fields';
+import { importUser } from './imports';
 import {
   createApprovedEntry,
   createAssignment,
@@ -49,6 +51,9 @@ export interface Scenario
   removedRecruiter: UserClient;
   /** The session that `removedRecruiter` had before the removal. */
   revokedSession: UserClient;
+  /** A finished import, which created `poolInvitation` for `newUser`. */
+  importId: string;
+  poolInvitation: PoolInvitation;
 }
 
 async function saveOwnerProfile({ owner, markers }: CompanyFixture): Promise<ProfileRecords> {
@@ -162,6 +167,11 @@ export async function createScenario(environment: Environment, adminToken?: stri
   const hiringRecords = await createHiringRecords(fixture);
   const newsRecords = await createNewsRecords(fixture, await addRecruiter(fixture.admin, newsAuthor));
   await fixture.admin.call(companyRoutes.removeStaff, { id: newsAuthor.id });
+  const [engagementRecords, importRecords, removedRecruiter] = await Promise.all([
+    createEngagementRecords(fixture),
+    importUser(fixture.admin, fixture.poolId, fixture.newUser, fixture.markers.importedName),
+    signIn(environment, newsAuthor.email),
+  ]);
   return {
     ...fixture,
     ...profileRecords,
@@ -169,8 +179,9 @@ export async function createScenario(environment: Environment, adminToken?: stri
     ...newsRecords,
     ...(await createWorkRecords(fixture, hiringRecords.assignmentId)),
     ...(await createDraftEntries(fixture, hiringRecords.assignmentId)),
-    ...(await createEngagementRecords(fixture)),
+    ...engagementRecords,
+    ...importRecords,
     revokedSession: newsAuthor,
-    removedRecruiter: await signIn(environment, newsAuthor.email),
+    removedRecruiter,
   };
 }

@@ -65,6 +65,9 @@ export const countByDay: Handler<typeof eventRoutes.days> = async (
 export const readEvent: Handler<typeof eventRoutes.get> = ({ db, caller }, { id }) =>
   findEvent(db, caller, id);
 
+/** RFC 5545 forbids control characters other than tabs. ical-generator escapes only line breaks. */
+const CONTROL_CHARACTERS = /(?![\t\r\n])\p{Cc}/gu;
+
 export const writeCalendarFile: Handler<typeof eventRoutes.calendarFile> = async (
   { db, caller, now },
   { id },
@@ -82,5 +85,5 @@ export const writeCalendarFile: Handler<typeof eventRoutes.calendarFile> = async
     location: { title: `${event.venue}, ${event.city}`, geo: { lat: event.lat, lon: event.lng } },
     status: event.cancelled_at ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   });
-  return { name: 'event.ics', body: `${calendar.toString()}\r\n` };
+  return { name: 'event.ics', body: `${calendar.toString().replace(CONTROL_CHARACTERS, '')}\r\n` };
 };

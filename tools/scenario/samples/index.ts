@@ -4,6 +4,7 @@ import { COMPANY_SAMPLES } from './companies';
 import { ENTRY_SAMPLES } from './entries';
 import { EVENT_AND_NEWS_SAMPLES } from './events-and-news';
 import { HIRING_SAMPLES } from './hiring';
+import { IMPORT_SAMPLES } from './imports';
 import { MESSAGING_SAMPLES } from './messaging';
 import { PAY_SAMPLES } from './pay';
 import { POOL_SAMPLES } from './pools';
@@ -12,6 +13,7 @@ const ALL_SAMPLES = [
   ...ACCOUNT_SAMPLES,
   ...COMPANY_SAMPLES,
   ...POOL_SAMPLES,
+  ...IMPORT_SAMPLES,
   ...HIRING_SAMPLES,
   ...ENTRY_SAMPLES,
   ...PAY_SAMPLES,
