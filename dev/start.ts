@@ -7,6 +7,7 @@ import { startServer } from '@shoal/server/server';
 import { readSettings, SetupError } from '@shoal/server/settings';
 import { Router } from 'express';
 import { pino } from 'pino';
+import { bundleParsers } from '../tools/bundle-server';
 import { startExpo } from '../tools/expo';
 import { freePort, ROOT } from '../tools/production';
 import { seedDemo } from './demo/seed';
@@ -40,6 +41,8 @@ async function develop({ lan, reset }: { lan?: boolean; reset?: boolean }): Prom
   const mailer = localMailer();
   const push = createLocalPushGateway();
   const site = Router();
+  const parserDirectory = join(ROOT, 'server/.cache/parsers');
+  await bundleParsers(parserDirectory);
   const server = await startServer({
     settings,
     mailer,
@@ -47,6 +50,7 @@ async function develop({ lan, reset }: { lan?: boolean; reset?: boolean }): Prom
     sms: createLocalSmsSender(mailer),
     site,
     fileStore: await openDirectoryStore(join(ROOT, '.data', DEV_DATABASE)),
+    parserDirectory,
     clock: () => new Date(),
     log: pino({ level: 'warn' }),
   });

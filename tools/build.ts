@@ -4,9 +4,9 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { API_PREFIX } from '@shoal/core/contract/route';
 import { MB } from '@shoal/core/limits';
-import { WEB_DIR } from '@shoal/server/paths';
-import { build } from 'esbuild';
+import { PARSERS_DIR, WEB_DIR } from '@shoal/server/paths';
 import { generateSW } from 'workbox-build';
+import { bundleEntryPoints, bundleParsers } from './bundle-server';
 import { exportApp } from './expo';
 import { ROOT } from './production';
 
@@ -15,19 +15,8 @@ const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 async function buildServer(): Promise<void> {
   const outdir = join(ROOT, 'server/dist');
   await rm(outdir, { recursive: true, force: true });
-  await build({
-    absWorkingDir: ROOT,
-    entryPoints: ['server/src/main.ts', 'server/src/daily.ts', 'server/src/backup.ts'],
-    outdir,
-    bundle: true,
-    splitting: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    packages: 'external',
-    // The workspace is TypeScript, so it goes into the bundle while the packages stay outside.
-    alias: { '@shoal/core': './core/src' },
-  });
+  await bundleEntryPoints(['server/src/main.ts', 'server/src/daily.ts', 'server/src/backup.ts'], outdir);
+  await bundleParsers(PARSERS_DIR);
 }
 
 /** Precaches every screen. API responses are excluded, because the app caches them per user. */

@@ -10,6 +10,8 @@ export const LIMITS = {
   imageSidePixels: 20_000,
   importBytes: 20 * MB,
   importRows: 50_000,
+  /** The header must be within this many non-empty rows of the top. */
+  importHeaderRows: 30,
   importColumns: 200,
   /** The same as Excel's. */
   importCellCharacters: 32_767,

@@ -1,7 +1,7 @@
 import { type Logger, pino } from 'pino';
 import { runCommand } from './command';
 import { openDirectoryStore } from './files/store';
-import { WEB_DIR } from './paths';
+import { PARSERS_DIR, WEB_DIR } from './paths';
 import { isOutage, redactError } from './platform/failures';
 import { createAppLinksRouter } from './platform/http/app-links';
 import { webApp } from './platform/http/web-app';
@@ -32,6 +32,7 @@ export function runWithProductionParts(command: (parts: Parts) => Promise<void>)
       settings,
       mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
       fileStore: await openDirectoryStore(settings.FILES_DIR),
+      parserDirectory: PARSERS_DIR,
       clock: () => new Date(),
       log,
       site: createAppLinksRouter(settings).use(webApp(WEB_DIR, settings.PUBLIC_URL)),

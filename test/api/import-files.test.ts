@@ -1,5 +1,6 @@
+import { constants, deflateRawSync } from 'node:zlib';
 import { LIMITS, MB } from '@shoal/core/limits';
-import { unzipSync, zipSync } from 'fflate';
+import { unzipSync, Zip } from 'fflate';
 import { expect, test } from 'vitest';
 import { photo } from '../support/cast';
 import { buildCsv, buildXlsx, CLEAN_HEADER, createImporter } from '../support/imports';
@@ -67,6 +68,11 @@ test.each(
   expect((await uploadFile(content)).rows).toMatchObject(EXPECTED_ROWS);
 });
 
+test('consecutive accents in Windows-1252 are not read as another script', async () => {
+  const { rows } = await uploadFile(encodeWindows1252(buildCsv('a@example.com,Conceição Jääskeläinen,,,')));
+  expect(rows).toMatchObject([{ display_name: 'Conceição Jääskeläinen' }]);
+});
+
 test('line numbers are those of a spreadsheet, after empty lines and multi-line cells', async () => {
   const { rows } = await uploadFile(
     `\n${buildCsv('a@example.com,Ana,,"Welding\nRigging",', '', ',,,,', 'b@example.com,Bo,,,')}`,
@@ -78,9 +84,19 @@ const validXlsx = await buildXlsx(TABLE);
 const buildRows = (rowCount) =>
   Array.from({ length: rowCount }, (_, index) => `p${index}@example.com,Ana,,,`).join('\n');
 
+/** The sheet decompresses to 1 GB. Repeating one flushed deflate block avoids compressing that much here. */
 function buildZipBomb() {
-  const cells = Buffer.alloc(600 * MB, '<c/>');
-  return zipSync({ ...unzipSync(validXlsx), 'xl/worksheets/sheet1.xml': cells }, { level: 1 });
+  const chunks = [];
+  const archive = new Zip((_, chunk) => chunks.push(chunk));
+  const block = deflateRawSync(Buffer.alloc(MB, '<c/>'), { finishFlush: constants.Z_FULL_FLUSH });
+  for (const [filename, content] of Object.entries(unzipSync(validXlsx))) {
+    const blockCount = filename.endsWith('sheet1.xml') ? 1024 : 0;
+    const entry = { filename, compression: 8, crc: 0, size: blockCount * MB + content.length };
+    archive.add(entry);
+    entry.ondata(null, Buffer.concat([...Array(blockCount).fill(block), deflateRawSync(content)]), true);
+  }
+  archive.end();
+  return Buffer.concat(chunks);
 }
 
 test.each([

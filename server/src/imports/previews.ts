@@ -41,16 +41,14 @@ async function lockPreview(tx: Db, caller: Staff, id: string): Promise<ImportRec
   return record;
 }
 
-export const createImport: Handler<typeof importRoutes.create> = async (
-  { db, settings, caller, upload, now },
-  { id },
-) => {
+export const createImport: Handler<typeof importRoutes.create> = async (context, { id }) => {
+  const { db, settings, caller, upload, now } = context;
   const pool = await findOwnPool(db, caller, id);
-  const { columns, rows } = await readTable(upload.bytes);
+  const { columns, rows } = await readTable(context, upload.bytes);
   const values = {
     company_id: pool.company_id,
     pool_id: pool.id,
-    file_name: upload.name.slice(0, MAX_FILE_NAME_CHARACTERS),
+    file_name: upload.name.replace(/\p{Cc}/gu, '').slice(0, MAX_FILE_NAME_CHARACTERS),
     columns,
     row_count: rows.length,
     uploaded_on: dateIn(caller.company_zone, now),

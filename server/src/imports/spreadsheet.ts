@@ -1,13 +1,9 @@
 import { type ApiError, invalid } from '@shoal/core/errors';
 import { LIMITS, MB } from '@shoal/core/limits';
-import {
-  findTable,
-  HEADER_SEARCH_ROWS,
-  type ImportTable,
-  type SheetRow,
-} from '@shoal/core/rules/imports/table';
-import { READ_SPREADSHEET_SCRIPT } from '../paths';
+import { findTable, type ImportTable } from '@shoal/core/rules/imports/table';
+import type { SpreadsheetResult } from '../parsers/spreadsheet';
 import { runIsolatedParser } from '../platform/isolated-parser';
+import type { Parts } from '../platform/parts';
 
 const MAX_MEMORY_BYTES = 512 * MB;
 const MAX_SHEETS = 20;
@@ -29,19 +25,15 @@ const ERROR_MESSAGES = {
 };
 
 type ErrorCode = keyof typeof ERROR_MESSAGES;
-type ReadResult = { sheets: SheetRow[][] } | { error: ErrorCode; line?: number };
 
 function createFileError({ error, line }: { error: ErrorCode; line?: number }): ApiError {
   return invalid(line ? `Line ${line}: ${ERROR_MESSAGES[error]}` : ERROR_MESSAGES[error], 'file');
 }
 
 /** Returns the table of the first sheet in `bytes` that has a column of e-mail addresses and data rows. */
-export async function readTable(bytes: Buffer): Promise<ImportTable> {
-  const result = await runIsolatedParser<ReadResult>(READ_SPREADSHEET_SCRIPT, {
+export async function readTable(parts: Parts, bytes: Buffer): Promise<ImportTable> {
+  const result = await runIsolatedParser<SpreadsheetResult>(parts, 'spreadsheet', {
     bytes,
-    maxRows: LIMITS.importRows + HEADER_SEARCH_ROWS,
-    maxColumns: LIMITS.importColumns,
-    maxCellCharacters: LIMITS.importCellCharacters,
     maxMemoryBytes: MAX_MEMORY_BYTES,
   });
   if ('error' in result) throw createFileError(result);

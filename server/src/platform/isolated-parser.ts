@@ -1,18 +1,15 @@
 import { fork } from 'node:child_process';
+import { join } from 'node:path';
 import { tooOften } from '@shoal/core/errors';
 import pLimit from 'p-limit';
+import type { ParserRequest } from '../parsers/supervisor';
+import type { Parts } from './parts';
 
 const TIMEOUT_MS = 20_000;
 const MAX_CONCURRENT_PROCESSES = 2;
 const MAX_QUEUE_LENGTH = 8;
 
 const limitConcurrency = pLimit(MAX_CONCURRENT_PROCESSES);
-
-interface ParserRequest {
-  bytes: Buffer;
-  maxMemoryBytes: number;
-  [option: string]: unknown;
-}
 
 type ParserResult<Result> = Result | { error: 'too_large' };
 
@@ -37,12 +34,13 @@ function runProcess<Result>(scriptPath: string, request: ParserRequest): Promise
   }).finally(() => child.kill('SIGKILL'));
 }
 
-/** Runs `scriptPath` on `request` in a child process, limited to `TIMEOUT_MS` and `request.maxMemoryBytes`. */
+/** Runs the parser `name` on `request.bytes` in a child process, limited to `TIMEOUT_MS` and `request.maxMemoryBytes`. */
 export async function runIsolatedParser<Result>(
-  scriptPath: string,
+  { parserDirectory }: Parts,
+  name: 'document' | 'spreadsheet',
   request: ParserRequest,
 ): Promise<ParserResult<Result>> {
   if (limitConcurrency.pendingCount >= MAX_QUEUE_LENGTH)
     throw tooOften('Many files are being read just now. Try again in a minute.');
-  return limitConcurrency(() => runProcess<Result>(scriptPath, request));
+  return limitConcurrency(() => runProcess<Result>(join(parserDirectory, `${name}.js`), request));
 }

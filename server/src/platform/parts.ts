@@ -18,6 +18,8 @@ export interface Parts {
   /** Without it, SMS is not offered. */
   sms?: SmsSender;
   fileStore: FileStore;
+  /** Contains the bundles of src/parsers, which run as child processes. */
+  parserDirectory: string;
   clock: () => Date;
   log: Logger;
   /** Answers everything outside the API and Socket.IO. */

@@ -1,7 +1,8 @@
 import { type ApiError, invalid, tooLarge } from '@shoal/core/errors';
 import { LIMITS, MB } from '@shoal/core/limits';
-import { EXTRACT_TEXT_SCRIPT } from '../paths';
+import type { DocumentResult } from '../parsers/document';
 import { runIsolatedParser } from '../platform/isolated-parser';
+import type { Parts } from '../platform/parts';
 
 const MAX_MEMORY_BYTES = 256 * MB;
 
@@ -15,17 +16,14 @@ const ERROR_MESSAGES = {
 };
 
 type ErrorCode = keyof typeof ERROR_MESSAGES;
-type ExtractionResult = { text: string } | { error: ErrorCode };
 
 function createExtractionError(code: ErrorCode): ApiError {
   return code === 'too_large' ? tooLarge(ERROR_MESSAGES[code]) : invalid(ERROR_MESSAGES[code], 'file');
 }
 
-export async function extractCvText(bytes: Buffer): Promise<string> {
-  const result = await runIsolatedParser<ExtractionResult>(EXTRACT_TEXT_SCRIPT, {
+export async function extractCvText(parts: Parts, bytes: Buffer): Promise<string> {
+  const result = await runIsolatedParser<DocumentResult>(parts, 'document', {
     bytes,
-    maxPages: LIMITS.cvPages,
-    maxCharacters: LIMITS.cvCharacters,
     maxMemoryBytes: MAX_MEMORY_BYTES,
   });
   if ('error' in result) throw createExtractionError(result.error);

@@ -24,7 +24,7 @@ const CV_UPLOAD_LIMIT: RateLimit = {
 export const parseCv: Handler<typeof profileRoutes.parseCv> = async (context) => {
   const { db, caller, upload } = context;
   await spend(context, CV_UPLOAD_LIMIT, caller.id);
-  const lines = splitLines(await extractCvText(upload.bytes));
+  const lines = splitLines(await extractCvText(context, upload.bytes));
 
   const phraseKeys = sql`(select unnest(${sql.param(extractPhraseKeys(lines))}::text[]))`;
   const [skills, certifications] = await Promise.all([

@@ -1,4 +1,5 @@
 import type { ImportColumn } from '../../contract/imports';
+import { LIMITS } from '../../limits';
 import { detectFields } from './columns';
 
 export interface SheetRow {
@@ -11,8 +12,6 @@ export interface ImportTable {
   rows: SheetRow[];
 }
 
-/** The header must be within this many non-empty rows of the top. */
-export const HEADER_SEARCH_ROWS = 30;
 const MAX_LABEL_CHARACTERS = 100;
 
 const isEmailLike = (cell = ''): boolean => /^[^\s@,;|]+@[^\s@,;|]+$/.test(cell);
@@ -28,13 +27,13 @@ function findHeaderIndex(rows: SheetRow[]): number {
 
 /** Locates the header and the data in `sheet`. Returns null when no column holds e-mail addresses. */
 export function findTable(sheet: SheetRow[]): ImportTable | null {
-  const headerIndex = findHeaderIndex(sheet.slice(0, HEADER_SEARCH_ROWS));
+  const headerIndex = findHeaderIndex(sheet.slice(0, LIMITS.importHeaderRows));
   const headers = sheet[headerIndex]?.cells ?? sheet[0]?.cells.map(() => '') ?? [];
   // Concatenated or paginated exports repeat the header.
   const isHeader = ({ cells }: SheetRow): boolean =>
     headers.every((header, index) => header === cells[index]);
   const rows = sheet.filter((row, index) => index > headerIndex && !isHeader(row));
-  const sampleRows = rows.slice(0, HEADER_SEARCH_ROWS);
+  const sampleRows = rows.slice(0, LIMITS.importHeaderRows);
 
   const fields = detectFields(headers);
   if (!fields.includes('email')) {

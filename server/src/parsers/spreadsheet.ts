@@ -1,0 +1,102 @@
+// Child process that reads one CSV or XLSX into sheets of rows, omitting empty rows.
+import { PassThrough, Readable } from 'node:stream';
+import { text as readText } from 'node:stream/consumers';
+import { LIMITS, MB } from '@shoal/core/limits';
+import type { SheetRow } from '@shoal/core/rules/imports/table';
+import { serveRequest } from './supervisor';
+
+export interface SpreadsheetFailure {
+  error:
+    | 'unsupported_type'
+    | 'malformed'
+    | 'too_large'
+    | 'too_many_rows'
+    | 'too_many_columns'
+    | 'cell_too_long'
+    | 'unbalanced_quote';
+  line?: number;
+}
+export type SpreadsheetResult = { sheets: SheetRow[][] } | SpreadsheetFailure;
+
+const ENCODING_SAMPLE_BYTES = 4 * MB;
+const EXCEL_MAX_ROWS = 2 ** 20;
+// Zero-width characters, lone surrogates, and control characters other than tab and line feed.
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF\p{Cs}]|[^\P{Cc}\t\n]/gu;
+
+class SpreadsheetError extends Error {
+  constructor(readonly failure: SpreadsheetFailure) {
+    super(failure.error);
+  }
+}
+
+function formatCell(value: unknown): string {
+  if (value === null) return '';
+  if (value instanceof Date) return value.toISOString().slice(0, 'YYYY-MM-DD'.length);
+  return `${value as string | number | boolean}`.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').trim();
+}
+
+function appendRow(rows: SheetRow[], line: number, values: unknown[]): void {
+  if (values.findLastIndex(Boolean) >= LIMITS.importColumns)
+    throw new SpreadsheetError({ error: 'too_many_columns', line });
+  const cells = values.slice(0, LIMITS.importColumns).map(formatCell);
+  if (cells.some((cell) => cell.length > LIMITS.importCellCharacters))
+    throw new SpreadsheetError({ error: 'cell_too_long', line });
+  if (cells.some(Boolean)) rows.push({ line, cells });
+  if (rows.length > LIMITS.importRows + LIMITS.importHeaderRows || line > EXCEL_MAX_ROWS)
+    throw new SpreadsheetError({ error: 'too_many_rows' });
+}
+
+async function readXlsx(bytes: Buffer): Promise<SheetRow[][]> {
+  const { default: readExcelFile } = await import('read-excel-file/node');
+  const sheets = await readExcelFile(bytes);
+  return sheets.map(({ data }) => {
+    const rows: SheetRow[] = [];
+    data.forEach((values, index) => appendRow(rows, index + 1, values));
+    return rows;
+  });
+}
+
+async function decodeText(bytes: Buffer): Promise<string> {
+  const { default: createDecoder } = await import('to-utf-8');
+  const decoder = createDecoder({ newline: false, detectSize: ENCODING_SAMPLE_BYTES });
+  // The decoder samples whole chunks, and its stream is not async-iterable.
+  const chunks = [bytes.subarray(0, ENCODING_SAMPLE_BYTES), bytes.subarray(ENCODING_SAMPLE_BYTES)];
+  return readText(Readable.from(chunks).pipe(decoder).pipe(new PassThrough()));
+}
+
+async function readCsv(bytes: Buffer): Promise<SheetRow[]> {
+  const { default: Papa } = await import('papaparse');
+  const text = (await decodeText(bytes)).replace(/\r\n?/g, '\n');
+  const rows: SheetRow[] = [];
+  let line = 0;
+  let offset = 0;
+  Papa.parse<string[]>(text, {
+    skipEmptyLines: true,
+    step({ data, errors, meta }) {
+      // `line` is the row number in a spreadsheet: skipped empty lines count, line breaks within a cell do not.
+      const skippedLineCount = text.slice(offset, meta.cursor).search(/[^\n]/);
+      line += skippedLineCount + 1;
+      offset = meta.cursor;
+      if (errors.some(({ type }) => type === 'Quotes'))
+        throw new SpreadsheetError({ error: 'unbalanced_quote', line });
+      appendRow(rows, line, data);
+    },
+  });
+  return rows;
+}
+
+async function readSpreadsheet(bytes: Buffer): Promise<SpreadsheetResult> {
+  if (bytes.length === 0) return { sheets: [] };
+  const { fileTypeFromBuffer } = await import('file-type');
+  try {
+    const fileType = await fileTypeFromBuffer(bytes);
+    if (fileType?.ext === 'xlsx') return { sheets: await readXlsx(bytes) };
+    // Audio types are not rejected, because the UTF-16 byte-order mark is also a valid MPEG frame header.
+    if (/^(application|image)\//.test(fileType?.mime ?? '')) return { error: 'unsupported_type' };
+    return { sheets: [await readCsv(bytes)] };
+  } catch (error) {
+    return error instanceof SpreadsheetError ? error.failure : { error: 'malformed' };
+  }
+}
+
+await serveRequest(import.meta.url, readSpreadsheet);
