@@ -5,17 +5,20 @@ import { Devices } from '@/components/accounts/Devices';
 import { BlockedPeople } from '@/components/messages/BlockedPeople';
 import { AlertSettings } from '@/components/notices/AlertSettings';
 import { PhoneSettings } from '@/components/notices/PhoneSettings';
+import { LoadableGroup } from '@/components/ui/LoadableGroup';
 import { Screen } from '@/components/ui/Screen';
 
 export default function Settings(): ReactElement {
   return (
     <Screen title="Settings">
-      <AccountSettings />
-      <AlertSettings />
-      <PhoneSettings />
-      <BlockedPeople />
-      <Devices />
-      <DataSettings />
+      <LoadableGroup>
+        <AccountSettings />
+        <AlertSettings />
+        <PhoneSettings />
+        <BlockedPeople />
+        <Devices />
+        <DataSettings />
+      </LoadableGroup>
     </Screen>
   );
 }

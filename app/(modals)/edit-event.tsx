@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EventEditor } from '@/components/events/EventEditor';
 import { PendingScreen } from '@/components/ui/PendingScreen';
+import { useDefaultPool } from '@/hooks/default-pool';
 import { useRead } from '@/hooks/reads';
 import { buildDefaultFormValues, toDuplicateFormValues, toFormValues } from '@/lib/event-form';
 
@@ -22,9 +23,17 @@ function DuplicateEvent({ id }: { id: string }): ReactElement {
 }
 
 function NewEvent({ poolId, day }: { poolId?: string; day?: string }): ReactElement {
-  const query = useRead(companyRoutes.get, {});
-  if (!query.data) return <PendingScreen title="New event" back="/events" query={query} />;
-  return <EventEditor defaultValues={buildDefaultFormValues(query.data.time_zone, poolId, day)} />;
+  const companyQuery = useRead(companyRoutes.get, {});
+  const poolQuery = useDefaultPool(poolId);
+  if (!companyQuery.data || !poolQuery.data)
+    return (
+      <PendingScreen title="New event" back="/events" query={companyQuery.data ? poolQuery : companyQuery} />
+    );
+  return (
+    <EventEditor
+      defaultValues={buildDefaultFormValues(companyQuery.data.time_zone, poolQuery.data.pool?.id, day)}
+    />
+  );
 }
 
 export default function EditEventRoute(): ReactElement {

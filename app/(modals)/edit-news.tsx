@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PostEditor } from '@/components/news/PostEditor';
 import { PendingScreen } from '@/components/ui/PendingScreen';
+import { useDefaultPool } from '@/hooks/default-pool';
 import { useRead } from '@/hooks/reads';
 
 function EditPost({ id }: { id: string }): ReactElement {
@@ -13,7 +14,13 @@ function EditPost({ id }: { id: string }): ReactElement {
   return <PostEditor post={query.data} />;
 }
 
+function NewPost({ poolId }: { poolId?: string }): ReactElement {
+  const query = useDefaultPool(poolId);
+  if (!query.data) return <PendingScreen title="New post" back="/news" query={query} />;
+  return <PostEditor poolId={query.data.pool?.id} />;
+}
+
 export default function EditNewsRoute(): ReactElement {
   const { id, pool } = useLocalSearchParams<{ id?: string; pool?: string }>();
-  return id ? <EditPost id={id} /> : <PostEditor poolId={pool} />;
+  return id ? <EditPost id={id} /> : <NewPost poolId={pool} />;
 }

@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { isUnavailable } from '@/components/ui/ErrorState';
 import { PendingScreen } from '@/components/ui/PendingScreen';
 import { Screen } from '@/components/ui/Screen';
+import { useDefaultPool } from '@/hooks/default-pool';
 import { useImport } from '@/hooks/imports';
 
 function ExpiredImport(): ReactElement {
@@ -38,11 +39,16 @@ function UploadedImport({ id, step }: { id: string; step?: string }): ReactEleme
   );
 }
 
+function NewImport({ poolId }: { poolId?: string }): ReactElement {
+  const defaultPool = useDefaultPool(poolId).data?.pool;
+  return <FileStep poolId={poolId ?? defaultPool?.id} />;
+}
+
 export default function ImportPeople(): ReactElement {
   const { pool_id, import_id, step } = useLocalSearchParams<{
     pool_id?: string;
     import_id?: string;
     step?: string;
   }>();
-  return import_id ? <UploadedImport id={import_id} step={step} /> : <FileStep poolId={pool_id} />;
+  return import_id ? <UploadedImport id={import_id} step={step} /> : <NewImport poolId={pool_id} />;
 }

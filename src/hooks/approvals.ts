@@ -69,7 +69,7 @@ export function useDecisions(): Decisions {
         latest_since: getLatestSince(entries),
         decision: 'approve',
       });
-      toast(`${formatEntryCount(entries.length)} approved`);
+      toast(`${formatEntryCount(entries.length)} approved.`);
     },
     rejectEntries: async (entries, reason) => {
       await sendDecision({
@@ -78,11 +78,11 @@ export function useDecisions(): Decisions {
         decision: 'reject',
         reason,
       });
-      toast(`${formatEntryCount(entries.length)} rejected`);
+      toast(`${formatEntryCount(entries.length)} rejected.`);
     },
     undoApprovals: async (entries, reason) => {
       await sendUndo({ ...buildSelection(entries), reason });
-      toast(`${formatEntryCount(entries.length)} back in Waiting`);
+      toast(`${formatEntryCount(entries.length)} back in Waiting.`);
     },
   };
 }

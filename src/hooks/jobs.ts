@@ -1,4 +1,5 @@
 import { type JobDetail, jobInput, jobRoutes } from '@shoal/core/contract/jobs';
+import type { Pool } from '@shoal/core/contract/pools';
 import { checkHasPool } from '@shoal/core/rules/jobs';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -27,8 +28,8 @@ interface JobEditorState {
   saveAndPublishJob: () => Promise<void>;
 }
 
-/** Form state for `job`, or for a new job if it is undefined. `saveJob` and `saveAndPublishJob` navigate to the job screen. */
-export function useJobEditor(job: JobDetail | undefined): JobEditorState {
+/** Form state for `job`, or for a new job in `defaultPool`. `saveJob` and `saveAndPublishJob` navigate to the job screen. */
+export function useJobEditor(job?: JobDetail, defaultPool?: Pool): JobEditorState {
   const user = useUser();
   const create = useWrite(jobRoutes.create);
   const update = useWrite(jobRoutes.update);
@@ -39,13 +40,13 @@ export function useJobEditor(job: JobDetail | undefined): JobEditorState {
   const emptyValues = {
     title: '',
     description: '',
-    city: '',
+    city: defaultPool?.city ?? '',
     remote: false,
     start_date: today(),
     end_date: null,
     openings: 1,
     skills: [],
-    pool_ids: [],
+    pool_ids: defaultPool ? [defaultPool.id] : [],
   };
   const form = useCheckedForm(jobInput, { ...(job ?? emptyValues), contact_id: job?.contact?.id ?? user.id });
   const releaseLeaveGuard = useLeaveGuard(form.formState.isDirty);

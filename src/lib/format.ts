@@ -2,13 +2,13 @@ import { decimalsOf } from '@shoal/core/rules/money';
 import { createDateTimeFormat } from '@shoal/core/rules/time-zones';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
-import { getLocales } from 'expo-localization';
+import { DEVICE_LOCALE } from './locale';
 
 dayjs.extend(relativeTime);
 
 type Instant = string | Date;
 
-const locale = getLocales()[0].languageTag;
+const MAX_RELATIVE_DAYS = 7;
 
 /** An Intl formatter is slow to build, and a table asks for the same one in every row. */
 function remembered<Options, Format>(build: (options: Options) => Format): (options: Options) => Format {
@@ -21,8 +21,12 @@ function remembered<Options, Format>(build: (options: Options) => Format): (opti
   };
 }
 
-const dates = remembered((options: Intl.DateTimeFormatOptions) => createDateTimeFormat(locale, options));
-const numbers = remembered((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options));
+const dates = remembered((options: Intl.DateTimeFormatOptions) =>
+  createDateTimeFormat(DEVICE_LOCALE, options),
+);
+const numbers = remembered(
+  (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(DEVICE_LOCALE, options),
+);
 
 const dayStyles = {
   short: { day: 'numeric', month: 'short' },
@@ -74,8 +78,13 @@ export function formatDayOf(instant: Instant): string {
   return dates(dayjs().isSame(day, 'year') ? dayStyles.weekday : dayStyles.medium).format(day.toDate());
 }
 
+/** "3 hours ago" or "in 2 days" within `MAX_RELATIVE_DAYS`, otherwise the date in the device's locale. */
 export function formatRelative(instant: Instant): string {
-  return dayjs().diff(instant, 'minute') === 0 ? 'just now' : dayjs(instant).fromNow();
+  if (dayjs().diff(instant, 'minute') === 0) return 'just now';
+  if (Math.abs(dayjs().diff(instant, 'day')) >= MAX_RELATIVE_DAYS)
+    return dates(dayStyles.medium).format(new Date(instant));
+  // The phrase is embedded in English sentences, and `DayPicker` changes the global locale of dayjs.
+  return dayjs(instant).locale('en').fromNow();
 }
 
 export function formatCount(count: number): string {

@@ -11,7 +11,7 @@ export interface Day {
   date: string;
   hours: string | null;
   items: EntryItem[];
-  /** True if `date` is inside the assignment and not in the future. */
+  /** True if `date` is inside the assignment and not in the future, and the assignment is not frozen. */
   isLoggable: boolean;
 }
 
@@ -44,13 +44,17 @@ export function buildWeek(
   today: string,
 ): Week {
   const dates = weekDays(date, assignment.week_starts_on);
-  const loggableDates = dates.filter((day) => isLoggableDate(day, assignment, today));
+  const loggableDates = dates.filter(
+    (day) => !assignment.is_frozen && isLoggableDate(day, assignment, today),
+  );
   const items = allItems.filter(
     ({ entry }) => entry.assignment_id === assignment.id && dates.includes(dateOf(entry)),
   );
   const countedItems = items.filter(({ entry, isCounted }) => isCounted && entry.status !== 'rejected');
   const timeEntries = getTimeEntries(countedItems, assignment.id);
-  const validEntries = items.filter(({ record }) => !record?.error).map(({ entry }) => entry);
+  const actionableEntries = items
+    .filter(({ record }) => !assignment.is_frozen && !record?.error)
+    .map(({ entry }) => entry);
   return {
     assignment,
     start: weekStart(date, assignment.week_starts_on),
@@ -64,8 +68,8 @@ export function buildWeek(
     hasHours: timeEntries.length > 0,
     pay: payOf(assignment, timeEntries),
     expenseTotals: totalsByCurrency(countedItems.flatMap(({ entry }) => ('amount' in entry ? [entry] : []))),
-    drafts: validEntries.filter(({ status }) => status === 'draft'),
-    recallableEntries: validEntries.filter(
+    drafts: actionableEntries.filter(({ status }) => status === 'draft'),
+    recallableEntries: actionableEntries.filter(
       (entry) => entry.status === 'submitted' && entry.entered_by === assignment.talent_id,
     ),
     copyableHours: copyPreviousWeek(loggableDates, getTimeEntries(allItems, assignment.id)),
@@ -79,6 +83,7 @@ export function findUnresolvedEntry(
   today: string,
 ): LocalEntry | undefined {
   const { assignment, days } = week;
+  if (assignment.is_frozen) return undefined;
   const currentWeekStart = weekStart(today, assignment.week_starts_on);
   const otherEntries = items
     .filter(({ entry, isCounted }) => isCounted && entry.assignment_id === assignment.id)

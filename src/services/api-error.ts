@@ -8,7 +8,7 @@ declare module '@tanstack/react-query' {
 }
 
 export function unreachable(): ApiError {
-  return new ApiError(0, 'Shoal cannot be reached. Check your connection and try again.');
+  return new ApiError(0, 'Shoal cannot be reached. Check your connection.');
 }
 
 /** Whatever went wrong, as a status and words that a screen can show. */

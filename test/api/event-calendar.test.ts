@@ -96,7 +96,9 @@ describe('assignment dates for reminders', async () => {
   const listDates = async (user) => (await user.get('/me/assignment-dates')).dates;
 
   test('link the talent to the Work tab', async () => {
-    expect(await listDates(worker)).toEqual([{ ...endDate, subject: 'Hull welder', link: '/work' }]);
+    expect(await listDates(worker)).toEqual([
+      { ...endDate, subject: 'Hull welder', link: `/work?assignment=${assignment.id}` },
+    ]);
   });
 
   test('link the approver to the assignment', async () => {

@@ -69,3 +69,14 @@ test('a person who is rolling off is added to the pipeline of a suggested job', 
   await expectAccessible(page);
   expect(await employer.all(`/jobs/${nextJob.id}/pipeline`)).toMatchObject([{ talent_id: worker.id }]);
 });
+
+test('the paged list is one table in the accessibility tree', async () => {
+  const { employer: admin, pool, worker } = await shoal.working();
+  await shoal.hire(admin, await shoal.openJob(admin, pool), worker);
+
+  const page = await shoal.open(admin, '/assignments');
+
+  await expect(page.getByRole('row')).toHaveCount(3);
+  const snapshot = await page.getByRole('table', { name: 'Assignments' }).ariaSnapshot();
+  expect(snapshot.match(/- '?row "/g)).toHaveLength(3);
+});

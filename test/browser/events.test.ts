@@ -30,11 +30,11 @@ test('check 9: publishing with a 10 km radius alerts a member 5 km away and not 
   await getField(staffPage, 'Title').fill('Open evening');
   await getField(staffPage, 'Start date').fill(day(40));
   await expectAccessible(staffPage);
-  await pressButton(staffPage, 'Next');
+  await pressButton(staffPage, 'Continue');
   await getField(staffPage, 'Venue').fill('Dock 2');
   await getField(staffPage, 'City').fill('Porto');
   await getField(staffPage, 'Latitude').fill('41,15; -8,61');
-  await pressButton(staffPage, 'Next');
+  await pressButton(staffPage, 'Continue');
   await staffPage.getByRole('button', { name: /^Pool/ }).click();
   await staffPage.getByRole('radio', { name: 'Yard crew' }).click();
   await getField(staffPage, 'Radius in km').fill('10');
@@ -106,10 +106,10 @@ test("an edit updates an attendee's open screen", async () => {
   await expectAccessible(staffPage);
 
   await staffPage.getByRole('link', { name: 'Edit' }).click();
-  await pressButton(staffPage, 'Next');
+  await pressButton(staffPage, 'Continue');
   await getField(staffPage, 'Venue').fill('Dock 3');
-  await pressButton(staffPage, 'Next');
-  await pressButton(staffPage, 'Save changes');
+  await pressButton(staffPage, 'Continue');
+  await pressButton(staffPage, 'Save');
   await expect(staffPage.getByText('Dock 3', { exact: true })).toBeVisible();
   await expect(talentPage.getByText('Dock 3', { exact: true })).toBeVisible();
 });
@@ -128,10 +128,10 @@ test("a duplicate takes a new date and the device's coordinates, and leaves the 
   const page = await shoal.open(employer, path, device);
   await chooseMenuItem(page, 'Duplicate');
   await getField(page, 'Start date').fill(day(12));
-  await pressButton(page, 'Next');
+  await pressButton(page, 'Continue');
   await pressButton(page, 'Use my location');
   await expect(getField(page, 'Latitude')).toHaveValue('41.2');
-  await pressButton(page, 'Next');
+  await pressButton(page, 'Continue');
   await pressButton(page, 'Publish event');
   await expect(page).toHaveURL(({ pathname }) => pathname.startsWith('/events/') && pathname !== path);
   await expect

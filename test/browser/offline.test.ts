@@ -32,6 +32,19 @@ test('check 6: two entries added offline sync exactly once, and the banner clear
   expect(await worker.all('/time-entries')).toMatchObject([{ hours: '2.00' }, { hours: '7.50' }]);
 });
 
+test("the cache survives the browser's Back button after a reload", async () => {
+  const { worker } = await shoal.working();
+  const page = await openWorkOffline(worker);
+  await page.getByRole('link', { name: 'Earnings' }).click();
+  await page.waitForURL('/earnings');
+  await page.reload();
+  await page.getByRole('heading', { name: 'Earnings' }).waitFor();
+
+  await page.goBack();
+
+  await expect(page.getByRole('button', { name: 'Add hours', exact: true })).toBeVisible();
+});
+
 test('an expense and its receipt survive a reload while offline', async () => {
   const { worker } = await shoal.working();
   const page = await openWorkOffline(worker);

@@ -114,3 +114,14 @@ test('staff nudge a talent from the missing-time list in one click', async () =>
   await expect.poll(() => employer.all('/missing-time')).toMatchObject([{ nudged_today: true }]);
   await expectAccessible(page);
 });
+
+test('the assignment of a closed company is read-only', async () => {
+  const { employer, worker, assignment } = await shoal.working(SPRING);
+  await shoal.logTime(worker, assignment, { work_date: SPRING.end_date });
+  await employer.delete('/company');
+
+  const page = await shoal.open(worker, '/work', PHONE);
+
+  await expect(page.getByText('Douro Marine has left Shoal, so these entries')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^(Add|Submit|Message)/ })).toHaveCount(0);
+});

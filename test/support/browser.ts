@@ -8,9 +8,9 @@ import { ROOT, startProduction } from '../../tools/production';
 import { castFor } from './cast';
 import { prepareSite } from './site';
 
-const PATIENCE_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
-export const expect = expectOfPage.configure({ timeout: PATIENCE_MS });
+export const expect = expectOfPage.configure({ timeout: TIMEOUT_MS });
 
 export const PHONE = { viewport: { width: 390, height: 844 } };
 export const DESKTOP = { viewport: { width: 1280, height: 800 } };
@@ -25,8 +25,8 @@ export async function openShoal(settings = {}) {
   ]);
   afterAll(() => Promise.all([browser.close(), server.stop()]));
 
-  /** A device of its own, signed in as `person` if one is given. An uncaught error on it fails the test. */
-  async function open(person, path, device = DESKTOP) {
+  /** Creates an isolated browser context, signed in as `person` unless that is null. */
+  async function createContext(person, device = DESKTOP) {
     const session = person && { access_token: person.token, user: person.user };
     const localStorage = [
       { name: 'shoal.session', value: JSON.stringify({ state: { session }, version: 0 }) },
@@ -40,7 +40,13 @@ export async function openShoal(settings = {}) {
       storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
       ...device,
     });
-    context.setDefaultTimeout(PATIENCE_MS);
+    context.setDefaultTimeout(TIMEOUT_MS);
+    return context;
+  }
+
+  /** Opens `path` in a new context that closes with the test. An uncaught error in it fails the test. */
+  async function open(person, path, device = DESKTOP) {
+    const context = await createContext(person, device);
     const errors = [];
     context.on('weberror', (failure) => errors.push(failure.error().stack));
     onTestFinished(async () => {
@@ -55,11 +61,15 @@ export async function openShoal(settings = {}) {
   const env = { ...process.env, ...site.settings, PUBLIC_URL: server.url };
   const runDailyJob = () => promisify(execFile)('npm', ['run', 'daily'], { cwd: ROOT, env });
 
-  return { ...castFor(server.url, site), open, runDailyJob };
+  return { ...castFor(server.url, site), createContext, open, runDailyJob };
+}
+
+export async function findAxeViolations(page) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run());
+  return violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join('\n')}`);
 }
 
 export async function expectAccessible(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join('\n')}`)).toEqual([]);
+  expect(await findAxeViolations(page)).toEqual([]);
 }

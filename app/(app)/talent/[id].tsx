@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import Kanban from 'lucide-react-native/icons/kanban';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import type { ReactElement } from 'react';
 import { FitBreakdown } from '@/components/jobs/FitBreakdown';
 import { TalentProfile } from '@/components/profiles/TalentProfile';
@@ -14,7 +14,7 @@ export default function Candidate(): ReactElement {
   const { job_id } = filters;
   const match = useMatches().data?.find(({ talent_id }) => talent_id === id);
   const action = match?.stage ? (
-    <Button small variant="secondary" icon={Kanban} label="Open board" href={`/board/${job_id}`} />
+    <Button small variant="secondary" icon={SquareKanban} label="Open pipeline" href={`/board/${job_id}`} />
   ) : (
     <AddToPipeline small talentIds={[id]} jobId={job_id} />
   );

@@ -2,14 +2,19 @@ import type { eventRoutes } from '@shoal/core/contract/events';
 import { addDays, dateIn } from '@shoal/core/rules/dates';
 import { type AssignmentDate, MAX_REMINDERS } from '@shoal/core/rules/reminders';
 import { sql } from 'drizzle-orm';
+import { STAFF_LINK, TALENT_LINK } from '../assignments/notices';
 import type { Handler } from '../platform/area';
 
-const TALENT_COLUMNS = { userId: sql`talent_id`, subject: sql`jobs.title`, link: sql`'/work'` };
+const TALENT_COLUMNS = {
+  userId: sql`talent_id`,
+  subject: sql`jobs.title`,
+  link: sql`${TALENT_LINK} || upcoming.id`,
+};
 
 const APPROVER_COLUMNS = {
   userId: sql`approver_id`,
   subject: sql`users.display_name || ', ' || jobs.title`,
-  link: sql`'/assignments/' || upcoming.id`,
+  link: sql`${STAFF_LINK} || upcoming.id`,
 };
 
 // Depending on the time zone, the reminders of the first three dates may all be in the past. Each date is capped at

@@ -2,6 +2,7 @@ import { IsRestoringProvider, type QueryClient, QueryClientProvider } from '@tan
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { watchDevice } from '@/lib/device-events';
 import { createQueryClient, persistCache } from '@/lib/query-cache';
+import { useSession } from '@/stores/session';
 
 /** Gives each user a cache of their own, so that a late reply for one never shows to the next. */
 export function CacheProvider({ userId, children }: { userId?: string; children: ReactNode }): ReactElement {
@@ -10,13 +11,16 @@ export function CacheProvider({ userId, children }: { userId?: string; children:
 
   useEffect(watchDevice, []);
   useEffect(() => {
-    const [stop, restoring] = persistCache(cache.client, cache.userId);
-    const finish = (): void => setRestored(cache.client);
-    restoring.then(finish, finish);
+    const [unsubscribe, restoring] = persistCache(cache.client, cache.userId);
+    const markRestored = (): void => setRestored(cache.client);
+    restoring.then(markRestored, markRestored);
     return () => {
-      // Emptied while it is still being stored, so that a write that is waiting stores nothing.
+      // Clearing before unsubscribing also erases the stored cache, which only a change of user may do.
+      // The root layout also unmounts on a navigation reset, and when Android destroys the activity.
+      const isSameUser = useSession.getState().session?.user.id === cache.userId;
+      if (isSameUser) unsubscribe();
       cache.client.clear();
-      stop();
+      if (!isSameUser) unsubscribe();
     };
   }, [cache]);
 

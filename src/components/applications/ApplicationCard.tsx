@@ -30,9 +30,9 @@ export function ApplicationCard({ application }: { application: Application }): 
         </View>
         <JobFacts job={job} />
       </Tap>
-      <View className="min-h-12 flex-row items-center gap-2 border-t border-line pl-4 pr-1.5">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 border-t border-line pl-4 pr-1.5">
         <Pill {...APPLICATION_STATUS_PILLS[status]} />
-        <Text variant="small" className="flex-1">
+        <Text variant="small" className="grow">
           {canWithdraw && job.status !== 'open' ? 'No longer open' : formatRelative(application.updated_at)}
         </Text>
         {canWithdraw && (

@@ -34,7 +34,7 @@ export function ApprovalWeekCard({ week, actions, defaultExpanded }: Props): Rea
       <Tap
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        className="min-h-11 flex-row items-center gap-1 rounded-xl px-2 hover:bg-white/5 md:min-h-9 lg:min-w-28"
+        className="min-h-11 flex-row items-center gap-1 rounded-xl px-1 hover:bg-white/5 md:min-h-9 md:px-2 lg:min-w-28"
       >
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} />
         <Text variant="label">{formatEntryCount(week.entries.length)}</Text>

@@ -54,7 +54,7 @@ export function WeekDecisionButtons({ entries, actions }: Props): ReactElement {
   if (actions.status === 'approved')
     return <Button small variant="secondary" label="Undo week" icon={Undo2} onPress={requestReason} />;
   return (
-    <View className="flex-row gap-2">
+    <View className="ml-auto flex-row gap-2">
       <Button small variant="secondary" label="Reject" aria-label="Reject week" onPress={requestReason} />
       <Button
         small

@@ -25,7 +25,7 @@ export function SubstituteFormSheet({ onClose }: { onClose: () => void }): React
       form={form}
       submitLabel="Save substitute"
       onSubmit={(values) =>
-        addSubstitute(values).then(({ substitute_name }) => toast(`${substitute_name} has been told`))
+        addSubstitute(values).then(({ substitute_name }) => toast(`${substitute_name} has been told.`))
       }
       onClose={onClose}
     >

@@ -45,7 +45,7 @@ export function AssignmentFilters({ filters, onChange }: Props): ReactElement {
           label="Job"
           hideLabel
           clearable
-          placeholder="Any job"
+          placeholder="All jobs"
           className="flex-1"
           value={filters.job_id}
           onChange={(job_id) => onChange({ job_id })}
@@ -54,10 +54,10 @@ export function AssignmentFilters({ filters, onChange }: Props): ReactElement {
           label="Approver"
           hideLabel
           icon={UserCheck}
-          placeholder="Any approver"
+          placeholder="All approvers"
           className="flex-1"
           options={[
-            { value: '', label: 'Any approver' },
+            { value: '', label: 'All approvers' },
             ...staff.map(({ id, display_name }) => ({ value: id, label: display_name })),
           ]}
           value={filters.approver_id}

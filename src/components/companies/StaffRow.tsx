@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Menu } from '@/components/ui/Menu';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
+import { useLayout } from '@/hooks/layout';
 import { useWrite } from '@/hooks/writes';
 import { confirm } from '@/stores/confirm';
 import { useUser } from '@/stores/session';
@@ -38,10 +39,12 @@ interface Props {
 export function StaffRow({ colleague, isOnlyStaffMember, onRemove }: Props): ReactElement {
   const { id, display_name: name } = colleague;
   const user = useUser();
+  const { isPhone } = useLayout();
   const setRole = useWrite(companyRoutes.setRole);
   const isSelf = id === user.id;
   const canManage = user.role === 'admin';
   const isAdmin = colleague.role === 'admin';
+  const roleLabel = isAdmin ? 'Admin' : 'Recruiter';
   const { role, label, icon, noun, message } = isAdmin ? DEMOTION : PROMOTION;
 
   async function changeRole(): Promise<void> {
@@ -52,9 +55,9 @@ export function StaffRow({ colleague, isOnlyStaffMember, onRemove }: Props): Rea
   return (
     <Row
       title={isSelf ? `${name} (you)` : name}
-      subtitle={colleague.email}
+      subtitle={isPhone ? `${roleLabel} · ${colleague.email}` : colleague.email}
       leading={<Avatar name={name} />}
-      trailing={<Pill label={isAdmin ? 'Admin' : 'Recruiter'} tone={isAdmin ? 'accent' : 'neutral'} />}
+      trailing={!isPhone && <Pill label={roleLabel} tone={isAdmin ? 'accent' : 'neutral'} />}
       actions={
         (canManage || isSelf) && (
           <Menu

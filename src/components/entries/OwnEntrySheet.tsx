@@ -30,7 +30,7 @@ export function OwnEntrySheet({ assignment, items, target, onClose }: Props): Re
   if ('kind' in target) return <EntryEditor {...formProps} target={target} />;
 
   const { entry, record } = target;
-  const canEdit = record?.error ? !record.isDeleted : isEditable(entry.status);
+  const canEdit = record?.error ? !record.isDeleted : !assignment.is_frozen && isEditable(entry.status);
   if (canEdit) {
     return (
       <EntryEditor

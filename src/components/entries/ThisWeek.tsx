@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useOwnAssignments, useOwnEntries } from '@/hooks/timesheet';
 import { cn } from '@/lib/cn';
 import { formatCount, formatWeekday } from '@/lib/format';
@@ -21,7 +21,7 @@ function DayTile({ day: { date, hours } }: { day: Day }): ReactElement {
         date === today() ? 'border-accent' : 'border-transparent',
       )}
     >
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} numberOfLines={1}>
         {formatWeekday(date)}
       </Text>
       <Text variant="label" tone={hours ? 'ink' : 'muted'} numberOfLines={1}>

@@ -54,7 +54,9 @@ export function Timesheet({ assignment, assignments }: Props): ReactElement {
       width={isWide ? 'wide' : 'readable'}
       actions={
         <>
-          <MessageButton iconOnly userId={assignment.approver_id} name={assignment.approver_name} />
+          {!assignment.is_frozen && (
+            <MessageButton iconOnly userId={assignment.approver_id} name={assignment.approver_name} />
+          )}
           <IconButton label="Earnings" icon={Wallet} href="/earnings" />
         </>
       }

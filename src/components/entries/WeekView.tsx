@@ -33,6 +33,12 @@ export function WeekView({ week, ownEntries, onOpen }: Props): ReactElement {
           action={{ label: 'Try again', onPress: refetch }}
         />
       )}
+      {week.assignment.is_frozen && (
+        <Banner
+          tone="neutral"
+          message={`${week.assignment.company_name} has left Shoal, so these entries can no longer change.`}
+        />
+      )}
       <UnresolvedWeekBanner week={week} items={items} />
       <Card aria-label="Totals">
         <WeekTotals week={week} />

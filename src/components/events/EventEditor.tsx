@@ -45,21 +45,21 @@ export function EventEditor({
       ? updateEvent({ ...fields, id: event.id, revision })
       : createEvent(fields));
     releaseLeaveGuard();
-    toast(event ? 'Event saved' : 'Event published', { tone: 'good' });
+    toast(event ? 'Event saved.' : 'Event published.', { tone: 'good' });
     router.dismissTo(`/events/${savedEvent.id}?month=${getMonth(savedEvent.starts_on)}`);
   });
 
   const primaryAction = isLastStep
-    ? { label: event ? 'Save changes' : 'Publish event', onPress: saveEvent }
-    : { label: 'Next', onPress: goToNextStep };
+    ? { label: event ? 'Save' : 'Publish event', onPress: saveEvent }
+    : { label: 'Continue', onPress: goToNextStep };
   const footer = (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {stepIndex > 0 && <Button variant="secondary" label="Previous" onPress={goToPreviousStep} />}
       <Button {...primaryAction} className="grow" />
     </View>
   );
   return (
-    <Screen title={event ? 'Edit event' : 'New event'} back="/events" footer={footer}>
+    <Screen title={event ? 'Edit event' : 'New event'} back="/events" footer={footer} wash>
       <Steps steps={STEPS.map(({ title }) => title)} current={stepIndex} />
       {stepIndex === 0 && <ScheduleStep form={form} />}
       {stepIndex === 1 && <VenueStep form={form} />}

@@ -1,6 +1,4 @@
 import { eventRoutes } from '@shoal/core/contract/events';
-import { MONDAY } from '@shoal/core/rules/dates';
-import { getCalendars } from 'expo-localization';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -13,15 +11,10 @@ import { Text } from '@/components/ui/Text';
 import type { CalendarFilters } from '@/hooks/events';
 import { useRead } from '@/hooks/reads';
 import { formatDate, formatWeekday } from '@/lib/format';
+import { getFirstWeekday } from '@/lib/locale';
 import { getMonthStart, getNextMonth, getPreviousMonth, getMonth, buildMonthWeeks } from '@/lib/months';
 import { today } from '@/lib/today';
 import { DayCell } from './DayCell';
-
-function getFirstWeekday(): number {
-  // `firstWeekday` is 1 for Sunday, and null where the platform does not report it.
-  const { firstWeekday } = getCalendars()[0];
-  return firstWeekday ? firstWeekday - 1 : MONDAY;
-}
 
 const showMonth = (month: string): void => router.setParams({ month, day: undefined });
 

@@ -16,7 +16,7 @@ export function RsvpChoice({ event }: { event: PoolEvent }): ReactElement {
       <Text variant="strong" className="md:flex-1">
         {QUESTION}
       </Text>
-      <View role="radiogroup" aria-label={QUESTION} className="flex-row gap-2 md:w-96">
+      <View role="radiogroup" aria-label={QUESTION} className="flex-row flex-wrap gap-2 md:w-96">
         {ANSWER_OPTIONS.map(({ value: answer, label }) => (
           <View key={answer} className="grow">
             <Chip

@@ -24,7 +24,9 @@ export function UpcomingEvents({ poolId }: { poolId?: string }): ReactElement {
       </Loadable>
       {upcoming.data?.length === 0 && (
         <Card>
-          <Fact icon={Calendar}>{`Nothing is planned ${poolId ? 'for this pool' : 'near you'} yet.`}</Fact>
+          <Fact icon={Calendar}>
+            {isStaffUser || poolId ? 'Nothing is planned yet.' : 'Nothing is planned near you yet.'}
+          </Fact>
         </Card>
       )}
       {isStaffUser && !!poolId && (

@@ -20,14 +20,14 @@ const STEPS = [
     title: 'Create a pool',
     subtitle: 'A place for the people you would hire again',
     icon: Users,
-    href: '/pools',
+    href: '/pools?editor=open',
   },
   {
     key: 'members',
     title: 'Bring people in',
     subtitle: 'Import a spreadsheet, or let talent nearby join',
     icon: UserPlus,
-    href: '/pools',
+    href: '/import',
   },
   {
     key: 'job',

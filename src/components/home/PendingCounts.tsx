@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 
 /** Three columns at every width, so that the job list starts inside a phone's viewport. */
 export function PendingCounts({ home }: { home: Home }): ReactElement {
@@ -47,7 +47,9 @@ export function PendingCounts({ home }: { home: Home }): ReactElement {
               <Text variant="figure" tone={count > 0 ? 'ink' : 'muted'}>
                 {count < MAX_PENDING_COUNT ? count : `${MAX_PENDING_COUNT - 1}+`}
               </Text>
-              <Text variant="small">{label}</Text>
+              <Text variant="small" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+                {label}
+              </Text>
             </View>
             <View className="hidden md:flex">
               <Icon icon={ChevronRight} />

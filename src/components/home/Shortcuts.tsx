@@ -4,7 +4,7 @@ import { destinationsFor } from '@/components/shell/destinations';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 
 const SHORTCUTS = [
   ...destinationsFor('recruiter', 'link'),
@@ -18,7 +18,7 @@ export function Shortcuts(): ReactElement {
       {SHORTCUTS.map(({ label, href, icon }) => (
         <Tap key={href} href={href} className="w-1/3 items-center gap-1 rounded-xl py-2.5 min-[360px]:w-1/4">
           <Icon icon={icon} size={20} tone="accent" />
-          <Text variant="caption" tone="soft" numberOfLines={1}>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} tone="soft" numberOfLines={1}>
             {label}
           </Text>
         </Tap>

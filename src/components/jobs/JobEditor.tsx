@@ -1,4 +1,5 @@
 import type { JobDetail } from '@shoal/core/contract/jobs';
+import type { Pool } from '@shoal/core/contract/pools';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -14,8 +15,8 @@ const STEPS: Step<JobValues>[] = [
   { title: 'Who you need', fields: ['skills', 'pool_ids'] },
 ];
 
-export function JobEditor({ job }: { job?: JobDetail }): ReactElement {
-  const { form, saveJob, saveAndPublishJob } = useJobEditor(job);
+export function JobEditor({ job, defaultPool }: { job?: JobDetail; defaultPool?: Pool }): ReactElement {
+  const { form, saveJob, saveAndPublishJob } = useJobEditor(job, defaultPool);
   const { stepIndex, isLastStep, goToNextStep, goToPreviousStep, goToFirstInvalidStep } = useSteps(
     form,
     STEPS,
@@ -42,7 +43,7 @@ export function JobEditor({ job }: { job?: JobDetail }): ReactElement {
         )
       }
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {stepIndex > 0 && <Button variant="secondary" label="Previous" onPress={goToPreviousStep} />}
           <Button
             {...(isLastStep ? submitAction : { label: 'Continue', onPress: goToNextStep })}

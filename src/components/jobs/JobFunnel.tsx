@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tap } from '@/components/ui/Tap';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
 import { tints } from '@/lib/theme';
 import { formatFilledOpenings } from './job-words';
@@ -31,7 +31,9 @@ export function JobFunnel({ job, funnel }: { job: JobDetail; funnel: Funnel }): 
                   {formatCount(funnel[stage])}
                 </Text>
               </View>
-              <Text variant="small">{label}</Text>
+              <Text variant="small" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+                {label}
+              </Text>
             </Tap>
           );
         })}

@@ -10,7 +10,7 @@ export function StaffJobActions({ job: { id, status } }: { job: JobDetail }): Re
   const publish = usePublishJob();
   if (status === 'draft') {
     return (
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button variant="secondary" label="Edit" href={`/edit-job?id=${id}`} className="grow" />
         <Button label="Publish" onPress={() => publish(id)} className="grow" />
       </View>
@@ -18,7 +18,7 @@ export function StaffJobActions({ job: { id, status } }: { job: JobDetail }): Re
   }
   const open = status === 'open';
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         variant={open ? 'secondary' : 'primary'}
         label="Pipeline"

@@ -29,7 +29,7 @@ export function ReportSheet({ thread: { other, closed_reason }, message, onClose
   const submitReport = form.submit(async (values) => {
     await reportMessage(values);
     if (shouldBlock) await blockUser({ user_id: other.id });
-    toast('Report sent');
+    toast('Report sent.');
     onClose();
   });
   return (

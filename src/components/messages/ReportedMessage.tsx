@@ -40,7 +40,7 @@ export function ReportedMessage({ report }: { report: MessageReport }): ReactEle
   async function confirmOutcome(outcome: keyof typeof OUTCOMES): Promise<void> {
     if (!(await confirm(OUTCOMES[outcome].confirmation))) return;
     await handleReport({ id: report.id, outcome });
-    toast(OUTCOMES[outcome].result.label);
+    toast(`${OUTCOMES[outcome].result.label}.`);
   }
 
   return (

@@ -67,7 +67,7 @@ export function PublishButton({ post: { id, pool_names } }: { post: NewsPost }):
     if (!(await confirm({ title: 'Publish this post?', message, confirmLabel: 'Publish' }))) return;
     await publishPost({ id });
     router.setParams({ status: undefined });
-    toast('Post published', { tone: 'good' });
+    toast('Post published.', { tone: 'good' });
   }
 
   return pool_names.length > 0 ? (

@@ -56,11 +56,11 @@ export function PostEditor({ post, poolId }: { post?: NewsPost; poolId?: string 
   }
 
   const submitSave = form.submit(async (fields) =>
-    closeEditor(await savePost(fields), isPublished ? 'Post saved' : 'Draft saved'),
+    closeEditor(await savePost(fields), isPublished ? 'Post saved.' : 'Draft saved.'),
   );
   const submitPublish = form.submit(async (fields) => {
     const { id } = await savePost(fields);
-    closeEditor(await publishPost({ id }), 'Post published');
+    closeEditor(await publishPost({ id }), 'Post published.');
   });
   const openPreview = form.handleSubmit((fields) => {
     if (fields.pool_ids.length > 0) setPreview(fields);
@@ -73,10 +73,10 @@ export function PostEditor({ post, poolId }: { post?: NewsPost; poolId?: string 
   }
 
   const footer = (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         variant={isPublished ? 'primary' : 'secondary'}
-        label={isPublished ? 'Save changes' : 'Save draft'}
+        label={isPublished ? 'Save' : 'Save draft'}
         busy={isUploading}
         onPress={submitSave}
         className="grow"
@@ -124,9 +124,7 @@ export function PostEditor({ post, poolId }: { post?: NewsPost; poolId?: string 
           open
           title="Preview"
           onClose={() => setPreview(undefined)}
-          footer={
-            <Button label={isPublished ? 'Save changes' : 'Publish'} icon={Send} onPress={confirmPreview} />
-          }
+          footer={<Button label={isPublished ? 'Save' : 'Publish'} icon={Send} onPress={confirmPreview} />}
         >
           <Article post={preview} byline={company?.name ?? ''} />
         </Sheet>

@@ -13,7 +13,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
 import { Loadable } from '@/components/ui/Loadable';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { showRefusal } from '@/hooks/busy-press';
 import { keys, useRead } from '@/hooks/reads';
 import { useWrite } from '@/hooks/writes';
@@ -34,7 +34,12 @@ function ToggleGrid({ choices }: { choices: AlertChoices }): ReactElement {
     <Card className="gap-0 py-2 pr-2">
       <View aria-hidden className="flex-row justify-end py-2">
         {CHANNELS.map((channel) => (
-          <Text key={channel} variant="label" className="w-14 text-center">
+          <Text
+            key={channel}
+            maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+            variant="label"
+            className="w-14 text-center"
+          >
             {CHANNEL_NAMES[channel]}
           </Text>
         ))}

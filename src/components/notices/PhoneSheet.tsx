@@ -37,7 +37,7 @@ function ProofStep({ number, onAdded }: { number: string; onAdded: () => void })
   const form = useCheckedForm(phoneRoutes.verify.input, { number, code: '' });
   const add = form.submit(async (values) => {
     await verify(values);
-    toast('Number added');
+    toast('Number added.');
     onAdded();
   });
   return (

@@ -23,7 +23,7 @@ export function CloseRunButton({ preview }: { preview: RunPreview }): ReactEleme
     });
     if (!isConfirmed) return;
     const run = await closeRun({ through, digest });
-    toast(`Pay run ${run.number} is closed`);
+    toast(`Pay run ${run.number} is closed.`);
     router.replace(`/payroll/${run.id}`);
   }
 

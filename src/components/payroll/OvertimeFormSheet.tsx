@@ -52,7 +52,7 @@ export function OvertimeFormSheet({
       title="Overtime"
       form={form}
       submitLabel="Save overtime"
-      onSubmit={(values) => setOvertime(values).then(() => toast('Overtime saved'))}
+      onSubmit={(values) => setOvertime(values).then(() => toast('Overtime saved.'))}
       onClose={onClose}
     >
       <Text variant="small">Set a daily threshold, a weekly one or both. No hour counts twice.</Text>

@@ -27,7 +27,7 @@ function PayRunCard({ run }: { run: PayRun }): ReactElement {
         subtitle={`Run ${run.number} · ${formatPersonCount(run.people)} · ${formatHours(run.totals.hours)}`}
         leading={<IconTile icon={Lock} tone="good" />}
         trailing={
-          <Text variant="subheading" className="max-w-[40%] text-right">
+          <Text variant="subheading" className="max-w-[50%] text-right">
             {formatAmounts(run.totals.pay)}
           </Text>
         }

@@ -29,7 +29,7 @@ export function RateFormSheet({
       title="Change the rate"
       form={form}
       submitLabel="Save rate"
-      onSubmit={(values) => addRate(values).then(() => toast('Rate saved'))}
+      onSubmit={(values) => addRate(values).then(() => toast('Rate saved.'))}
       onClose={onClose}
     >
       <TextField

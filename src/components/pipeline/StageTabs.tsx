@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useFilters } from '@/hooks/filters';
 import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
@@ -41,7 +41,7 @@ function StageTab({ stage, selected, onPress }: TabProps): ReactElement {
           <Text variant="subheading">{cardCount}</Text>
           <Icon icon={icon} size={14} tone={tints[tone].ink} />
         </View>
-        <Text variant="caption" tone="soft" numberOfLines={1}>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} tone="soft" numberOfLines={1}>
           {label}
         </Text>
       </Tap>

@@ -1,4 +1,5 @@
 import { poolRoutes } from '@shoal/core/contract/pools';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
@@ -6,13 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { useFilters } from '@/hooks/filters';
 import { usePages } from '@/hooks/reads';
 import { PoolCard } from './PoolCard';
 import { PoolEditor } from './PoolEditor';
 
 export function CompanyPools(): ReactElement {
   const pools = usePages(poolRoutes.list, {});
-  const [isCreating, setIsCreating] = useState(false);
+  const [params] = useFilters('editor');
+  const [isCreating, setIsCreating] = useState(params.editor === 'open');
   const openEditor = (): void => setIsCreating(true);
   return (
     <Screen
@@ -33,7 +36,9 @@ export function CompanyPools(): ReactElement {
           />
         }
       />
-      {isCreating && <PoolEditor onClose={() => setIsCreating(false)} />}
+      {isCreating && (
+        <PoolEditor onClose={() => setIsCreating(false)} onSaved={(id) => router.push(`/pools/${id}`)} />
+      )}
     </Screen>
   );
 }

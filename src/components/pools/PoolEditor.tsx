@@ -1,5 +1,4 @@
 import { type Pool, poolRoutes } from '@shoal/core/contract/pools';
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Users from 'lucide-react-native/icons/users';
@@ -18,8 +17,14 @@ const ACCESS_OPTIONS = [
   { value: false, label: 'Closed', icon: Lock },
 ];
 
+interface Props {
+  pool?: Pool;
+  onClose: () => void;
+  onSaved?: (poolId: string) => void;
+}
+
 /** Edits `pool`, or creates a pool when it is omitted. */
-export function PoolEditor({ pool, onClose }: { pool?: Pool; onClose: () => void }): ReactElement {
+export function PoolEditor({ pool, onClose, onSaved }: Props): ReactElement {
   const create = useWrite(poolRoutes.create);
   const update = useWrite(poolRoutes.update);
   const { control, formState, submit } = useCheckedForm(
@@ -27,11 +32,11 @@ export function PoolEditor({ pool, onClose }: { pool?: Pool; onClose: () => void
     pool ?? { name: '', city: '', is_open: true },
   );
 
-  const save = submit(async (fields) => {
+  const savePool = submit(async (fields) => {
     const { id } = await (pool ? update({ ...fields, id: pool.id }) : create(fields));
     toast(pool ? 'Pool saved.' : 'Pool created.');
     onClose();
-    if (!pool) router.push(`/pools/${id}`);
+    onSaved?.(id);
   });
 
   return (
@@ -40,7 +45,7 @@ export function PoolEditor({ pool, onClose }: { pool?: Pool; onClose: () => void
       title={pool ? 'Edit pool' : 'New pool'}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={pool ? 'Save' : 'Create pool'} onPress={save} />}
+      footer={<Button label={pool ? 'Save' : 'Create pool'} onPress={savePool} />}
     >
       <TextField control={control} name="name" label="Name" icon={Users} maxLength={100} autoFocus={!pool} />
       <CityField control={control} name="city" label="City" hint="People in this city find the pool first." />

@@ -1,10 +1,14 @@
 import { poolRoutes } from '@shoal/core/contract/pools';
+import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { bindField, type Option, type PresetInputProps } from '@/components/ui/bind-field';
+import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/ChoiceField';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SelectBox } from '@/components/ui/SelectField';
-import { useWholeList } from '@/hooks/reads';
+import { useAllPages, useWholeList } from '@/hooks/reads';
+import { PoolEditor } from './PoolEditor';
 
 /** The company's pools for staff, and for talent those that they are a member of. */
 export function usePoolOptions(): Option[] {
@@ -13,16 +17,45 @@ export function usePoolOptions(): Option[] {
     .map(({ id, name }) => ({ value: id, label: name }));
 }
 
-export function PoolBox({ label = 'Pool', ...input }: PresetInputProps<string>): ReactElement {
+function useHasNoPools(): boolean {
+  return useAllPages(poolRoutes.list, { own: true }).data?.length === 0;
+}
+
+interface FirstPoolFieldProps {
+  label: string;
+  error?: string;
+  onCreated: (poolId: string) => void;
+}
+
+/** Replaces a pool field while the company has no pools, so that the user does not have to abandon the form. */
+function FirstPoolField({ label, error, onCreated }: FirstPoolFieldProps): ReactElement {
+  const [isEditorOpen, setIsEditorOpen] = useState(false);
   return (
-    <SelectBox {...input} label={label} icon={Users} placeholder="Choose a pool" options={usePoolOptions()} />
+    <FieldFrame label={label} error={error} hint="There are no pools yet.">
+      <Button
+        small
+        variant="secondary"
+        label="Create a pool"
+        icon={Plus}
+        onPress={() => setIsEditorOpen(true)}
+        className="self-start"
+      />
+      {isEditorOpen && <PoolEditor onClose={() => setIsEditorOpen(false)} onSaved={onCreated} />}
+    </FieldFrame>
   );
 }
 
-function PoolChoices({ label = 'Pools', hint, ...input }: PresetInputProps<string[]>): ReactElement {
+export function PoolBox({ label = 'Pool', ...input }: PresetInputProps<string>): ReactElement {
   const options = usePoolOptions();
-  const advice = options.length > 0 ? hint : 'There are no pools yet. Create one under Pools.';
-  return <Choices {...input} multiple label={label} hint={advice} options={options} />;
+  if (useHasNoPools()) return <FirstPoolField label={label} error={input.error} onCreated={input.onChange} />;
+  return <SelectBox {...input} label={label} icon={Users} placeholder="Choose a pool" options={options} />;
+}
+
+function PoolChoices({ label = 'Pools', ...input }: PresetInputProps<string[]>): ReactElement {
+  const options = usePoolOptions();
+  if (useHasNoPools())
+    return <FirstPoolField label={label} error={input.error} onCreated={(id) => input.onChange([id])} />;
+  return <Choices {...input} multiple label={label} options={options} />;
 }
 
 /** Its value is a pool's id, or undefined for all of them. */

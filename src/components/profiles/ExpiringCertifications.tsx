@@ -39,7 +39,7 @@ export function ExpiringCertifications(): ReactElement | null {
         icon={Award}
         tone="warn"
         message={`${countLabel} to renew`}
-        action={{ label: 'See whose', onPress: () => setOpen(true) }}
+        action={{ label: 'See who', onPress: () => setOpen(true) }}
       />
       <Sheet open={open} title="Certifications to renew" scroll={false} onClose={() => setOpen(false)}>
         <PagedList

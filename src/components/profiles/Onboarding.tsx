@@ -76,7 +76,7 @@ export function Onboarding({
       back="/welcome"
       wash
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {stepIndex > 0 && (
             <Button variant="secondary" label="Previous" disabled={uploading} onPress={goToPreviousStep} />
           )}

@@ -15,14 +15,14 @@ export function ReportExportButtons({ filter }: { filter: ReportFilter }): React
         label="Entries CSV"
         aria-label="Export entries CSV"
         icon={Download}
-        className="grow"
+        className="grow px-3 md:px-5"
         onPress={() => downloadEntries(filter)}
       />
       <Button
         label="Totals CSV"
         aria-label="Export totals CSV"
         icon={Download}
-        className="grow"
+        className="grow px-3 md:px-5"
         onPress={() => downloadTotals(filter)}
       />
     </View>

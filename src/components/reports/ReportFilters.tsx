@@ -45,7 +45,7 @@ export function ReportFilters({
           />
         </View>
         <SearchBox
-          label="Search by person"
+          label="Search by name"
           value={filter.name ?? ''}
           onChange={(name) => setParams({ name })}
           className="md:flex-1"

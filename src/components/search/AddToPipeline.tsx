@@ -29,7 +29,7 @@ export function AddToPipeline({ talentIds, jobId, small, onAdded }: Props): Reac
       added > 0 ? `Added ${plural(added, 'person', 'people')} to the pipeline.` : 'Already in that pipeline.',
       {
         tone: 'good',
-        action: { label: 'Open board', onPress: () => router.push(`/board/${id}`) },
+        action: { label: 'Open pipeline', onPress: () => router.push(`/board/${id}`) },
       },
     );
     onAdded?.();

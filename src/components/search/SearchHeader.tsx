@@ -51,7 +51,8 @@ export function SearchHeader(): ReactElement {
 
   function applyDraft(): void {
     setDraft(null);
-    setFilters({ ...draft });
+    // The debounced `name` may have changed after `draft` was copied.
+    setFilters({ ...draft, name: filters.name });
   }
 
   return (

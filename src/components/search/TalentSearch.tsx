@@ -1,3 +1,5 @@
+import { jobRoutes } from '@shoal/core/contract/jobs';
+import { LIMITS } from '@shoal/core/limits';
 import { usePathname } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -9,13 +11,21 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useRead } from '@/hooks/reads';
 import { hasFitCriteria, useMatches, useSearchFilters } from '@/hooks/search';
 import { useSelection } from '@/hooks/selection';
 import { AddToPipeline } from './AddToPipeline';
 import { MatchCard } from './MatchCard';
 import { SearchHeader } from './SearchHeader';
 
-const SHORTLIST_SIZE = 10;
+const MIN_SHORTLIST_SIZE = 10;
+
+/** Large enough to fill the remaining openings of `jobId` in one request. */
+function useShortlistSize(jobId: string | undefined): number {
+  const job = useRead(jobRoutes.get, { id: jobId ?? '' }, { enabled: !!jobId }).data;
+  const remainingOpenings = job ? job.openings - job.filled : 0;
+  return Math.min(LIMITS.batch, Math.max(MIN_SHORTLIST_SIZE, remainingOpenings));
+}
 
 function EmptyResults(): ReactElement {
   const [{ name, pool_id, worked_with_us }, setFilters] = useSearchFilters();
@@ -43,13 +53,14 @@ export function TalentSearch(): ReactElement {
   const showFit = hasFitCriteria(params);
   const selection = useSelection();
   const selectedIds = selection.items.map(({ id }) => id);
+  const shortlistSize = useShortlistSize(params.job_id);
   const shortlist = (matches.data ?? [])
     .filter(({ stage }) => !stage)
-    .slice(0, SHORTLIST_SIZE)
+    .slice(0, shortlistSize)
     .map(({ talent_id }) => ({ id: talent_id }));
 
   const selectionHeader = (
-    <View className="flex-row items-center justify-between pl-3">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 pl-3">
       {selectedIds.length > 0 ? (
         <Checkbox label={`${selectedIds.length} selected`} value="mixed" onChange={selection.clear} />
       ) : (

@@ -28,13 +28,13 @@ export function Banner({ message, tone = 'info', icon, action, className }: Prop
       role={tone === 'bad' ? 'alert' : 'status'}
       aria-live="polite"
       className={cn(
-        'min-h-11 flex-row items-center gap-3 rounded-xl border py-1.5 pl-3 pr-1.5',
+        'min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-3 rounded-xl border py-1.5 pl-3 pr-1.5',
         surface,
         className,
       )}
     >
       <Icon icon={icon ?? icons[tone] ?? Info} tone={ink} />
-      <Text variant="small" tone="ink" className="flex-1 py-1">
+      <Text variant="small" tone="ink" className="min-w-[45%] flex-1 py-1">
         {message}
       </Text>
       {action && <Button variant="secondary" small {...action} />}

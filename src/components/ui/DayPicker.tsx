@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import DateTimePicker from 'react-native-ui-datepicker';
 import { useAccent } from '@/hooks/accent';
+import { DEVICE_LOCALE, getFirstWeekday } from '@/lib/locale';
 import { colors, fonts } from '@/lib/theme';
 import { DAY_FORMAT, type DateProps } from './date-props';
 import { Icon } from './Icon';
@@ -26,7 +27,8 @@ export function DayPicker({
       date={value ?? undefined}
       minDate={min}
       maxDate={max}
-      firstDayOfWeek={1}
+      locale={DEVICE_LOCALE}
+      firstDayOfWeek={getFirstWeekday()}
       onChange={({ date }) => onChange(dayjs(date).format(DAY_FORMAT))}
       components={{
         IconPrev: <Icon icon={ChevronLeft} size={24} />,

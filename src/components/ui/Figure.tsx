@@ -27,7 +27,10 @@ export function Figure({ icon, label, value, tone, href, className }: Props): Re
         className,
       )}
     >
-      <IconTile icon={icon} tone={tone} />
+      {/* Hidden on narrow phones, so that two figures still share a row. */}
+      <View className="hidden min-[380px]:flex">
+        <IconTile icon={icon} tone={tone} />
+      </View>
       <View className="shrink">
         <Text variant="figure" className="text-xl md:text-2xl">
           {value}

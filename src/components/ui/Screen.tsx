@@ -39,7 +39,7 @@ interface Props {
 
 export function Screen({
   title,
-  maxTitleLines = 1,
+  maxTitleLines = 2,
   subtitle,
   back,
   leading,

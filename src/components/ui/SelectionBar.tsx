@@ -19,7 +19,7 @@ export function SelectionBar({ selectedCount, onClear, children }: Props): React
         <IconButton label="Clear selection" icon={X} onPress={onClear} />
         <Text variant="label" aria-live="polite">{`${formatCount(selectedCount)} selected`}</Text>
       </View>
-      <View className="grow flex-row gap-2 md:grow-0">{children}</View>
+      <View className="max-w-full grow flex-row flex-wrap gap-2 md:grow-0">{children}</View>
     </View>
   );
 }

@@ -1,61 +1,61 @@
 import type { Href } from 'expo-router';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '@/hooks/layout';
 import { PagedList, type PagedRead } from './PagedList';
-import { TableCard, TableHead, TableRow, type Column } from './TableRow';
+import { TableHead, TableRow, type Column } from './TableRow';
 
 export type { Column };
 
-type Props<T> = {
+interface Props<T> {
   label: string;
+  query: PagedRead<T>;
   columns: readonly Column<T>[];
   keyOf: (row: T) => string;
   hrefOf?: (row: T) => Href;
-  /** A phone's card, where the one made from the columns will not do. */
-  renderCard?: (row: T) => ReactElement;
+  /** The phone layout of a row. */
+  renderCard: (row: T) => ReactElement;
   /** Renders cards at any window width: for a table in a narrow pane. */
   compact?: boolean;
+  header?: ReactNode;
   empty?: ReactNode;
-} & ({ rows: readonly T[] } | { query: PagedRead<T>; header?: ReactNode });
+}
 
-/** Dense rows on a desktop and cards on a phone. Given a `query`, it scrolls and pages by itself. */
-export function Table<T>(props: Props<T>): ReactNode {
-  const { label, columns, keyOf, hrefOf, renderCard, compact, empty } = props;
+/** A paged list that renders dense rows on a desktop and cards on a phone. */
+export function Table<T>({
+  label,
+  columns,
+  hrefOf,
+  renderCard,
+  compact,
+  empty,
+  ...listProps
+}: Props<T>): ReactElement {
   const hasCards = useLayout().isPhone || compact;
-  const rows = 'rows' in props ? props.rows : (props.query.data ?? []);
-  const frame = hasCards ? { className: 'gap-2' } : ({ role: 'table', 'aria-label': label } as const);
+  const tableId = useId();
+  const rowIds = (listProps.query.data ?? []).map((_, index) => `${tableId}-${index}`);
+  // A windowed list has no element around its rows alone, so the table element references them by id.
+  const tableAria = { 'aria-label': label, 'aria-owns': rowIds.join(' ') };
 
-  function draw(row: T, index: number): ReactElement {
-    const line = { columns, row, href: hrefOf?.(row) };
-    if (hasCards) return renderCard?.(row) ?? <TableCard {...line} />;
+  function renderRow(row: T, index: number): ReactElement {
+    if (hasCards) return renderCard(row);
     return (
       <>
-        {index === 0 && <TableHead columns={columns} />}
-        <TableRow {...line} last={index === rows.length - 1} />
+        {index === 0 && (
+          <View role="table" {...tableAria}>
+            <TableHead columns={columns} />
+          </View>
+        )}
+        <TableRow
+          id={rowIds[index]}
+          columns={columns}
+          row={row}
+          href={hrefOf?.(row)}
+          last={index === rowIds.length - 1}
+        />
       </>
     );
   }
 
-  if ('query' in props) {
-    // A windowed list has no element around its rows alone, so each row brings the table that ARIA asks for.
-    return (
-      <PagedList
-        query={props.query}
-        header={props.header}
-        keyOf={keyOf}
-        empty={empty}
-        flush={!hasCards}
-        renderItem={(row, index) => <View {...frame}>{draw(row, index)}</View>}
-      />
-    );
-  }
-  if (rows.length === 0) return empty;
-  return (
-    <View {...frame}>
-      {rows.map((row, index) => (
-        <Fragment key={keyOf(row)}>{draw(row, index)}</Fragment>
-      ))}
-    </View>
-  );
+  return <PagedList {...listProps} empty={empty} flush={!hasCards} renderItem={renderRow} />;
 }

@@ -2,7 +2,6 @@ import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { cn } from '@/lib/cn';
-import { Card } from './Card';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -79,9 +78,10 @@ export function TableHead<T>({ columns }: Pick<Props<T>, 'columns'>): ReactEleme
   );
 }
 
-export function TableRow<T>(props: Props<T>): ReactElement {
+export function TableRow<T>({ id, ...props }: Props<T> & { id?: string }): ReactElement {
   return (
     <View
+      id={id}
       role="row"
       className={cn(
         'min-h-11 flex-row items-center gap-4 border-x border-b border-line bg-card px-4 py-1 web:hover:bg-field',
@@ -94,32 +94,5 @@ export function TableRow<T>(props: Props<T>): ReactElement {
         </View>
       ))}
     </View>
-  );
-}
-
-export function TableCard<T>(props: Props<T>): ReactElement {
-  const split = leadOf(props.columns) + 1;
-  return (
-    <Card className="gap-1.5 py-3">
-      <View className="flex-row items-center">
-        {props.columns.slice(0, split).map((column) => (
-          <View key={column.title} className={column.control ? '-ml-3' : 'flex-1'}>
-            <Cell {...props} column={column} />
-          </View>
-        ))}
-      </View>
-      {props.columns.slice(split).map((column) => (
-        <View key={column.title} className="flex-row items-center justify-end gap-4">
-          {!column.control && (
-            <Text variant="small" className="grow">
-              {column.title}
-            </Text>
-          )}
-          <View className="shrink">
-            <Cell {...props} column={column} />
-          </View>
-        </View>
-      ))}
-    </Card>
   );
 }

@@ -34,6 +34,12 @@ type Variant = keyof typeof variants;
 
 const levels: Partial<Record<Variant, number>> = { display: 1, title: 1, heading: 2 };
 
+/** Large type scales less than body text, as it does in the system apps of iOS and Android. */
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { display: 1.3, title: 1.4, figure: 1.5 };
+
+/** The `maxFontSizeMultiplier` of a label in a fixed-width tile or column, where larger text would break mid-word. */
+export const MAX_TILE_FONT_SCALE = 1.3;
+
 interface Props extends TextProps {
   variant?: Variant;
   tone?: InkTone;
@@ -49,7 +55,13 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const heading = level ? ({ role: 'heading', 'aria-level': level } as const) : undefined;
+  // Unlike Yoga, CSS does not shrink a flex item below its longest word unless `min-width` is 0.
   return (
-    <NativeText {...heading} className={cn(variants[variant], tone && tones[tone], className)} {...rest} />
+    <NativeText
+      {...heading}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      className={cn('web:min-w-0', variants[variant], tone && tones[tone], className)}
+      {...rest}
+    />
   );
 }

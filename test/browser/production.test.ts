@@ -1,0 +1,24 @@
+import { test } from 'vitest';
+import { LOGINS_PATH } from '../../dev/logins';
+import { MAILBOX_PATH } from '../../dev/server/mailbox';
+import { expect, openShoal } from '../support/browser';
+
+const shoal = await openShoal();
+
+test('the sign-in screen offers no test login', async () => {
+  const page = await shoal.open(null, '/sign-in');
+
+  await expect(page.getByRole('button')).toHaveText(['Send code']);
+});
+
+test('the test login endpoint returns 404', async () => {
+  const response = await fetch(`${shoal.url}${LOGINS_PATH}/Admin`, { method: 'POST' });
+
+  expect(response.status).toBe(404);
+});
+
+test('the development mailbox is not served', async () => {
+  const page = await shoal.open(null, MAILBOX_PATH);
+
+  await expect(page.getByRole('heading')).toHaveText('Page not found');
+});
