@@ -6,7 +6,7 @@ import { startShoal } from '../support/server';
 const shoal = await startShoal();
 
 const titles = async (person, query = {}) => (await person.all('/jobs', query)).map(({ title }) => title);
-const edit = (staff, job, fields) => staff.put(`/jobs/${job.id}`, { ...job, ...fields });
+const edit = (staff, job, fields) => staff.put(`/jobs/${job.id}`, { ...job, revision: undefined, ...fields });
 
 describe('writing a job', () => {
   test('a draft is unseen by talent, and needs a pool to be published', async () => {
