@@ -1,7 +1,7 @@
 import { mkdir, readdir, rename, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { KB, MB } from '@shoal/core/limits';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createDeployment, waitForEmptyQueue } from '../support/deployment';
 import { createPdfContent, startLoad } from '../support/load';
 import { startPartialUpload } from '../support/partial-upload';
@@ -20,10 +20,7 @@ async function linkFilesDirectory(targetName) {
 
 await mkdir(getPath('volume'));
 await linkFilesDirectory('volume');
-const server = await deployment.startProcess(
-  { FILES_DIR: getPath('link') },
-  { launcher: SIZE_LIMITED_LAUNCHER, registerCleanup: afterAll },
-);
+const server = await deployment.startSharedProcess({ FILES_DIR: getPath('link') }, SIZE_LIMITED_LAUNCHER);
 const uploader = await server.signIn();
 
 /** Returns the stored files that have no row in `files`. */

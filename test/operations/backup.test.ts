@@ -28,7 +28,7 @@ describe('a restored backup', () => {
   let worker, receipt;
 
   beforeAll(async () => {
-    const server = await source.startProcess({}, { registerCleanup: () => undefined });
+    const server = await source.spawnProcess();
     try {
       const fixture = await server.working();
       worker = fixture.worker;

@@ -27,24 +27,21 @@ test('a socket is disconnected after its session expires', async () => {
 });
 
 test.each([
-  { ageDays: 13, expectedCount: 1 },
-  { ageDays: 15, expectedCount: 0 },
-])(
-  'the daily job keeps $expectedCount job that failed $ageDays days ago',
-  async ({ ageDays, expectedCount }) => {
-    const [{ id }] = await shoal.query(
-      "select id from graphile_worker.add_job('unknown_task', run_at => now() - make_interval(days => $1))",
-      [ageDays],
-    );
-    await shoal.query('select from graphile_worker.permanently_fail_jobs($1)', [[id]]);
+  { outcome: 'keeps', ageDays: 13, expectedCount: 1 },
+  { outcome: 'deletes', ageDays: 15, expectedCount: 0 },
+])('the daily job $outcome a job that failed $ageDays days ago', async ({ ageDays, expectedCount }) => {
+  const [{ id }] = await shoal.query(
+    "select id from graphile_worker.add_job('unknown_task', run_at => now() - make_interval(days => $1))",
+    [ageDays],
+  );
+  await shoal.query('select from graphile_worker.permanently_fail_jobs($1)', [[id]]);
 
-    await shoal.runDailyJob();
+  await shoal.runDailyJob();
 
-    expect(await shoal.query('select from graphile_worker.jobs where id = $1', [id])).toHaveLength(
-      expectedCount,
-    );
-  },
-);
+  expect(await shoal.query('select from graphile_worker.jobs where id = $1', [id])).toHaveLength(
+    expectedCount,
+  );
+});
 
 describe('SMTP', () => {
   test.each([

@@ -49,18 +49,14 @@ export async function createDeployment() {
     for (const callback of stalledCallbacks.splice(0)) callback();
   }
 
-  /** Returns the process, its parsed `logs` and the API helpers. `registerCleanup` decides when it is killed. */
-  async function startProcess(
-    overrides = {},
-    { registerCleanup = onTestFinished, launcher = undefined } = {},
-  ) {
+  /** Returns the process, its parsed `logs` and the API helpers. The caller must stop it. */
+  async function spawnProcess(overrides = {}, launcher?) {
     const logs = [];
     const server = await startProduction(
       { ...settings, ...overrides },
       (line) => logs.push(JSON.parse(line)),
       launcher,
     );
-    registerCleanup(() => server.stop('SIGKILL'));
     return {
       ...castFor(server.url, site),
       ...server,
@@ -68,6 +64,20 @@ export async function createDeployment() {
       waitForLog: (pattern) => expect.poll(() => logs.some(({ msg }) => pattern.test(msg))).toBe(true),
       startReplacement: () => startProcess({ ...overrides, PORT: new URL(server.url).port }),
     };
+  }
+
+  /** Starts a process that is killed after the current test. */
+  async function startProcess(overrides?) {
+    const server = await spawnProcess(overrides);
+    onTestFinished(() => server.stop('SIGKILL'));
+    return server;
+  }
+
+  /** Starts a process that is killed after the test file. */
+  async function startSharedProcess(overrides?, launcher?) {
+    const server = await spawnProcess(overrides, launcher);
+    afterAll(() => server.stop('SIGKILL'));
+    return server;
   }
 
   afterEach(() => {
@@ -84,10 +94,9 @@ export async function createDeployment() {
     rejectRecipients,
     restoreSmtp,
     getStalledMailCount: () => stalledCallbacks.length,
-    /** Starts a process for the current test. */
+    spawnProcess,
     startProcess,
-    /** Starts a process for the whole test file. */
-    startSharedProcess: (overrides = {}) => startProcess(overrides, { registerCleanup: afterAll }),
+    startSharedProcess,
   };
 }
 

@@ -23,7 +23,8 @@ export async function startPartialUpload(person, content) {
 
   async function endRequest(remainingBytes?) {
     const [response] = await once(upload.end(remainingBytes), 'response');
-    return response.resume().statusCode;
+    await once(response.resume(), 'end');
+    return response.statusCode;
   }
 
   return {

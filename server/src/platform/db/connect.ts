@@ -38,7 +38,9 @@ export function connect(config: pg.PoolConfig, log: Logger): Database {
     ...config,
   });
   // Without these listeners a lost connection would end the process. The pool opens another when it needs one.
-  const warn = (error: Error): void => log.warn({ reason: error.message }, 'lost a database connection');
-  connections.on('error', warn).on('connect', (client) => client.on('error', warn));
+  const logError = (error: Error): void => {
+    if (!connections.ending) log.warn({ reason: error.message }, 'lost a database connection');
+  };
+  connections.on('error', logError).on('connect', (client) => client.on('error', logError));
   return { db: drizzle(connections), connections };
 }

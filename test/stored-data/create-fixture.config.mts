@@ -1,0 +1,7 @@
+import { defineConfig } from 'vitest/config';
+import baseConfig from '../../vitest.config.mts';
+
+export default defineConfig({
+  ...baseConfig,
+  test: { ...baseConfig.test, include: ['test/stored-data/create-fixture.ts'] },
+});
