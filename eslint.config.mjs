@@ -60,6 +60,15 @@ export default defineConfig(
         importNames: ['Text', 'Alert'],
         message: 'Use Text and confirm of the design system.',
       },
+      {
+        name: 'lucide-react-native',
+        allowTypeImports: true,
+        message: 'The package root bundles every icon. Import from lucide-react-native/icons/<name>.',
+      },
+      ...['outfit', 'source-sans-3'].map((family) => ({
+        name: `@expo-google-fonts/${family}`,
+        message: 'The package root bundles every font weight. Import the subpath of one weight.',
+      })),
     ],
   ),
   forbidImports(['src/components/ui/Text.tsx'], [TOOLING, SERVER]),

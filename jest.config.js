@@ -6,7 +6,17 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
   cacheDirectory: '<rootDir>/.cache/jest',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    // The preset's transform, plus a plugin for `import()`, which Jest's CommonJS runtime does not support.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'jest', platform },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|standard-navigation|nativewind|lucide-react-native))',
     '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',

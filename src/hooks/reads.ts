@@ -61,7 +61,8 @@ export function usePages<R extends ListRoute>(
   const api = useApi();
   return useInfiniteQuery({
     queryKey: keys.pages(route, input),
-    queryFn: ({ pageParam }): Promise<Page<ItemOf<R>>> => api.call(route, { ...input, cursor: pageParam }),
+    queryFn: ({ pageParam, signal }): Promise<Page<ItemOf<R>>> =>
+      api.call(route, { ...input, cursor: pageParam }, { signal }),
     initialPageParam: null as string | null,
     getNextPageParam: ({ next_cursor }) => next_cursor,
     select: flatten,

@@ -1,5 +1,6 @@
 const UPDATE_CHECK_INTERVAL_MS = 30 * 60_000;
 const NAVIGATION_POLL_INTERVAL_MS = 200;
+const FIRST_PAINT_TIMEOUT_MS = 15_000;
 const MISSING_SCRIPT_KEY = 'shoal.missing-script';
 
 /** A reload at a screen change cannot discard unsaved input. */
@@ -34,8 +35,20 @@ function reloadOnNewRelease(container: ServiceWorkerContainer): void {
   });
 }
 
+/** Resolves at the first contentful paint, or after `FIRST_PAINT_TIMEOUT_MS` in a tab that does not paint. */
+function waitForFirstPaint(): Promise<void> {
+  return new Promise((resolve) => {
+    setTimeout(resolve, FIRST_PAINT_TIMEOUT_MS);
+    new PerformanceObserver((entries) => {
+      if (entries.getEntriesByName('first-contentful-paint').length > 0) resolve();
+    }).observe({ type: 'paint', buffered: true });
+  });
+}
+
 async function registerServiceWorker(container: ServiceWorkerContainer): Promise<void> {
   reloadOnNewRelease(container);
+  // Registration starts the precache, which would compete with the first screen's chunks and fonts.
+  await waitForFirstPaint();
   await container.register('/service-worker.js');
   const registration = await container.ready;
   // `update` rejects while offline; the next trigger retries it.

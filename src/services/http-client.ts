@@ -1,8 +1,9 @@
 import { locate, type Route } from '@shoal/core/contract/route';
+import { ApiError, type ErrorBody } from '@shoal/core/errors';
 import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import { deviceZone } from '@/lib/today';
 import type { ApiClient, CallOptions } from './api-client';
-import { toApiError } from './api-error';
+import { toApiError, unreachable } from './api-error';
 import { formPart, keepBytes } from './local-files';
 
 const CALL_TIMEOUT_MS = 20_000;
@@ -20,13 +21,21 @@ async function uploadConfig({ file, onProgress }: CallOptions): Promise<AxiosReq
   };
 }
 
-/** A download asks for bytes, so its refusal arrives as bytes too. */
-function withReadableBody(error: unknown): unknown {
-  const response = isAxiosError(error) ? error.response : undefined;
-  if (response?.data instanceof ArrayBuffer && String(response.headers['content-type']).includes('json')) {
-    response.data = JSON.parse(new TextDecoder().decode(response.data)) as unknown;
-  }
-  return error;
+/** A download requests bytes, so its error body is an `ArrayBuffer` too. */
+function readErrorBody({ data, headers }: AxiosResponse<unknown>): Partial<ErrorBody> | undefined {
+  const isEncodedJson = data instanceof ArrayBuffer && String(headers['content-type']).includes('json');
+  return (isEncodedJson ? JSON.parse(new TextDecoder().decode(data)) : data) as
+    Partial<ErrorBody> | undefined;
+}
+
+function convertRequestError(error: unknown): ApiError {
+  if (!isAxiosError(error)) return toApiError(error);
+  if (!error.response?.status) return unreachable();
+
+  // `details` is undefined if a proxy in front of the server responded in its own format.
+  const details = readErrorBody(error.response)?.error;
+  const message = details?.message ?? 'Shoal could not answer. Try again in a moment.';
+  return new ApiError(error.response.status, message, details?.fields);
 }
 
 export function httpClient(serverUrl: string, token: string | null): ApiClient {
@@ -43,7 +52,7 @@ export function httpClient(serverUrl: string, token: string | null): ApiClient {
         headers: { Authorization: token && `Bearer ${token}`, 'Time-Zone': deviceZone(), ...config.headers },
       });
     } catch (error) {
-      throw toApiError(withReadableBody(error));
+      throw convertRequestError(error);
     }
   }
 

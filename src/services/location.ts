@@ -1,9 +1,3 @@
-import {
-  Accuracy,
-  getCurrentPositionAsync,
-  getForegroundPermissionsAsync,
-  requestForegroundPermissionsAsync,
-} from 'expo-location';
 import { offerSettings } from './permissions';
 
 export interface Coordinates {
@@ -13,6 +7,7 @@ export interface Coordinates {
 
 /** Offers the system settings only if an earlier denial prevents the prompt, not directly after the user declines it. */
 async function requestLocationAccess(): Promise<boolean> {
+  const { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } = await import('expo-location');
   const { granted, canAskAgain } = await getForegroundPermissionsAsync();
   if (granted) return true;
   if (canAskAgain) return (await requestForegroundPermissionsAsync()).granted;
@@ -24,6 +19,7 @@ async function requestLocationAccess(): Promise<boolean> {
 export async function locateDevice(): Promise<Coordinates | null> {
   try {
     if (!(await requestLocationAccess())) return null;
+    const { Accuracy, getCurrentPositionAsync } = await import('expo-location');
     const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.Balanced });
     return { lat: coords.latitude, lng: coords.longitude };
   } catch {

@@ -1,12 +1,15 @@
 import { invalid } from '@shoal/core/errors';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { LocalFile } from './api-client';
 
 /** Enough to read a receipt's small print. */
 const LONGEST_SIDE = 2000;
 const JPEG_QUALITY = 0.8;
 
-async function redraw({ uri, name, type }: LocalFile): Promise<LocalFile> {
+// The library is a separate chunk on the web. It is preloaded, so that a receipt can be attached offline.
+import('expo-image-manipulator').catch(() => undefined);
+
+async function reencodeImage({ uri, name, type }: LocalFile): Promise<LocalFile> {
+  const { ImageManipulator, SaveFormat } = await import('expo-image-manipulator');
   // A JPEG has no transparency, which a logo may need.
   const format = type === 'image/png' || type === 'image/webp' ? SaveFormat.PNG : SaveFormat.JPEG;
   const context = ImageManipulator.manipulate(uri);
@@ -21,7 +24,7 @@ async function redraw({ uri, name, type }: LocalFile): Promise<LocalFile> {
 
 /** Shrinks a photo for a poor connection, and turns what the server does not take, such as HEIC, into JPEG. */
 export function preparePhoto(photo: LocalFile): Promise<LocalFile> {
-  return redraw(photo).catch(() => {
+  return reencodeImage(photo).catch(() => {
     throw invalid('This image cannot be opened here. Choose a JPEG, PNG or WebP.');
   });
 }

@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { expect as expectOfPage } from '@playwright/test';
 import axe from 'axe-core';
 import { afterAll, onTestFinished } from 'vitest';
-import { launchChromium } from '../../tools/chromium';
+import { DESKTOP, getContextOptions, launchChromium, PHONE } from '../../tools/chromium';
 import { ROOT, startProduction } from '../../tools/production';
 import { castFor } from './cast';
 import { prepareSite } from './site';
@@ -12,8 +12,7 @@ const TIMEOUT_MS = 20_000;
 
 export const expect = expectOfPage.configure({ timeout: TIMEOUT_MS });
 
-export const PHONE = { viewport: { width: 390, height: 844 } };
-export const DESKTOP = { viewport: { width: 1280, height: 800 } };
+export { DESKTOP, PHONE };
 
 /** The production build on an empty database, and Chromium, for one test file. */
 export async function openShoal(settings = {}) {
@@ -28,18 +27,7 @@ export async function openShoal(settings = {}) {
   /** Creates an isolated browser context, signed in as `person` unless that is null. */
   async function createContext(person, device = DESKTOP) {
     const session = person && { access_token: person.token, user: person.user };
-    const localStorage = [
-      { name: 'shoal.session', value: JSON.stringify({ state: { session }, version: 0 }) },
-    ];
-    const context = await browser.newContext({
-      baseURL: server.url,
-      locale: 'en-GB',
-      timezoneId: 'UTC',
-      reducedMotion: 'reduce',
-      serviceWorkers: 'block',
-      storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
-      ...device,
-    });
+    const context = await browser.newContext({ ...getContextOptions(server.url, session), ...device });
     context.setDefaultTimeout(TIMEOUT_MS);
     return context;
   }

@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
-import { MonthAgenda } from '@/components/events/MonthAgenda';
+import { LazyComponent } from '@/components/ui/LazyComponent';
 import { ListDetail } from '@/components/ui/ListDetail';
 
 export default function EventsLayout(): ReactElement {
-  return <ListDetail path="/events" list={<MonthAgenda />} />;
+  return (
+    <ListDetail
+      path="/events"
+      list={
+        <LazyComponent
+          importModule={() => import('@/components/events/MonthAgenda')}
+          exportName="MonthAgenda"
+        />
+      }
+    />
+  );
 }

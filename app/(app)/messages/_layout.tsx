@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
-import { ThreadList } from '@/components/messages/ThreadList';
+import { LazyComponent } from '@/components/ui/LazyComponent';
 import { ListDetail } from '@/components/ui/ListDetail';
 
 export default function MessagesLayout(): ReactElement {
-  return <ListDetail path="/messages" list={<ThreadList />} />;
+  return (
+    <ListDetail
+      path="/messages"
+      list={
+        <LazyComponent
+          importModule={() => import('@/components/messages/ThreadList')}
+          exportName="ThreadList"
+        />
+      }
+    />
+  );
 }

@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
-import { PayRunList } from '@/components/payroll/PayRunList';
+import { LazyComponent } from '@/components/ui/LazyComponent';
 import { ListDetail } from '@/components/ui/ListDetail';
 
 export default function PayrollLayout(): ReactElement {
-  return <ListDetail path="/payroll" list={<PayRunList />} />;
+  return (
+    <ListDetail
+      path="/payroll"
+      list={
+        <LazyComponent
+          importModule={() => import('@/components/payroll/PayRunList')}
+          exportName="PayRunList"
+        />
+      }
+    />
+  );
 }

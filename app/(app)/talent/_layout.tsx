@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
-import { TalentSearch } from '@/components/search/TalentSearch';
+import { LazyComponent } from '@/components/ui/LazyComponent';
 import { ListDetail } from '@/components/ui/ListDetail';
 
 export default function TalentLayout(): ReactElement {
-  return <ListDetail path="/talent" list={<TalentSearch />} />;
+  return (
+    <ListDetail
+      path="/talent"
+      list={
+        <LazyComponent
+          importModule={() => import('@/components/search/TalentSearch')}
+          exportName="TalentSearch"
+        />
+      }
+    />
+  );
 }

@@ -19,7 +19,8 @@ import { useMoveCards, useUndoHire } from '@/hooks/pipeline';
 import { useRead } from '@/hooks/reads';
 import { useSelection } from '@/hooks/selection';
 import { formatCount, plural } from '@/lib/format';
-import { BoardContext, type BoardState } from './board-context';
+import type { CardActions } from './board-context';
+import { BoardProvider } from './BoardProvider';
 import { CandidateSheet } from './CandidateSheet';
 import { DragLayer } from './DragLayer';
 import { HireSheet } from './HireSheet';
@@ -44,13 +45,11 @@ export function Board({ job }: { job: Job }): ReactElement {
     setCrew(cards);
   }
 
-  const board: BoardState = {
-    boardQuery,
-    selection,
-    stageCounts: counts.data,
+  const actions: CardActions = {
     openCard: ({ id }) => setFilters({ card: id }),
     moveCards: (cards, stage) => void moveOrHire(cards, stage).catch(showRefusal),
     undoHire: useUndoHire(),
+    selectCard: (card, isSelected) => selection.checkbox([card]).onChange(isSelected),
   };
 
   function filterByName(name: string): void {
@@ -66,7 +65,7 @@ export function Board({ job }: { job: Job }): ReactElement {
     <HireSheet job={job} crew={crew} onHired={() => selection.remove(crew)} onClose={() => setCrew([])} />
   );
   return (
-    <BoardContext value={board}>
+    <BoardProvider state={{ boardQuery, selection, stageCounts: counts.data }} actions={actions}>
       <DragLayer>
         <Screen
           title={job.title}
@@ -111,6 +110,6 @@ export function Board({ job }: { job: Job }): ReactElement {
       ) : (
         hireSheet
       )}
-    </BoardContext>
+    </BoardProvider>
   );
 }

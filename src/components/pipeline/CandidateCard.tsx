@@ -1,6 +1,6 @@
 import type { PipelineEntry } from '@shoal/core/contract/pipeline';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { type ReactElement, useEffect } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -9,20 +9,25 @@ import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/layout';
 import { cn } from '@/lib/cn';
 import { formatRelative } from '@/lib/format';
-import { useBoard } from './board-context';
+import { useCardActions } from './board-context';
 import { CandidateSummary } from './CandidateSummary';
 import { createDragGesture, endDrag, useDrag } from './drag';
 import { CardMenu } from './MoveMenu';
 
 const DRAG_THRESHOLD_PX = 8;
 
-export function CandidateCard({ card }: { card: PipelineEntry }): ReactElement {
+interface Props {
+  card: PipelineEntry;
+  /** The whole selection if it includes `card`, otherwise undefined. */
+  selectedCards?: PipelineEntry[];
+}
+
+export const CandidateCard = memo(function CandidateCard({ card, selectedCards }: Props): ReactElement {
   const { isWide } = useLayout();
-  const { selection, openCard, moveCards } = useBoard();
+  const { openCard, moveCards, selectCard } = useCardActions();
   const isHired = card.stage === 'hired';
-  const checkboxProps = selection.checkbox([card]);
-  const isSelected = checkboxProps.value === true;
-  const cardsToDrag = isSelected ? [card, ...selection.items.filter(({ id }) => id !== card.id)] : [card];
+  const isSelected = selectedCards !== undefined;
+  const cardsToDrag = [card, ...(selectedCards ?? []).filter(({ id }) => id !== card.id)];
   const gesture = createDragGesture(cardsToDrag, (stage) => moveCards(cardsToDrag, stage)).enabled(!isHired);
   const isDragged = useDrag(({ draggedCards }) => draggedCards[0]?.id === card.id);
   // A refetch can unmount the card during a drag, in which case the gesture's `onEnd` never runs.
@@ -34,7 +39,14 @@ export function CandidateCard({ card }: { card: PipelineEntry }): ReactElement {
     isDragged && 'opacity-40',
   );
   const summary = <CandidateSummary card={card} onPress={isDragged ? undefined : () => openCard(card)} />;
-  const checkbox = !isHired && <Checkbox hideLabel label={`Select ${card.talent_name}`} {...checkboxProps} />;
+  const checkbox = !isHired && (
+    <Checkbox
+      hideLabel
+      label={`Select ${card.talent_name}`}
+      value={isSelected}
+      onChange={(isChecked) => selectCard(card, isChecked)}
+    />
+  );
 
   // Columns scroll vertically, so a horizontal pan starts a drag. A single list needs a drag handle.
   if (isWide) {
@@ -74,4 +86,4 @@ export function CandidateCard({ card }: { card: PipelineEntry }): ReactElement {
       {checkbox}
     </View>
   );
-}
+});

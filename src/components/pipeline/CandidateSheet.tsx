@@ -13,7 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCheckedForm } from '@/hooks/form';
 import { useRead } from '@/hooks/reads';
-import { useBoard } from './board-context';
+import { useCardActions } from './board-context';
 import { CandidateHistory } from './CandidateHistory';
 import { CandidateNotes } from './CandidateNotes';
 import { MoveMenu } from './MoveMenu';
@@ -29,7 +29,7 @@ function describeVisibility(card: Candidacy): string {
 }
 
 function CandidateActions({ card }: { card: Candidacy }): ReactElement {
-  const { moveCards, undoHire } = useBoard();
+  const { moveCards, undoHire } = useCardActions();
   return (
     <View className="flex-row gap-2">
       {card.assignment_id ? (

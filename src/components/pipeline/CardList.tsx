@@ -43,7 +43,12 @@ export function CardList({ stage, heading }: { stage: Stage; heading: ReactNode 
       <PagedList
         query={query}
         keyOf={({ id }) => id}
-        renderItem={(card) => <CandidateCard card={card} />}
+        renderItem={(card) => (
+          <CandidateCard
+            card={card}
+            selectedCards={selection.checkbox([card]).value ? selection.items : undefined}
+          />
+        )}
         empty={
           <View className="rounded-xl border border-dashed border-line px-3 py-6">
             <Text variant="small" className="text-center">

@@ -9,10 +9,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Menu } from '@/components/ui/Menu';
 import type { MenuItem } from '@/components/ui/MenuList';
 import { Text } from '@/components/ui/Text';
-import { type BoardState, useBoard } from './board-context';
+import { type CardActions, useCardActions } from './board-context';
 import { STAGE_LOOKS } from './stages';
 
-function buildMoveItems(cards: PipelineEntry[], moveCards: BoardState['moveCards']): MenuItem[] {
+function buildMoveItems(cards: PipelineEntry[], moveCards: CardActions['moveCards']): MenuItem[] {
   const targetStages = STAGES.filter((stage) => cards.some((card) => card.stage !== stage));
   return targetStages.map((stage) => ({
     label: stage === 'hired' ? 'Hire' : `Move to ${STAGE_LOOKS[stage].label}`,
@@ -23,7 +23,7 @@ function buildMoveItems(cards: PipelineEntry[], moveCards: BoardState['moveCards
 }
 
 export function MoveMenu({ cards }: { cards: PipelineEntry[] }): ReactElement {
-  const { moveCards } = useBoard();
+  const { moveCards } = useCardActions();
   return (
     <Menu
       label="Move to"
@@ -38,7 +38,7 @@ export function MoveMenu({ cards }: { cards: PipelineEntry[] }): ReactElement {
 
 /** The alternative to dragging, for keyboards and screen readers. */
 export function CardMenu({ card }: { card: PipelineEntry }): ReactElement {
-  const { moveCards, undoHire } = useBoard();
+  const { moveCards, undoHire } = useCardActions();
   const openThread = useOpenThread();
   const messageItem: MenuItem = {
     label: 'Message',

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { formatCount } from '@/lib/format';
-import { useBoard } from './board-context';
+import { useBoard, useCardActions } from './board-context';
 import { MoveMenu } from './MoveMenu';
 
 export function SelectionActions(): ReactElement {
-  const { selection, moveCards } = useBoard();
+  const { selection } = useBoard();
+  const { moveCards } = useCardActions();
   const cards = selection.items;
   return (
     <SelectionBar selectedCount={cards.length} onClear={selection.clear}>

@@ -5,20 +5,32 @@ import { createContext, use } from 'react';
 import type { BoardQuery } from '@/hooks/pipeline';
 import type { Selection } from '@/hooks/selection';
 
-export interface BoardState {
-  boardQuery: BoardQuery;
-  stageCounts: Funnel | undefined;
-  selection: Selection<PipelineEntry>;
+/** Has its own context, with a constant value, so that a change to the board does not render every card. */
+export interface CardActions {
   openCard: (card: PipelineEntry) => void;
   /** With `stage` "hired" it opens the assignment creator and sends no request. */
   moveCards: (cards: PipelineEntry[], stage: Stage) => void;
   undoHire: (card: PipelineEntry) => Promise<void>;
+  selectCard: (card: PipelineEntry, isSelected: boolean) => void;
 }
 
+export interface BoardState {
+  boardQuery: BoardQuery;
+  stageCounts: Funnel | undefined;
+  selection: Selection<PipelineEntry>;
+}
+
+export const CardActionsContext = createContext<CardActions | null>(null);
 export const BoardContext = createContext<BoardState | null>(null);
 
 export function useBoard(): BoardState {
   const board = use(BoardContext);
   if (!board) throw new Error('useBoard must be called inside a BoardContext provider.');
   return board;
+}
+
+export function useCardActions(): CardActions {
+  const actions = use(CardActionsContext);
+  if (!actions) throw new Error('useCardActions must be called inside a CardActionsContext provider.');
+  return actions;
 }

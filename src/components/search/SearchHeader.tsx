@@ -47,6 +47,7 @@ function ActiveFilters(): ReactElement {
 
 export function SearchHeader(): ReactElement {
   const [filters, setFilters] = useSearchFilters();
+  // Only the changed filters: a copy of all of them would overwrite a `name` whose debounce ends while the sheet is open.
   const [draft, setDraft] = useState<Filters<SearchFilter> | null>(null);
 
   function applyDraft(): void {
@@ -74,7 +75,7 @@ export function SearchHeader(): ReactElement {
             onChange={(name) => setFilters({ name })}
           />
         </View>
-        <IconButton label="Skills and filters" icon={SlidersHorizontal} onPress={() => setDraft(filters)} />
+        <IconButton label="Skills and filters" icon={SlidersHorizontal} onPress={() => setDraft({})} />
       </View>
       <ActiveFilters />
       <Sheet
@@ -84,7 +85,7 @@ export function SearchHeader(): ReactElement {
         footer={<Button label="Show people" onPress={applyDraft} />}
       >
         <SearchFilters
-          filters={draft ?? filters}
+          filters={{ ...filters, ...draft }}
           onChange={(changes) => setDraft((previous) => previous && { ...previous, ...changes })}
         />
       </Sheet>

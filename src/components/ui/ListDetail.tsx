@@ -10,6 +10,7 @@ export const BesideListContext = createContext(false);
 interface Props {
   /** The list's own address, such as `/jobs`. Any address under it is a detail. */
   path: string;
+  /** Pass a `LazyComponent`, because Expo Router downloads every layout at startup. */
   list: ReactNode;
 }
 

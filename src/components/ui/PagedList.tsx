@@ -1,4 +1,4 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { useRefreshControl } from '@/hooks/refresh-control';
 import { cn } from '@/lib/cn';
@@ -24,6 +24,19 @@ interface Props<T> {
   empty: ReactNode;
   /** No gap between items: for rows rather than cards. */
   flush?: boolean;
+}
+
+const ROWS_PER_SCREEN = 20;
+const CARDS_PER_SCREEN = 10;
+
+type ItemProps<T> = Pick<Props<T>, 'renderItem' | 'flush'> & { item: T; index: number };
+
+/** Memoized, because on the web `FlatList` renders every mounted item again whenever its window moves. */
+function ListItem<T>({ item, index, renderItem, flush }: ItemProps<T>): ReactElement {
+  return useMemo(
+    () => <View className={cn(!flush && 'pb-2')}>{renderItem(item, index)}</View>,
+    [item, index, renderItem, flush],
+  );
 }
 
 export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }: Props<T>): ReactElement {
@@ -61,9 +74,9 @@ export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }:
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
-        <View className={cn(!flush && 'pb-2')}>{renderItem(item, index)}</View>
+        <ListItem item={item} index={index} renderItem={renderItem} flush={flush} />
       )}
-      initialNumToRender={20}
+      initialNumToRender={flush ? ROWS_PER_SCREEN : CARDS_PER_SCREEN}
       windowSize={5}
       onEndReachedThreshold={1}
       onEndReached={failure ? undefined : () => void loadMore()}

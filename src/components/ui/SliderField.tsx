@@ -1,10 +1,12 @@
-import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
+import { View } from 'react-native';
 import { useAccent } from '@/hooks/accent';
 import { colors } from '@/lib/theme';
 import { bindField, type InputProps } from './bind-field';
 import { FieldFrame } from './FieldFrame';
 import { webKeys } from './web-keys';
+
+const Slider = lazy(() => import('@react-native-community/slider'));
 
 interface Props extends InputProps<number> {
   min?: number;
@@ -39,28 +41,30 @@ export function SliderBox({
   });
   return (
     <FieldFrame {...frame} aside={format(current)}>
-      <Slider
-        aria-label={frame.label}
-        // The native slider ignores `aria-label`.
-        accessibilityLabel={frame.label}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={current}
-        aria-valuetext={format(current)}
-        tabIndex={0}
-        {...(!disabled && keys)}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        value={current}
-        onValueChange={onChange}
-        disabled={disabled}
-        tapToSeek
-        minimumTrackTintColor={accent.fill}
-        maximumTrackTintColor={colors.edge}
-        thumbTintColor={colors.ink}
-        style={{ minHeight: 44, borderRadius: 12 }}
-      />
+      <Suspense fallback={<View className="h-11" />}>
+        <Slider
+          aria-label={frame.label}
+          // The native slider ignores `aria-label`.
+          accessibilityLabel={frame.label}
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={current}
+          aria-valuetext={format(current)}
+          tabIndex={0}
+          {...(!disabled && keys)}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          value={current}
+          onValueChange={onChange}
+          disabled={disabled}
+          tapToSeek
+          minimumTrackTintColor={accent.fill}
+          maximumTrackTintColor={colors.edge}
+          thumbTintColor={colors.ink}
+          style={{ minHeight: 44, borderRadius: 12 }}
+        />
+      </Suspense>
     </FieldFrame>
   );
 }

@@ -5,7 +5,6 @@ import { ApiError, found, notFound } from '@shoal/core/errors';
 import { checkAccess } from '@shoal/core/rules/access';
 import { isTimeZone } from '@shoal/core/rules/dates';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
-import { z } from 'zod';
 import { findCaller } from '../../accounts/caller';
 import type { Context, Endpoint, FileReply } from '../area';
 import type { Runtime } from '../parts';
@@ -41,7 +40,6 @@ async function run({ route, handle, replay }: Endpoint, context: Context, fields
 /** Checks access before it reads the body, so that an unauthorized request cannot make the server buffer an upload. */
 function createRequestHandler(runtime: Runtime, endpoint: Endpoint): RequestHandler {
   const { route } = endpoint;
-  let compiledOutput: z.ZodType | undefined;
   return async (request, response) => {
     const now = runtime.clock();
     const caller = route.access === 'anyone' ? null : await findCaller(runtime.db, bearerToken(request), now);
@@ -62,8 +60,7 @@ function createRequestHandler(runtime: Runtime, endpoint: Endpoint): RequestHand
 
     response.set('Cache-Control', 'no-store');
     if (isDownload(route.output)) return sendFile(response, result as FileReply, route.output.contentType);
-    compiledOutput ??= z.compile(route.output);
-    response.json(compiledOutput.parse(result));
+    response.json(route.output.parse(result));
   };
 }
 
