@@ -1,3 +1,4 @@
+import { date } from '@shoal/core/contract/fields';
 import { type Match, searchRoutes } from '@shoal/core/contract/search';
 import { requiredSkills } from '@shoal/core/contract/skills';
 import type { RequiredSkill } from '@shoal/core/rules/fit';
@@ -34,7 +35,10 @@ export function hasFitCriteria({ job_id, skills, available_by, city }: Filters<S
 }
 
 export function useSearchFilters(): ReturnType<typeof useFilters<SearchFilter>> {
-  return useFilters(...FILTERS);
+  const [{ available_by, ...otherFilters }, setFilters] = useFilters(...FILTERS);
+  // A URL can hold any text, and `formatDate` throws on an invalid date.
+  const isDateValid = date.safeParse(available_by).success;
+  return [isDateValid ? { ...otherFilters, available_by } : otherFilters, setFilters];
 }
 
 /** Runs the talent search that the URL query parameters describe. */

@@ -209,6 +209,23 @@ describe('deleting a talent account', () => {
     expect(await shoal.query('select title from notices where user_id = $1', [worker.id])).toEqual([]);
   });
 
+  test("stops staff from changing the assignment's dates", async () => {
+    const { employer, worker, assignment } = await shoal.working();
+    await worker.delete('/me');
+    const request = employer.patch(`/assignments/${assignment.id}`, { end_date: day(9) });
+    await expect(request).rejects.toHaveProperty('fields.end_date');
+  });
+
+  test('leaves no pipeline entry once staff undo the hire', async () => {
+    const { employer, worker, job } = await shoal.working();
+    const [pipelineEntry] = await employer.all(`/jobs/${job.id}/pipeline`);
+    await worker.delete('/me');
+
+    await employer.delete(`/pipeline/${pipelineEntry.id}/hire`);
+
+    expect(await employer.all(`/jobs/${job.id}/pipeline`)).toEqual([]);
+  });
+
   test('concurrently with a hire leaves no running assignment', async () => {
     const { employer, pool, worker } = await shoal.sourcing();
     const job = await shoal.openJob(employer, pool);

@@ -47,6 +47,18 @@ test('the summary counts who is rolling off, and who was placed again in the las
   });
 });
 
+test('the summary does not count a deleted account as finished', async () => {
+  const { employer, worker } = await shoal.working({ start_date: day(5), end_date: day(10) });
+
+  await worker.delete('/me');
+
+  expect(await employer.get('/redeployment/summary')).toEqual({
+    rolling_off: 0,
+    finished: 0,
+    placed_again: 0,
+  });
+});
+
 test('jobs are scored as if the person were free the day after their end, and follow every change', async () => {
   const { employer, pool, worker } = await shoal.working({ end_date: day(10) });
   const suggested = async () => (await employer.all('/redeployment'))[0].jobs;

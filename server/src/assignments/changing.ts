@@ -2,7 +2,7 @@ import type { Assignment, assignmentRoutes } from '@shoal/core/contract/assignme
 import { invalid, notFound } from '@shoal/core/errors';
 import { affectedByEndChange, assignmentStatus, checkDatesHoldEntries } from '@shoal/core/rules/assignments';
 import { checkPeriod } from '@shoal/core/rules/dates';
-import { and } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { users } from '../accounts/schema';
 import { holdApprover } from '../companies/staff';
@@ -17,38 +17,35 @@ import { assignments } from './schema';
 
 type Changes = Partial<Pick<Assignment, 'start_date' | 'end_date' | 'approver_id'>>;
 
-interface Held {
+interface LockedGroup {
   group: Assignment[];
-  /** Talent who have deleted their account, and approvers who have left the company. */
-  gone: Set<string>;
+  /** The approvers of `group` who have left the company. */
+  formerStaffIds: Set<string>;
 }
 
-/** People are locked before assignments, which is the order that deleting an account and leaving a company take. */
-async function hold(tx: Db, caller: Staff, ids: string[], now: Date): Promise<Held> {
-  const own = and(isAnyOf(assignments.id, ids), assignmentVisibleTo(caller));
-  const rows = await tx.select().from(assignments).where(own);
-  if (rows.length < ids.length) throw notFound('assignment');
-  const peopleIds = rows.flatMap(({ talent_id, approver_id }) => [talent_id, approver_id]);
-  const people = await tx.select().from(users).where(isAnyOf(users.id, peopleIds)).for('share');
-  await tx
+/** Locks the approvers before the assignments, in the same order as `removeFromCompany`. */
+async function lockGroup(tx: Db, caller: Staff, ids: string[], now: Date): Promise<LockedGroup> {
+  const isRequested = and(isAnyOf(assignments.id, ids), assignmentVisibleTo(caller));
+  const approverIds = tx.select({ id: assignments.approver_id }).from(assignments).where(isRequested);
+  const approvers = await tx.select().from(users).where(inArray(users.id, approverIds)).for('share');
+  const lockedRows = await tx
     .select({ id: assignments.id })
     .from(assignments)
-    .where(own)
+    .where(isRequested)
     .orderBy(assignments.id)
     .for('no key update');
+  if (lockedRows.length < ids.length) throw notFound('assignment');
 
-  const group = await findAssignments(tx, ids, now);
-  if (group.length < ids.length) throw notFound('assignment');
-  const gone = people.filter(
-    ({ deleted_at, role, company_id }) =>
-      deleted_at || (role !== 'talent' && company_id !== caller.company_id),
-  );
-  return { group, gone: new Set(gone.map(({ id }) => id)) };
+  const formerStaff = approvers.filter(({ company_id }) => company_id !== caller.company_id);
+  return {
+    group: await findAssignments(tx, ids, now),
+    formerStaffIds: new Set(formerStaff.map(({ id }) => id)),
+  };
 }
 
-async function change(
+async function applyChanges(
   tx: Db,
-  { group, gone }: Held,
+  { group, formerStaffIds }: LockedGroup,
   changes: Changes,
   caller: Staff,
   now: Date,
@@ -59,11 +56,11 @@ async function change(
   for (const before of group) {
     const after = checkPeriod({ ...before, ...changes });
     checkDatesHoldEntries(after, spans.get(after.id));
-    if (gone.has(after.approver_id) && assignmentStatus(after, now) !== 'ended') {
+    if (formerStaffIds.has(after.approver_id) && assignmentStatus(after, now) !== 'ended') {
       throw invalid(`The approver for ${after.talent_name} has left. Choose another first.`, 'approver_id');
     }
     if (after.start_date !== before.start_date || after.end_date !== before.end_date) {
-      if (gone.has(after.talent_id)) {
+      if (after.is_frozen) {
         throw invalid('The dates cannot change once the talent has deleted their account.', 'end_date');
       }
       notices.push(newDatesNotice(after));
@@ -79,18 +76,18 @@ export const updateAssignment: Handler<typeof assignmentRoutes.update> = (
   { id, ...sent },
 ) =>
   db.transaction(async (tx) => {
-    const held = await hold(tx, caller, [id], now);
-    const before = only(held.group);
+    const lockedGroup = await lockGroup(tx, caller, [id], now);
+    const before = only(lockedGroup.group);
     const { start_date, end_date, approver_id } = { ...before, ...sent };
     if (approver_id !== before.approver_id) await holdApprover(tx, caller.company_id, approver_id);
-    await change(tx, held, { start_date, end_date, approver_id }, caller, now);
+    await applyChanges(tx, lockedGroup, { start_date, end_date, approver_id }, caller, now);
     return findAssignment(tx, caller, id, now);
   });
 
 export const changeEnds: Handler<typeof assignmentRoutes.changeEnds> = ({ db, caller, now }, input) =>
   db.transaction(async (tx) => {
-    const held = await hold(tx, caller, input.assignment_ids, now);
-    const group = affectedByEndChange(held.group, input.change, input.end_date);
-    await change(tx, { ...held, group }, { end_date: input.end_date }, caller, now);
+    const lockedGroup = await lockGroup(tx, caller, input.assignment_ids, now);
+    const group = affectedByEndChange(lockedGroup.group, input.change, input.end_date);
+    await applyChanges(tx, { ...lockedGroup, group }, { end_date: input.end_date }, caller, now);
     return { changed: group.length };
   });

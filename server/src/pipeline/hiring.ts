@@ -21,6 +21,7 @@ import { stageBeforeHire } from './history';
 import { restage } from './moving';
 import { undoneHireNotices } from './notices';
 import { type Card, findCard, findCards } from './queries';
+import { pipelineEntries } from './schema';
 
 type Terms = Omit<Parsed<typeof pipelineRoutes.hire>, 'id'> & { job_id: string };
 
@@ -83,7 +84,7 @@ export const undoHire: Handler<typeof pipelineRoutes.undoHire> = ({ db, caller, 
     if (!card.assignment_id) throw stale(`${card.talent_name} is not hired for this job.`);
     const job = await findOwnJob(tx, caller, card.job_id, { lock: true });
     await restage(tx, [card], await stageBeforeHire(tx, id), caller, now);
-    await lockAssignment(tx, caller, card.assignment_id, { allowFrozen: true });
+    const { frozen_at } = await lockAssignment(tx, caller, card.assignment_id, { allowFrozen: true });
     if ((await entrySpans(tx, [card.assignment_id])).size > 0) {
       throw invalid(
         'This hire cannot be undone, because it has time or expenses. End the assignment instead.',
@@ -93,5 +94,8 @@ export const undoHire: Handler<typeof pipelineRoutes.undoHire> = ({ db, caller, 
     await tx.delete(assignments).where(eq(assignments.id, card.assignment_id));
     await tx.update(jobs).set(afterUndoingHire(job)).where(eq(jobs.id, job.id));
     await notify(tx, undoneHireNotices(card));
-    return findCard(tx, caller, id, now);
+    const restoredCard = await findCard(tx, caller, id, now);
+    // The entry of a deleted account was retained only because `jobs.filled` counted it.
+    if (frozen_at) await tx.delete(pipelineEntries).where(eq(pipelineEntries.id, id));
+    return restoredCard;
   });

@@ -29,19 +29,25 @@ const isOutlasted = sql`exists (
   select from assignments later
   where later.talent_id = ${talent_id} and later.company_id = ${company_id} and later.end_date > ${end_date})`;
 
-/** The company's assignments that end from `first` to `last` days after their own today. */
-function ending(caller: Staff, [first, last]: [number, number], today: SQL, now: Date): SQL | undefined {
-  // No zone is more than a day from UTC, which gives the index its bounds.
-  const inUtc = dateIn('UTC', now);
+/** Matches the assignments that end from `minOffset` to `maxOffset` days after `today`. Excludes deleted talent. */
+function buildEndDateFilter(
+  caller: Staff,
+  [minOffset, maxOffset]: [number, number],
+  today: SQL,
+  now: Date,
+): SQL | undefined {
+  // A local date is within one day of `utcDate`, so these constant bounds can use the index.
+  const utcDate = dateIn('UTC', now);
   return and(
     assignmentVisibleTo(caller),
-    between(end_date, addDays(inUtc, first - 1), addDays(inUtc, last + 1)),
-    sql`${end_date} - ${today} between ${first} and ${last}`,
+    isNull(assignments.frozen_at),
+    between(end_date, addDays(utcDate, minOffset - 1), addDays(utcDate, maxOffset + 1)),
+    sql`${end_date} - ${today} between ${minOffset} and ${maxOffset}`,
   );
 }
 
-function rollingOff(caller: Staff, today: SQL, now: Date): SQL | undefined {
-  return and(ending(caller, [0, ROLL_OFF_DAYS], today, now), not(isFollowed), isNull(assignments.frozen_at));
+function buildRollOffFilter(caller: Staff, today: SQL, now: Date): SQL | undefined {
+  return and(buildEndDateFilter(caller, [0, ROLL_OFF_DAYS], today, now), not(isFollowed));
 }
 
 export const listRollOffs: Handler<typeof redeploymentRoutes.list> = async (
@@ -67,7 +73,7 @@ export const listRollOffs: Handler<typeof redeploymentRoutes.list> = async (
     .from(assignments)
     .innerJoin(users, eq(users.id, talent_id))
     .innerJoin(profiles, eq(profiles.user_id, talent_id))
-    .where(and(rollingOff(caller, today, now), nextEndFirst.after(cursor)))
+    .where(and(buildRollOffFilter(caller, today, now), nextEndFirst.after(cursor)))
     .orderBy(...nextEndFirst.order)
     .limit(limit + 1);
   const [rows, jobsVersion] = await Promise.all([people, readDataVersion(db, jobs, caller.company_id)]);
@@ -98,14 +104,14 @@ export const summariseRedeployment: Handler<typeof redeploymentRoutes.summary> =
   const datesByZone = await todayByZone(db, now);
   return summaryCache.getOrLoad(caller.company_id, JSON.stringify([dataVersion, datesByZone]), async () => {
     const today = selectLocalDate(datesByZone);
-    const rolling_off = await db.$count(assignments, rollingOff(caller, today, now));
+    const rolling_off = await db.$count(assignments, buildRollOffFilter(caller, today, now));
     const recentCounts = await db
       .select({
         finished: countDistinct(talent_id),
         placed_again: sql<number>`(count(distinct ${talent_id}) filter (where ${isOutlasted}))::int`,
       })
       .from(assignments)
-      .where(ending(caller, [-PLACED_AGAIN_DAYS, -1], today, now));
+      .where(buildEndDateFilter(caller, [-PLACED_AGAIN_DAYS, -1], today, now));
     return { rolling_off, ...only(recentCounts) };
   });
 };

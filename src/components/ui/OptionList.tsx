@@ -1,3 +1,4 @@
+import { matchKey } from '@shoal/core/rules/text';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
@@ -21,7 +22,7 @@ const MOST_SHOWN = 60;
 
 export function OptionList<V>({ options, value, onChoose }: Props<V>): ReactElement {
   const [search, setSearch] = useState('');
-  const matches = options.filter(({ label }) => label.toLowerCase().includes(search.trim().toLowerCase()));
+  const matches = options.filter(({ label }) => matchKey(label).includes(matchKey(search)));
   return (
     <>
       {options.length >= SEARCH_FROM && (
