@@ -2,7 +2,7 @@ import { approvalRoutes, type QueuedEntry, type Selection } from '@shoal/core/co
 import { buildSelection } from '@shoal/core/rules/approvals';
 import type { QueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { formatEntryCount } from '@/lib/approval-weeks';
+import { formatEntryCount } from '@/lib/format';
 import { toast } from '@/stores/toast';
 import { useFilters } from './filters';
 import { patchPages, useWrite } from './writes';

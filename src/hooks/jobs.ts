@@ -1,6 +1,6 @@
 import { type JobDetail, jobInput, jobRoutes } from '@shoal/core/contract/jobs';
 import type { Pool } from '@shoal/core/contract/pools';
-import { checkHasPool } from '@shoal/core/rules/jobs';
+import { validateAudience } from '@shoal/core/rules/audience';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { z } from 'zod';
@@ -53,7 +53,7 @@ export function useJobEditor(job?: JobDetail, defaultPool?: Pool): JobEditorStat
 
   const createSubmitHandler = ({ shouldPublish }: { shouldPublish: boolean }): (() => Promise<void>) =>
     form.submit(async (values) => {
-      if (shouldPublish) checkHasPool(values);
+      if (shouldPublish) validateAudience(values);
       const { id, revision } = await (savedJob ? update({ ...values, ...savedJob }) : create(values));
       setSavedJob({ id, revision });
       if (shouldPublish) await publishJob(id);

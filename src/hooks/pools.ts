@@ -1,7 +1,7 @@
 import { type Member, type Pool, poolRoutes } from '@shoal/core/contract/pools';
 import { LIMITS } from '@shoal/core/limits';
 import type { MemberDecision, MemberStatus } from '@shoal/core/rules/membership';
-import { plural } from '@/lib/format';
+import { formatPersonCount } from '@/lib/format';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 import { patchPages, useWrite } from './writes';
@@ -26,8 +26,7 @@ export function useMemberDecision(pool: Pool, status: MemberStatus): DecideMembe
 
   return async (members, decision) => {
     const user_ids = members.slice(0, LIMITS.batch).map(({ user_id }) => user_id);
-    const subject =
-      members.length === 1 ? members[0]?.display_name : plural(user_ids.length, 'person', 'people');
+    const subject = members.length === 1 ? members[0]?.display_name : formatPersonCount(user_ids.length);
     const confirmation = {
       title: `${verb} ${subject}?`,
       message:

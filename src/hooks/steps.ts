@@ -8,7 +8,7 @@ export interface Step<Values> {
   fields: Path<Values>[];
 }
 
-interface Stepper {
+export interface Stepper {
   stepIndex: number;
   isLastStep: boolean;
   /** Advances unless a field of the current step is invalid. */

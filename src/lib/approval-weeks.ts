@@ -6,8 +6,8 @@ import { groupBy } from '@shoal/core/rules/groups';
 import { sumHours } from '@shoal/core/rules/hours';
 import { totalsByCurrency } from '@shoal/core/rules/money';
 import { type DateRange, weekOf } from '@shoal/core/rules/periods';
-import { formatHours, plural } from './format';
-import { formatAmounts, formatPersonCount } from './pay-format';
+import { formatHours, formatPersonCount } from './format';
+import { formatAmounts } from './pay-format';
 
 /** The queued entries of one assignment in one week. */
 export interface ApprovalWeek
@@ -73,8 +73,4 @@ export function describeEntries(entries: readonly QueuedEntry[]): string {
   const personCount = new Set(entries.map((entry) => entry.talent_id)).size;
   const people = personCount === 1 ? entries[0]?.talent_name : formatPersonCount(personCount);
   return `${amounts.filter(Boolean).join(' and ')} from ${people}`;
-}
-
-export function formatEntryCount(entryCount: number): string {
-  return plural(entryCount, 'entry', 'entries');
 }

@@ -111,3 +111,11 @@ export function formatMoney(amount: string | number, currency: string): string {
 export function plural(count: number, one: string, many = `${one}s`): string {
   return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
+
+export function formatPersonCount(personCount: number): string {
+  return plural(personCount, 'person', 'people');
+}
+
+export function formatEntryCount(entryCount: number): string {
+  return plural(entryCount, 'entry', 'entries');
+}

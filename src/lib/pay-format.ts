@@ -1,7 +1,7 @@
 import type { PayLine } from '@shoal/core/contract/reports';
 import type { Money } from '@shoal/core/rules/money';
 import type { PayBand } from '@shoal/core/rules/pay';
-import { formatHours, formatMoney, plural } from './format';
+import { formatHours, formatMoney } from './format';
 
 export function isNonZero(decimal: string): boolean {
   return Number(decimal) !== 0;
@@ -24,8 +24,4 @@ function formatBand({ regular_hours, overtime_hours, hourly_rate }: PayBand, cur
 /** One text line per rate, such as "40 h and 2.5 h overtime at €21.00". */
 export function formatBands({ bands, currency }: PayLine): string {
   return bands.map((band) => formatBand(band, currency)).join('\n');
-}
-
-export function formatPersonCount(personCount: number): string {
-  return plural(personCount, 'person', 'people');
 }

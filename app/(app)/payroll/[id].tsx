@@ -12,8 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { usePages, useRead } from '@/hooks/reads';
 import { useDownload } from '@/hooks/writes';
 import { combineReads } from '@/lib/combine-reads';
-import { formatDate, formatInstant } from '@/lib/format';
-import { formatPersonCount } from '@/lib/pay-format';
+import { formatDate, formatInstant, formatPersonCount } from '@/lib/format';
 
 export default function ClosedPayRun(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useFilters } from '@/hooks/filters';
 import { usePages, useRead } from '@/hooks/reads';
 import { combineReads } from '@/lib/combine-reads';
-import { formatPersonCount } from '@/lib/pay-format';
+import { formatPersonCount } from '@/lib/format';
 import { today } from '@/lib/today';
 
 export default function NextPayRun(): ReactElement {

@@ -1,9 +1,6 @@
 import { invalid } from '../errors';
+import { validateAudience } from './audience';
 import type { JobStatus } from './stages';
-
-export function checkHasPool({ pool_ids }: { pool_ids: string[] }): void {
-  if (pool_ids.length === 0) throw invalid('Choose at least one pool to publish to.', 'pool_ids');
-}
 
 /** A published job is filled exactly while it has no opening left, so an edit can fill it or open it again. */
 export function statusAfterEditing(
@@ -12,7 +9,7 @@ export function statusAfterEditing(
 ): JobStatus {
   if (job.status === 'closed') throw invalid('A closed job cannot be edited. Duplicate it to run it again.');
   if (job.status === 'draft') return 'draft';
-  checkHasPool(edit);
+  validateAudience(edit);
   if (edit.openings < job.filled) {
     throw invalid(`${job.filled} people are hired already, so enter ${job.filled} or more.`, 'openings');
   }

@@ -1,6 +1,6 @@
 import type { jobRoutes } from '@shoal/core/contract/jobs';
 import { invalid } from '@shoal/core/errors';
-import { checkHasPool } from '@shoal/core/rules/jobs';
+import { validateAudience } from '@shoal/core/rules/audience';
 import { eq } from 'drizzle-orm';
 import type { Handler } from '../platform/area';
 import { announce } from './announcing';
@@ -13,7 +13,7 @@ export const publishJob: Handler<typeof jobRoutes.publish> = ({ db, caller, now 
     if (job.status === 'open') return job;
     if (job.status !== 'draft')
       throw invalid('Only a draft can be published. Duplicate this job to run it again.');
-    checkHasPool(job);
+    validateAudience(job);
     await tx.update(jobs).set({ status: 'open', published_at: now }).where(eq(jobs.id, id));
     await announce(tx, id);
     return { ...job, status: 'open' };

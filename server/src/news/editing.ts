@@ -1,6 +1,6 @@
 import type { newsRoutes } from '@shoal/core/contract/news';
 import { invalid } from '@shoal/core/errors';
-import { validatePostAudience } from '@shoal/core/rules/news';
+import { validateAudience } from '@shoal/core/rules/audience';
 import { validateRevision } from '@shoal/core/rules/revisions';
 import { eq } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
@@ -51,7 +51,7 @@ export const updatePost: Handler<typeof newsRoutes.update> = (
     validateRevision(post, revision, 'post');
     await validateImageAttachment(tx, caller, 'image_url', fields.image_url, post.image_url);
     if (post.published_at) {
-      validatePostAudience(pool_ids);
+      validateAudience({ pool_ids });
       if (pool_ids.some((pool) => !post.pool_ids.includes(pool))) await enqueue(tx, announcePost, { id });
     }
     await tx.delete(newsPools).where(eq(newsPools.post_id, id));
@@ -64,7 +64,7 @@ export const publishPost: Handler<typeof newsRoutes.publish> = ({ db, caller, no
   db.transaction(async (tx) => {
     const post = await lockPost(tx, caller, id);
     if (post.published_at) return post;
-    validatePostAudience(post.pool_ids);
+    validateAudience(post);
     await enqueue(tx, announcePost, { id });
     return { ...post, ...(await change(tx, id, { published_at: now, listed_at: now })) };
   });

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Text } from '@/components/ui/Text';
 import { useQueueState } from '@/hooks/queue';
-import { plural } from '@/lib/format';
+import { formatEntryCount, plural } from '@/lib/format';
 
 export function DeletionPreview({
   running_assignments,
@@ -17,10 +17,10 @@ export function DeletionPreview({
   const unsyncedCount = useQueueState().records?.length ?? 0;
   const warnings = [
     waiting_entries > 0 &&
-      `${plural(waiting_entries, 'entry', 'entries')} waiting for approval, for which you may not be paid`,
+      `${formatEntryCount(waiting_entries)} waiting for approval, for which you may not be paid`,
     unsubmitted_entries > 0 &&
       plural(unsubmitted_entries, 'draft or rejected entry', 'draft or rejected entries'),
-    unsyncedCount > 0 && `${plural(unsyncedCount, 'entry', 'entries')} on this device, not yet synced`,
+    unsyncedCount > 0 && `${formatEntryCount(unsyncedCount)} on this device, not yet synced`,
     running_assignments > 0 && `${plural(running_assignments, 'running assignment')}, whose approver is told`,
   ].filter((warning) => warning !== false);
   return (

@@ -9,8 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { QueueStatus } from '@/hooks/approvals';
 import { dateOf } from '@shoal/core/rules/entries';
-import { describeEntries, formatEntryCount, hasWarning } from '@/lib/approval-weeks';
-import { formatDate } from '@/lib/format';
+import { describeEntries, hasWarning } from '@/lib/approval-weeks';
+import { formatDate, formatEntryCount } from '@/lib/format';
 import { confirm } from '@/stores/confirm';
 
 export interface QueueActions {

@@ -5,7 +5,8 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { type QueueStatus, useDecisions } from '@/hooks/approvals';
 import { useCheckedForm } from '@/hooks/form';
-import { describeEntries, formatEntryCount } from '@/lib/approval-weeks';
+import { describeEntries } from '@/lib/approval-weeks';
+import { formatEntryCount } from '@/lib/format';
 
 interface Props {
   status: QueueStatus;

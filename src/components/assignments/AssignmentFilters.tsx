@@ -3,7 +3,7 @@ import { ASSIGNMENT_STATUSES } from '@shoal/core/rules/assignments';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { JobBox } from '@/components/jobs/JobField';
+import { JobBox } from '@/components/jobs/JobBox';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Segments } from '@/components/ui/Segments';
 import { SelectBox } from '@/components/ui/SelectField';

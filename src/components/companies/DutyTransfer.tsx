@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Text } from '@/components/ui/Text';
 import type { Succession } from '@shoal/core/contract/accounts';
-import { plural } from '@/lib/format';
+import { formatEntryCount, plural } from '@/lib/format';
 import { StaffField } from './StaffField';
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 /** Lists the `duties` of a departing staff member, with the `successor_id` field when one is required. */
 export function DutyTransfer({ departingUserId, duties, control }: Props): ReactElement | null {
   const { has_colleagues, is_only_admin, running_assignments, waiting_entries } = duties;
-  const pendingEntriesText = `${plural(waiting_entries, 'entry', 'entries')} waiting for a decision`;
+  const pendingEntriesText = `${formatEntryCount(waiting_entries)} waiting for a decision`;
   const closureError = getClosureError(duties);
   if (closureError) return <Banner tone="warn" message={closureError} />;
 

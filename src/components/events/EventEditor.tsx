@@ -1,9 +1,8 @@
 import { eventRoutes, type PoolEvent } from '@shoal/core/contract/events';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { StepButtons } from '@/components/ui/StepButtons';
 import { Steps } from '@/components/ui/Steps';
 import { useCheckedForm } from '@/hooks/form';
 import { useLeaveGuard } from '@/hooks/leave-guard';
@@ -33,7 +32,8 @@ export function EventEditor({
   defaultValues: EventFormValues;
 }): ReactElement {
   const form = useCheckedForm(eventFormSchema, defaultValues);
-  const { stepIndex, isLastStep, goToNextStep, goToPreviousStep } = useSteps(form, STEPS);
+  const stepper = useSteps(form, STEPS);
+  const { stepIndex, isLastStep } = stepper;
   const releaseLeaveGuard = useLeaveGuard(form.formState.isDirty);
   const createEvent = useWrite(eventRoutes.create);
   const updateEvent = useWrite(eventRoutes.update);
@@ -49,14 +49,11 @@ export function EventEditor({
     router.dismissTo(`/events/${savedEvent.id}?month=${getMonth(savedEvent.starts_on)}`);
   });
 
-  const primaryAction = isLastStep
-    ? { label: event ? 'Save' : 'Publish event', onPress: saveEvent }
-    : { label: 'Continue', onPress: goToNextStep };
   const footer = (
-    <View className="flex-row flex-wrap gap-2">
-      {stepIndex > 0 && <Button variant="secondary" label="Previous" onPress={goToPreviousStep} />}
-      <Button {...primaryAction} className="grow" />
-    </View>
+    <StepButtons
+      stepper={stepper}
+      submitAction={{ label: event ? 'Save' : 'Publish event', onPress: saveEvent }}
+    />
   );
   return (
     <Screen title={event ? 'Edit event' : 'New event'} back="/events" footer={footer} wash>

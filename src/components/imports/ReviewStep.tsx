@@ -9,9 +9,8 @@ import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { useCacheImport } from '@/hooks/imports';
 import { useWrite } from '@/hooks/writes';
-import { formatCount, plural } from '@/lib/format';
+import { formatCount, formatPersonCount, plural } from '@/lib/format';
 import { FailedRowsBanner } from './FailedRowsBanner';
-import { formatPeopleCount } from './labels';
 import { PreviewTable } from './PreviewTable';
 import { StepHeading, StepScreen } from './StepScreen';
 
@@ -47,7 +46,7 @@ export function ReviewStep({
               onPress={() => router.setParams({ step: undefined })}
             />
             <Button
-              label={`Confirm ${formatPeopleCount(validCount)}`}
+              label={`Confirm ${formatPersonCount(validCount)}`}
               disabled={validCount === 0}
               onPress={() => confirmImport({ id }).then(cacheImport)}
               className="grow"

@@ -1,14 +1,9 @@
 import type { ImportSummary, PoolInvitation } from '@shoal/core/contract/imports';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { Action } from '@/components/ui/Button';
-import { plural } from '@/lib/format';
 
 export function buildImportAction(poolId: string): Action {
   return { label: 'Import people', icon: FileSpreadsheet, href: `/import?pool_id=${poolId}` };
-}
-
-export function formatPeopleCount(count: number): string {
-  return plural(count, 'person', 'people');
 }
 
 export function formatPoolNames({ pools }: PoolInvitation): string {

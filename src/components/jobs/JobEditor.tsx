@@ -1,9 +1,9 @@
 import type { JobDetail } from '@shoal/core/contract/jobs';
 import type { Pool } from '@shoal/core/contract/pools';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { StepButtons } from '@/components/ui/StepButtons';
 import { Steps } from '@/components/ui/Steps';
 import { type JobValues, useJobEditor } from '@/hooks/jobs';
 import { type Step, useSteps } from '@/hooks/steps';
@@ -17,10 +17,8 @@ const STEPS: Step<JobValues>[] = [
 
 export function JobEditor({ job, defaultPool }: { job?: JobDetail; defaultPool?: Pool }): ReactElement {
   const { form, saveJob, saveAndPublishJob } = useJobEditor(job, defaultPool);
-  const { stepIndex, isLastStep, goToNextStep, goToPreviousStep, goToFirstInvalidStep } = useSteps(
-    form,
-    STEPS,
-  );
+  const stepper = useSteps(form, STEPS);
+  const { stepIndex, isLastStep, goToFirstInvalidStep } = stepper;
   const isDraft = !job || job.status === 'draft';
   const submitAction = isDraft
     ? { label: 'Publish', onPress: saveAndPublishJob }
@@ -42,15 +40,7 @@ export function JobEditor({ job, defaultPool }: { job?: JobDetail; defaultPool?:
           />
         )
       }
-      footer={
-        <View className="flex-row flex-wrap gap-2">
-          {stepIndex > 0 && <Button variant="secondary" label="Previous" onPress={goToPreviousStep} />}
-          <Button
-            {...(isLastStep ? submitAction : { label: 'Continue', onPress: goToNextStep })}
-            className="grow"
-          />
-        </View>
-      }
+      footer={<StepButtons stepper={stepper} submitAction={submitAction} />}
     >
       <Steps steps={STEPS.map(({ title }) => title)} current={stepIndex} />
       {stepIndex === 0 && <DescriptionFields control={form.control} />}

@@ -4,10 +4,10 @@ import {
   moderationRoutes,
   type ThreadDetail,
 } from '@shoal/core/contract/messages';
+import type { Parsed } from '@shoal/core/contract/route';
 import { type ReactElement, useState } from 'react';
-import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/form';
@@ -26,19 +26,20 @@ export function ReportSheet({ thread: { other, closed_reason }, message, onClose
   const blockUser = useWrite(blockRoutes.add);
   const [shouldBlock, setShouldBlock] = useState(false);
   const form = useCheckedForm(moderationRoutes.report.input, { id: message.id, reason: '' });
-  const submitReport = form.submit(async (values) => {
+
+  async function sendReport(values: Parsed<typeof moderationRoutes.report>): Promise<void> {
     await reportMessage(values);
     if (shouldBlock) await blockUser({ user_id: other.id });
     toast('Report sent.');
-    onClose();
-  });
+  }
+
   return (
-    <Sheet
-      open
+    <FormSheet
       title="Report this message"
+      form={form}
+      submitLabel="Send report"
+      onSubmit={sendReport}
       onClose={onClose}
-      dirty={form.formState.isDirty}
-      footer={<Button label="Send report" onPress={submitReport} />}
     >
       <QuotedMessage body={message.body} maxLines={5} />
       <Text variant="small">
@@ -49,6 +50,6 @@ export function ReportSheet({ thread: { other, closed_reason }, message, onClose
       {closed_reason !== 'blocked_by_you' && (
         <Checkbox label={`Also block ${other.display_name}`} value={shouldBlock} onChange={setShouldBlock} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { companyRoutes } from '@shoal/core/contract/companies';
 import { LONGEST_POST, type NewsPost, newsRoutes, postFields } from '@shoal/core/contract/news';
 import type { Parsed } from '@shoal/core/contract/route';
-import { NO_AUDIENCE_MESSAGE } from '@shoal/core/rules/news';
+import { NO_AUDIENCE_MESSAGE } from '@shoal/core/rules/audience';
 import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Send from 'lucide-react-native/icons/send';

@@ -4,8 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useWrite } from '@/hooks/writes';
-import { formatDate } from '@/lib/format';
-import { formatAmounts, formatPersonCount } from '@/lib/pay-format';
+import { formatDate, formatPersonCount } from '@/lib/format';
+import { formatAmounts } from '@/lib/pay-format';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 

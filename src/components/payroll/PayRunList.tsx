@@ -13,8 +13,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { usePages } from '@/hooks/reads';
-import { formatDate, formatHours } from '@/lib/format';
-import { formatAmounts, formatPersonCount } from '@/lib/pay-format';
+import { formatDate, formatHours, formatPersonCount } from '@/lib/format';
+import { formatAmounts } from '@/lib/pay-format';
 
 export const NEXT_RUN_PATH = '/payroll/next';
 

@@ -7,8 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { formatEntryCount } from '@/lib/approval-weeks';
-import { formatCount, formatDate, plural } from '@/lib/format';
+import { formatCount, formatDate, formatEntryCount, plural } from '@/lib/format';
 
 const VARIANTS = {
   undecided: {

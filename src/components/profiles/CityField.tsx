@@ -2,7 +2,7 @@ import { profileRoutes } from '@shoal/core/contract/profiles';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { bindField } from '@/components/ui/bind-field';
-import { SuggestBox } from '@/components/ui/SuggestField';
+import { SuggestBox } from '@/components/ui/SuggestBox';
 import type { TextBoxProps } from '@/components/ui/TextField';
 import { useSuggestions } from '@/hooks/suggestions';
 

@@ -1,9 +1,8 @@
 import { accountRoutes } from '@shoal/core/contract/accounts';
 import { profileRoutes } from '@shoal/core/contract/profiles';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { StepButtons } from '@/components/ui/StepButtons';
 import { Steps } from '@/components/ui/Steps';
 import { useRefreshUser } from '@/hooks/accounts';
 import { useIsUploading } from '@/hooks/files';
@@ -43,7 +42,7 @@ export function Onboarding({
   const updateMe = useWrite(accountRoutes.updateMe, { refresh: [] });
   const saveProfile = useWrite(profileRoutes.save, { refresh: [] });
   const refreshUser = useRefreshUser();
-  const uploading = useIsUploading();
+  const isUploading = useIsUploading();
   const [coordinates, setCoordinates] = useState<Coordinates | null>(null);
   const form = useProfileForm({
     display_name: '',
@@ -58,7 +57,8 @@ export function Onboarding({
     ...initialValues,
   });
   const { control } = form;
-  const { stepIndex, isLastStep, goToNextStep, goToPreviousStep } = useSteps(form, STEPS);
+  const stepper = useSteps(form, STEPS);
+  const { stepIndex } = stepper;
   const releaseGuard = useLeaveGuard(form.formState.isDirty);
 
   const finishOnboarding = form.submit(async (values) => {
@@ -76,17 +76,11 @@ export function Onboarding({
       back="/welcome"
       wash
       footer={
-        <View className="flex-row flex-wrap gap-2">
-          {stepIndex > 0 && (
-            <Button variant="secondary" label="Previous" disabled={uploading} onPress={goToPreviousStep} />
-          )}
-          <Button
-            label={isLastStep ? finishLabel : 'Continue'}
-            onPress={isLastStep ? finishOnboarding : goToNextStep}
-            disabled={uploading}
-            className="grow"
-          />
-        </View>
+        <StepButtons
+          stepper={stepper}
+          submitAction={{ label: finishLabel, onPress: finishOnboarding }}
+          disabled={isUploading}
+        />
       }
     >
       <Steps steps={STEPS.map(({ title }) => title)} current={stepIndex} />

@@ -10,7 +10,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { bindField, type InputProps } from '@/components/ui/bind-field';
 import { IconButton } from '@/components/ui/IconButton';
-import { SuggestBox } from '@/components/ui/SuggestField';
+import { SuggestBox } from '@/components/ui/SuggestBox';
 import { Text } from '@/components/ui/Text';
 import { useSuggestions } from '@/hooks/suggestions';
 import { cn } from '@/lib/cn';

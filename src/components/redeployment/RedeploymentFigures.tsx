@@ -9,7 +9,7 @@ import { Figure } from '@/components/ui/Figure';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useRead } from '@/hooks/reads';
-import { formatCount, formatPercent, plural } from '@/lib/format';
+import { formatCount, formatPercent, formatPersonCount } from '@/lib/format';
 
 export function RedeploymentFigures({
   summary,
@@ -38,7 +38,7 @@ export function RedeploymentFigures({
       </View>
       <Text variant="caption">
         {finished > 0
-          ? `You placed ${formatCount(placed_again)} of the ${plural(finished, 'person', 'people')} who ${periodText}.`
+          ? `You placed ${formatCount(placed_again)} of the ${formatPersonCount(finished)} who ${periodText}.`
           : `Nobody has ${periodText}.`}
       </Text>
     </View>

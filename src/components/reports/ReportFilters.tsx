@@ -1,7 +1,7 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { JobBox } from '@/components/jobs/JobField';
+import { JobBox } from '@/components/jobs/JobBox';
 import { DateBox } from '@/components/ui/DateField';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SelectBox } from '@/components/ui/SelectField';

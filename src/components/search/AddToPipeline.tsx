@@ -2,12 +2,12 @@ import { pipelineRoutes } from '@shoal/core/contract/pipeline';
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
-import { JobChoices } from '@/components/jobs/JobField';
+import { JobChoices } from '@/components/jobs/JobBox';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { showRefusal } from '@/hooks/busy-press';
 import { useWrite } from '@/hooks/writes';
-import { plural } from '@/lib/format';
+import { formatPersonCount } from '@/lib/format';
 import { toast } from '@/stores/toast';
 
 interface Props {
@@ -25,13 +25,10 @@ export function AddToPipeline({ talentIds, jobId, small, onAdded }: Props): Reac
   async function addToJob(id: string): Promise<void> {
     setIsJobPickerOpen(false);
     const { added } = await addMany({ id, talent_ids: talentIds });
-    toast(
-      added > 0 ? `Added ${plural(added, 'person', 'people')} to the pipeline.` : 'Already in that pipeline.',
-      {
-        tone: 'good',
-        action: { label: 'Open pipeline', onPress: () => router.push(`/board/${id}`) },
-      },
-    );
+    toast(added > 0 ? `Added ${formatPersonCount(added)} to the pipeline.` : 'Already in that pipeline.', {
+      tone: 'good',
+      action: { label: 'Open pipeline', onPress: () => router.push(`/board/${id}`) },
+    });
     onAdded?.();
   }
 

@@ -1,7 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { JobBox } from '@/components/jobs/JobField';
+import { JobBox } from '@/components/jobs/JobBox';
 import { usePoolOptions } from '@/components/pools/PoolField';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';

@@ -1,3 +1,4 @@
+import type { Role } from '@shoal/core/rules/access';
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,9 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useKeyboardOpen } from '@/hooks/keyboard';
-import { destinationsFor, isCurrent, type Badges, type ShellRole } from './destinations';
+import { type Badges, destinationsFor, isCurrent } from './destinations';
 
-export function BottomTabs({ role, badges }: { role: ShellRole; badges: Badges }): ReactElement | null {
+export function BottomTabs({ role, badges }: { role: Role; badges: Badges }): ReactElement | null {
   const pathname = usePathname();
   const { bottom } = useSafeAreaInsets();
   const typing = useKeyboardOpen();

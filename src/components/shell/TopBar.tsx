@@ -1,3 +1,4 @@
+import type { Role } from '@shoal/core/rules/access';
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -11,18 +12,18 @@ import { Menu } from '@/components/ui/Menu';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/layout';
-import { destinationsFor, type Badges, type ShellRole } from './destinations';
+import { type Badges, destinationsFor } from './destinations';
 import { Mark } from './Mark';
 import { TopLinks } from './TopLinks';
 
 export interface TopBarProps {
-  role: ShellRole;
+  role: Role;
   name: string;
   badges: Badges;
   onSignOut: () => unknown;
 }
 
-const roleNames: Record<ShellRole, string> = {
+const roleNames: Record<Role, string> = {
   talent: 'Talent',
   recruiter: 'Recruiter',
   admin: 'Company admin',

@@ -1,3 +1,4 @@
+import type { Role } from '@shoal/core/rules/access';
 import { usePathname } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
@@ -7,13 +8,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Menu } from '@/components/ui/Menu';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { destinationsFor, isCurrent, type Badges, type ShellRole } from './destinations';
+import { type Badges, destinationsFor, isCurrent } from './destinations';
 
 /** What the mark, the bell, the avatar and "More" take of the bar. */
 const RESERVED_WIDTH = 360;
 const LINK_WIDTH = 81;
 
-export function TopLinks({ role, badges }: { role: ShellRole; badges: Badges }): ReactElement {
+export function TopLinks({ role, badges }: { role: Role; badges: Badges }): ReactElement {
   const pathname = usePathname();
   const { width, fontScale } = useWindowDimensions();
   const links = destinationsFor(role, 'tab', 'link');

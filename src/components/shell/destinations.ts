@@ -1,3 +1,4 @@
+import type { Role } from '@shoal/core/rules/access';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Briefcase from 'lucide-react-native/icons/briefcase';
@@ -19,8 +20,6 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 
-export type ShellRole = 'talent' | 'recruiter' | 'admin';
-
 export interface Badges {
   notices: number;
   messages: number;
@@ -34,12 +33,12 @@ export interface Destination {
   href: string;
   icon: LucideIcon;
   place: Place;
-  roles: ShellRole[];
+  roles: Role[];
   badge?: keyof Badges;
 }
 
-const talent: ShellRole[] = ['talent'];
-const staff: ShellRole[] = ['recruiter', 'admin'];
+const talent: Role[] = ['talent'];
+const staff: Role[] = ['recruiter', 'admin'];
 const all = [...talent, ...staff];
 
 const destinations: Destination[] = [
@@ -65,7 +64,7 @@ const destinations: Destination[] = [
   { label: 'Settings', href: '/settings', icon: Settings, place: 'menu', roles: all },
 ];
 
-export function destinationsFor(role: ShellRole, ...places: Place[]): Destination[] {
+export function destinationsFor(role: Role, ...places: Place[]): Destination[] {
   return destinations.filter(({ roles, place }) => roles.includes(role) && places.includes(place));
 }
 
@@ -76,7 +75,7 @@ const unlistedRoutes: Pick<Destination, 'href' | 'roles'>[] = [
 ];
 
 /** False when the first segment of `pathname` is restricted to other roles. */
-export function canAccessRoute(role: ShellRole, pathname: string): boolean {
+export function canAccessRoute(role: Role, pathname: string): boolean {
   const basePath = `/${pathname.split('/')[1]}`;
   const matches = [...destinations, ...unlistedRoutes].filter(({ href }) => href === basePath);
   return matches.length === 0 || matches.some(({ roles }) => roles.includes(role));

@@ -1,7 +1,8 @@
 import { type Funnel, jobRoutes } from '@shoal/core/contract/jobs';
 import { isStaff } from '@shoal/core/rules/access';
+import { validateAudience } from '@shoal/core/rules/audience';
 import { assessFit, type Fit, type Requirements } from '@shoal/core/rules/fit';
-import { checkHasPool, statusAfterEditing } from '@shoal/core/rules/jobs';
+import { statusAfterEditing } from '@shoal/core/rules/jobs';
 import { type ApplicationStatus, applicationStatus, STAGES } from '@shoal/core/rules/stages';
 import { buildPage, defineEndpoint, matchesFilter, matchesSearch, type RequestContext } from './endpoint';
 import { getProfile } from './profiles';
@@ -99,7 +100,7 @@ export const jobEndpoints = [
 
   defineEndpoint(jobRoutes.publish, ({ id }, context) => {
     const job = getVisibleJob(context, id);
-    checkHasPool(job);
+    validateAudience(job);
     if (job.status === 'draft') Object.assign(job, { status: 'open', published_at: context.now });
     return job;
   }),

@@ -1,6 +1,6 @@
 import { newsRoutes } from '@shoal/core/contract/news';
 import { isStaff } from '@shoal/core/rules/access';
-import { validatePostAudience } from '@shoal/core/rules/news';
+import { validateAudience } from '@shoal/core/rules/audience';
 import { buildPage, defineEndpoint, matchesFilter, type RequestContext } from './endpoint';
 import { sendNoticeOnce } from './notices';
 import { getOwnCompany, listMemberIds, listOwnPoolIds, validateOwnPools } from './relationships';
@@ -55,7 +55,7 @@ export const newsEndpoints = [
 
   defineEndpoint(newsRoutes.publish, ({ id }, context) => {
     const post = getVisiblePost(context, id);
-    validatePostAudience(post.pool_ids);
+    validateAudience(post);
     post.published_at ??= context.now;
     for (const userId of listMemberIds(context.store, post.pool_ids)) {
       sendNoticeOnce(context, userId, {

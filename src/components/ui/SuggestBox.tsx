@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { cn } from '@/lib/cn';
-import { bindField } from './bind-field';
 import { Chip } from './Chip';
 import { useScrollIntoView } from './FormScrollView';
 import { TextBox, type TextBoxProps } from './TextField';
@@ -54,5 +53,3 @@ export function SuggestBox({ suggestions, onPick, onChange, className, ...inputP
     </View>
   );
 }
-
-export const SuggestField = bindField(SuggestBox);

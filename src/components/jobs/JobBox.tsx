@@ -2,7 +2,7 @@ import { jobRoutes } from '@shoal/core/contract/jobs';
 import type { JobStatus } from '@shoal/core/rules/stages';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import { type ReactElement, useState } from 'react';
-import { bindField, type InputProps } from '@/components/ui/bind-field';
+import type { InputProps } from '@/components/ui/bind-field';
 import { PagedList } from '@/components/ui/PagedList';
 import { PickerButton } from '@/components/ui/PickerButton';
 import { Pill } from '@/components/ui/Pill';
@@ -82,5 +82,3 @@ export function JobBox({
     </>
   );
 }
-
-export const JobField = bindField(JobBox);
