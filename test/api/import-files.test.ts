@@ -3,7 +3,7 @@ import { LIMITS, MB } from '@shoal/core/limits';
 import { unzipSync, Zip } from 'fflate';
 import { expect, test } from 'vitest';
 import { photo } from '../support/cast';
-import { buildCsv, buildXlsx, CLEAN_HEADER, createImporter } from '../support/imports';
+import { buildCsv, buildXlsx, createImporter } from '../support/imports';
 import { refusal } from '../support/person';
 import { startShoal } from '../support/server';
 
@@ -101,8 +101,9 @@ function buildZipBomb() {
 
 test.each([
   ['an empty file', () => '', /is empty/],
-  ['a header alone', () => CLEAN_HEADER, /no people/],
-  ['a file without addresses', () => 'Name,City\nAna,Porto', /No column of e-mail addresses/],
+  ['a header alone', () => buildXlsx([HEADER]), /no people/],
+  ['a letter', () => 'Please write to ana@example.com', /No column of e-mail addresses/],
+  ['a file without addresses', () => 'Name,City\nAna,Porto', /has no e-mail addresses/],
   ['an image', () => photo().toBuffer(), /Choose a CSV/],
   ['a truncated XLSX', () => validXlsx.subarray(0, validXlsx.length / 2), /CSV or an Excel file/],
   [
@@ -111,7 +112,8 @@ test.each([
     /^Line 2: .*quotation mark/,
   ],
   ['one row too many', () => buildCsv(buildRows(LIMITS.importRows + 1)), /at most 50,000 rows/],
-  ['20 MB of separators', () => 'x'.padStart(LIMITS.importBytes - 1, ';'), /200 columns/],
+  ['one column too many', () => `${';'.repeat(LIMITS.importColumns)}a@example.com`, /at most 200 columns/],
+  ['20 MB of separators', () => ';'.repeat(LIMITS.importBytes - 1), /has no e-mail addresses/],
   ['a zip bomb', buildZipBomb, /holds too much/],
 ])('%s is rejected with its cause', async (_, buildContent, expectedMessage) => {
   expect(await refusal(uploadFile(await buildContent()))).toMatchObject({

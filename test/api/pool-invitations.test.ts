@@ -1,3 +1,4 @@
+import { strFromU8, unzipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
 import { newAddress } from '../support/cast';
 import { buildCsv, createImporter, getDeclineUrl, takeInvitationMail } from '../support/imports';
@@ -194,4 +195,20 @@ test('deleting an account erases its address from records and previews', async (
     ]);
     expect(rows).toEqual([]);
   }
+});
+
+test('the invitees of a closed company are erased', async () => {
+  const { admin, invitee } = await inviteTalent();
+  await admin.delete('/me');
+  await shoal.runDailyJob();
+  expect(await shoal.query('select from users where id = $1', [invitee.id])).toEqual([]);
+});
+
+test("an account's data export includes what a company imported about it", async () => {
+  const { talent } = await inviteTalent();
+  const response = await talent.fetch('GET', '/v1/me/export');
+  const files = unzipSync(new Uint8Array(await response.arrayBuffer()));
+  expect(JSON.parse(strFromU8(files['pool-invitations.json']))).toMatchObject([
+    { company: 'Douro Marine', display_name: 'Zoë Müller', skills: { Rigging: 5, Welding: 2 } },
+  ]);
 });

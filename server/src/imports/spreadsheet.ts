@@ -19,8 +19,9 @@ const ERROR_MESSAGES = {
   cell_too_long: `A cell can have at most ${LIMITS.importCellCharacters.toLocaleString('en')} characters.`,
   unbalanced_quote: 'A cell starts with a quotation mark (") and does not end with one.',
   empty: 'This file is empty.',
+  no_addresses: 'This file has no e-mail addresses. It needs a row for each person, with their address.',
   no_email_column:
-    'No column of e-mail addresses was found. Put the column names in the first row, and call one of them “Email”.',
+    'No column of e-mail addresses was found. Remove any title above the column names, and call one column “Email”.',
   no_rows: 'This file has a header, but no people below it.',
 };
 

@@ -9,6 +9,7 @@ export interface SpreadsheetFailure {
   error:
     | 'unsupported_type'
     | 'malformed'
+    | 'no_addresses'
     | 'too_large'
     | 'too_many_rows'
     | 'too_many_columns'
@@ -93,6 +94,8 @@ async function readSpreadsheet(bytes: Buffer): Promise<SpreadsheetResult> {
     if (fileType?.ext === 'xlsx') return { sheets: await readXlsx(bytes) };
     // Audio types are not rejected, because the UTF-16 byte-order mark is also a valid MPEG frame header.
     if (/^(application|image)\//.test(fileType?.mime ?? '')) return { error: 'unsupported_type' };
+    // Rejects a large unusable file before the cost of parsing it.
+    if (!bytes.includes('@')) return { error: 'no_addresses' };
     return { sheets: [await readCsv(bytes)] };
   } catch (error) {
     return error instanceof SpreadsheetError ? error.failure : { error: 'malformed' };
