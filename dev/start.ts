@@ -25,7 +25,7 @@ function lanAddress(): string {
   return external.address;
 }
 
-async function develop({ lan, reset }: { lan?: boolean; reset?: boolean }): Promise<void> {
+async function startDevelopmentServer({ lan, reset }: { lan?: boolean; reset?: boolean }): Promise<void> {
   const { PORT = '3000', DEV_DATABASE = 'shoal_dev' } = process.env;
   const database = await openDevDatabase(DEV_DATABASE, reset);
   const settings = readSettings({
@@ -81,7 +81,9 @@ async function develop({ lan, reset }: { lan?: boolean; reset?: boolean }): Prom
 }
 
 try {
-  await develop(parseArgs({ options: { lan: { type: 'boolean' }, reset: { type: 'boolean' } } }).values);
+  await startDevelopmentServer(
+    parseArgs({ options: { lan: { type: 'boolean' }, reset: { type: 'boolean' } } }).values,
+  );
   process.exit(0);
 } catch (error) {
   console.error(error instanceof SetupError ? error.message : error);

@@ -86,8 +86,8 @@ function getPersistOptions(queryClient: QueryClient, userId: string | undefined)
 }
 
 /**
- * Restores the cache and keeps storing it. The device holds one cache, marked with its user, and one with another
- * mark is erased: so signing out leaves nothing that was read. Gives the way to stop, and the end of the restore.
+ * Restores the cache, then persists its changes. The stored cache is tagged with `userId`, and one with another tag is
+ * discarded, so a sign-out leaves no cached data. Returns the unsubscribe function and the promise of the restore.
  */
 export function persistCache(
   queryClient: QueryClient,

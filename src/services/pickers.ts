@@ -11,7 +11,7 @@ const PHOTO_SOURCES = {
   gallery: { sourceName: 'your photos', launchPicker: launchImageLibraryAsync },
 };
 
-export type PhotoSource = keyof typeof PHOTO_SOURCES;
+type PhotoSource = keyof typeof PHOTO_SOURCES;
 
 /** Returns a photo that is ready to upload, or null if the user cancels or denies the camera permission. */
 export async function pickPhoto(source: PhotoSource): Promise<LocalFile | null> {

@@ -22,7 +22,7 @@ import {
   sendDirectMessage,
   submitWeekOf,
 } from '../support/api-fixtures';
-import { EVENT, offsetFromVenue } from '../support/events';
+import { EVENT, getCoordinatesAtDistance } from '../support/events';
 import { FakeDevice, OFFLINE, ONLINE, RESPONSE_LOST } from '../support/queue/fake-device';
 import { day } from '../support/sample-data';
 import { startServers } from './servers';
@@ -162,8 +162,8 @@ describe.each(await startServers())('$name', ({ server }) => {
   test('check 9: an event with a 10 km radius notifies a member 5 km away and not one 30 km away', async () => {
     const { admin, pool, talent: nearMember } = await createPoolFixture(server);
     const farMember = await createMember(server, pool);
-    await nearMember.call(accountRoutes.updateMe, offsetFromVenue(5));
-    await farMember.call(accountRoutes.updateMe, offsetFromVenue(30));
+    await nearMember.call(accountRoutes.updateMe, getCoordinatesAtDistance(5));
+    await farMember.call(accountRoutes.updateMe, getCoordinatesAtDistance(30));
 
     await admin.call(eventRoutes.create, { ...EVENT, pool_id: pool.id, radius_km: 10 });
 

@@ -1,10 +1,10 @@
 import { distanceKm, isInRadius } from '@shoal/core/rules/radius';
 import { matchKey } from '@shoal/core/rules/text';
-import { inRadius } from '@shoal/server/events/radius';
+import { buildRadiusFilter } from '@shoal/server/events/radius';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { createMemberAt, EVENT, listNoticeTitles, offsetFromVenue } from '../support/events';
+import { createMemberAt, EVENT, listNoticeTitles, getCoordinatesAtDistance } from '../support/events';
 import { refusal } from '../support/person';
 import { startShoal } from '../support/server';
 
@@ -20,16 +20,16 @@ async function publishEventToMember(location, eventFields = {}) {
 
 test('check 9: a 10 km radius notifies a member 5 km away and not one 30 km away', async () => {
   const pool = await shoal.pool(employer);
-  const nearMember = await createMemberAt(shoal, pool, offsetFromVenue(5));
-  const farMember = await createMemberAt(shoal, pool, offsetFromVenue(30));
+  const nearMember = await createMemberAt(shoal, pool, getCoordinatesAtDistance(5));
+  const farMember = await createMemberAt(shoal, pool, getCoordinatesAtDistance(30));
   await employer.post('/events', { ...EVENT, pool_id: pool.id, radius_km: 10 });
   expect(await listNoticeTitles(shoal, nearMember, 'events')).toEqual(['New event: Open evening']);
   expect(await listNoticeTitles(shoal, farMember, 'events')).toEqual([]);
 });
 
 test.each([
-  ['just inside the radius', offsetFromVenue(9.9), {}, 1],
-  ['just outside the radius', offsetFromVenue(10.1), {}, 0],
+  ['just inside the radius', getCoordinatesAtDistance(9.9), {}, 1],
+  ['just outside the radius', getCoordinatesAtDistance(10.1), {}, 0],
   ['without coordinates, in the city under another spelling', { city: ' montreal' }, { city: 'Montréal' }, 1],
   ['without coordinates, in another city', { city: 'Laval' }, { city: 'Montréal' }, 0],
   ['at 0, 0 with the venue', { lat: 0, lng: 0, city: 'At sea' }, { lat: 0, lng: 0 }, 1],
@@ -46,7 +46,7 @@ test.each([
 );
 
 test('`everywhere` lists an event for a member outside its radius', async () => {
-  const { member, event } = await publishEventToMember(offsetFromVenue(30));
+  const { member, event } = await publishEventToMember(getCoordinatesAtDistance(30));
   expect(await member.all('/events', { everywhere: true })).toMatchObject([{ id: event.id }]);
 });
 
@@ -61,7 +61,7 @@ test('a pending join request gives no notice and no calendar entry', async () =>
 test.each([5, 30])(
   'after the radius grows from 10 to 50 km, a member %i km away has one notice',
   async (km) => {
-    const { member, event } = await publishEventToMember(offsetFromVenue(km));
+    const { member, event } = await publishEventToMember(getCoordinatesAtDistance(km));
     await shoal.settle();
     await employer.put(`/events/${event.id}`, { ...EVENT, radius_km: 50 });
     expect(await listNoticeTitles(shoal, member, 'events')).toEqual(['New event: Open evening']);
@@ -94,7 +94,7 @@ test('the SQL radius predicate agrees with isInRadius', async () => {
         : { city, lat: null, lng: null };
       fc.pre(!offset || Math.abs(distanceKm(member, circle) - circle.radius_km) > 1e-6);
       const { rows } = await shoal.runtime.db.execute(
-        sql`select ${inRadius(addCityKey(member), addCityKey(circle))} as is_inside`,
+        sql`select ${buildRadiusFilter(addCityKey(member), addCityKey(circle))} as is_inside`,
       );
       expect(rows[0].is_inside).toBe(isInRadius(member, circle));
     }),

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { day } from '../support/cast';
-import { createEventFixture, EVENT, listNoticeTitles, offsetFromVenue } from '../support/events';
+import { createEventFixture, EVENT, listNoticeTitles, getCoordinatesAtDistance } from '../support/events';
 import { refusal, statuses } from '../support/person';
 import { startShoal } from '../support/server';
 
@@ -58,7 +58,7 @@ describe('an RSVP', () => {
 
   test('keeps the event on the calendar after the member moves out of the radius', async () => {
     const { respondent, event } = await createRsvpFixture('going');
-    await respondent.patch('/me', offsetFromVenue(300));
+    await respondent.patch('/me', getCoordinatesAtDistance(300));
     expect(await respondent.all('/events')).toMatchObject([{ id: event.id }]);
   });
 

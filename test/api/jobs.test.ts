@@ -6,7 +6,8 @@ import { startShoal } from '../support/server';
 const shoal = await startShoal();
 
 const titles = async (person, query = {}) => (await person.all('/jobs', query)).map(({ title }) => title);
-const edit = (staff, job, fields) => staff.put(`/jobs/${job.id}`, { ...job, revision: undefined, ...fields });
+const editJob = (staff, job, fields) =>
+  staff.put(`/jobs/${job.id}`, { ...job, revision: undefined, ...fields });
 
 describe('writing a job', () => {
   test('a draft is unseen by talent, and needs a pool to be published', async () => {
@@ -18,7 +19,7 @@ describe('writing a job', () => {
       fields: { pool_ids: 'Choose at least one pool to publish to.' },
     });
 
-    await edit(employer, draft, { pool_ids: [pool.id] });
+    await editJob(employer, draft, { pool_ids: [pool.id] });
     expect(await titles(worker, { status: 'draft' })).toEqual([]);
     expect(await statuses([worker.get(`/jobs/${draft.id}`)])).toEqual([404]);
 
@@ -42,15 +43,15 @@ describe('writing a job', () => {
     for (const breach of breaches) {
       const expected = { status: 422, fields: { [Object.keys(breach)[0]]: expect.any(String) } };
       expect(await refusal(employer.post('/jobs', { ...job, ...breach }))).toMatchObject(expected);
-      expect(await refusal(edit(employer, job, breach))).toMatchObject(expected);
+      expect(await refusal(editJob(employer, job, breach))).toMatchObject(expected);
     }
-    expect((await refusal(edit(employer, job, { pool_ids: [] }))).fields).toHaveProperty('pool_ids');
+    expect((await refusal(editJob(employer, job, { pool_ids: [] }))).fields).toHaveProperty('pool_ids');
   });
 
   test('an edit reaches fit and text search at once, and dates may lie in the past', async () => {
     const { employer, pool, worker } = await shoal.sourcing();
     const job = await shoal.openJob(employer, pool);
-    await edit(employer, job, {
+    await editJob(employer, job, {
       title: 'Crane hand',
       start_date: day(-30),
       skills: [{ name: 'Rigging', min_level: 2 }],
@@ -66,18 +67,18 @@ describe('writing a job', () => {
     const job = await shoal.openJob(employer, pool, { openings: 3 });
     await shoal.hire(employer, job, worker);
     await shoal.hire(employer, job, await shoal.member(pool));
-    expect((await refusal(edit(employer, job, { openings: 1 }))).fields).toEqual({
+    expect((await refusal(editJob(employer, job, { openings: 1 }))).fields).toEqual({
       openings: '2 people are hired already, so enter 2 or more.',
     });
-    expect(await edit(employer, job, { openings: 2 })).toMatchObject({ status: 'filled', filled: 2 });
-    expect(await edit(employer, job, { openings: 5 })).toMatchObject({ status: 'open', filled: 2 });
+    expect(await editJob(employer, job, { openings: 2 })).toMatchObject({ status: 'filled', filled: 2 });
+    expect(await editJob(employer, job, { openings: 5 })).toMatchObject({ status: 'open', filled: 2 });
   });
 
   test('a closed job is final, and its duplicate is a draft with an empty pipeline', async () => {
     const { employer, pool, job } = await shoal.working();
     expect(await employer.post(`/jobs/${job.id}/close`)).toMatchObject({ status: 'closed' });
     const changes = [
-      edit(employer, job, { openings: 4 }),
+      editJob(employer, job, { openings: 4 }),
       employer.post(`/jobs/${job.id}/publish`),
       employer.delete(`/jobs/${job.id}`),
     ];
@@ -104,7 +105,7 @@ describe('writing a job', () => {
       other.worker.get(path),
       other.employer.get(path),
       other.employer.delete(path),
-      edit(other.employer, job, {}),
+      editJob(other.employer, job, {}),
       ...['publish', 'close', 'duplicate'].map((action) => other.employer.post(`${path}/${action}`)),
     ];
     expect(new Set(await statuses(calls))).toEqual(new Set([404]));
@@ -151,6 +152,6 @@ test('members whom a new job fits well are told once, however many of its pools 
   }
 
   expect(await timesTold()).toEqual([1, 0, 0]);
-  await edit(employer, job, { pool_ids: [pool.id, later.id] });
+  await editJob(employer, job, { pool_ids: [pool.id, later.id] });
   expect(await timesTold()).toEqual([1, 0, 1]);
 });

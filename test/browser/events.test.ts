@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'vitest';
 import { expect, expectAccessible, openShoal, PHONE } from '../support/browser';
 import { day } from '../support/cast';
-import { createEventFixture, createMemberAt, offsetFromVenue } from '../support/events';
+import { createEventFixture, createMemberAt, getCoordinatesAtDistance } from '../support/events';
 import { pressButton } from '../support/sign-up';
 
 const shoal = await openShoal();
@@ -19,7 +19,7 @@ test('check 9: publishing with a 10 km radius alerts a member 5 km away and not 
   const employer = await shoal.admin();
   const pool = await shoal.pool(employer);
   const openInbox = async (km) =>
-    shoal.open(await createMemberAt(shoal, pool, offsetFromVenue(km)), '/inbox', PHONE);
+    shoal.open(await createMemberAt(shoal, pool, getCoordinatesAtDistance(km)), '/inbox', PHONE);
   const [staffPage, nearPage, farPage] = await Promise.all([
     shoal.open(employer, '/events'),
     openInbox(5),
@@ -52,7 +52,7 @@ test('check 9: publishing with a 10 km radius alerts a member 5 km away and not 
 
 test('the calendar shows a distant event on request, and keeps its filters after a reload', async () => {
   const { pool, event } = await createEventFixture(shoal);
-  const farMember = await createMemberAt(shoal, pool, offsetFromVenue(30));
+  const farMember = await createMemberAt(shoal, pool, getCoordinatesAtDistance(30));
   const page = await shoal.open(farMember, `/events?month=${event.starts_on.slice(0, 7)}`, PHONE);
   await pressButton(page, 'Look further away');
   const eventDay = page.getByRole('checkbox', { name: /1 event$/ });

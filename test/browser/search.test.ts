@@ -10,17 +10,17 @@ const job = await shoal.openJob(employer, pool, {
   skills: [{ name: 'C++', min_level: 3 }],
 });
 
-const ranking = (page) => page.getByRole('link', { name: /Fit \d+ out of 100/ });
+const getResultLinks = (page) => page.getByRole('link', { name: /Fit \d+ out of 100/ });
 
 test('a shortage leads to its search, and a person from there to a pipeline', async () => {
   const page = await shoal.open(employer, '/talent');
   await page.getByRole('link', { name: /C\+\+, level 3.*2 short/ }).click();
-  await expect(ranking(page)).toHaveText([/Björn.*100/, /Inês.*30/]);
+  await expect(getResultLinks(page)).toHaveText([/Björn.*100/, /Inês.*30/]);
   await expectAccessible(page);
 
-  await ranking(page).first().click();
+  await getResultLinks(page).first().click();
   await page.reload();
-  await expect(ranking(page)).toHaveText([/Björn.*100/, /Inês.*30/]);
+  await expect(getResultLinks(page)).toHaveText([/Björn.*100/, /Inês.*30/]);
   await expect(page.getByLabel('Fit breakdown')).toContainText('C++');
   await page.getByRole('button', { name: 'Add to pipeline' }).click();
   await page.getByRole('button', { name: /Firmware engineer/ }).click();
@@ -31,7 +31,7 @@ test('on a phone, people are found by name and by skill, and added together', as
   const other = await shoal.openJob(employer, pool);
   const page = await shoal.open(employer, `/talent?job_id=${job.id}`, PHONE);
   await page.getByLabel('Search by name').fill('akes');
-  await expect(ranking(page)).toHaveText([/Björn/]);
+  await expect(getResultLinks(page)).toHaveText([/Björn/]);
   await page.getByLabel('Search by name').first().fill('');
 
   await page.getByRole('button', { name: 'Skills and filters' }).click();
@@ -39,7 +39,7 @@ test('on a phone, people are found by name and by skill, and added together', as
   await page.getByRole('textbox', { name: 'Skills' }).fill('welding');
   await page.keyboard.press('Enter');
   await page.getByRole('button', { name: 'Show people' }).click();
-  await expect(ranking(page)).toHaveText([/Inês.*100/, /Björn.*30/]);
+  await expect(getResultLinks(page)).toHaveText([/Inês.*100/, /Björn.*30/]);
 
   await page.getByRole('checkbox', { name: 'Select the best 2' }).click();
   await page.getByRole('button', { name: 'Add 2 to pipeline' }).click();

@@ -14,7 +14,7 @@ export const EVENT = {
 };
 
 /** Returns the coordinates `distanceKm` north of the venue of `EVENT`. */
-export function offsetFromVenue(distanceKm) {
+export function getCoordinatesAtDistance(distanceKm) {
   return { ...VENUE_COORDINATES, lat: VENUE_COORDINATES.lat + distanceKm / KM_PER_DEGREE };
 }
 

@@ -5,7 +5,7 @@ export const march = (dayOfMonth) => `2026-03-${String(dayOfMonth).padStart(2, '
 export const MARCH = { from: march(1), to: march(31) };
 export const SPRING = { start_date: '2026-02-01', end_date: '2026-04-30' };
 
-export const selecting = (entries) => ({
+const selecting = (entries) => ({
   time_entry_ids: entries.filter((entry) => entry.hours).map(({ id }) => id),
   expense_ids: entries.filter((entry) => entry.amount).map(({ id }) => id),
 });

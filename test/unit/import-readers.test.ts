@@ -13,7 +13,7 @@ const TODAY = '2027-01-09';
 const buildSheet = (...rows) => rows.map((cells, index) => ({ line: index + 1, cells }));
 
 describe('columns', () => {
-  const respelledHeader = (field) =>
+  const createHeaderArbitrary = (field) =>
     fc
       .tuple(
         fc.constantFrom(...HEADER_ALIASES[field]),
@@ -27,7 +27,7 @@ describe('columns', () => {
     .shuffledSubarray(['email', 'display_name', 'city', 'skills', 'available_from', 'headline'], {
       minLength: 6,
     })
-    .chain((fields) => fc.tuple(fc.constant(fields), fc.tuple(...fields.map(respelledHeader))));
+    .chain((fields) => fc.tuple(fc.constant(fields), fc.tuple(...fields.map(createHeaderArbitrary))));
 
   test('every alias is recognized in any case, punctuation and order', () => {
     fc.assert(fc.property(layout, ([fields, headers]) => void expect(detectFields(headers)).toEqual(fields)));
@@ -161,7 +161,7 @@ describe('dates', () => {
 });
 
 describe('skills', () => {
-  const skillList = (name) =>
+  const createSkillListArbitrary = (name) =>
     fc.uniqueArray(fc.record({ name, level: fc.integer({ min: 1, max: 5 }) }), {
       selector: (skill) => matchKey(skill.name),
     });
@@ -180,7 +180,7 @@ describe('skills', () => {
     const separator = fc.constantFrom(',', ', ', ';', ' | ', '\n', ' / ', ' • ');
     const notation = fc.constantFrom(':#', ': #', '=#', ' (#)', ' - #', ' (level #)', ' [#]', ' (#/5)');
     fc.assert(
-      fc.property(skillList(name), separator, notation, (skills, delimiter, suffix) => {
+      fc.property(createSkillListArbitrary(name), separator, notation, (skills, delimiter, suffix) => {
         const cell = skills.map((skill) => skill.name + suffix.replace('#', skill.level)).join(delimiter);
         expect(parseSkillsCell(cell)).toEqual({ value: skills });
       }),
@@ -195,7 +195,7 @@ describe('skills', () => {
       .filter(Boolean);
     fc.assert(
       fc.property(
-        skillList(name),
+        createSkillListArbitrary(name),
         (skills) => void expect(parseSkillsCell(formatSkillsCell(skills))).toEqual({ value: skills }),
       ),
       { numRuns: 1000 },

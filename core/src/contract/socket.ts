@@ -7,7 +7,7 @@ import type { Notice } from './notices';
 import type { JsonRoute } from './route';
 
 /** An event that a client sends, declared as a route is. Its output is the acknowledgement. */
-export type ClientEvent = Pick<JsonRoute, 'summary' | 'access' | 'input' | 'output'>;
+type ClientEvent = Pick<JsonRoute, 'summary' | 'access' | 'input' | 'output'>;
 
 /** `user_id` has read the thread up to `seq`. */
 const readMark = z.object({ thread_id: id, user_id: id, seq: z.int() });

@@ -2,7 +2,7 @@ import { invalid, stale } from '../errors';
 import type { EntryStatus } from './entries';
 
 export const DECISIONS = ['approve', 'reject'] as const;
-export type Decision = (typeof DECISIONS)[number];
+type Decision = (typeof DECISIONS)[number];
 
 export const OUTCOMES = { approve: 'approved', reject: 'rejected' } as const;
 

@@ -5,7 +5,7 @@ import { parseAmount } from './money';
 export const ASSIGNMENT_STATUSES = ['scheduled', 'active', 'ended'] as const;
 export type AssignmentStatus = (typeof ASSIGNMENT_STATUSES)[number];
 
-export interface AssignmentDates {
+interface AssignmentDates {
   start_date: string;
   end_date: string;
   time_zone: string;

@@ -50,7 +50,7 @@ export function checkPeriod<Period extends { start_date: string; end_date?: stri
 // Making a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-function formatterFor(timeZone: string): Intl.DateTimeFormat {
+function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
   const key = timeZone.toLowerCase();
   const formatter =
     formatters.get(key) ??
@@ -61,7 +61,7 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
 
 /** The date that a calendar in that zone shows at that instant. */
 export function dateIn(timeZone: string, instant: Date): string {
-  const [month, day, year] = formatterFor(timeZone).format(instant).split('/');
+  const [month, day, year] = getDateFormatter(timeZone).format(instant).split('/');
   return `${year}-${month}-${day}`;
 }
 
@@ -69,7 +69,7 @@ export function dateIn(timeZone: string, instant: Date): string {
 export function isTimeZone(name: string): boolean {
   if (!/^(UTC|GMT|[A-Za-z]+(\/[\w+-]+){1,2})$/.test(name)) return false;
   try {
-    formatterFor(name);
+    getDateFormatter(name);
     return true;
   } catch {
     return false;

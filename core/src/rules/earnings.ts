@@ -28,24 +28,38 @@ export interface Earning extends Pay, DateRange {
  * One assignment's earnings in each period. A stage is what its hours add to the stages ahead of it, so that sent and
  * approved together are the figures of the company's report, and a raise not yet in a run shows as approved.
  */
-export function earningsOf({ terms, sentTerms, work, expenses }: Earned, by: EarningPeriod): Earning[] {
-  const periodOf = (date: string): DateRange =>
+export function computeEarnings({ terms, sentTerms, work, expenses }: Earned, by: EarningPeriod): Earning[] {
+  const getPeriod = (date: string): DateRange =>
     by === 'week' ? weekOf(date, terms.week_starts_on) : monthOf(date);
-  const spent = groupBy(expenses, (expense) => periodOf(expense.spent_on).from);
+  const expensesByPeriod = groupBy(expenses, (expense) => getPeriod(expense.spent_on).from);
   const layers = EARNING_STAGES.map((stage, index) => {
-    const priced = stage === 'sent' ? sentTerms : terms;
-    const soFar = work.filter((entry) => EARNING_STAGES.indexOf(entry.stage) <= index);
-    return { stage, priced, days: groupBy(splitDays(priced, soFar), (day) => periodOf(day.work_date).from) };
-  });
-  const starts = new Set([...layers.flatMap(({ days }) => [...days.keys()]), ...spent.keys()]);
-
-  return [...starts].flatMap((start) => {
-    const soFar = layers.map(({ priced, days }) => buildPayBands(priced, days.get(start) ?? []));
-    return EARNING_STAGES.map((stage, index) => ({
-      ...periodOf(start),
-      ...addBands(subtractBands(soFar[index] ?? [], soFar[index - 1] ?? [], terms.currency), terms.currency),
+    const stageTerms = stage === 'sent' ? sentTerms : terms;
+    const cumulativeWork = work.filter((entry) => EARNING_STAGES.indexOf(entry.stage) <= index);
+    return {
       stage,
-      expenses: totalsByCurrency(spent.get(start)?.filter((expense) => expense.stage === stage) ?? []),
+      stageTerms,
+      days: groupBy(splitDays(stageTerms, cumulativeWork), (day) => getPeriod(day.work_date).from),
+    };
+  });
+  const periodStarts = new Set([
+    ...layers.flatMap(({ days }) => [...days.keys()]),
+    ...expensesByPeriod.keys(),
+  ]);
+
+  return [...periodStarts].flatMap((start) => {
+    const cumulativeBands = layers.map(({ stageTerms, days }) =>
+      buildPayBands(stageTerms, days.get(start) ?? []),
+    );
+    return EARNING_STAGES.map((stage, index) => ({
+      ...getPeriod(start),
+      ...addBands(
+        subtractBands(cumulativeBands[index] ?? [], cumulativeBands[index - 1] ?? [], terms.currency),
+        terms.currency,
+      ),
+      stage,
+      expenses: totalsByCurrency(
+        expensesByPeriod.get(start)?.filter((expense) => expense.stage === stage) ?? [],
+      ),
     })).filter((earning) => earning.bands.length + earning.expenses.length > 0);
   });
 }

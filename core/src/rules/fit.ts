@@ -75,7 +75,7 @@ export function factsOf({ matched, missing, availability, location }: Omit<Fit, 
   };
 }
 
-export interface FitTier {
+interface FitTier {
   score: number;
   ways: FitFacts[];
 }

@@ -11,7 +11,7 @@ import { matchKey } from './text';
 
 export type IndexableJob = Requirements & { city: string };
 
-export interface ScoredJob<Job> {
+interface ScoredJob<Job> {
   job: Job;
   score: number;
 }

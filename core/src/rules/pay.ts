@@ -33,7 +33,7 @@ export interface Work {
   hours: string;
 }
 
-export interface SplitHours {
+interface SplitHours {
   regular_hours: string;
   overtime_hours: string;
 }

@@ -4,12 +4,12 @@ export const EARTH_RADIUS_KM = 6371;
 export const LARGEST_RADIUS_KM = 200;
 export const REACH_STEP = 5;
 
-export interface Point {
+interface Point {
   lat: number;
   lng: number;
 }
 
-export interface Circle extends Point {
+interface Circle extends Point {
   city: string;
   radius_km: number;
 }

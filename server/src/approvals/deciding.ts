@@ -63,7 +63,7 @@ function moveAll(context: StaffContext, selection: Selection, move: Move): Promi
       await tx
         .update(table)
         .set(move.columns)
-        .where(isAnyOf(table.id, idsOf(moving)));
+        .where(isAnyOf(table.id, getEntryIds(moving)));
       return moving;
     }
 
@@ -71,7 +71,7 @@ function moveAll(context: StaffContext, selection: Selection, move: Move): Promi
     const spent = await moveIn(expenses, selection.expense_ids);
     await recordHistory(
       tx,
-      { time_entry_ids: idsOf(time), expense_ids: idsOf(spent) },
+      { time_entry_ids: getEntryIds(time), expense_ids: getEntryIds(spent) },
       { action: move.action, actor_id: context.caller.id, at: context.now, detail: move.reason },
     );
     await addToBacklog(
@@ -83,9 +83,9 @@ function moveAll(context: StaffContext, selection: Selection, move: Move): Promi
   });
 }
 
-const idsOf = (entries: LockedEntry[]): string[] => entries.map(({ id }) => id);
+const getEntryIds = (entries: LockedEntry[]): string[] => entries.map(({ id }) => id);
 
-export const decide: Handler<typeof approvalRoutes.decide> = (context, input) => {
+export const decideEntries: Handler<typeof approvalRoutes.decide> = (context, input) => {
   const status = OUTCOMES[input.decision];
   const reason = status === 'rejected' ? input.reason : null;
   return moveAll(context, input, {

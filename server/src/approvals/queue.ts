@@ -53,12 +53,12 @@ export const listQueue: Handler<typeof approvalRoutes.list> = async (
 ) => {
   const waiting = filter.status === 'submitted';
   const direction = waiting ? 'asc' : 'desc';
-  const merged = keyset(direction, sql`entry.since`, sql`entry.assignment_id`, sql`entry.id`);
+  const mergedKeyset = keyset(direction, sql`entry.since`, sql`entry.assignment_id`, sql`entry.id`);
   // A literal: with a parameter as its limit, PostgreSQL plans this query again at every execution.
   const rowLimit = sql.raw(String(limit + 1));
-  const inOrder = sql.join(merged.order, sql`, `);
+  const mergedOrder = sql.join(mergedKeyset.order, sql`, `);
 
-  function firstOf(table: EntryTable, columns: SQL): SQL {
+  function selectFirstRows(table: EntryTable, columns: SQL): SQL {
     const since = waiting ? table.submitted_at : table.decided_at;
     const { after, order } = keyset(direction, since, table.assignment_id, table.id);
     return sql`(
@@ -71,14 +71,14 @@ export const listQueue: Handler<typeof approvalRoutes.list> = async (
     select entry.*, assignments.talent_id, talent.display_name as talent_name, jobs.title as job_title,
       (select week_starts_on from companies where id = ${caller.company_id}),
       (select display_name from users where id = entry.entered_by and entry.entered_by <> talent.id) as entered_by_name,
-      ${MARKS}, ${merged.position} as position
+      ${MARKS}, ${mergedKeyset.position} as position
     from (
-      select * from (${firstOf(timeEntries, TIME_COLUMNS)} union all ${firstOf(expenses, EXPENSE_COLUMNS)}) entry
-      order by ${inOrder} limit ${rowLimit}
+      select * from (${selectFirstRows(timeEntries, TIME_COLUMNS)} union all ${selectFirstRows(expenses, EXPENSE_COLUMNS)}) entry
+      order by ${mergedOrder} limit ${rowLimit}
     ) entry
     join assignments on assignments.id = entry.assignment_id
     join users talent on talent.id = assignments.talent_id
     join jobs on jobs.id = assignments.job_id
-    order by ${inOrder}`);
+    order by ${mergedOrder}`);
   return toPage(rows, limit);
 };

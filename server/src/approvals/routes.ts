@@ -1,6 +1,6 @@
 import { approvalRoutes } from '@shoal/core/contract/approvals';
 import { type Area, implement } from '../platform/area';
-import { decide, undoApproval } from './deciding';
+import { decideEntries, undoApproval } from './deciding';
 import { remindApprovers } from './notices';
 import { listQueue } from './queue';
 import { addSubstitute, listSubstitutes, removeSubstitute } from './substitutes';
@@ -8,7 +8,7 @@ import { addSubstitute, listSubstitutes, removeSubstitute } from './substitutes'
 export const approvalsArea: Area = {
   endpoints: implement(approvalRoutes, {
     list: listQueue,
-    decide,
+    decide: decideEntries,
     undo: undoApproval,
     substitutes: listSubstitutes,
     addSubstitute,

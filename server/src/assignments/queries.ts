@@ -21,7 +21,7 @@ export function assignmentVisibleTo(caller: Talent | Staff): SQL {
 const latestEndFirst = keyset('desc', assignments.end_date, assignments.id);
 export const nextEndFirst = keyset('asc', assignments.end_date, assignments.id);
 
-export async function pageOfAssignments(
+export async function findAssignmentPage(
   db: Db,
   where: SQL | undefined,
   { cursor, limit }: { cursor?: string | null; limit: number },
@@ -58,7 +58,7 @@ export async function findAssignment(
   id: string,
   now: Date,
 ): Promise<Assignment> {
-  const { items } = await pageOfAssignments(
+  const { items } = await findAssignmentPage(
     db,
     and(eq(assignments.id, id), assignmentVisibleTo(caller)),
     { limit: 1 },
@@ -69,7 +69,7 @@ export async function findAssignment(
 
 /** With no access check: for ids that the caller has just locked or made. */
 export async function findAssignments(db: Db, ids: string[], now: Date): Promise<Assignment[]> {
-  return (await pageOfAssignments(db, isAnyOf(assignments.id, ids), { limit: ids.length }, now)).items;
+  return (await findAssignmentPage(db, isAnyOf(assignments.id, ids), { limit: ids.length }, now)).items;
 }
 
 /** Whatever changes an assignment's entries or dates takes this lock first, so that rules over several rows hold. */

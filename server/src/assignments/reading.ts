@@ -6,7 +6,7 @@ import { isNamed } from '../accounts/queries';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { isAnyOf } from '../platform/db/sql';
-import { assignmentVisibleTo, findAssignment, nextEndFirst, pageOfAssignments } from './queries';
+import { assignmentVisibleTo, findAssignment, nextEndFirst, findAssignmentPage } from './queries';
 import { assignments } from './schema';
 import { selectLocalToday } from './zones';
 
@@ -33,7 +33,7 @@ export const listAssignments: Handler<typeof assignmentRoutes.list> = async ({ d
     talent_id ? eq(assignments.talent_id, talent_id) : undefined,
     isNamed(assignments.talent_id, q),
   );
-  return pageOfAssignments(db, where, input, now, status && status !== 'ended' ? nextEndFirst : undefined);
+  return findAssignmentPage(db, where, input, now, status && status !== 'ended' ? nextEndFirst : undefined);
 };
 
 export const readAssignment: Handler<typeof assignmentRoutes.get> = ({ db, caller, now }, { id }) =>
@@ -46,5 +46,5 @@ export const listOverlaps: Handler<typeof assignmentRoutes.overlaps> = ({ db, ca
     lte(start_date, input.end_date),
     gte(end_date, input.start_date),
   );
-  return pageOfAssignments(db, where, input, now);
+  return findAssignmentPage(db, where, input, now);
 };

@@ -15,7 +15,7 @@ type Origin = Pick<
   'company_id' | 'entered_by' | 'created_at' | 'status' | 'submitted_at'
 >;
 
-function add<Added extends Entry & { was_deleted: boolean }>(
+function addEntry<Added extends Entry & { was_deleted: boolean }>(
   context: Saving & { db: Db },
   assignmentId: string,
   insert: (tx: Db, origin: Origin) => Promise<Added[]>,
@@ -32,7 +32,7 @@ function add<Added extends Entry & { was_deleted: boolean }>(
 }
 
 export const addTime: Handler<typeof entryRoutes.addTime> = (context, input) =>
-  add(context, input.assignment_id, (tx, origin) =>
+  addEntry(context, input.assignment_id, (tx, origin) =>
     tx
       .insert(timeEntries)
       .values({ ...input, ...origin })
@@ -45,7 +45,7 @@ export const addTime: Handler<typeof entryRoutes.addTime> = (context, input) =>
   );
 
 export const addExpense: Handler<typeof entryRoutes.addExpense> = (context, input) =>
-  add(context, input.assignment_id, async (tx, origin) => {
+  addEntry(context, input.assignment_id, async (tx, origin) => {
     await checkAttachable(tx, context.caller, 'receipt_url', [input.receipt_url]);
     return tx
       .insert(expenses)

@@ -62,7 +62,7 @@ function recordable(before: Stored, after: Entry): FieldChange[] {
 const UNDECIDED = { reject_reason: null, decided_at: null, decided_by: null };
 type Reopened = typeof UNDECIDED & ReturnType<typeof savedStatus>;
 
-function change<E extends Entry>(
+function changeEntry<E extends Entry>(
   context: Saving & { db: Db },
   kind: Kind<E>,
   id: string,
@@ -84,7 +84,7 @@ function change<E extends Entry>(
 }
 
 export const changeTime: Handler<typeof entryRoutes.changeTime> = (context, { id, ...fields }) =>
-  change(context, TIME, id, (tx, reopened) =>
+  changeEntry(context, TIME, id, (tx, reopened) =>
     tx
       .update(timeEntries)
       .set({ ...fields, ...reopened })
@@ -93,7 +93,7 @@ export const changeTime: Handler<typeof entryRoutes.changeTime> = (context, { id
   );
 
 export const changeExpense: Handler<typeof entryRoutes.changeExpense> = (context, { id, ...fields }) =>
-  change(context, EXPENSE, id, async (tx, reopened, before) => {
+  changeEntry(context, EXPENSE, id, async (tx, reopened, before) => {
     const { amount } = checkAmount({ ...before, ...fields });
     await checkAttachable(tx, context.caller, 'receipt_url', [fields.receipt_url], [before.receipt_url]);
     return tx
@@ -103,7 +103,7 @@ export const changeExpense: Handler<typeof entryRoutes.changeExpense> = (context
       .returning(expenseFields);
   });
 
-function remove(kind: Kind<Entry>): Handler<typeof entryRoutes.deleteTime> {
+function createDeleteHandler(kind: Kind<Entry>): Handler<typeof entryRoutes.deleteTime> {
   return (context, { id }) =>
     withEditable(context, kind, id, async (tx, entry, assignment) => {
       await tx.delete(kind.table).where(eq(kind.table.id, id));
@@ -113,5 +113,5 @@ function remove(kind: Kind<Entry>): Handler<typeof entryRoutes.deleteTime> {
     });
 }
 
-export const deleteTime = remove(TIME);
-export const deleteExpense = remove(EXPENSE);
+export const deleteTime = createDeleteHandler(TIME);
+export const deleteExpense = createDeleteHandler(EXPENSE);

@@ -8,8 +8,8 @@ export function dateColumn(table: EntryTable): PgColumn {
   return 'work_date' in table ? table.work_date : table.spent_on;
 }
 
-/** The name of the member of staff who made an entry, or null if the talent did. */
-function enteredByName(table: EntryTable): SQL<string | null> {
+/** The name of `entered_by`, or null if that is the assignment's talent. */
+function selectEnteredByName(table: EntryTable): SQL<string | null> {
   return subquery(sql`
     select author.display_name from assignments worked, users author
     where worked.id = ${table.assignment_id} and worked.talent_id <> ${table.entered_by}
@@ -18,6 +18,6 @@ function enteredByName(table: EntryTable): SQL<string | null> {
 
 export const timeEntryFields = {
   ...getTableColumns(timeEntries),
-  entered_by_name: enteredByName(timeEntries),
+  entered_by_name: selectEnteredByName(timeEntries),
 };
-export const expenseFields = { ...getTableColumns(expenses), entered_by_name: enteredByName(expenses) };
+export const expenseFields = { ...getTableColumns(expenses), entered_by_name: selectEnteredByName(expenses) };

@@ -3,7 +3,7 @@ import { users } from '../accounts/schema';
 import { broadcast, type NoticeText } from '../notices/notify';
 import type { Task } from '../platform/tasks/task';
 import type { EventRow } from './queries';
-import { inRadius, membersWhere } from './radius';
+import { buildRadiusFilter, membersWhere } from './radius';
 import { events } from './schema';
 
 function noticeOf(event: EventRow, heading: string, once: string): NoticeText {
@@ -33,7 +33,7 @@ export const announceEvent: Task<{ id: string }> = {
     if (!event || event.cancelled_at) return;
     const audience = membersWhere(
       event.pool_id,
-      sql`${inRadius(users, event)} and not exists (select from rsvps where event_id = ${id} and rsvps.user_id = users.id)`,
+      sql`${buildRadiusFilter(users, event)} and not exists (select from rsvps where event_id = ${id} and rsvps.user_id = users.id)`,
     );
     await db.transaction((tx) => broadcast(tx, audience, noticeOf(event, 'New event', `event:${id}`)));
   },

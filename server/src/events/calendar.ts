@@ -7,7 +7,7 @@ import { users } from '../accounts/schema';
 import type { Handler } from '../platform/area';
 import { toPage } from '../platform/db/keyset';
 import { answerOf, eventVisibleTo, findEvent, selectEvents, soonestFirst } from './queries';
-import { inRadius } from './radius';
+import { buildRadiusFilter } from './radius';
 import { events } from './schema';
 
 /** An event that talent may go to stays on their calendar, wherever it is and even once it is cancelled. */
@@ -15,7 +15,7 @@ function onCalendarOf(caller: Talent | Staff, everywhere: boolean): SQL | undefi
   if (caller.role !== 'talent') return undefined;
   const near = everywhere
     ? sql`true`
-    : sql`(select ${inRadius(users, events)} from users where users.id = ${caller.id})`;
+    : sql`(select ${buildRadiusFilter(users, events)} from users where users.id = ${caller.id})`;
   return sql`((${events.cancelled_at} is null and ${near}) or ${answerOf(caller)} <> 'no')`;
 }
 

@@ -20,7 +20,7 @@ export async function openDirectoryStore(directory: string): Promise<FileStore> 
 
   // 256 subdirectories, because one directory with a million files is slow to list and back up.
   const getPath = (id: string): string => join(directory, id.slice(0, 2), id);
-  const remove = (id: string): Promise<void> => rm(getPath(id), { force: true });
+  const removeFile = (id: string): Promise<void> => rm(getPath(id), { force: true });
   return {
     async put(id, bytes) {
       await mkdir(dirname(getPath(id)), { recursive: true });
@@ -28,11 +28,11 @@ export async function openDirectoryStore(directory: string): Promise<FileStore> 
         await writeFile(getPath(id), bytes, { flush: true, mode: 0o600 });
       } catch (error) {
         // A full disk leaves a partial file.
-        await remove(id);
+        await removeFile(id);
         throw error;
       }
     },
     read: async (id) => (await open(getPath(id))).createReadStream(),
-    remove,
+    remove: removeFile,
   };
 }

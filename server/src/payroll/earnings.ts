@@ -1,5 +1,10 @@
 import type { earningRoutes } from '@shoal/core/contract/payroll';
-import { type Earning, type EarningPeriod, earningsOf, type EarningStage } from '@shoal/core/rules/earnings';
+import {
+  type Earning,
+  type EarningPeriod,
+  computeEarnings,
+  type EarningStage,
+} from '@shoal/core/rules/earnings';
 import { groupBy } from '@shoal/core/rules/groups';
 import type { Money } from '@shoal/core/rules/money';
 import type { PayTerms, Work } from '@shoal/core/rules/pay';
@@ -46,7 +51,10 @@ async function readEarnings(db: Db, caller: Talent, period: EarningPeriod): Prom
   });
   return payees
     .flatMap((payee) => {
-      const earnings = earningsOf({ ...payee, terms: payee, sentTerms: payee.sentTerms ?? payee }, period);
+      const earnings = computeEarnings(
+        { ...payee, terms: payee, sentTerms: payee.sentTerms ?? payee },
+        period,
+      );
       return earnings.map((earning) => ({ ...payee, ...earning }));
     })
     .sort((first, second) => second.from.localeCompare(first.from));
@@ -67,10 +75,10 @@ export const listEarnings: Handler<typeof earningRoutes.list> = async (
   return toPage(periods, limit);
 };
 
-export const totalEarnings: Handler<typeof earningRoutes.totals> = async ({ db, caller }) => {
+export const getEarningTotals: Handler<typeof earningRoutes.totals> = async ({ db, caller }) => {
   const lines = await readEarnings(db, caller, 'month');
-  const at = (stage: EarningStage): Totals => totalsOf(lines.filter((line) => line.stage === stage));
-  return { submitted: at('submitted'), approved: at('approved'), sent: at('sent') };
+  const sumStage = (stage: EarningStage): Totals => totalsOf(lines.filter((line) => line.stage === stage));
+  return { submitted: sumStage('submitted'), approved: sumStage('approved'), sent: sumStage('sent') };
 };
 
 export const exportEarnings: Handler<typeof earningRoutes.csv> = async ({ db, caller }, { by }) => {

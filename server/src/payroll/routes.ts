@@ -1,7 +1,7 @@
 import { earningRoutes, payRunRoutes, payTermRoutes } from '@shoal/core/contract/payroll';
 import { type Area, implement } from '../platform/area';
 import { closeRun } from './closing';
-import { exportEarnings, listEarnings, totalEarnings } from './earnings';
+import { exportEarnings, listEarnings, getEarningTotals } from './earnings';
 import { previewLines, previewRun } from './preview';
 import { exportRun, listRunLines, listRuns, readRun } from './runs';
 import { addRate, removeOvertime, removeRate, setOvertime } from './terms';
@@ -18,6 +18,6 @@ export const payrollArea: Area = {
       lines: listRunLines,
       linesCsv: exportRun,
     }),
-    ...implement(earningRoutes, { list: listEarnings, totals: totalEarnings, csv: exportEarnings }),
+    ...implement(earningRoutes, { list: listEarnings, totals: getEarningTotals, csv: exportEarnings }),
   ],
 };

@@ -34,7 +34,7 @@ export async function restage(db: Db, cards: Card[], stage: Stage, caller: Staff
   if (rowCount !== cards.length) throw movedBySomeoneElse();
 }
 
-async function move(db: Db, cards: Card[], stage: Stage, caller: Staff, now: Date): Promise<void> {
+async function moveAndNotify(db: Db, cards: Card[], stage: Stage, caller: Staff, now: Date): Promise<void> {
   const notices = cards.flatMap((card) => buildStageNotices(card, stage));
   // Most moves are of one card and tell nobody, so one statement is the whole of them.
   if (cards.length === 1 && notices.length === 0) return restage(db, cards, stage, caller, now);
@@ -49,7 +49,7 @@ export const moveCard: Handler<typeof pipelineRoutes.move> = async ({ db, caller
   const card = await findCard(db, caller, id, now);
   checkMove(card.stage, input);
   if (card.stage === stage) return card;
-  await move(db, [card], stage, caller, now);
+  await moveAndNotify(db, [card], stage, caller, now);
   return { ...card, stage, known_to_talent: card.known_to_talent || isKnownAt(stage), updated_at: now };
 };
 
@@ -61,6 +61,6 @@ export const moveCards: Handler<typeof pipelineRoutes.moveMany> = async (
   const cards = await findCards(db, caller, id, [...seenAt.keys()], now);
   for (const card of cards) checkMove(card.stage, { from_stage: seenAt.get(card.id), stage });
   const moving = cards.filter((card) => card.stage !== stage);
-  await move(db, moving, stage, caller, now);
+  await moveAndNotify(db, moving, stage, caller, now);
   return { moved: moving.length };
 };

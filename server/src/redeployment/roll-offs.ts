@@ -95,7 +95,7 @@ const MAX_CACHED_SUMMARIES = 1000;
 const summaryCache = new VersionedCache<Result<typeof redeploymentRoutes.summary>>(MAX_CACHED_SUMMARIES);
 
 /** The counts read every recent assignment, and depend only on `assignments` and on each time zone's date. */
-export const summariseRedeployment: Handler<typeof redeploymentRoutes.summary> = async ({
+export const getRedeploymentSummary: Handler<typeof redeploymentRoutes.summary> = async ({
   db,
   caller,
   now,

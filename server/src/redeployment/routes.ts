@@ -1,7 +1,7 @@
 import { redeploymentRoutes } from '@shoal/core/contract/redeployment';
 import { type Area, implement } from '../platform/area';
-import { listRollOffs, summariseRedeployment } from './roll-offs';
+import { listRollOffs, getRedeploymentSummary } from './roll-offs';
 
 export const redeploymentArea: Area = {
-  endpoints: implement(redeploymentRoutes, { list: listRollOffs, summary: summariseRedeployment }),
+  endpoints: implement(redeploymentRoutes, { list: listRollOffs, summary: getRedeploymentSummary }),
 };

@@ -12,7 +12,7 @@ export interface Scope {
   pool_ids: string[];
 }
 
-export interface Block {
+interface Block {
   block: number;
   members: Bitmap;
   /** For each criterion, who meets it, whether or not they are members. */

@@ -6,7 +6,7 @@ import { BLOCK_SIZE } from './schema';
 import { canWorkIn, hasSkill, hasWorkedFor, isAvailableBy } from './terms';
 
 /** The sort key of a ranking: `score` descending, then `seq` ascending. */
-export interface Rank {
+interface Rank {
   score: number;
   seq: number;
 }

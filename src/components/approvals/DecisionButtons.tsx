@@ -4,7 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { entryTitle } from '@/components/entries/EntryRow';
+import { formatEntryTitle } from '@/components/entries/EntryRow';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { QueueStatus } from '@/hooks/approvals';
@@ -27,7 +27,7 @@ export function EntryDecisionButtons({
   entry: QueuedEntry;
   actions: QueueActions;
 }): ReactElement {
-  const subject = `${entryTitle(entry)} on ${formatDate(dateOf(entry), 'short')}`;
+  const subject = `${formatEntryTitle(entry)} on ${formatDate(dateOf(entry), 'short')}`;
   const requestReason = (): void => actions.onRequestReason([entry]);
   if (actions.status === 'approved')
     return <IconButton label={`Undo approval of ${subject}`} icon={Undo2} onPress={requestReason} />;

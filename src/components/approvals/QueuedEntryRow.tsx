@@ -2,7 +2,7 @@ import type { QueuedEntry } from '@shoal/core/contract/approvals';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { EntryRow, entryTitle } from '@/components/entries/EntryRow';
+import { EntryRow, formatEntryTitle } from '@/components/entries/EntryRow';
 import { HistorySheet } from '@/components/entries/HistorySheet';
 import { StoredFile } from '@/components/files/StoredFile';
 import { Pill } from '@/components/ui/Pill';
@@ -29,7 +29,11 @@ export function QueuedEntryRow({ entry, actions }: Props): ReactElement {
         actions={
           <>
             {entry.kind === 'expense' && !!entry.receipt_url && (
-              <StoredFile url={entry.receipt_url} label={`Receipt for ${entryTitle(entry)}`} size={44} />
+              <StoredFile
+                url={entry.receipt_url}
+                label={`Receipt for ${formatEntryTitle(entry)}`}
+                size={44}
+              />
             )}
             <EntryDecisionButtons entry={entry} actions={actions} />
           </>

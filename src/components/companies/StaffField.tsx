@@ -10,7 +10,7 @@ interface Props extends PresetInputProps<string> {
   except?: string;
 }
 
-export function StaffBox({ label = 'Approver', except, ...input }: Props): ReactElement {
+function StaffBox({ label = 'Approver', except, ...input }: Props): ReactElement {
   const options = useWholeList(companyRoutes.staff, {})
     .filter(({ id }) => id !== except)
     .map(({ id, display_name }) => ({ value: id, label: display_name }));

@@ -15,7 +15,7 @@ export type EntrySummary =
   Pick<TimeEntry, 'work_date' | 'hours'> | Pick<Expense, 'spent_on' | 'amount' | 'currency' | 'category'>;
 
 /** "7.5 h", or "€18.40 · Meals". */
-export function entryTitle(entry: EntrySummary): string {
+export function formatEntryTitle(entry: EntrySummary): string {
   return 'hours' in entry
     ? formatHours(entry.hours)
     : `${formatMoney(entry.amount, entry.currency)} · ${categories[entry.category].label}`;
@@ -55,7 +55,7 @@ export function EntryRow({
   return (
     <View>
       <Row
-        title={entryTitle(entry)}
+        title={formatEntryTitle(entry)}
         subtitle={details.filter(Boolean).join(' · ')}
         leading={!hideIcon && <EntryIcon entry={entry} />}
         trailing={trailing}

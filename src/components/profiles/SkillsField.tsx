@@ -20,7 +20,7 @@ import { LevelPicker } from './LevelPicker';
 type Skill = Profile['skills'][number];
 
 interface Props extends InputProps<Skill[]> {
-  most: number;
+  maxCount: number;
   describe: (level: number) => string;
   /** A name counts as soon as it is typed, so that a form that is saved without pressing Add does not lose it. */
   countsDraft?: boolean;
@@ -29,14 +29,14 @@ interface Props extends InputProps<Skill[]> {
 function SkillList({
   value,
   onChange,
-  most,
+  maxCount,
   describe,
   countsDraft,
   error,
   className,
   ...box
 }: Props): ReactElement {
-  const [draft, setDraft] = useState<{ text: string; counted?: string; refusal?: string }>({ text: '' });
+  const [draft, setDraft] = useState<{ text: string; counted?: string; nameError?: string }>({ text: '' });
   const skills = (value ?? []).filter(({ name }) => name !== draft.counted);
   const drafted = (value ?? []).filter(({ name }) => name === draft.counted);
   const isListed = (name: string): boolean => skills.some((skill) => matchKey(skill.name) === matchKey(name));
@@ -44,26 +44,26 @@ function SkillList({
     (name) => !isListed(name),
   );
 
-  function refusalOf(name: string): string | undefined {
+  function getNameError(name: string): string | undefined {
     if (name === '') return 'Type a skill first.';
     if (isListed(name)) return `${name} is already listed.`;
-    return skills.length >= most ? `The limit is ${most} skills.` : undefined;
+    return skills.length >= maxCount ? `The limit is ${maxCount} skills.` : undefined;
   }
 
-  function type(text: string): void {
-    const counted = countsDraft && !refusalOf(text.trim()) ? text.trim() : undefined;
+  function handleTextChange(text: string): void {
+    const counted = countsDraft && !getNameError(text.trim()) ? text.trim() : undefined;
     setDraft({ text, counted });
     if (countsDraft) onChange(counted ? [...skills, { name: counted, level: DEFAULT_LEVEL }] : skills);
   }
 
-  function add(text: string): void {
+  function addSkill(text: string): void {
     const name = text.trim();
-    const refusal = refusalOf(name);
-    setDraft({ text: refusal ? text : '', refusal });
-    if (!refusal) onChange([...skills, { name, level: DEFAULT_LEVEL }]);
+    const nameError = getNameError(name);
+    setDraft({ text: nameError ? text : '', nameError });
+    if (!nameError) onChange([...skills, { name, level: DEFAULT_LEVEL }]);
   }
 
-  function replace(skill: Skill, ...replacement: Skill[]): void {
+  function replaceSkill(skill: Skill, ...replacement: Skill[]): void {
     onChange([...skills.flatMap((other) => (other === skill ? replacement : other)), ...drafted]);
   }
 
@@ -77,18 +77,18 @@ function SkillList({
         enterKeyHint="done"
         blurOnSubmit={false}
         value={draft.text}
-        error={draft.refusal ?? error}
+        error={draft.nameError ?? error}
         suggestions={suggestions}
-        onChange={type}
-        onPick={add}
-        onSubmitEditing={() => add(draft.text)}
+        onChange={handleTextChange}
+        onPick={addSkill}
+        onSubmitEditing={() => addSkill(draft.text)}
         trailing={
           <IconButton
             label="Add skill"
             icon={Plus}
             tone="accent"
             disabled={box.disabled}
-            onPress={() => add(draft.text)}
+            onPress={() => addSkill(draft.text)}
           />
         }
       />
@@ -108,14 +108,14 @@ function SkillList({
               skill={skill.name}
               value={skill.level}
               disabled={box.disabled}
-              onChange={(level) => replace(skill, { ...skill, level })}
+              onChange={(level) => replaceSkill(skill, { ...skill, level })}
             />
             <IconButton
               label={`Remove ${skill.name}`}
               icon={X}
               tone="muted"
               disabled={box.disabled}
-              onPress={() => replace(skill)}
+              onPress={() => replaceSkill(skill)}
             />
           </View>
         </View>
@@ -126,7 +126,7 @@ function SkillList({
 
 /** The skills that a person has. */
 function SkillsBox(props: InputProps<Skill[]>): ReactElement {
-  return <SkillList {...props} most={LIMITS.profileSkills} describe={levelName} countsDraft />;
+  return <SkillList {...props} maxCount={LIMITS.profileSkills} describe={levelName} countsDraft />;
 }
 
 /** The skills that a job or a search asks for. */
@@ -138,7 +138,7 @@ export function RequiredSkillsBox({
   return (
     <SkillList
       {...props}
-      most={LIMITS.jobSkills}
+      maxCount={LIMITS.jobSkills}
       describe={(level) => `at least ${levelName(level).toLowerCase()}`}
       value={value?.map(({ name, min_level }) => ({ name, level: min_level }))}
       onChange={(skills) => onChange(skills.map(({ name, level }) => ({ name, min_level: level })))}

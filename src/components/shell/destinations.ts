@@ -28,7 +28,7 @@ export interface Badges {
 /** A tab is always on show; a link is on a desktop, and in the menu on a phone; the rest are in the menu. */
 type Place = 'tab' | 'link' | 'menu';
 
-export interface Destination {
+interface Destination {
   label: string;
   href: string;
   icon: LucideIcon;

@@ -1,6 +1,6 @@
 import type { Assignment } from '@shoal/core/contract/assignments';
 import { earningRoutes, payRunRoutes } from '@shoal/core/contract/payroll';
-import { type EarningPeriod, earningsOf, type EarningStage } from '@shoal/core/rules/earnings';
+import { type EarningPeriod, computeEarnings, type EarningStage } from '@shoal/core/rules/earnings';
 import { groupBy } from '@shoal/core/rules/groups';
 import { totalsOf } from '@shoal/core/rules/totals';
 import { getAssignment, listAssignments } from './assignments';
@@ -40,7 +40,7 @@ function listAssignmentEarnings(context: RequestContext, assignment: Assignment,
   );
   const work = entries.filter(isTimeEntry).map((entry) => ({ ...entry, stage: getEarningStage(entry) }));
   const expenses = entries.filter(isExpense).map((entry) => ({ ...entry, stage: getEarningStage(entry) }));
-  const earnings = earningsOf({ terms: assignment, sentTerms: assignment, work, expenses }, period);
+  const earnings = computeEarnings({ terms: assignment, sentTerms: assignment, work, expenses }, period);
   return earnings.map((earning) => ({ ...assignment, ...earning, assignment_id: assignment.id }));
 }
 

@@ -9,7 +9,7 @@ import type { SheetRow } from './table';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-export interface RowFormat {
+interface RowFormat {
   columns: ImportColumn[];
   date_order: DateOrder | null;
   /** The date that "now" or "immediately" stands for. */
