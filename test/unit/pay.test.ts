@@ -1,6 +1,8 @@
-import { payOf } from '@shoal/core/rules/pay';
+import { fromHundredths, sumHours } from '@shoal/core/rules/hours';
+import { decimalsOf, payFor, totalsByCurrency } from '@shoal/core/rules/money';
+import { computeGroupPay, payOf } from '@shoal/core/rules/pay';
 import { monthOf } from '@shoal/core/rules/periods';
-import { settle } from '@shoal/core/rules/settlement';
+import { settleAccount } from '@shoal/core/rules/settlement';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { march } from '../support/pay';
@@ -41,9 +43,35 @@ test("the weekly threshold follows the company's first day of the week", () => {
   expect(payOf({ ...terms, week_starts_on: 0 }, weekend).overtime_hours).toBe('0.00');
 });
 
+test("a flat-rate group's pay equals the sum of each assignment's rounded pay", () => {
+  const groups = fc.record({
+    currency: fc.constantFrom('EUR', 'JPY', 'KWD'),
+    rateMinorUnits: fc.integer({ min: 1, max: 100_000 }),
+    fractionHundredths: fc.nat(99),
+    wholeHours: fc.array(fc.nat(9000), { minLength: 1 }),
+  });
+  fc.assert(
+    fc.property(groups, ({ currency, rateMinorUnits, fractionHundredths, wholeHours }) => {
+      const hourly_rate = (rateMinorUnits / 10 ** decimalsOf(currency)).toFixed(decimalsOf(currency));
+      const hoursPerAssignment = wholeHours.map((hours) => fromHundredths(hours * 100 + fractionHundredths));
+      const [expected] = totalsByCurrency(
+        hoursPerAssignment.map((hours) => ({ currency, amount: payFor(hours, hourly_rate, currency) })),
+      );
+      const group = {
+        hourly_rate,
+        currency,
+        assignment_count: wholeHours.length,
+        hours: sumHours(hoursPerAssignment),
+        fractional_hours: fromHundredths(fractionHundredths),
+      };
+      expect(computeGroupPay(group)).toBe(expected.amount);
+    }),
+  );
+});
+
 test('a cent that two runs both rounded up comes back as a line of its own', () => {
-  const first = settle(TERMS, { paidWork: [], paidBands: [], newWork: days('7.5', 9) });
-  const second = settle(TERMS, {
+  const first = settleAccount(TERMS, { paidWork: [], paidBands: [], newWork: days('7.5', 9) });
+  const second = settleAccount(TERMS, {
     paidWork: days('7.5', 9),
     paidBands: first.balance,
     newWork: days('7.5', 10),
@@ -54,6 +82,31 @@ test('a cent that two runs both rounded up comes back as a line of its own', () 
   ]);
 });
 
+test('with unchanged terms, omitting the paid weeks before the new work gives the same settlement', () => {
+  const terms = {
+    ...TERMS,
+    rates: [{ from_date: march(12), hourly_rate: '12.07' }],
+    overtime: { daily_hours: '8', weekly_hours: '20', multiplier: '1.5' },
+  };
+  const createWorkArbitrary = (firstDay) =>
+    fc.array(
+      fc.record({
+        work_date: fc.integer({ min: firstDay, max: 31 }).map(march),
+        hours: fc.integer({ min: 1, max: 1200 }).map(fromHundredths),
+      }),
+      { minLength: 1, maxLength: 30, size: 'max' },
+    );
+  fc.assert(
+    fc.property(createWorkArbitrary(1), createWorkArbitrary(20), (paidWork, newWork) => {
+      const account = { paidWork, paidBands: payOf(terms, paidWork).bands, newWork };
+      const recentPaidWork = paidWork.filter(({ work_date }) => work_date >= march(14));
+      expect(settleAccount(terms, { ...account, paidWork: recentPaidWork, hasSameTerms: true })).toEqual(
+        settleAccount(terms, account),
+      );
+    }),
+  );
+});
+
 test('after every run of any history, the runs hold the hours closed and the pay owed', () => {
   const holds = fc.property(histories, (steps) => {
     const ledger = new Ledger();
@@ -62,7 +115,7 @@ test('after every run of any history, the runs hold the hours closed and the pay
     for (const step of steps) {
       const [action, , newWork] = ledger.take(step);
       if (action !== 'close') continue;
-      const { work, correction, balance } = settle(
+      const { work, correction, balance } = settleAccount(
         { ...TERMS, rates: ledger.rates, overtime: ledger.overtime },
         { ...paid, newWork },
       );

@@ -38,12 +38,15 @@ interface SplitHours {
   overtime_hours: string;
 }
 
-/** One day's hours, in hundredths of an hour. */
-export interface WorkDay {
-  work_date: string;
+/** Hours at one rate, in hundredths of an hour. */
+export interface RatedHours {
   hourly_rate: string;
   regularHundredths: number;
   overtimeHundredths: number;
+}
+
+export interface WorkDay extends RatedHours {
+  work_date: string;
 }
 
 /** All the hours at one rate, and their pay. */
@@ -109,7 +112,7 @@ function sumAmounts(amounts: readonly string[], currency: string): string {
 }
 
 /** Sums the hours at each rate, then rounds once for the rate's regular hours and once for its overtime. */
-export function buildPayBands({ overtime, currency }: Prices, days: readonly WorkDay[]): PayBand[] {
+export function buildPayBands({ overtime, currency }: Prices, days: readonly RatedHours[]): PayBand[] {
   return [...groupBy(days, (day) => day.hourly_rate)].map(([hourly_rate, daysAtRate]) => {
     const regular_hours = fromHundredths(daysAtRate.reduce((total, day) => total + day.regularHundredths, 0));
     const overtime_hours = fromHundredths(
@@ -145,4 +148,23 @@ export function addBands(bands: PayBand[], currency: string): Pay {
 export function payOf(terms: PayTerms, work: readonly Work[], from = ''): Pay {
   const days = splitDays(terms, work).filter((day) => day.work_date >= from);
   return addBands(buildPayBands(terms, days), terms.currency);
+}
+
+/** Flat-rate assignments that have the same rate, and whose total hours have the same fractional part. */
+export interface FlatRateGroup extends Pick<PayTerms, 'hourly_rate' | 'currency'> {
+  assignment_count: number;
+  /** The sum over all of the assignments. */
+  hours: string;
+  /** The fractional part of each assignment's hours. */
+  fractional_hours: string;
+}
+
+/** Equals the sum of each assignment's rounded pay, because only the pay for a fraction of an hour needs rounding. */
+export function computeGroupPay(group: FlatRateGroup): string {
+  const { assignment_count, hours, fractional_hours, hourly_rate, currency } = group;
+  const wholeHours = fromHundredths(toHundredths(hours) - assignment_count * toHundredths(fractional_hours));
+  return new Big(payFor(fractional_hours, hourly_rate, currency))
+    .times(assignment_count)
+    .plus(payFor(wholeHours, hourly_rate, currency))
+    .toFixed(decimalsOf(currency));
 }

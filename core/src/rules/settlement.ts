@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { groupBy } from './groups';
+import { toHundredths } from './hours';
 import { decimalsOf } from './money';
 import {
   addBands,
@@ -7,6 +8,7 @@ import {
   type Pay,
   type PayBand,
   type PayTerms,
+  type RatedHours,
   splitDays,
   sumWorkByDate,
   type Work,
@@ -22,6 +24,8 @@ export interface Account {
   paidWork: readonly Work[];
   paidBands: readonly PayBand[];
   newWork: readonly Work[];
+  /** True if `paidBands` were priced with the current terms. `paidWork` may then omit the weeks before `newWork`. */
+  hasSameTerms?: boolean;
 }
 
 export interface Settlement {
@@ -74,14 +78,31 @@ function isRounding(band: PayBand, currency: string): boolean {
   return !hasHours(band) && new Big(band.pay).abs().lte(`2e-${decimalsOf(currency)}`);
 }
 
+/** The hours of `paidBands`, followed by the negated hours of `paidWork`. Their sum is what `paidWork` omits. */
+function findOmittedHours(terms: PayTerms, { paidWork, paidBands }: Account): RatedHours[] {
+  const paidHours = paidBands.map((band) => ({
+    hourly_rate: band.hourly_rate,
+    regularHundredths: toHundredths(band.regular_hours),
+    overtimeHundredths: toHundredths(band.overtime_hours),
+  }));
+  const negatedDays = splitDays(terms, paidWork).map((day) => ({
+    hourly_rate: day.hourly_rate,
+    regularHundredths: -day.regularHundredths,
+    overtimeHundredths: -day.overtimeHundredths,
+  }));
+  return [...paidHours, ...negatedDays];
+}
+
 /**
- * Prices the new work, then whatever else it takes for all runs together to equal the pay for all their work. One
- * difference thus covers back-dated rates, changed overtime terms, late hours that fill a paid week, and rounding.
+ * Prices `newWork`, and adds the correction that makes the sum of all runs equal the pay for all of their work. That
+ * one difference covers back-dated rates, changed overtime terms, late hours that fill a paid week, and rounding.
  */
-export function settle(terms: PayTerms, { paidWork, paidBands, newWork }: Account): Settlement {
+export function settleAccount(terms: PayTerms, account: Account): Settlement {
+  const { paidWork, paidBands, newWork, hasSameTerms } = account;
   const { currency } = terms;
   const days = splitDays(terms, [...paidWork, ...newWork]);
-  const balance = buildPayBands(terms, days);
+  const omittedHours = hasSameTerms ? findOmittedHours(terms, account) : [];
+  const balance = buildPayBands(terms, [...omittedHours, ...days]);
   const work = addBands(buildPayBands(terms, extractNewHours(days, newWork)), currency);
   const rest = subtractBands(balance, [...paidBands, ...work.bands], currency);
   if (rest.length === 0) return { work, correction: null, balance };

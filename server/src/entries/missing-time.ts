@@ -22,10 +22,11 @@ function getWeekStart(date: SQL): SQL {
 
 /** True if the week has no submitted or approved hours. A "not worked" mark exempts it, unless it has draft hours. */
 function isWeekMissing(weekStart: SQL): SQL {
+  // `offset 0` keeps this an index probe. As an anti-join, the planner may hash all time entries.
   const hasHours = (statuses: SQL): SQL => sql`exists (
     select from time_entries logged
     where logged.assignment_id = assignments.id and logged.work_date between ${weekStart} and ${weekStart} + 6
-      and logged.status in (${statuses}))`;
+      and logged.status in (${statuses}) offset 0)`;
   return sql`
     assignments.start_date <= ${weekStart} + 6 and assignments.end_date >= ${weekStart}
     and not ${hasHours(sql`'submitted', 'approved'`)}
@@ -45,7 +46,7 @@ export function selectMissingWeeks(filter: SQL, fromDate: string, throughDate: s
     select assignments.id as assignment_id, assignments.talent_id, week::date as week_start
     from assignments join companies on companies.id = assignments.company_id,
       generate_series(${getWeekStart(sql`${fromDate}::date`)}::timestamp, ${throughDate}::date - 6, '7 days') week
-    where ${filter} and ${isWeekMissing(sql`week::date`)}`;
+    where ${filter} and assignments.end_date >= ${fromDate}::date - 6 and ${isWeekMissing(sql`week::date`)}`;
 }
 
 /** SQL expressions for each assignment's previous week, in its own time zone. */

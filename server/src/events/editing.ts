@@ -11,7 +11,7 @@ import { only } from '../platform/db/sql';
 import { enqueue } from '../platform/tasks/task';
 import { findOwnPool } from '../pools/access';
 import { announceChange, announceEvent } from './announcing';
-import { type EventRow, findEvent, type SeenEvent } from './queries';
+import { EVENT_COLUMNS, type EventRow, findEvent, type SeenEvent } from './queries';
 import { events } from './schema';
 
 const PLACE = ['city_key', 'lat', 'lng'] as const;
@@ -41,15 +41,15 @@ async function revise(tx: Db, event: SeenEvent, changes: Partial<EventRow>): Pro
 
 export const createEvent: Handler<typeof eventRoutes.create> = ({ db, caller }, { pool_id, ...fields }) =>
   db.transaction(async (tx) => {
-    const { company_id } = await findOwnPool(tx, caller, pool_id);
-    const { id } = only(
+    const pool = await findOwnPool(tx, caller, pool_id);
+    const event = only(
       await tx
         .insert(events)
-        .values({ ...toColumns(fields, caller.company_zone), company_id, pool_id })
-        .returning({ id: events.id }),
+        .values({ ...toColumns(fields, caller.company_zone), company_id: pool.company_id, pool_id })
+        .returning(EVENT_COLUMNS),
     );
-    await enqueue(tx, announceEvent, { id });
-    return findEvent(tx, caller, id);
+    await enqueue(tx, announceEvent, { id: event.id });
+    return { ...event, pool_name: pool.name, answer: null };
   });
 
 export const updateEvent: Handler<typeof eventRoutes.update> = (

@@ -16,6 +16,11 @@ export type SeenEvent = EventRow & {
   position: string[];
 };
 
+export const EVENT_COLUMNS = {
+  ...getTableColumns(events),
+  company_name: subquery<string>(sql`select name from companies where id = ${events.company_id}`),
+};
+
 export const soonestFirst = keyset('asc', events.starts_at, events.id);
 
 export function eventVisibleTo(caller: Talent | Staff): SQL {
@@ -34,8 +39,7 @@ export function selectEvents(
 ): Promise<SeenEvent[]> {
   const query = db
     .select({
-      ...getTableColumns(events),
-      company_name: subquery<string>(sql`select name from companies where id = ${events.company_id}`),
+      ...EVENT_COLUMNS,
       pool_name: subquery<string>(sql`select name from pools where id = ${events.pool_id}`),
       answer: answerOf(caller),
       position: soonestFirst.position,

@@ -2,16 +2,15 @@ import type { payRunRoutes } from '@shoal/core/contract/payroll';
 import { invalid, stale } from '@shoal/core/errors';
 import { spellDate } from '@shoal/core/rules/dates';
 import { totalsOf } from '@shoal/core/rules/totals';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { companies } from '../companies/schema';
-import type { EntryTable } from '../entries/access';
-import { expenses, timeEntries } from '../entries/schema';
+import { dateColumn } from '../entries/queries';
 import { broadcast } from '../notices/notify';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { only } from '../platform/db/sql';
-import { buildRunPayeeFilter, type Draft, draftRun, isPayableThrough } from './drafting';
+import { type Draft, draftRun, isPayableThrough, type NewEntries, readFirstDates } from './drafting';
 import { payRuns } from './schema';
 
 type PayRunRow = typeof payRuns.$inferSelect;
@@ -39,16 +38,16 @@ async function insertEmptyRun(tx: Db, caller: Staff, through: string, now: Date)
   );
 }
 
-/** Assigns the payable entries to `run`, and returns the ids of their assignments. */
-async function claimEntries(tx: Db, run: PayRunRow): Promise<string[]> {
+/** Sets `pay_run_id` on the entries that `run` pays. */
+async function claimEntries(tx: Db, run: PayRunRow): Promise<NewEntries> {
   const isPayable = isPayableThrough(run.through);
-  const buildUpdate = (table: EntryTable): SQL => sql`
-    update ${table} set pay_run_id = ${run.id}
-    where company_id = ${run.company_id} and ${isPayable(table)} returning assignment_id`;
-  const { rows } = await tx.execute<{ assignment_id: string }>(sql`
-    with claimed_time as (${buildUpdate(timeEntries)}), claimed_expenses as (${buildUpdate(expenses)})
-    select assignment_id from claimed_time union select assignment_id from claimed_expenses`);
-  return rows.map((row) => row.assignment_id);
+  const firstDateByAssignment = await readFirstDates(
+    tx,
+    (table) => sql`
+      update ${table} set pay_run_id = ${run.id} where company_id = ${run.company_id} and ${isPayable(table)}
+      returning assignment_id, ${dateColumn(table)} as date`,
+  );
+  return { isNew: (table) => eq(table.pay_run_id, run.id), firstDateByAssignment };
 }
 
 /** Appends the lines of `drafts` to the run, and updates the balances of their assignments. */
@@ -98,12 +97,9 @@ export const closeRun: Handler<typeof payRunRoutes.close> = ({ db, caller, now }
     );
 
     const run = await insertEmptyRun(tx, caller, input.through, now);
-    const assignmentIds = await claimEntries(tx, run);
-    const { people, totals, digest } = await draftRun(
-      tx,
-      buildRunPayeeFilter(caller, sql`select unnest(${sql.param(assignmentIds)}::uuid[])`),
-      (table) => eq(table.pay_run_id, run.id),
-      (drafts) => storeDrafts(tx, run.id, drafts),
+    const newEntries = await claimEntries(tx, run);
+    const { people, totals, digest } = await draftRun(tx, caller, newEntries, (drafts) =>
+      storeDrafts(tx, run.id, drafts),
     );
     if (people === 0)
       throw invalid('There is nothing to pay: no approved entry through this date is unpaid.', 'through');

@@ -10,13 +10,14 @@ import { dateColumn } from '../entries/queries';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { type PayeeFilter, readPayeeIdPage } from '../reports/payees';
+import { readPayeeIdPage } from '../reports/payees';
 import {
   buildDrafts,
   buildRunPayeeFilter,
   draftRun,
-  type EntryCondition,
   isPayableThrough,
+  type NewEntries,
+  readFirstDates,
   toRunLines,
 } from './drafting';
 
@@ -28,17 +29,19 @@ const MISSING_LOOKBACK_DAYS = 35;
 /** A run that closes between two of a preview's reads would otherwise show as an adjustment. */
 const ONE_SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 
-/** Selects `assignment_id, date` for the company's time entries and expenses that match `condition`. */
-function selectEntries(caller: Staff, condition: EntryCondition): SQL {
-  const selectFrom = (table: EntryTable): SQL => sql`
+/** Selects `assignment_id, date` for the company's entries that match `condition`. */
+function selectEntries(table: EntryTable, caller: Staff, condition: SQL): SQL {
+  return sql`
     select assignment_id, ${dateColumn(table)} as date from ${table}
-    where company_id = ${caller.company_id} and ${condition(table)}`;
-  return sql`${selectFrom(timeEntries)} union all ${selectFrom(expenses)}`;
+    where company_id = ${caller.company_id} and ${condition}`;
 }
 
-function buildPreviewFilter(caller: Staff, through: string): PayeeFilter {
-  const payableEntries = selectEntries(caller, isPayableThrough(through));
-  return buildRunPayeeFilter(caller, sql`select distinct assignment_id from (${payableEntries}) payable`);
+async function findPayableEntries(tx: Db, caller: Staff, through: string): Promise<NewEntries> {
+  const isNew = isPayableThrough(through);
+  const firstDateByAssignment = await readFirstDates(tx, (table) =>
+    selectEntries(table, caller, isNew(table)),
+  );
+  return { isNew, firstDateByAssignment };
 }
 
 /** Groups the rows of `excludedRows`, a query for `assignment_id, date`, by assignment. */
@@ -69,13 +72,12 @@ function selectRecentMissingWeeks(caller: Staff, through: string, now: Date): SQ
 
 export const previewRun: Handler<typeof payRunRoutes.preview> = ({ db, caller, now }, { through }) =>
   db.transaction(async (tx) => {
-    const undecided = selectEntries(
-      caller,
-      (table) => sql`${isWaiting(table)} and ${lte(dateColumn(table), through)}`,
-    );
+    const selectUndecided = (table: EntryTable): SQL =>
+      selectEntries(table, caller, sql`${isWaiting(table)} and ${lte(dateColumn(table), through)}`);
+    const undecided = sql`${selectUndecided(timeEntries)} union all ${selectUndecided(expenses)}`;
     return {
       through,
-      ...(await draftRun(tx, buildPreviewFilter(caller, through), isPayableThrough(through))),
+      ...(await draftRun(tx, caller, await findPayableEntries(tx, caller, through))),
       undecided: await listExclusions(tx, undecided),
       missing: await listExclusions(tx, selectRecentMissingWeeks(caller, through, now)),
     };
@@ -86,7 +88,8 @@ export const previewLines: Handler<typeof payRunRoutes.previewLines> = (
   { through, ...paging },
 ) =>
   db.transaction(async (tx) => {
-    const { items, next_cursor } = await readPayeeIdPage(tx, buildPreviewFilter(caller, through), paging);
-    const drafts = await buildDrafts(tx, items, isPayableThrough(through));
+    const newEntries = await findPayableEntries(tx, caller, through);
+    const { items, next_cursor } = await readPayeeIdPage(tx, buildRunPayeeFilter(caller, newEntries), paging);
+    const drafts = await buildDrafts(tx, items, newEntries);
     return { items: drafts.flatMap(toRunLines), next_cursor };
   }, ONE_SNAPSHOT);

@@ -1,10 +1,10 @@
 import type { ReportFilter, reportRoutes, ReportSummary } from '@shoal/core/contract/reports';
 import { weekStart } from '@shoal/core/rules/dates';
 import { sumHours } from '@shoal/core/rules/hours';
-import { payFor, totalsByCurrency } from '@shoal/core/rules/money';
-import { payOf, type PayTerms } from '@shoal/core/rules/pay';
-import { addTotals, type Line, type Totals, totalsOf } from '@shoal/core/rules/totals';
-import { and, desc, type SQL, sql } from 'drizzle-orm';
+import { totalsByCurrency } from '@shoal/core/rules/money';
+import { computeGroupPay, type FlatRateGroup, payOf, type PayTerms } from '@shoal/core/rules/pay';
+import { addTotals, type Totals, totalsOf } from '@shoal/core/rules/totals';
+import { and, desc, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { isApproved, isWaiting } from '../approvals/states';
 import { expenses, timeEntries } from '../entries/schema';
@@ -13,37 +13,40 @@ import type { Db } from '../platform/db/connect';
 import { forEachBatch } from '../platform/db/cursor';
 import { only } from '../platform/db/sql';
 import { approvedIn, assignmentsIn, buildEntryScope, selectApprovedWork } from './scope';
-import { HAS_FLAT_RATE, type PackedWork, selectTotalHours, unpackWork } from './sums';
+import { HAS_FLAT_RATE, type PackedWork, unpackWork } from './sums';
 
-async function sumLines<Row>(db: Db, query: SQL<Row>, toLine: (row: Row) => Line): Promise<Totals> {
-  let totals = totalsOf([]);
-  await forEachBatch(db, query, (rows) => {
-    const workedLines = rows.map(toLine).filter(({ hours }) => Number(hours) > 0);
-    totals = addTotals([totals, totalsOf(workedLines)]);
-  });
-  return totals;
+/** Most assignments have a flat rate. Grouping them leaves at most 100 rows per rate. */
+async function sumFlatRatePay(db: Db, caller: Staff, filter: ReportFilter): Promise<Totals> {
+  const { rows } = await db.execute<FlatRateGroup & Record<string, unknown>>(sql`
+    select hourly_rate, currency, hours % 1 as fractional_hours, sum(hours) as hours, count(*)::int as assignment_count
+    from assignments, lateral (
+      select sum(hours) as hours from time_entries
+      where assignment_id = assignments.id and ${approvedIn(timeEntries, filter)}
+    ) approved
+    where ${assignmentsIn(caller, filter)} and ${HAS_FLAT_RATE} and hours > 0
+    group by 1, 2, 3`);
+  return totalsOf(
+    rows.map((group) => {
+      const { hours, currency } = group;
+      return { hours, overtime_hours: '0', pay: computeGroupPay(group), currency, expenses: [] };
+    }),
+  );
 }
 
-/** Most assignments have a flat rate, and need only one sum and one multiplication each. */
-function sumFlatRatePay(db: Db, caller: Staff, filter: ReportFilter): Promise<Totals> {
-  const query = sql<{ hourly_rate: string; currency: string; hours: string }>`
-    select hourly_rate, currency, ${selectTotalHours(approvedIn(timeEntries, filter))} as hours
-    from assignments where ${assignmentsIn(caller, filter)} and ${HAS_FLAT_RATE}`;
-  return sumLines(db, query, ({ hourly_rate, currency, hours }) => {
-    const pay = payFor(hours, hourly_rate, currency);
-    return { hours, overtime_hours: '0', pay, currency, expenses: [] };
-  });
-}
-
-function sumVariableRatePay(db: Db, caller: Staff, filter: ReportFilter): Promise<Totals> {
+async function sumVariableRatePay(db: Db, caller: Staff, filter: ReportFilter): Promise<Totals> {
   const query = sql<PayTerms & { work: PackedWork }>`
     select hourly_rate, rates, overtime, assignments.currency, week_starts_on, ${selectApprovedWork(filter)} as work
     from assignments join companies on companies.id = assignments.company_id
     where ${assignmentsIn(caller, filter)} and not ${HAS_FLAT_RATE}`;
-  return sumLines(db, query, (row) => {
-    const { hours, overtime_hours, pay } = payOf(row, unpackWork(row.work), filter.from);
-    return { hours, overtime_hours, pay, currency: row.currency, expenses: [] };
+  let totals = totalsOf([]);
+  await forEachBatch(db, query, (rows) => {
+    const lines = rows.flatMap((row) => {
+      const { hours, overtime_hours, pay, bands } = payOf(row, unpackWork(row.work), filter.from);
+      return bands.length > 0 ? { hours, overtime_hours, pay, currency: row.currency, expenses: [] } : [];
+    });
+    totals = addTotals([totals, totalsOf(lines)]);
   });
+  return totals;
 }
 
 /** One index range scan per week, which costs half as much as grouping all entries by date. */
