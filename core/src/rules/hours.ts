@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { invalid } from '../errors';
-import { fitsPlaces, readDecimal, sum } from './decimals';
+import { fitsPlaces, readDecimal } from './decimals';
 
 export const HOURS_IN_A_DAY = 24;
 
