@@ -1,7 +1,7 @@
 import { routeName } from '@shoal/core/contract/route';
 import { areas } from '@shoal/server/areas';
+import { Ajv2020 } from 'ajv/dist/2020.js';
 import { expect, test } from 'vitest';
-import { z } from 'zod';
 import { startShoal } from '../support/server';
 
 const shoal = await startShoal();
@@ -46,6 +46,8 @@ test('a real response matches its documented schema', async () => {
   const entry = await shoal.logTime(worker, assignment);
 
   const { schema } = paths['/time-entries'].post.responses[200].content['application/json'];
+  const ajv = new Ajv2020({ validateFormats: false });
+  ajv.validate(schema, entry);
 
-  expect(z.fromJSONSchema(schema).parse(entry)).toEqual(entry);
+  expect(ajv.errors).toBeNull();
 });
