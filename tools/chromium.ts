@@ -2,7 +2,9 @@ import type { Session } from '@shoal/core/contract/accounts';
 import { type Browser, type BrowserContextOptions, chromium } from 'playwright-core';
 import which from 'which';
 
-const NAMES = [
+// The headless shell comes first, because it needs about a third less CPU than the full browser.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
@@ -12,7 +14,8 @@ const NAMES = [
 
 export function launchChromium(): Promise<Browser> {
   const executablePath =
-    process.env.CHROMIUM_PATH ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
   return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic', '--disable-sync'] });
 }

@@ -1,29 +1,23 @@
-import { join } from 'node:path';
 import { openDirectoryStore } from '@shoal/server/files/store';
 import { createSmtpMailer } from '@shoal/server/platform/mail/smtp';
 import { runDailyJob, startServer } from '@shoal/server/server';
 import { readSettings } from '@shoal/server/settings';
 import dayjs from 'dayjs';
 import { pino } from 'pino';
-import { afterAll, afterEach } from 'vitest';
-import { bundleParsers } from '../../tools/bundle-server';
-import { ROOT } from '../../tools/production';
+import { afterAll, afterEach, inject } from 'vitest';
 import { castFor } from './cast';
 import { prepareSite } from './site';
 
 /** A server inside this process, for one test file. Its clock can be moved, and is put back after each test. */
 export async function startShoal(extraParts = {}) {
   const site = await prepareSite();
-  // One directory per worker, because test files run concurrently.
-  const parserDirectory = join(ROOT, `server/.cache/test-parsers-${process.env.VITEST_POOL_ID}`);
-  await bundleParsers(parserDirectory);
   let offset = 0;
   const clock = () => new Date(Date.now() + offset);
   const parts = {
     settings: readSettings({ ...site.settings, PUBLIC_URL: 'https://shoal.example', PORT: '0' }),
     mailer: createSmtpMailer(site.settings.SMTP_URL, site.settings.MAIL_FROM),
     fileStore: await openDirectoryStore(site.settings.FILES_DIR),
-    parserDirectory,
+    parserDirectory: inject('parserDirectory'),
     clock,
     log: pino({ level: 'warn' }),
     ...extraParts,
