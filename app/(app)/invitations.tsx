@@ -2,7 +2,7 @@ import { type PoolInvitation, poolInvitationRoutes } from '@shoal/core/contract/
 import { profileRoutes } from '@shoal/core/contract/profiles';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactElement } from 'react';
-import { InvitationCard } from '@/components/imports/InvitationCard';
+import { PoolInvitationPanel } from '@/components/imports/PoolInvitationPanel';
 import { TalentInvitation } from '@/components/imports/TalentInvitation';
 import { Identity } from '@/components/profiles/Identity';
 import { SkillLevels } from '@/components/profiles/SkillLevels';
@@ -38,9 +38,9 @@ function TalentInvitations({ invitations }: Props): ReactElement {
 
 function StaffInvitations({ invitations }: Props): ReactElement[] {
   return invitations.map((invitation) => (
-    <InvitationCard key={invitation.id} invitation={invitation}>
+    <PoolInvitationPanel key={invitation.id} invitation={invitation}>
       <Banner message="This is an employer’s account, so it cannot join a pool." />
-    </InvitationCard>
+    </PoolInvitationPanel>
   ));
 }
 

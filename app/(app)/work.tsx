@@ -28,7 +28,7 @@ export default function Work(): ReactElement {
                 icon={Clock}
                 title="No assignments yet"
                 message="Once you are hired, you log your hours and expenses here."
-                action={{ label: 'Browse jobs', href: '/jobs' }}
+                action={{ label: 'See jobs', href: '/jobs' }}
               />
             )}
           </Loadable>

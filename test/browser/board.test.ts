@@ -1,6 +1,7 @@
 import { test } from 'vitest';
 import { DESKTOP, expect, expectAccessible, openShoal, PHONE } from '../support/browser';
 import { day } from '../support/cast';
+import { createImporter } from '../support/imports';
 
 const shoal = await openShoal();
 const employer = await shoal.admin();
@@ -126,6 +127,22 @@ test('selected cards are hired as a crew on the same terms', async () => {
     { hourly_rate: '21.50' },
     { hourly_rate: '21.50' },
   ]);
+});
+
+test('a crew hire skips an imported person who has not joined', async () => {
+  const { admin, pool: importPool, importPerson } = await createImporter(shoal);
+  const people = [await importPerson(), await shoal.member(importPool)];
+  const job = await shoal.openJob(admin, importPool, { openings: 2, end_date: day(60) });
+  for (const { id } of people) await admin.post(`/jobs/${job.id}/pipeline`, { talent_id: id });
+  const page = await shoal.open(admin, `/board/${job.id}`);
+  await page.getByText('Zoë Müller').waitFor();
+  await page.getByRole('checkbox', { name: 'Select all in Sourced' }).click();
+  await page.getByRole('button', { name: 'Hire 2' }).click();
+  await expect(page.getByText('Zoë Müller cannot be hired until they accept')).toBeVisible();
+
+  await submitTerms(page);
+
+  await expect(page.getByText('You hired Inês Araújo.')).toBeVisible();
 });
 
 test('the assignment creator warns of an overlapping assignment', async () => {

@@ -39,7 +39,10 @@ async function auditRoutes(role, device) {
   for (const url of urls) {
     await navigateTo(url);
     if (!page.url().startsWith(shoal.url + url.split('?')[0])) addFindings('loadErrors', [`expected ${url}`]);
-    addFindings('loadErrors', await page.getByText(/did not load|^Not available$/).allTextContents());
+    addFindings(
+      'loadErrors',
+      await page.getByText(/did not load|was last loaded|^Not available$/).allTextContents(),
+    );
     addFindings('overflows', await findOverflowingElements(page));
     addFindings('axeViolations', await findAxeViolations(page));
   }

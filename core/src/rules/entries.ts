@@ -76,12 +76,12 @@ export const EDITABLE_FIELDS = [
   'receipt_url',
   'note',
 ] as const;
-export type EditableField = (typeof EDITABLE_FIELDS)[number];
+export type EntryField = (typeof EDITABLE_FIELDS)[number];
 
-type FieldValues = Partial<Record<EditableField, string | null>>;
+type FieldValues = Partial<Record<EntryField, string | null>>;
 
 export interface FieldChange {
-  field: EditableField;
+  field: EntryField;
   from: string | null;
   to: string | null;
 }

@@ -18,7 +18,7 @@ import { useUser } from '@/stores/session';
 import { DeletionSheet } from './DeletionSheet';
 import { RecruiterInvitations } from './RecruiterInvitations';
 
-interface RoleCardProps {
+interface RoleLinkProps {
   side: Side;
   href: string;
   icon: LucideIcon;
@@ -26,7 +26,7 @@ interface RoleCardProps {
   message: string;
 }
 
-function RoleCard({ side, href, icon, title, message }: RoleCardProps): ReactElement {
+function RoleLink({ side, href, icon, title, message }: RoleLinkProps): ReactElement {
   return (
     <AccentProvider side={side}>
       <Card
@@ -54,14 +54,14 @@ export function RoleChoice(): ReactElement {
     <AuthFrame title="What brings you here?" subtitle="An account is either for finding work or for hiring.">
       <RecruiterInvitations />
       <NewUserInvitations />
-      <RoleCard
+      <RoleLink
         side="talent"
         href="/onboarding"
         icon={HardHat}
         title="I'm looking for work"
         message="Join talent pools, find jobs that fit and log your hours."
       />
-      <RoleCard
+      <RoleLink
         side="staff"
         href="/new-company"
         icon={Building}

@@ -8,7 +8,7 @@ import { MessageButton } from '@/components/messages/MessageButton';
 import { AssignmentCertifications } from '@/components/profiles/ExpiringCertifications';
 import { PayTermsSection } from '@/components/payroll/PayTermsSection';
 import { AssignmentTotals } from '@/components/reports/AssignmentTotals';
-import { Loadable } from '@/components/ui/Loadable';
+import { LoadableRecord } from '@/components/ui/LoadableGroup';
 import { Menu } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/hooks/reads';
@@ -40,7 +40,7 @@ export function AssignmentDetail({ id }: { id: string }): ReactElement {
       back="/assignments"
       actions={query.data && <RelatedLinks assignment={query.data} />}
     >
-      <Loadable query={query}>
+      <LoadableRecord query={query}>
         {(assignment) => (
           <>
             <AssignmentCertifications assignmentId={assignment.id} />
@@ -50,7 +50,7 @@ export function AssignmentDetail({ id }: { id: string }): ReactElement {
             <AssignmentEntries assignment={assignment} />
           </>
         )}
-      </Loadable>
+      </LoadableRecord>
     </Screen>
   );
 }

@@ -45,7 +45,7 @@ export function buildAssignmentColumns(selection: Selection<Assignment>): Column
     },
     { title: 'Job', flex: 2.5, cell: ({ job_title }) => job_title },
     { title: 'Dates', flex: 2.5, cell: (row) => formatDateRange(row.start_date, row.end_date) },
-    { title: 'Approver', flex: 1.5, cell: ({ approver_name }) => approver_name },
+    { title: 'Approver', flex: 2, cell: ({ approver_name }) => approver_name },
     { title: 'Rate', width: 72, align: 'right', cell: formatCurrentRate },
     { title: 'Status', width: 120, align: 'right', cell: (row) => <Pill {...getStatusPill(row)} /> },
   ];

@@ -1,5 +1,5 @@
 import { type Entry, entryRoutes, type HistoryStep } from '@shoal/core/contract/entries';
-import type { EditableField, EntryAction, ExpenseCategory, FieldChange } from '@shoal/core/rules/entries';
+import type { EntryField, EntryAction, ExpenseCategory, FieldChange } from '@shoal/core/rules/entries';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -32,7 +32,7 @@ const ACTION_STYLES: Record<EntryAction, { label: string; icon: LucideIcon; tone
   undone: { label: 'Approval undone', icon: Undo, tone: 'warn' },
 };
 
-const FIELD_FORMATS: Record<EditableField, { label: string; format?: (value: string) => string }> = {
+const FIELD_FORMATS: Record<EntryField, { label: string; format?: (value: string) => string }> = {
   work_date: { label: 'Date', format: formatDate },
   spent_on: { label: 'Date', format: formatDate },
   hours: { label: 'Hours', format: formatHours },

@@ -5,7 +5,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -91,30 +90,28 @@ export function MissingTimeButton(): ReactElement {
           )
         }
       >
-        <View className="flex-1 px-4 md:px-6">
-          <PagedList
-            query={missing}
-            flush
-            keyOf={(week) => week.assignment_id}
-            header={
-              weeks.length > 0 && (
-                <Text variant="small">
-                  No hours were submitted for last week. You can nudge each person once a day.
-                </Text>
-              )
-            }
-            renderItem={(week) => <MissingRow week={week} onNudge={() => sendNudges([week])} />}
-            empty={
-              <EmptyState
-                icon={CircleCheck}
-                tone="good"
-                title="Last week is all in"
-                message="Everyone has submitted hours, or marked the week as not worked."
-                action={{ label: 'Done', onPress: closeSheet }}
-              />
-            }
-          />
-        </View>
+        <PagedList
+          query={missing}
+          flush
+          keyOf={(week) => week.assignment_id}
+          header={
+            weeks.length > 0 && (
+              <Text variant="small">
+                No hours were submitted for last week. You can nudge each person once a day.
+              </Text>
+            )
+          }
+          renderItem={(week) => <MissingRow week={week} onNudge={() => sendNudges([week])} />}
+          empty={
+            <EmptyState
+              icon={CircleCheck}
+              tone="good"
+              title="Last week is all in"
+              message="Everyone has submitted hours, or marked the week as not worked."
+              action={{ label: 'Done', onPress: closeSheet }}
+            />
+          }
+        />
       </Sheet>
     </>
   );

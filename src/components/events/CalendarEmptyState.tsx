@@ -20,7 +20,7 @@ function getCallToAction(
   return everywhere
     ? {
         message: 'Events come from the pools that you have joined.',
-        action: { label: 'Find pools', href: '/pools' },
+        action: { label: 'Find a pool', href: '/pools' },
       }
     : {
         message: 'Your pools have planned nothing near you.',

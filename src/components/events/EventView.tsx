@@ -21,7 +21,7 @@ import { EventActions } from './EventActions';
 import { RsvpChoice } from './RsvpChoice';
 import { VenuePanel } from './VenuePanel';
 
-function EventDetails({ event, isStaffUser }: { event: PoolEvent; isStaffUser: boolean }): ReactElement {
+function EventBody({ event, isStaffUser }: { event: PoolEvent; isStaffUser: boolean }): ReactElement {
   const audienceLabel = isStaffUser ? `members within ${event.radius_km} km` : event.company_name;
   return (
     <>
@@ -63,7 +63,7 @@ export function EventView({ id }: { id: string }): ReactElement {
       actions={loadedEvent && isStaffUser && <EventActions event={loadedEvent} />}
       footer={loadedEvent && !isStaffUser && isActive(loadedEvent) && <RsvpChoice event={loadedEvent} />}
     >
-      <Loadable query={query}>{(event) => <EventDetails event={event} isStaffUser={isStaffUser} />}</Loadable>
+      <Loadable query={query}>{(event) => <EventBody event={event} isStaffUser={isStaffUser} />}</Loadable>
     </Screen>
   );
 }

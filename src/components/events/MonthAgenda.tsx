@@ -13,7 +13,7 @@ import { usePages } from '@/hooks/reads';
 import { formatDate } from '@/lib/format';
 import { getMonthStart, getMonthEnd } from '@/lib/months';
 import { useUser } from '@/stores/session';
-import { EventCard } from './EventCard';
+import { AgendaCard } from './AgendaCard';
 import { MonthGrid } from './MonthGrid';
 import { CalendarEmptyState } from './CalendarEmptyState';
 
@@ -62,7 +62,7 @@ export function MonthAgenda(): ReactElement {
         header={header}
         empty={<CalendarEmptyState {...filters} />}
         renderItem={(event) => (
-          <EventCard event={event} params={filters} selected={pathname === `/events/${event.id}`} />
+          <AgendaCard event={event} params={filters} selected={pathname === `/events/${event.id}`} />
         )}
       />
     </Screen>

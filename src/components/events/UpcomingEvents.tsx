@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { usePages } from '@/hooks/reads';
 import { useUser } from '@/stores/session';
-import { EventCard } from './EventCard';
+import { AgendaCard } from './AgendaCard';
 
 /** The next three events on the user's calendar or, with `poolId`, of that pool at any distance. */
 export function UpcomingEvents({ poolId }: { poolId?: string }): ReactElement {
@@ -20,7 +20,7 @@ export function UpcomingEvents({ poolId }: { poolId?: string }): ReactElement {
   return (
     <Section title="Upcoming events" action={{ label: 'Calendar', href: '/events' }}>
       <Loadable query={upcoming} skeleton={<Skeleton rows={1} />}>
-        {(events) => events.map((event) => <EventCard key={event.id} event={event} />)}
+        {(events) => events.map((event) => <AgendaCard key={event.id} event={event} />)}
       </Loadable>
       {upcoming.data?.length === 0 && (
         <Card>

@@ -2,7 +2,7 @@ import { poolInvitationRoutes } from '@shoal/core/contract/imports';
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
 import { useWholeList } from '@/hooks/reads';
-import { InvitationCard } from './InvitationCard';
+import { PoolInvitationPanel } from './PoolInvitationPanel';
 
 /** The pool invitations of a user who has no role yet. Each one opens a prefilled onboarding. */
 export function NewUserInvitations(): ReactElement | null {
@@ -11,7 +11,7 @@ export function NewUserInvitations(): ReactElement | null {
   return (
     <>
       {invitations.map((invitation) => (
-        <InvitationCard
+        <PoolInvitationPanel
           key={invitation.id}
           invitation={invitation}
           primaryAction={{ label: 'Check my profile', href: `/onboarding?invitation_id=${invitation.id}` }}
@@ -19,7 +19,7 @@ export function NewUserInvitations(): ReactElement | null {
           <Text variant="small">
             It has started a profile for you from its own records. You join once you have checked it.
           </Text>
-        </InvitationCard>
+        </PoolInvitationPanel>
       ))}
       <Text variant="overline" className="text-center">
         Or

@@ -8,7 +8,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Text } from '@/components/ui/Text';
 import { useWrite } from '@/hooks/writes';
 import { toast } from '@/stores/toast';
-import { InvitationCard } from './InvitationCard';
+import { PoolInvitationPanel } from './PoolInvitationPanel';
 import { formatAcceptance } from './labels';
 import { SkillPills } from './SkillPills';
 
@@ -31,7 +31,10 @@ export function TalentInvitation({
   }
 
   return (
-    <InvitationCard invitation={invitation} primaryAction={{ label: 'Accept and join', onPress: joinPools }}>
+    <PoolInvitationPanel
+      invitation={invitation}
+      primaryAction={{ label: 'Accept and join', onPress: joinPools }}
+    >
       <View className="gap-2 rounded-xl bg-white/5 p-3">
         <Text variant="overline">What it has on file</Text>
         <Text>{[profile.display_name, profile.headline, profile.city].filter(Boolean).join(' · ')}</Text>
@@ -48,6 +51,6 @@ export function TalentInvitation({
           onChange={setShouldAddSkills}
         />
       )}
-    </InvitationCard>
+    </PoolInvitationPanel>
   );
 }

@@ -28,7 +28,7 @@ const STAFF_EMPTY_TEXT = {
 const TALENT_EMPTY_STATE = {
   title: 'No news yet',
   message: 'News comes from the pools that you have joined.',
-  action: { label: 'Find pools', href: '/pools' },
+  action: { label: 'Find a pool', href: '/pools' },
 };
 
 export function NewsFeed(): ReactElement {

@@ -92,7 +92,7 @@ export function PostEditor({ post, poolId }: { post?: NewsPost; poolId?: string 
     </View>
   );
   return (
-    <Screen title={post ? 'Edit post' : 'New post'} back="/news" footer={footer}>
+    <Screen title={post ? 'Edit post' : 'New post'} back="/news" footer={footer} wash>
       <TextField control={control} name="title" label="Title" maxLength={160} />
       <TextField
         control={control}

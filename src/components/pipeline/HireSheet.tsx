@@ -3,13 +3,14 @@ import type { Job } from '@shoal/core/contract/jobs';
 import { type PipelineEntry, pipelineRoutes } from '@shoal/core/contract/pipeline';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { OverlapWarning } from '@/components/assignments/OverlapWarning';
 import { CurrencyField } from '@/components/companies/CurrencyField';
 import { StaffField } from '@/components/companies/StaffField';
 import { ZoneField } from '@/components/companies/ZoneField';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { Loadable } from '@/components/ui/Loadable';
@@ -30,7 +31,12 @@ interface Props {
   onClose: () => void;
 }
 
-function TermsSheet({ job, crew, company, onHired, onClose }: Props & { company: Company }): ReactElement {
+interface TermsProps extends Props {
+  company: Company;
+  warning: ReactNode;
+}
+
+function TermsSheet({ job, crew, company, warning, onHired, onClose }: TermsProps): ReactElement {
   const hireCrew = useWrite(pipelineRoutes.hireMany);
   const { control, formState, submit } = useCheckedForm(pipelineRoutes.hireMany.input, {
     id: job.id,
@@ -69,6 +75,7 @@ function TermsSheet({ job, crew, company, onHired, onClose }: Props & { company:
         />
       }
     >
+      {warning}
       {crew.length > 1 && (
         <Text variant="small" numberOfLines={4}>
           {`The same terms for each: ${crew.map(({ talent_name }) => talent_name).join(', ')}.`}
@@ -113,10 +120,19 @@ function TermsSheet({ job, crew, company, onHired, onClose }: Props & { company:
 /** The assignment creator, for one person or for a crew on the same terms. */
 export function HireSheet(props: Props): ReactElement {
   const company = useRead(companyRoutes.get, {});
-  if (company.data) return <TermsSheet {...props} company={company.data} />;
+  const hireableCards = props.crew.filter((card) => card.has_account);
+  const invitedCards = props.crew.filter((card) => !card.has_account);
+  const warning = invitedCards.length > 0 && (
+    <Banner
+      tone="warn"
+      message={`${formatNameOrCount(invitedCards)} cannot be hired until they accept your invitation to Shoal.`}
+    />
+  );
+  if (company.data && hireableCards.length > 0)
+    return <TermsSheet {...props} crew={hireableCards} company={company.data} warning={warning} />;
   return (
     <Sheet open title={`Hire ${formatNameOrCount(props.crew)}`} onClose={props.onClose}>
-      <Loadable query={company}>{() => null}</Loadable>
+      <Loadable query={company}>{() => warning}</Loadable>
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import type { MemberStatus } from '@shoal/core/rules/membership';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Option } from '@/components/ui/bind-field';
-import { Loadable } from '@/components/ui/Loadable';
+import { LoadableRecord } from '@/components/ui/LoadableGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useRead } from '@/hooks/reads';
@@ -60,9 +60,9 @@ export function PoolPage({ id }: { id: string }): ReactElement {
       body={hasAccess ? 'fixed' : 'scroll'}
       actions={hasAccess && query.data && <Actions pool={query.data} />}
     >
-      <Loadable query={query}>
+      <LoadableRecord query={query}>
         {(pool) => (hasAccess ? <PoolTabs pool={pool} isTalent={isTalent} /> : <PoolPreview pool={pool} />)}
-      </Loadable>
+      </LoadableRecord>
     </Screen>
   );
 }

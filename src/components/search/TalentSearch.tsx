@@ -2,9 +2,11 @@ import { jobRoutes } from '@shoal/core/contract/jobs';
 import { LIMITS } from '@shoal/core/limits';
 import { usePathname } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -41,7 +43,7 @@ function EmptyResults(): ReactElement {
       icon={UserSearch}
       title="Your pools are empty"
       message="Import your people or share an invite link, and they are ranked here."
-      action={{ label: 'Open pools', href: '/pools' }}
+      action={{ label: 'Import people', href: '/import' }}
     />
   );
 }
@@ -75,7 +77,18 @@ export function TalentSearch(): ReactElement {
       title="Talent"
       body="list"
       actions={
-        <IconButton label="Pool health" icon={HeartPulse} href={{ pathname: '/talent/health', params }} />
+        <>
+          {!!params.job_id && (
+            <Button
+              small
+              variant="secondary"
+              label="Pipeline"
+              icon={SquareKanban}
+              href={`/board/${params.job_id}`}
+            />
+          )}
+          <IconButton label="Pool health" icon={HeartPulse} href={{ pathname: '/talent/health', params }} />
+        </>
       }
       footer={
         selectedIds.length > 0 && (

@@ -3,12 +3,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { cn } from '@/lib/cn';
 import { tints, type Tone } from '@/lib/theme';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const icons: Partial<Record<Tone, LucideIcon>> = { good: CircleCheck, warn: TriangleAlert, bad: CircleAlert };
@@ -18,10 +20,11 @@ interface Props {
   tone?: Tone;
   icon?: LucideIcon;
   action?: Action;
+  onDismiss?: () => void;
   className?: string;
 }
 
-export function Banner({ message, tone = 'info', icon, action, className }: Props): ReactElement {
+export function Banner({ message, tone = 'info', icon, action, onDismiss, className }: Props): ReactElement {
   const { surface, ink } = tints[tone];
   return (
     <View
@@ -34,10 +37,11 @@ export function Banner({ message, tone = 'info', icon, action, className }: Prop
       )}
     >
       <Icon icon={icon ?? icons[tone] ?? Info} tone={ink} />
-      <Text variant="small" tone="ink" className="min-w-[45%] flex-1 py-1">
+      <Text variant="small" tone="ink" className="min-w-[40%] flex-1 py-1">
         {message}
       </Text>
       {action && <Button variant="secondary" small {...action} />}
+      {onDismiss && <IconButton label="Hide alert" icon={X} onPress={onDismiss} className="-ml-3 -mr-1" />}
     </View>
   );
 }

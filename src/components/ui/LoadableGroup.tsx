@@ -1,7 +1,8 @@
 import { notifyManager, type QueryFilters, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useCallback, useSyncExternalStore } from 'react';
 import { Banner } from './Banner';
-import { LoadableGroupContext } from './Loadable';
+import { isUnavailable } from './ErrorState';
+import { Loadable, LoadableGroupContext, type Read } from './Loadable';
 
 const FAILED_QUERIES: QueryFilters = { type: 'active', predicate: ({ state }) => state.status === 'error' };
 
@@ -27,4 +28,16 @@ export function LoadableGroup({ children }: { children: ReactNode }): ReactEleme
       <LoadableGroupContext value>{children}</LoadableGroupContext>
     </>
   );
+}
+
+interface RecordProps<T> {
+  query: Read<T>;
+  children: (record: T) => ReactNode;
+}
+
+/** A `Loadable` for a record whose sections have their own queries. Once `query` has data, all share one error banner. */
+export function LoadableRecord<T>({ query, children }: RecordProps<T>): ReactElement {
+  if (query.data === undefined || isUnavailable(query.error))
+    return <Loadable query={query}>{children}</Loadable>;
+  return <LoadableGroup>{children(query.data)}</LoadableGroup>;
 }

@@ -8,6 +8,7 @@ import { confirmDiscard } from '@/stores/confirm';
 import { Appear } from './Appear';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { LoadableGroupContext } from './Loadable';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { ColumnContext } from './column';
@@ -76,7 +77,10 @@ export function Sheet({ open, dirty, onClose, ...panel }: Props): ReactElement |
 
   return (
     <Overlay label={panel.title} onClose={close} className="justify-end">
-      <Panel {...panel} onClose={close} />
+      {/* The sheet covers a group's retry button, so its queries render their own. */}
+      <LoadableGroupContext value={false}>
+        <Panel {...panel} onClose={close} />
+      </LoadableGroupContext>
     </Overlay>
   );
 }

@@ -23,7 +23,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function act(): unknown {
+  function runAction(): unknown {
     dismissToast(message);
     return action?.onPress();
   }
@@ -34,7 +34,12 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
       className="w-full max-w-sm rounded-xl bg-field"
       style={{ boxShadow: '0 8px 32px #000' }}
     >
-      <Banner message={message} tone={tone} action={action && { label: action.label, onPress: act }} />
+      <Banner
+        message={message}
+        tone={tone}
+        action={action && { label: action.label, onPress: runAction }}
+        onDismiss={action && (() => dismissToast(message))}
+      />
     </View>
   );
 }

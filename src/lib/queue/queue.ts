@@ -1,5 +1,5 @@
 import { ApiError, stale } from '@shoal/core/errors';
-import { changesBetween, dateOf, type EditableField } from '@shoal/core/rules/entries';
+import { changesBetween, dateOf, type EntryField } from '@shoal/core/rules/entries';
 import { isInWeek } from '@shoal/core/rules/timesheets';
 import { createStore } from 'zustand/vanilla';
 import type { LocalFile } from '@/services/api-client';
@@ -81,7 +81,7 @@ export class EntryQueue {
 
   /** Queues the `values` that differ from `entry`. An undefined `receiptFile` keeps the receipt; null removes it. */
   async updateEntry(entry: LocalEntry, values: EntryValues, receiptFile?: LocalFile | null): Promise<void> {
-    const fields: EditableField[] = changesBetween(entry, { ...entry, ...values }).map(({ field }) => field);
+    const fields: EntryField[] = changesBetween(entry, { ...entry, ...values }).map(({ field }) => field);
     if (receiptFile !== undefined) fields.push('receipt_url');
     const receipt = await this.saveReceipt(receiptFile);
     await this.enqueueChanges([entry], (record) => {

@@ -1,6 +1,6 @@
 import type { Expense, TimeEntry } from '@shoal/core/contract/entries';
 import type { FieldMessages } from '@shoal/core/errors';
-import type { EditableField } from '@shoal/core/rules/entries';
+import type { EntryField } from '@shoal/core/rules/entries';
 
 /** Increment this when `QueueRecord` changes shape, and convert the older versions in `parseRecord`. */
 export const FORMAT_VERSION = 1;
@@ -36,7 +36,7 @@ export interface QueueRecord {
   isCreateAttempted: boolean;
   receipt: QueuedReceipt | null;
   /** The fields to update. An empty array is still sent, because an update returns a rejected entry to draft. */
-  editedFields: EditableField[] | null;
+  editedFields: EntryField[] | null;
   isDeleted: boolean;
   submit: { weekStart: string; isAttempted: boolean } | null;
   /** A permanent error from the server. The record is not sent again until the user resolves it. */

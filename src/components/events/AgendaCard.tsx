@@ -20,7 +20,7 @@ interface Props {
   params?: CalendarFilters;
 }
 
-export function EventCard({
+export function AgendaCard({
   event,
   selected,
   params = { month: getMonth(event.starts_on) },

@@ -15,7 +15,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function InvitationCard({ invitation, primaryAction, children }: Props): ReactElement {
+export function PoolInvitationPanel({ invitation, primaryAction, children }: Props): ReactElement {
   const declineInvitation = useDeclineInvitation(invitation);
   return (
     <Card selected className="gap-4">
