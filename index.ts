@@ -1,8 +1,8 @@
 import { startApp } from './src/start-app';
 import { watchAppUpdates } from './src/lib/app-updates';
 import { preloadRoutes } from './src/lib/route-preload';
-import { realParts } from './src/services/real-parts';
+import { createRealParts } from './src/services/real-parts';
 
-startApp(realParts());
+startApp(createRealParts());
 watchAppUpdates();
 preloadRoutes();

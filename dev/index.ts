@@ -1,6 +1,6 @@
 import { startApp } from '../src/start-app';
-import { realParts } from '../src/services/real-parts';
+import { createRealParts } from '../src/services/real-parts';
 import { requestPushToken } from './client/push';
 import { TestLogins } from './client/TestLogins';
 
-startApp({ ...realParts(), requestPushToken, SignInFooter: TestLogins });
+startApp({ ...createRealParts(), requestPushToken, SignInFooter: TestLogins });

@@ -4,11 +4,11 @@ import { SignedIn } from '@/components/accounts/SignedIn';
 import { SyncBanner } from '@/components/entries/SyncBanner';
 import { AppShell } from '@/components/shell/AppShell';
 import { useCurrentAccount, useSignOut } from '@/hooks/accounts';
-import { useLiveMessages, useUnreadMessageCount } from '@/hooks/messages';
+import { QueueProvider } from '@/hooks/entries/queue';
+import { OutboxProvider } from '@/hooks/messages/outbox';
+import { useLiveMessages, useUnreadMessageCount } from '@/hooks/messages/realtime';
 import { useLiveNotices, usePushRegistration, useUnreadNotices } from '@/hooks/notices';
-import { OutboxProvider } from '@/hooks/outbox';
 import { useReminders } from '@/hooks/reminders';
-import { QueueProvider } from '@/hooks/queue';
 import { useUser } from '@/stores/session';
 
 function Workspace(): ReactElement {

@@ -5,7 +5,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EarningsPeriodCard } from '@/components/earnings/EarningsPeriodCard';
-import { EARNING_STAGE_STYLES } from '@/components/earnings/stage-styles';
+import { EARNING_STAGE_PILLS } from '@/components/earnings/labels';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Figure } from '@/components/ui/Figure';
@@ -58,7 +58,7 @@ export default function Earnings(): ReactElement {
                 {EARNING_STAGES.map((stage) => (
                   <Figure
                     key={stage}
-                    {...EARNING_STAGE_STYLES[stage]}
+                    {...EARNING_STAGE_PILLS[stage]}
                     value={formatAmounts(totals.data[stage].pay) || '–'}
                   />
                 ))}

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StaffHome } from '@/components/home/StaffHome';
 import { TalentHome } from '@/components/home/TalentHome';
-import { NEW_JOB_ACTION } from '@/components/jobs/job-words';
+import { NEW_JOB_ACTION } from '@/components/jobs/labels';
 import { Button } from '@/components/ui/Button';
 import { LoadableGroup } from '@/components/ui/LoadableGroup';
 import { Screen } from '@/components/ui/Screen';

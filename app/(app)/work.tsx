@@ -5,8 +5,8 @@ import { Timesheet } from '@/components/entries/Timesheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loadable } from '@/components/ui/Loadable';
 import { Screen } from '@/components/ui/Screen';
+import { useOwnAssignments } from '@/hooks/entries/timesheet';
 import { useFilters } from '@/hooks/filters';
-import { useOwnAssignments } from '@/hooks/timesheet';
 
 export default function Work(): ReactElement {
   const [filters, setFilters] = useFilters('assignment', 'attention');

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { areas } from './areas';
 import { startMetricsServer } from './operations/metrics';
-import { connect, type Database } from './platform/db/connect';
+import { connectDatabase, type Database } from './platform/db/connect';
 import { migrateDatabase } from './platform/db/migrate';
 import { closePool, releaseClosedClients } from './platform/db/pool-lifecycle';
 import { createApp } from './platform/http/app';
@@ -32,7 +32,7 @@ export interface RunningServer {
 }
 
 function openPool({ settings, log }: Parts, poolSize: number, statementTimeoutMs: number): Database {
-  const database = connect(
+  const database = connectDatabase(
     {
       connectionString: settings.DATABASE_URL,
       max: poolSize,

@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { accountRoutes, type Succession } from '@shoal/core/contract/accounts';
 import { companyRoutes } from '@shoal/core/contract/companies';
 import { listKeysByPrefix } from '@/lib/key-value-storage';
-import { getMessageKeyPrefix } from '@/services/outbox-storage';
+import { getMessageKeyPrefix } from '@/lib/messages/outbox-storage';
 import { useUser } from '@/stores/session';
 import { useSignOut } from './accounts';
-import { deleteStoredQueue } from './queue';
+import { deleteStoredQueue } from './entries/queue';
 import { useWrite } from './writes';
 
 async function deleteStoredMessages(userId: string): Promise<void> {

@@ -39,7 +39,11 @@ function convertRequestError(error: unknown): ApiError {
 }
 
 export function httpClient(serverUrl: string, token: string | null): ApiClient {
-  async function send<T>(route: Route, input: object, config: AxiosRequestConfig): Promise<AxiosResponse<T>> {
+  async function sendRequest<T>(
+    route: Route,
+    input: object,
+    config: AxiosRequestConfig,
+  ): Promise<AxiosResponse<T>> {
     const { url, body } = locate(route, input);
     try {
       return await axios.request<T>({
@@ -58,14 +62,14 @@ export function httpClient(serverUrl: string, token: string | null): ApiClient {
 
   return {
     async call(route, input, options = {}) {
-      const response = await send<never>(route, input, {
+      const response = await sendRequest<never>(route, input, {
         signal: options.signal,
         ...(await uploadConfig(options)),
       });
       return response.data;
     },
     async download(route, input) {
-      const { data, headers } = await send<ArrayBuffer>(route, input, {
+      const { data, headers } = await sendRequest<ArrayBuffer>(route, input, {
         responseType: 'arraybuffer',
         timeout: TRANSFER_TIMEOUT_MS,
       });

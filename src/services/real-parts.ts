@@ -18,7 +18,7 @@ function createLazyHttpClient(url: string, token: string | null): ApiClient {
   };
 }
 
-export function realParts(): AppParts {
+export function createRealParts(): AppParts {
   const url = serverUrl();
   return {
     api: (token) => createLazyHttpClient(url, token),

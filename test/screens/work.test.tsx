@@ -8,7 +8,7 @@ import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-pic
 import { renderRouter } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { RootFrame } from '@/components/shell/RootFrame';
-import { QueueProvider } from '@/hooks/queue';
+import { QueueProvider } from '@/hooks/entries/queue';
 import { RealtimeProvider } from '@/hooks/realtime';
 import { PartsProvider } from '@/lib/parts';
 import { createQueryClient } from '@/lib/query-cache';

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished } from 'vitest';
-import { Outbox } from '@/services/outbox';
-import { createOutboxStorage } from '@/services/outbox-storage';
+import { Outbox } from '@/lib/messages/outbox';
+import { createOutboxStorage } from '@/lib/messages/outbox-storage';
 import { createSocketConnection } from '@/services/socket-connection';
 import { Person } from '../support/person';
 import { FakeDevice, ONLINE } from '../support/queue/fake-device';

@@ -2,7 +2,7 @@ import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MIGRATIONS_DIR } from '@shoal/server/paths';
-import { connect } from '@shoal/server/platform/db/connect';
+import { connectDatabase } from '@shoal/server/platform/db/connect';
 import { migrateDatabase } from '@shoal/server/platform/db/migrate';
 import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -21,7 +21,7 @@ const log = pino({ level: 'warn' });
 async function migrateThrough(databaseUrl, lastTag) {
   const directory = await mkdtemp(join(tmpdir(), 'shoal-migrations-'));
   const entries = journal.entries.slice(0, MIGRATION_TAGS.indexOf(lastTag) + 1);
-  const { connections } = connect({ connectionString: databaseUrl }, log);
+  const { connections } = connectDatabase({ connectionString: databaseUrl }, log);
   try {
     await cp(MIGRATIONS_DIR, directory, { recursive: true });
     await writeFile(join(directory, 'meta/_journal.json'), JSON.stringify({ ...journal, entries }));

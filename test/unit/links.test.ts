@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { splitLinks } from '@/lib/links';
+import { splitLinks } from '@/lib/messages/links';
 
 test.each([
   ['See https://example.com/a?b=1#c today', ['https://example.com/a?b=1#c']],

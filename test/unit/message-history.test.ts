@@ -6,7 +6,7 @@ import {
   mergeMessages,
   mergeMissedMessages,
   mergeOlderPage,
-} from '@/lib/message-history';
+} from '@/lib/messages/history';
 
 const buildMessages = (seqs) => seqs.map((seq) => ({ seq }));
 const buildHistory = (seqs) => createHistory({ items: buildMessages(seqs), next_cursor: 'older' });

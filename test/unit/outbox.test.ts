@@ -1,8 +1,8 @@
 import { forbidden, signedOut, tooOften } from '@shoal/core/errors';
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { Outbox } from '@/services/outbox';
-import { createOutboxStorage } from '@/services/outbox-storage';
+import { Outbox } from '@/lib/messages/outbox';
+import { createOutboxStorage } from '@/lib/messages/outbox-storage';
 import { createInMemoryChatServer } from '../stand-ins/chat-server';
 
 const THREAD = { id: '7c9e6679-7425-40de-944b-e07fc1f90ae7', member_ids: ['ana', 'rui'] };

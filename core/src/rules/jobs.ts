@@ -3,7 +3,7 @@ import { validateAudience } from './audience';
 import type { JobStatus } from './stages';
 
 /** A published job is filled exactly while it has no opening left, so an edit can fill it or open it again. */
-export function statusAfterEditing(
+export function getStatusAfterEdit(
   job: { status: JobStatus; filled: number },
   edit: { openings: number; pool_ids: string[] },
 ): JobStatus {

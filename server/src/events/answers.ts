@@ -4,7 +4,7 @@ import type { Answer } from '@shoal/core/rules/events';
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import type { Handler } from '../platform/area';
-import { csvFile, fieldColumns } from '../platform/csv';
+import { createCsvFile, fieldColumns } from '../platform/csv';
 import { everyPage, keyset, toPage } from '../platform/db/keyset';
 import { only } from '../platform/db/sql';
 import { type EventRow, eventVisibleTo, findEvent } from './queries';
@@ -77,5 +77,9 @@ export const exportAttendees: Handler<typeof eventRoutes.attendeesCsv> = async (
       .limit(limit + 1);
     return toPage(rows, limit);
   });
-  return csvFile(`shoal-guest-list-${event.starts_on}.csv`, fieldColumns('name', 'city', 'answer'), batches);
+  return createCsvFile(
+    `shoal-guest-list-${event.starts_on}.csv`,
+    fieldColumns('name', 'city', 'answer'),
+    batches,
+  );
 };

@@ -11,7 +11,7 @@ import { buildRadiusFilter } from './radius';
 import { events } from './schema';
 
 /** An event that talent may go to stays on their calendar, wherever it is and even once it is cancelled. */
-function onCalendarOf(caller: Talent | Staff, everywhere: boolean): SQL | undefined {
+function buildCalendarFilter(caller: Talent | Staff, everywhere: boolean): SQL | undefined {
   if (caller.role !== 'talent') return undefined;
   const near = everywhere
     ? sql`true`
@@ -33,7 +33,7 @@ export const listEvents: Handler<typeof eventRoutes.list> = async (
   { from, to, pool_id, everywhere, answer, cursor, limit },
 ) => {
   const where = and(
-    onCalendarOf(caller, everywhere),
+    buildCalendarFilter(caller, everywhere),
     from ? gte(events.ends_on, from) : stillToCome(now),
     to ? lte(events.starts_on, to) : undefined,
     pool_id ? eq(events.pool_id, pool_id) : undefined,
@@ -51,7 +51,7 @@ export const countByDay: Handler<typeof eventRoutes.days> = async (
   const last = sql`(${first} + interval '1 month - 1 day')::date`;
   const where = and(
     eventVisibleTo(caller),
-    onCalendarOf(caller, everywhere),
+    buildCalendarFilter(caller, everywhere),
     gte(events.ends_on, first),
     lte(events.starts_on, last),
   );

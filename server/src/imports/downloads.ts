@@ -4,7 +4,7 @@ import { formatSkillsCell } from '@shoal/core/rules/imports/skills';
 import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import type { Handler } from '../platform/area';
-import { type CsvColumns, csvFile } from '../platform/csv';
+import { type CsvColumns, createCsvFile } from '../platform/csv';
 import type { Db } from '../platform/db/connect';
 import { everyPage, keyset, type Paging, toPage } from '../platform/db/keyset';
 import { findOwnPool } from '../pools/access';
@@ -74,7 +74,7 @@ async function findMemberPage(
 
 export const exportMembers: Handler<typeof importRoutes.exportMembers> = async ({ db, caller }, { id }) => {
   await findOwnPool(db, caller, id);
-  return csvFile(
+  return createCsvFile(
     'pool-members.csv',
     { ...PERSON_COLUMNS, Status: ({ status }) => (status === 'member' ? 'Member' : 'Invited') },
     everyPage((paging) => findMemberPage(db, id, paging)),
@@ -82,7 +82,7 @@ export const exportMembers: Handler<typeof importRoutes.exportMembers> = async (
 };
 
 export const downloadTemplate: Handler<typeof importRoutes.template> = () =>
-  Promise.resolve(csvFile('people-template.csv', PERSON_COLUMNS, [[TEMPLATE_PERSON]]));
+  Promise.resolve(createCsvFile('people-template.csv', PERSON_COLUMNS, [[TEMPLATE_PERSON]]));
 
 /** Retains the uploaded headers and cells, so that the corrected file can be imported as it is. */
 export const downloadFailedRows: Handler<typeof importRoutes.failedRows> = async ({ db, caller }, { id }) => {
@@ -95,7 +95,7 @@ export const downloadFailedRows: Handler<typeof importRoutes.failedRows> = async
     const uniqueHeader = header in columns ? `${header} (${index + 1})` : header;
     columns[uniqueHeader] = ({ cells }): string | undefined => cells[index];
   }
-  return csvFile(
+  return createCsvFile(
     'failed-rows.csv',
     columns,
     everyPage((paging) => findRowPage(db, id, paging, hasProblem)),

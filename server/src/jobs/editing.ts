@@ -1,7 +1,7 @@
 import { jobInput, type jobRoutes } from '@shoal/core/contract/jobs';
 import type { Parsed } from '@shoal/core/contract/route';
 import { invalid } from '@shoal/core/errors';
-import { statusAfterEditing } from '@shoal/core/rules/jobs';
+import { getStatusAfterEdit } from '@shoal/core/rules/jobs';
 import { validateRevision } from '@shoal/core/rules/revisions';
 import { eq } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
@@ -55,7 +55,7 @@ export const updateJob: Handler<typeof jobRoutes.update> = ({ db, caller }, { id
   db.transaction(async (tx) => {
     const job = await findOwnJob(tx, caller, id, { lock: true });
     validateRevision(job, revision, 'job');
-    const status = statusAfterEditing(job, input);
+    const status = getStatusAfterEdit(job, input);
     await checkReferences(tx, caller, input);
     const { pool_ids, ...fields } = input;
     const changes = { ...fields, status, revision: job.revision + 1 };

@@ -18,7 +18,7 @@ import { companies } from '../companies/schema';
 import type { EntryTable } from '../entries/access';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
-import { csvFile, fieldColumns } from '../platform/csv';
+import { createCsvFile, fieldColumns } from '../platform/csv';
 import type { Db } from '../platform/db/connect';
 import { decodeCursor, toPage } from '../platform/db/keyset';
 import { rowsOf, subquery } from '../platform/db/sql';
@@ -83,7 +83,7 @@ export const getEarningTotals: Handler<typeof earningRoutes.totals> = async ({ d
 
 export const exportEarnings: Handler<typeof earningRoutes.csv> = async ({ db, caller }, { by }) => {
   const lines = await readEarnings(db, caller, by);
-  return csvFile<AtOneRate<Line>>(
+  return createCsvFile<AtOneRate<Line>>(
     `shoal-earnings-by-${by}.csv`,
     {
       ...fieldColumns('from', 'to', 'company_name', 'job_title', 'stage'),

@@ -6,7 +6,7 @@ import type { Staff } from '../accounts/caller';
 import { nameOf } from '../accounts/queries';
 import { assignments } from '../assignments/schema';
 import type { Handler, Result } from '../platform/area';
-import { csvFile, fieldColumns } from '../platform/csv';
+import { createCsvFile, fieldColumns } from '../platform/csv';
 import type { Db } from '../platform/db/connect';
 import { everyPage, keyset, type Paging, toPage } from '../platform/db/keyset';
 import { type AtOneRate, figureColumns, rowsByRate } from './rows';
@@ -63,7 +63,7 @@ export const listRunLines: Handler<typeof payRunRoutes.lines> = async ({ db, cal
 
 export const exportRun: Handler<typeof payRunRoutes.linesCsv> = async ({ db, caller }, { id }) => {
   const run = await findRun(db, caller, id);
-  return csvFile<AtOneRate<RunLine>>(
+  return createCsvFile<AtOneRate<RunLine>>(
     `shoal-pay-run-${run.number}-through-${run.through}.csv`,
     {
       ...fieldColumns('assignment_id', 'talent_name', 'job_title', 'kind'),

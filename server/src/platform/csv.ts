@@ -56,6 +56,6 @@ async function* generateChunks<Row>(columns: CsvColumns<Row>, batches: Batches<R
 }
 
 /** Every export is written here. A batch is asked for only once the reader has taken the one before. */
-export function csvFile<Row>(name: string, columns: CsvColumns<Row>, batches: Batches<Row>): FileReply {
+export function createCsvFile<Row>(name: string, columns: CsvColumns<Row>, batches: Batches<Row>): FileReply {
   return { name, body: Readable.from(generateChunks(columns, batches), { objectMode: false }) };
 }

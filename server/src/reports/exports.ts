@@ -4,14 +4,14 @@ import { rateOn } from '@shoal/core/rules/pay';
 import { sql } from 'drizzle-orm';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
-import { type CsvColumns, csvFile, fieldColumns } from '../platform/csv';
+import { type CsvColumns, createCsvFile, fieldColumns } from '../platform/csv';
 import type { Db } from '../platform/db/connect';
 import { subquery } from '../platform/db/sql';
 import { readInBatches } from './batches';
 import { readReportLines } from './lines';
 import { listPayeeIds, type Payee, readPayees } from './payees';
 import { approvedIn, buildReportPayeeFilter } from './scope';
-import { expensesByCategory } from './summary';
+import { sumExpensesByCategory } from './summary';
 
 /** A column for each currency among `spent`, so that a spreadsheet can sum it and never mixes two. */
 export function expenseColumns(spent: readonly Money[]): CsvColumns<{ expenses: readonly Money[] }> {
@@ -26,9 +26,9 @@ export function expenseColumns(spent: readonly Money[]): CsvColumns<{ expenses: 
 export const exportLines: Handler<typeof reportRoutes.linesCsv> = async ({ db, caller }, filter) => {
   const [assignmentIds, categories] = await Promise.all([
     listPayeeIds(db, buildReportPayeeFilter(caller, filter)),
-    expensesByCategory(db, caller, filter),
+    sumExpensesByCategory(db, caller, filter),
   ]);
-  return csvFile<ReportLine>(
+  return createCsvFile<ReportLine>(
     `shoal-report-${filter.from}-to-${filter.to}.csv`,
     {
       ...fieldColumns('assignment_id', 'talent_name', 'job_title', 'hours', 'pay', 'currency'),
@@ -93,7 +93,7 @@ const ENTRY_EXPORT_BATCH_SIZE = 25;
 
 export const exportEntries: Handler<typeof reportRoutes.entriesCsv> = async ({ db, caller }, filter) => {
   const assignmentIds = await listPayeeIds(db, buildReportPayeeFilter(caller, filter));
-  return csvFile(
+  return createCsvFile(
     `shoal-entries-${filter.from}-to-${filter.to}.csv`,
     ENTRY_COLUMNS,
     readInBatches(assignmentIds, (batchIds) => readEntries(db, batchIds, filter), ENTRY_EXPORT_BATCH_SIZE),

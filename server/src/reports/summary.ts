@@ -82,7 +82,7 @@ async function sumHoursByWeek(
   };
 }
 
-export function expensesByCategory(
+export function sumExpensesByCategory(
   db: Db,
   caller: Staff,
   filter: ReportFilter,
@@ -101,7 +101,7 @@ export const getSummary: Handler<typeof reportRoutes.summary> = async ({ db, cal
     sumFlatRatePay(db, caller, filter),
     sumVariableRatePay(db, caller, filter),
     sumHoursByWeek(db, caller, filter),
-    expensesByCategory(db, caller, filter),
+    sumExpensesByCategory(db, caller, filter),
   ]);
   return {
     ...addTotals([flatRateTotals, variableRateTotals]),

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Text } from '@/components/ui/Text';
-import { useQueueState } from '@/hooks/queue';
+import { useQueueState } from '@/hooks/entries/queue';
 import { formatEntryCount, plural } from '@/lib/format';
 
 export function DeletionPreview({

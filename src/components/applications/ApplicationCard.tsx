@@ -10,7 +10,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useWithdraw } from '@/hooks/applications';
 import { formatRelative } from '@/lib/format';
-import { APPLICATION_STATUS_PILLS, isUndecided } from './statuses';
+import { APPLICATION_STATUS_PILLS, isUndecided } from './labels';
 
 export function ApplicationCard({ application }: { application: Application }): ReactElement {
   const withdraw = useWithdraw();

@@ -10,7 +10,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useWithdraw } from '@/hooks/applications';
 import { useWrite } from '@/hooks/writes';
-import { APPLICATION_STATUS_PILLS, isUndecided } from './statuses';
+import { APPLICATION_STATUS_PILLS, isUndecided } from './labels';
 
 const HEADLINES: Record<ApplicationStatus, string> = {
   applied: 'You have applied',

@@ -2,7 +2,7 @@ import type { JobDetail } from '@shoal/core/contract/jobs';
 import type { ReactElement } from 'react';
 import { useOpenThread } from '@/components/messages/MessageButton';
 import { Banner } from '@/components/ui/Banner';
-import { APPLICATION_STATUS_PILLS } from './statuses';
+import { APPLICATION_STATUS_PILLS } from './labels';
 
 /** Only staff can hire, so talent accept an offer by messaging `contact`. */
 export function OfferBanner({ contact }: { contact: NonNullable<JobDetail['contact']> }): ReactElement {

@@ -2,7 +2,7 @@ import { applicationRoutes } from '@shoal/core/contract/applications';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useRead } from '@/hooks/reads';
-import { APPLICATION_STATUS_PILLS } from './statuses';
+import { APPLICATION_STATUS_PILLS } from './labels';
 
 export function OpenOffers(): ReactElement {
   const { data } = useRead(applicationRoutes.list, { offers: true, limit: 2 });

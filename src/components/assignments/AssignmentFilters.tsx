@@ -9,7 +9,7 @@ import { Segments } from '@/components/ui/Segments';
 import { SelectBox } from '@/components/ui/SelectField';
 import type { Filters } from '@/hooks/filters';
 import { useWholeList } from '@/hooks/reads';
-import { ASSIGNMENT_STATUS_PILLS } from './assignment-format';
+import { ASSIGNMENT_STATUS_PILLS } from './labels';
 
 type FilterName = 'status' | 'job_id' | 'approver_id' | 'q';
 export type FilterChanges = Partial<Record<FilterName, string | null>>;

@@ -10,7 +10,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { Selection } from '@/hooks/selection';
 import { formatDateRange } from '@/lib/format';
-import { formatCurrentRate, getStatusPill } from './assignment-format';
+import { formatCurrentRate, getStatusPill } from './labels';
 
 interface Props {
   assignment: Assignment;

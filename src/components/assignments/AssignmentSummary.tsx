@@ -17,9 +17,9 @@ import { Pill } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { formatDateRange } from '@/lib/format';
-import { formatCurrentRate, getStatusPill } from './assignment-format';
 import { EditAssignmentSheet } from './EditAssignmentSheet';
 import { EndDateSheet } from './EndDateSheet';
+import { formatCurrentRate, getStatusPill } from './labels';
 
 export function AssignmentSummary({ assignment }: { assignment: Assignment }): ReactElement {
   const { start_date, end_date, time_zone, status } = assignment;

@@ -9,7 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { formatDate, formatDateRange, formatHours } from '@/lib/format';
 import { formatAmounts } from '@/lib/pay-format';
-import { EARNING_STAGE_STYLES } from './stage-styles';
+import { EARNING_STAGE_PILLS } from './labels';
 
 export function EarningsPeriodCard({
   period,
@@ -36,7 +36,7 @@ export function EarningsPeriodCard({
             line={line}
             title={line.job_title}
             subtitle={line.company_name}
-            pill={<Pill {...EARNING_STAGE_STYLES[line.stage]} />}
+            pill={<Pill {...EARNING_STAGE_PILLS[line.stage]} />}
           />
         </View>
       ))}

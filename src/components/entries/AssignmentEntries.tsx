@@ -9,7 +9,7 @@ import { NextPageButton } from '@/components/ui/NextPageButton';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { useServerSaver } from '@/hooks/entry-savers';
+import { useServerSaver } from '@/hooks/entries/savers';
 import { useFilters } from '@/hooks/filters';
 import { usePages } from '@/hooks/reads';
 import { useUser } from '@/stores/session';

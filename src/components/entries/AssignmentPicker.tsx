@@ -5,7 +5,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatCurrentRate, getStatusPill } from '@/components/assignments/assignment-format';
+import { formatCurrentRate, getStatusPill } from '@/components/assignments/labels';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Pill } from '@/components/ui/Pill';

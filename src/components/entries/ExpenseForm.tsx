@@ -9,7 +9,7 @@ import { CurrencyField } from '@/components/companies/CurrencyField';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { DateField } from '@/components/ui/DateField';
 import { TextField } from '@/components/ui/TextField';
-import type { ReceiptChange } from '@/hooks/entry-savers';
+import type { ReceiptChange } from '@/hooks/entries/savers';
 import { useCheckedForm } from '@/hooks/form';
 import { formatMoney } from '@/lib/format';
 import type { LocalExpense } from '@/lib/queue/record';

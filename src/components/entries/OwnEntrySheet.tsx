@@ -1,7 +1,7 @@
 import type { Assignment } from '@shoal/core/contract/assignments';
 import { isEditable } from '@shoal/core/rules/entries';
 import type { ReactElement } from 'react';
-import { useQueueSaver } from '@/hooks/entry-savers';
+import { useQueueSaver } from '@/hooks/entries/savers';
 import type { EntryItem } from '@/lib/queue/overlay';
 import type { LocalEntry } from '@/lib/queue/record';
 import { EntryEditor } from './EntryEditor';

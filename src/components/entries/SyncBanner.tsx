@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { useQueue, useQueueState } from '@/hooks/queue';
+import { useQueue, useQueueState } from '@/hooks/entries/queue';
 import { plural } from '@/lib/format';
 
 const FULL_WIDTH_CLASSES = 'rounded-none border-x-0 border-t-0 pl-4 pr-4 md:pl-6 md:pr-6';

@@ -2,7 +2,7 @@ import type { EntryStatus } from '@shoal/core/rules/entries';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { Pill } from '@/components/ui/Pill';
-import { useQueueState } from '@/hooks/queue';
+import { useQueueState } from '@/hooks/entries/queue';
 import type { EntryItem } from '@/lib/queue/overlay';
 import { EntryStatusPill } from './EntryStatusPill';
 

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useOwnAssignments, useOwnEntries } from '@/hooks/timesheet';
+import { useOwnAssignments, useOwnEntries } from '@/hooks/entries/timesheet';
 import { cn } from '@/lib/cn';
 import { formatCount, formatWeekday } from '@/lib/format';
 import { today } from '@/lib/today';

@@ -4,7 +4,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { useWeekActions } from '@/hooks/week-actions';
+import { useWeekActions } from '@/hooks/entries/week-actions';
 import type { Week } from '@/lib/week';
 
 export function hasWeekActions({ copyableHours, drafts, recallableEntries }: Week): boolean {

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
-import type { OwnEntries } from '@/hooks/timesheet';
+import type { OwnEntries } from '@/hooks/entries/timesheet';
 import type { Week } from '@/lib/week';
 import { AddButtons } from './AddButtons';
-import { UnresolvedWeekBanner } from './UnresolvedWeekBanner';
 import { NotWorkedToggle } from './NotWorkedToggle';
 import type { SheetTarget } from './OwnEntrySheet';
+import { UnresolvedWeekBanner } from './UnresolvedWeekBanner';
 import { WeekDays } from './WeekDays';
 import { WeekTotals } from './WeekTotals';
 

@@ -2,7 +2,7 @@ import type { Assignment } from '@shoal/core/contract/assignments';
 import { LONGEST_NOTE } from '@shoal/core/contract/entries';
 import { clampDate } from '@shoal/core/rules/timesheets';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import type { EntrySaver } from '@/hooks/entry-savers';
+import type { EntrySaver } from '@/hooks/entries/savers';
 import type { QueuedReceipt, LocalEntry } from '@/lib/queue/record';
 import { today } from '@/lib/today';
 

@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import type { CalendarFilters } from '@/hooks/events';
 import { formatEventTime, isActive } from '@/lib/event-time';
 import { getMonth } from '@/lib/months';
-import { ANSWER_STYLES } from './answers';
 import { DateTile } from './DateTile';
+import { ANSWER_PILLS } from './labels';
 
 interface Props {
   event: PoolEvent;
@@ -27,7 +27,7 @@ export function AgendaCard({
 }: Props): ReactElement {
   const status = event.cancelled_at
     ? ({ label: 'Cancelled', tone: 'bad' } as const)
-    : event.answer && ANSWER_STYLES[event.answer];
+    : event.answer && ANSWER_PILLS[event.answer];
   return (
     <Card
       href={{ pathname: `/events/${event.id}`, params }}

@@ -13,7 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { type ItemOf, usePages, useRead } from '@/hooks/reads';
 import { formatCount, formatRelative } from '@/lib/format';
-import { ANSWER_STYLES, ANSWER_OPTIONS } from './answers';
+import { ANSWER_PILLS, ANSWER_OPTIONS } from './labels';
 
 const PREVIEW_ROW_COUNT = 6;
 
@@ -70,7 +70,7 @@ export function AttendeeList({ id }: { id: string }): ReactElement {
       </Loadable>
       <Sheet
         open={isSheetOpen}
-        title={ANSWER_STYLES[answer].label}
+        title={ANSWER_PILLS[answer].label}
         scroll={false}
         onClose={() => setIsSheetOpen(false)}
       >

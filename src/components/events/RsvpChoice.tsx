@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { showRefusal } from '@/hooks/busy-press';
 import { useRsvp } from '@/hooks/events';
-import { ANSWER_OPTIONS } from './answers';
+import { ANSWER_OPTIONS } from './labels';
 
 const QUESTION = 'Are you going?';
 

@@ -1,13 +1,13 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
-import { destinationsFor } from '@/components/shell/destinations';
+import { listDestinations } from '@/components/shell/destinations';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 
 const SHORTCUTS = [
-  ...destinationsFor('recruiter', 'link'),
+  ...listDestinations('recruiter', 'link'),
   { label: 'Pool health', href: '/talent/health', icon: HeartPulse },
 ];
 

@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { usePages, useRead } from '@/hooks/reads';
 import { formatDateRange } from '@/lib/format';
-import { describePlace, JOB_STATUS_PILLS } from './job-words';
+import { describePlace, JOB_STATUS_PILLS } from './labels';
 
 interface Props extends InputProps<string | null> {
   /** Offers only the jobs with this status. */

@@ -2,15 +2,15 @@ import type { ListedJob } from '@shoal/core/contract/jobs';
 import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { APPLICATION_STATUS_PILLS } from '@/components/applications/statuses';
+import { APPLICATION_STATUS_PILLS } from '@/components/applications/labels';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { FitScore } from './FitScore';
 import { FitSummary } from './FitSummary';
 import { FunnelBar } from './FunnelBar';
-import { formatFilledOpenings, JOB_STATUS_PILLS } from './job-words';
 import { JobFacts } from './JobFacts';
+import { formatFilledOpenings, JOB_STATUS_PILLS } from './labels';
 
 interface Props {
   job: ListedJob;

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Fact } from '@/components/ui/Fact';
 import { formatDateRange } from '@/lib/format';
-import { describePlace } from './job-words';
+import { describePlace } from './labels';
 
 export function JobFacts({
   job,

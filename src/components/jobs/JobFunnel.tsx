@@ -10,7 +10,7 @@ import { Tap } from '@/components/ui/Tap';
 import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format';
 import { tints } from '@/lib/theme';
-import { formatFilledOpenings } from './job-words';
+import { formatFilledOpenings } from './labels';
 
 /** The entry count of each stage, linked to that column of the board. */
 export function JobFunnel({ job, funnel }: { job: JobDetail; funnel: Funnel }): ReactElement {

@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatDateRange } from '@/lib/format';
-import { describePlace } from './job-words';
+import { describePlace } from './labels';
 
 function OverviewItem({
   icon,

@@ -12,9 +12,9 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { formatRelative } from '@/lib/format';
 import { FitBreakdown } from './FitBreakdown';
-import { JOB_STATUS_PILLS } from './job-words';
 import { JobFunnel } from './JobFunnel';
 import { JobOverview } from './JobOverview';
+import { JOB_STATUS_PILLS } from './labels';
 import { QualifiedCount } from './QualifiedCount';
 
 function JobStatusSummary({ job }: { job: JobDetail }): ReactElement {

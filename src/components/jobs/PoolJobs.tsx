@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Fact } from '@/components/ui/Fact';
 import { useUser } from '@/stores/session';
-import { NEW_JOB_ACTION } from './job-words';
 import { JobsSection } from './JobsSection';
+import { NEW_JOB_ACTION } from './labels';
 
 export function PoolJobs({ poolId }: { poolId: string }): ReactElement {
   const isStaffUser = isStaff(useUser().role);

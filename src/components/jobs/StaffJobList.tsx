@@ -8,8 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Segments } from '@/components/ui/Segments';
 import { useFilters } from '@/hooks/filters';
-import { NEW_JOB_ACTION } from './job-words';
 import { JobList } from './JobList';
+import { NEW_JOB_ACTION } from './labels';
 import { PoolChip } from './PoolChip';
 
 const STATUS_OPTIONS = [

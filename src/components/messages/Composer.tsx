@@ -7,12 +7,12 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAccent } from '@/hooks/accent';
 import { useLayout } from '@/hooks/layout';
-import { useMessageDraft } from '@/hooks/message-draft';
-import { useOutbox } from '@/hooks/outbox';
-import { createUuid } from '@/lib/uuid';
+import { useMessageDraft } from '@/hooks/messages/draft';
+import { useOutbox } from '@/hooks/messages/outbox';
 import { cn } from '@/lib/cn';
 import { formatCount, plural } from '@/lib/format';
 import { colors } from '@/lib/theme';
+import { createUuid } from '@/lib/uuid';
 
 export function Composer({
   threadId,

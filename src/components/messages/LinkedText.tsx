@@ -1,6 +1,6 @@
 import { Link } from 'expo-router';
 import type { ReactNode } from 'react';
-import { splitLinks } from '@/lib/links';
+import { splitLinks } from '@/lib/messages/links';
 
 /** Renders `text` with its URLs as links. Must be a child of `Text`, whose style it inherits. */
 export function LinkedText({ text }: { text: string }): ReactNode {

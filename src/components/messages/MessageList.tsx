@@ -8,13 +8,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { scrolling } from '@/components/ui/scrolling';
 import { Text } from '@/components/ui/Text';
-import { useOlderMessages } from '@/hooks/message-history';
-import { useUnsentMessages } from '@/hooks/outbox';
+import { useOlderMessages } from '@/hooks/messages/history';
+import { useUnsentMessages } from '@/hooks/messages/outbox';
 import { startsDay } from '@/lib/day-groups';
 import { formatDayOf } from '@/lib/format';
-import type { MessageHistory } from '@/lib/message-history';
+import type { MessageHistory } from '@/lib/messages/history';
+import type { UnsentMessage } from '@/lib/messages/outbox-storage';
 import { colors } from '@/lib/theme';
-import type { UnsentMessage } from '@/services/outbox-storage';
 import { SentBubble } from './SentBubble';
 import { UnsentBubble } from './UnsentBubble';
 

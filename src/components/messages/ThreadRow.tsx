@@ -7,10 +7,10 @@ import { Badge } from '@/components/ui/Badge';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { Filters } from '@/hooks/filters';
-import { useUnsentMessages } from '@/hooks/outbox';
+import { useUnsentMessages } from '@/hooks/messages/outbox';
 import { cn } from '@/lib/cn';
 import { formatDayOf, formatTime } from '@/lib/format';
-import type { UnsentMessage } from '@/services/outbox-storage';
+import type { UnsentMessage } from '@/lib/messages/outbox-storage';
 
 function formatPreview({ last_message, other }: Thread, unsentMessage?: UnsentMessage): string {
   if (unsentMessage) return `${unsentMessage.error ? 'Failed' : 'Pending'}: ${unsentMessage.body}`;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { useOutbox } from '@/hooks/outbox';
-import type { UnsentMessage } from '@/services/outbox-storage';
+import { useOutbox } from '@/hooks/messages/outbox';
+import type { UnsentMessage } from '@/lib/messages/outbox-storage';
 import { confirm } from '@/stores/confirm';
 import { Bubble } from './Bubble';
 

@@ -5,7 +5,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactElement, useState } from 'react';
-import { JOB_STATUS_PILLS } from '@/components/jobs/job-words';
+import { JOB_STATUS_PILLS } from '@/components/jobs/labels';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';

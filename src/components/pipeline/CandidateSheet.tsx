@@ -2,7 +2,7 @@ import { type Candidacy, pipelineRoutes } from '@shoal/core/contract/pipeline';
 import { applicationStatus } from '@shoal/core/rules/stages';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { APPLICATION_STATUS_PILLS } from '@/components/applications/statuses';
+import { APPLICATION_STATUS_PILLS } from '@/components/applications/labels';
 import { FitBreakdown } from '@/components/jobs/FitBreakdown';
 import { TalentProfile } from '@/components/profiles/TalentProfile';
 import { Button } from '@/components/ui/Button';

@@ -4,7 +4,7 @@ import { addDays } from '@shoal/core/rules/dates';
 import { ROLL_OFF_DAYS } from '@shoal/core/rules/redeployment';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ENDING_SOON_DAYS } from '@/components/assignments/assignment-format';
+import { ENDING_SOON_DAYS } from '@/components/assignments/labels';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
 import { formatDate } from '@/lib/format';

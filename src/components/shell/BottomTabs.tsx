@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useKeyboardOpen } from '@/hooks/keyboard';
-import { type Badges, destinationsFor, isCurrent } from './destinations';
+import { type Badges, listDestinations, isCurrent } from './destinations';
 
 export function BottomTabs({ role, badges }: { role: Role; badges: Badges }): ReactElement | null {
   const pathname = usePathname();
@@ -22,7 +22,7 @@ export function BottomTabs({ role, badges }: { role: Role; badges: Badges }): Re
       className="flex-row border-t border-line bg-page"
       style={{ paddingBottom: bottom }}
     >
-      {destinationsFor(role, 'tab').map((tab) => {
+      {listDestinations(role, 'tab').map((tab) => {
         const current = isCurrent(tab, pathname);
         const tone = current ? 'accent' : 'muted';
         const unread = tab.badge && badges[tab.badge];

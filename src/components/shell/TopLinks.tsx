@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Menu } from '@/components/ui/Menu';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { type Badges, destinationsFor, isCurrent } from './destinations';
+import { type Badges, listDestinations, isCurrent } from './destinations';
 
 /** What the mark, the bell, the avatar and "More" take of the bar. */
 const RESERVED_WIDTH = 360;
@@ -17,7 +17,7 @@ const LINK_WIDTH = 81;
 export function TopLinks({ role, badges }: { role: Role; badges: Badges }): ReactElement {
   const pathname = usePathname();
   const { width, fontScale } = useWindowDimensions();
-  const links = destinationsFor(role, 'tab', 'link');
+  const links = listDestinations(role, 'tab', 'link');
   const room = Math.floor((width - RESERVED_WIDTH) / (LINK_WIDTH * fontScale));
   const more = links.slice(room);
   const moreTone = more.some((link) => isCurrent(link, pathname)) ? 'accent' : 'muted';

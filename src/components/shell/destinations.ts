@@ -64,7 +64,7 @@ const destinations: Destination[] = [
   { label: 'Settings', href: '/settings', icon: Settings, place: 'menu', roles: all },
 ];
 
-export function destinationsFor(role: Role, ...places: Place[]): Destination[] {
+export function listDestinations(role: Role, ...places: Place[]): Destination[] {
   return destinations.filter(({ roles, place }) => roles.includes(role) && places.includes(place));
 }
 

@@ -2,7 +2,7 @@ import { type Funnel, jobRoutes } from '@shoal/core/contract/jobs';
 import { isStaff } from '@shoal/core/rules/access';
 import { validateAudience } from '@shoal/core/rules/audience';
 import { assessFit, type Fit, type Requirements } from '@shoal/core/rules/fit';
-import { statusAfterEditing } from '@shoal/core/rules/jobs';
+import { getStatusAfterEdit } from '@shoal/core/rules/jobs';
 import { type ApplicationStatus, applicationStatus, STAGES } from '@shoal/core/rules/stages';
 import { buildPage, defineEndpoint, matchesFilter, matchesSearch, type RequestContext } from './endpoint';
 import { getProfile } from './profiles';
@@ -93,7 +93,7 @@ export const jobEndpoints = [
     const job = getVisibleJob(context, fields.id);
     validateOwnPools(context, fields.pool_ids);
     return Object.assign(job, fields, {
-      status: statusAfterEditing(job, fields),
+      status: getStatusAfterEdit(job, fields),
       revision: job.revision + 1,
     });
   }),

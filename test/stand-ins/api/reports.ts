@@ -53,12 +53,12 @@ export const reportEndpoints = [
     const hoursByWeek = groupBy(approvedEntries.filter(isTimeEntry).reverse(), ({ work_date }) =>
       weekStart(work_date, week_starts_on),
     );
-    const expensesByCategory = groupBy(approvedEntries.filter(isExpense), ({ category }) => category);
+    const sumExpensesByCategory = groupBy(approvedEntries.filter(isExpense), ({ category }) => category);
     return {
       ...totalsOf(listReportLines(context, filter)),
       submitted_hours: sumEntryHours(entries.filter(isSubmitted)),
       weeks: [...hoursByWeek].map(([week_start, rows]) => ({ week_start, hours: sumEntryHours(rows) })),
-      categories: [...expensesByCategory].flatMap(([category, rows]) =>
+      categories: [...sumExpensesByCategory].flatMap(([category, rows]) =>
         totalsByCurrency(rows).map((total) => ({ ...total, category })),
       ),
     };

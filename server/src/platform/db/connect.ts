@@ -29,7 +29,7 @@ class PreparingClient extends pg.Client {
   }) as pg.Client['query'];
 }
 
-export function connect(config: pg.PoolConfig, log: Logger): Database {
+export function connectDatabase(config: pg.PoolConfig, log: Logger): Database {
   const connections = new pg.Pool({
     Client: PreparingClient,
     connectionTimeoutMillis: 10_000,

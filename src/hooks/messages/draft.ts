@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
-import { getMessageKeyPrefix } from '@/services/outbox-storage';
+import { getMessageKeyPrefix } from '@/lib/messages/outbox-storage';
 import { useUser } from '@/stores/session';
 
 /** The composer's text for `threadId`, persisted across navigation and restarts. A storage error never blocks typing. */

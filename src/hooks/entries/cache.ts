@@ -3,8 +3,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import { flushCache } from '@/lib/query-cache';
 import type { QueueListener } from '@/lib/queue/dependencies';
 import type { LocalEntry } from '@/lib/queue/record';
-import { keys } from './reads';
-import { patchPages } from './writes';
+import { keys } from '../reads';
+import { patchPages } from '../writes';
 
 export function invalidateEntries(cache: QueryClient): void {
   for (const route of [entryRoutes.listTime, entryRoutes.listExpenses]) {

@@ -4,11 +4,11 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useUser } from '@/stores/session';
 import { toast } from '@/stores/toast';
-import { useApi } from './api';
-import { cacheMessage } from './message-history';
-import { INBOX_READS, useAlertChoices } from './notices';
-import { keys, useRead } from './reads';
-import { useRealtimeConnection, useRealtimeEvent, useRefreshSoon } from './realtime';
+import { useApi } from '../api';
+import { INBOX_READS, useAlertChoices } from '../notices';
+import { keys, useRead } from '../reads';
+import { useRealtimeConnection, useRealtimeEvent, useRefreshSoon } from '../realtime';
+import { cacheMessage } from './history';
 
 const THREAD_LIST_ROUTES = [threadRoutes.list, threadRoutes.countUnread];
 

@@ -10,7 +10,7 @@ import { today } from '@/lib/today';
 import { createUuid } from '@/lib/uuid';
 import { getTimeEntries } from '@/lib/week';
 import type { LocalFile } from '@/services/api-client';
-import { useApi } from './api';
+import { useApi } from '../api';
 import { useQueue } from './queue';
 
 export interface ReceiptChange {

@@ -6,8 +6,8 @@ import { dateOf } from '@shoal/core/rules/entries';
 import { useEffect, useMemo } from 'react';
 import type { Read } from '@/components/ui/Loadable';
 import { applyRecords, type EntryItem } from '@/lib/queue/overlay';
+import { useAllPages, usePages } from '../reads';
 import { useQueueState } from './queue';
-import { useAllPages, usePages } from './reads';
 
 // Home and every week of Work share these query keys, so opening either screen caches both for offline use.
 const LIST_INPUT = { limit: LIMITS.largestPage };

@@ -1,8 +1,8 @@
 import type { Message } from '@shoal/core/contract/messages';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { toApiError } from './api-error';
+import { toApiError } from '@/services/api-error';
+import type { RealtimeConnection } from '@/services/realtime-connection';
 import type { OutboxStorage, UnsentMessage } from './outbox-storage';
-import type { RealtimeConnection } from './realtime-connection';
 
 interface OutboxOptions {
   userId: string;

@@ -3,12 +3,12 @@ import { threadRoutes } from '@shoal/core/contract/messages';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { Outbox } from '@/services/outbox';
-import { createOutboxStorage, type UnsentMessage } from '@/services/outbox-storage';
+import { Outbox } from '@/lib/messages/outbox';
+import { createOutboxStorage, type UnsentMessage } from '@/lib/messages/outbox-storage';
 import { useUser } from '@/stores/session';
-import { cacheMessage } from './message-history';
-import { keys } from './reads';
-import { useRealtimeConnection } from './realtime';
+import { keys } from '../reads';
+import { useRealtimeConnection } from '../realtime';
+import { cacheMessage } from './history';
 
 const OutboxContext = createContext<Outbox | null>(null);
 

@@ -17,10 +17,10 @@ import {
   mergeMissedMessages,
   mergeOlderPage,
   type MessageHistory,
-} from '@/lib/message-history';
-import { useApi } from './api';
-import { keys } from './reads';
-import { useRealtimeEvent } from './realtime';
+} from '@/lib/messages/history';
+import { useApi } from '../api';
+import { keys } from '../reads';
+import { useRealtimeEvent } from '../realtime';
 
 const getHistoryKey = (threadId: string): QueryKey => keys.read(threadRoutes.history, { id: threadId });
 

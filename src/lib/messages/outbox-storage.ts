@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type KeyValueStorage, readValuesByPrefix } from '@/lib/key-value-storage';
+import { type KeyValueStorage, readValuesByPrefix } from '../key-value-storage';
 
 const FORMAT_VERSION = 1;
 

@@ -8,9 +8,9 @@ import { RecordStore } from '@/lib/queue/store';
 import { runExclusive, subscribeToOtherTabs } from '@/lib/queue/tabs';
 import { createUuid } from '@/lib/uuid';
 import { useUser } from '@/stores/session';
-import { useApi } from './api';
-import { createCacheUpdater, invalidateEntries } from './entry-cache';
-import { useRealtimeEvent } from './realtime';
+import { useApi } from '../api';
+import { useRealtimeEvent } from '../realtime';
+import { createCacheUpdater, invalidateEntries } from './cache';
 
 const QueueContext = createContext<EntryQueue | null>(null);
 

@@ -8,8 +8,8 @@ import type { Week } from '@/lib/week';
 import { unreachable } from '@/services/api-error';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
-import { useApi } from './api';
-import { replaceCachedEntry } from './entry-cache';
+import { useApi } from '../api';
+import { replaceCachedEntry } from './cache';
 import { useQueue } from './queue';
 
 /** Example: "40 h and 2 expenses". */
