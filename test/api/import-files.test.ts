@@ -68,6 +68,18 @@ test.each(
   expect((await uploadFile(content)).rows).toMatchObject(EXPECTED_ROWS);
 });
 
+test.each([
+  ['title lines above two columns', 'Crew list\nPorto, January\nEmail;Name\na@example.com;Ana Reis'],
+  ['commas in its only skills cell', 'Email;Name;Skills\na@example.com;Ana Reis;Welding, Rigging, C#, SQL'],
+  [
+    'two skills in every row',
+    'Crew\nEmail;Name;Skills\na@example.com;Ana Reis;C, SQL\nb@example.com;Bo Ek;C#, SQL',
+  ],
+])('the semicolon delimiter is found in a file with %s', async (_, content) => {
+  const { rows } = await uploadFile(content);
+  expect(rows[0]).toMatchObject({ email: 'a@example.com', display_name: 'Ana Reis' });
+});
+
 test('consecutive accents in Windows-1252 are not read as another script', async () => {
   const { rows } = await uploadFile(encodeWindows1252(buildCsv('a@example.com,Conceição Jääskeläinen,,,')));
   expect(rows).toMatchObject([{ display_name: 'Conceição Jääskeläinen' }]);

@@ -20,8 +20,7 @@ const ERROR_MESSAGES = {
   unbalanced_quote: 'A cell starts with a quotation mark (") and does not end with one.',
   empty: 'This file is empty.',
   no_addresses: 'This file has no e-mail addresses. It needs a row for each person, with their address.',
-  no_email_column:
-    'No column of e-mail addresses was found. Remove any title above the column names, and call one column “Email”.',
+  no_email_column: 'No column of e-mail addresses was found. Call one column “Email”.',
   no_rows: 'This file has a header, but no people below it.',
 };
 

@@ -65,13 +65,21 @@ async function decodeText(bytes: Buffer): Promise<string> {
   return readText(Readable.from(chunks).pipe(decoder).pipe(new PassThrough()));
 }
 
+/** Returns `text` from its header, the line above the first address. A title would mislead the delimiter guess. */
+function skipTitleLines(text: string): string {
+  const firstRowOffset = text.lastIndexOf('\n', text.indexOf('@')) + 1;
+  return text.slice(text.slice(0, firstRowOffset).trimEnd().lastIndexOf('\n') + 1);
+}
+
 async function readCsv(bytes: Buffer): Promise<SheetRow[]> {
   const { default: Papa } = await import('papaparse');
   const text = (await decodeText(bytes)).replace(/\r\n?/g, '\n');
+  const { delimiter } = Papa.parse(skipTitleLines(text), { preview: 1, skipEmptyLines: true }).meta;
   const rows: SheetRow[] = [];
   let line = 0;
   let offset = 0;
   Papa.parse<string[]>(text, {
+    delimiter,
     skipEmptyLines: true,
     step({ data, errors, meta }) {
       // `line` is the row number in a spreadsheet: skipped empty lines count, line breaks within a cell do not.
