@@ -80,3 +80,17 @@ test('the paged list is one table in the accessibility tree', async () => {
   const snapshot = await page.getByRole('table', { name: 'Assignments' }).ariaSnapshot();
   expect(snapshot.match(/- '?row "/g)).toHaveLength(3);
 });
+
+test("the job filter's sheet scrolls to its last option", async () => {
+  const { employer: admin, pool } = await shoal.sourcing();
+  await Promise.all(Array.from({ length: 30 }, () => shoal.openJob(admin, pool)));
+  const page = await shoal.open(admin, '/assignments');
+  await page.getByRole('button', { name: 'Job: All jobs' }).click();
+  const options = page.getByRole('dialog').getByText('Hull welder');
+  await options.first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(options.nth(29)).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 20_000 });
+});

@@ -1,6 +1,4 @@
 import { test } from 'vitest';
-import { LOGINS_PATH } from '../../dev/logins';
-import { MAILBOX_PATH } from '../../dev/server/mailbox';
 import { expect, openShoal } from '../support/browser';
 
 const shoal = await openShoal();
@@ -12,13 +10,13 @@ test('the sign-in screen offers no test login', async () => {
 });
 
 test('the test login endpoint returns 404', async () => {
-  const response = await fetch(`${shoal.url}${LOGINS_PATH}/Admin`, { method: 'POST' });
+  const response = await fetch(`${shoal.url}/dev/logins/Admin`, { method: 'POST' });
 
   expect(response.status).toBe(404);
 });
 
 test('the development mailbox is not served', async () => {
-  const page = await shoal.open(null, MAILBOX_PATH);
+  const page = await shoal.open(null, '/dev/mailbox');
 
   await expect(page.getByRole('heading')).toHaveText('Page not found');
 });

@@ -1,17 +1,15 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { LOGINS_PATH, TEST_LOGINS } from '../../dev/logins';
-import { PUSH_NAMESPACE } from '../../dev/push';
-import { MAILBOX_PATH } from '../../dev/server/mailbox';
 import { ROOT } from '../../tools/production';
 
 /** String literals of dev/, which would survive minification. */
 const DEV_LITERALS = [
-  LOGINS_PATH,
-  MAILBOX_PATH,
-  PUSH_NAMESPACE,
-  ...Object.values(TEST_LOGINS),
+  '/dev/logins',
+  '/dev/mailbox',
+  '/dev/push',
+  'ines.araujo@example.com',
+  'douro-marine.example',
   'Test logins',
   'Tejo Live',
   'a secret that only development ever uses',

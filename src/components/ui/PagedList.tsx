@@ -1,5 +1,5 @@
 import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { ActivityIndicator, FlatList, Platform, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useRefreshControl } from '@/hooks/refresh-control';
 import { cn } from '@/lib/cn';
 import { colors } from '@/lib/theme';
@@ -39,6 +39,14 @@ function ListItem<T>({ item, index, renderItem, flush }: ItemProps<T>): ReactEle
   );
 }
 
+/**
+ * A list inside another list renders a plain view by default. Native modals reset that nesting, but react-native-web's
+ * do not, so a list in a sheet that opens from a list's header would not scroll.
+ */
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <ScrollView {...props} />;
+}
+
 export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }: Props<T>): ReactElement {
   const column = useContext(ColumnContext);
   const refreshControl = useRefreshControl(() => query.refetch());
@@ -69,6 +77,7 @@ export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }:
   return (
     <FlatList
       {...scrolling}
+      renderScrollComponent={Platform.OS === 'web' ? renderScrollView : undefined}
       className="flex-1"
       contentContainerClassName={cn('pb-6 pt-1', column)}
       data={items}

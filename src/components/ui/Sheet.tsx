@@ -45,7 +45,7 @@ function Panel({
         className={cn('shrink grow border-line bg-card', isPhone ? 'rounded-t-3xl border-t' : 'border-l')}
         style={{ paddingTop: isPhone ? 0 : top, paddingRight: right, paddingBottom: bottom }}
       >
-        <View className={cn('min-h-16 flex-row items-center gap-2', gutter)}>
+        <View className={cn('min-h-16 flex-row items-center gap-2 py-2', gutter)}>
           <Text variant="heading" numberOfLines={2} className="flex-1">
             {title}
           </Text>
