@@ -1,10 +1,11 @@
-const project = (platform) => ({
+const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  roots: ['app', 'src', 'core', 'test'].map((folder) => `<rootDir>/${folder}`),
+  roots: ['app', 'src', 'core', 'test'].map((directory) => `<rootDir>/${directory}`),
   testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
-  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
+  setupFilesAfterEnv: ['native-mocks', 'setup'].map((name) => `<rootDir>/test/screens/support/${name}.ts`),
   cacheDirectory: '<rootDir>/.cache/jest',
+  clearMocks: true,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: {
     '\\.mjs$': 'babel-jest',
@@ -23,4 +24,10 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/test/screens/support/compile-styles.cjs',
+  // The default is one less than the core count, which would leave one of two cores idle.
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -1,8 +1,8 @@
-import { Slot } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SignedIn } from '@/components/accounts/SignedIn';
 import { SyncBanner } from '@/components/entries/SyncBanner';
 import { AppShell } from '@/components/shell/AppShell';
+import { ScreenHistory } from '@/components/shell/ScreenHistory';
 import { useCurrentAccount, useSignOut } from '@/hooks/accounts';
 import { QueueProvider } from '@/hooks/entries/queue';
 import { OutboxProvider } from '@/hooks/messages/outbox';
@@ -29,7 +29,7 @@ function Workspace(): ReactElement {
       banner={<SyncBanner />}
       onSignOut={signOut}
     >
-      <Slot />
+      <ScreenHistory />
     </AppShell>
   );
 }

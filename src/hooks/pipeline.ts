@@ -70,6 +70,7 @@ export function useMoveCards(
 ): (cards: PipelineEntry[], stage: Stage) => Promise<void> {
   const sendMove = useWrite(pipelineRoutes.moveMany, {
     optimistic: (cache, input) => applyMoveToCache(cache, boardQuery, input),
+    sequential: true,
   });
   return async (cards, stage) => {
     const cardsToMove = cards.filter((card) => card.stage !== stage);

@@ -1,101 +1,146 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { beforeEach, describe, expect, test } from '@jest/globals';
+import { eventRoutes } from '@shoal/core/contract/events';
+import { screen } from '@testing-library/react-native';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import Constants from 'expo-constants';
+import { scheduleNotificationAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { AddToCalendar } from '@/components/events/AddToCalendar';
-import { VenueMap } from '@/components/events/VenueMap';
-import { eventFormSchema, toFormValues } from '@/lib/event-form';
 import { formatEventTime } from '@/lib/event-time';
-import { buildMonthWeeks } from '@/lib/months';
 import { deviceZone } from '@/lib/today';
+import { scheduleReminders } from '@/services/scheduled-reminders';
+import { createInMemoryServer } from '../stand-ins/api/server';
+import { createPoolFixture } from '../support/api-fixtures';
+import { EVENT } from '../support/events';
+import { renderApp, restartApp } from './support/app';
+import { device } from './support/device';
+import { pressButton, pressControl } from './support/interactions';
 
-jest.mock('expo-calendar/legacy', () => ({
-  createEventInCalendarAsync: jest.fn(async () => ({ action: 'saved' })),
-  requestCalendarPermissionsAsync: async () => ({ granted: true }),
-}));
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
-jest.mock('expo-constants', () => ({
-  __esModule: true,
-  default: { expoConfig: { extra: { hasMapsKey: true } } },
-}));
-
-const EVENT = {
-  id: '1',
-  pool_id: '00000000-0000-4000-8000-000000000001',
-  title: 'Open evening',
-  description: 'Wear closed shoes.',
-  starts_at: '2031-03-30T16:00:00.000Z',
-  ends_at: '2031-03-30T18:00:00.000Z',
-  starts_on: '2031-03-30',
-  ends_on: '2031-03-30',
+const server = createInMemoryServer();
+const SCHEDULE = {
+  starts_at: '2099-03-30T16:00:00.000Z',
+  ends_at: '2099-03-30T18:00:00.000Z',
   time_zone: 'Europe/San_Marino',
-  venue: 'Dock 2',
-  city: 'Porto',
-  lat: 41.15,
-  lng: -8.61,
-  radius_km: 10,
 };
 
-afterEach(() => {
-  Constants.expoConfig.extra.hasMapsKey = true;
-});
+const listScheduledTitles = () =>
+  [...device.scheduledNotifications.values()].map(({ content }) => content.title);
 
-test("the map has a marker at the venue's coordinates", () => {
-  render(<VenueMap lat={EVENT.lat} lng={EVENT.lng} />);
-  expect(screen.UNSAFE_getByType('Marker').props.coordinate).toEqual({ latitude: 41.15, longitude: -8.61 });
-});
+describe('an event', () => {
+  let talent, event;
 
-test('without a Google Maps key, only iOS renders the map', () => {
-  Constants.expoConfig.extra.hasMapsKey = false;
-  render(<VenueMap lat={EVENT.lat} lng={EVENT.lng} />);
-  expect(screen.queryAllByLabelText('Map of the venue')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
-});
+  beforeEach(async () => {
+    const fixture = await createPoolFixture(server);
+    talent = fixture.talent;
+    event = await fixture.admin.call(eventRoutes.create, {
+      ...EVENT,
+      ...SCHEDULE,
+      description: 'Wear closed shoes.',
+      pool_id: fixture.pool.id,
+    });
+  });
 
-test('"Add to calendar" opens the system form with the event', async () => {
-  render(<AddToCalendar event={EVENT} />);
-  fireEvent.press(screen.getByRole('button', { name: 'Add to calendar' }));
-  await waitFor(() =>
+  function renderEvent({ hasMapsKey = true } = {}) {
+    Constants.expoConfig.extra = { hasMapsKey };
+    return renderApp(server, talent, `/events/${event.id}`);
+  }
+
+  test("has a map marker at the venue's coordinates", async () => {
+    await renderEvent();
+
+    expect(screen.UNSAFE_getByType('Marker').props.coordinate).toEqual({ latitude: 41.15, longitude: -8.61 });
+  });
+
+  test('has a map only on iOS if there is no Google Maps key', async () => {
+    await renderEvent({ hasMapsKey: false });
+
+    expect(screen.queryAllByLabelText('Map of the venue')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  });
+
+  test("is passed to the system's calendar form", async () => {
+    await renderEvent();
+
+    await pressButton('Add to calendar');
+
     expect(createEventInCalendarAsync).toHaveBeenCalledWith({
       title: 'Open evening',
       notes: 'Wear closed shoes.',
       location: 'Dock 2, Porto',
-      startDate: new Date(EVENT.starts_at),
-      endDate: new Date(EVENT.ends_at),
+      startDate: new Date(SCHEDULE.starts_at),
+      endDate: new Date(SCHEDULE.ends_at),
       timeZone: 'Europe/San_Marino',
-    }),
-  );
-});
+    });
+  });
 
-test("times are formatted in the event's time zone, which is named", () => {
-  expect(formatEventTime(EVENT)).toMatch(/(18:00|6:00\sPM) – (20:00|8:00\sPM) \(San Marino time\)$/);
-});
+  test('is formatted in its own time zone, which is named', () => {
+    expect(formatEventTime(event)).toMatch(/(18:00|6:00\sPM) – (20:00|8:00\sPM) \(San Marino time\)$/);
+  });
 
-test("the device's own time zone is not named", () => {
-  expect(formatEventTime({ ...EVENT, time_zone: deviceZone() })).not.toContain('time');
-});
+  test("in the device's time zone does not name the zone", () => {
+    expect(formatEventTime({ ...event, time_zone: deviceZone() })).not.toContain('time');
+  });
 
-test('an unedited form reproduces the stored instants', () => {
-  expect(eventFormSchema.parse(toFormValues(EVENT))).toMatchObject({
-    starts_at: EVENT.starts_at,
-    ends_at: EVENT.ends_at,
+  describe('that the user is going to', () => {
+    beforeEach(async () => {
+      await renderEvent();
+      await pressControl('radio', 'Going');
+    });
+
+    test('has two scheduled reminders', () => {
+      expect(listScheduledTitles()).toEqual(['Open evening', 'Open evening']);
+    });
+
+    test('opens when a tapped reminder starts the app', async () => {
+      [device.tappedNotification] = device.scheduledNotifications.values();
+
+      await restartApp(server);
+
+      expect(screen.getPathname()).toBe(`/events/${event.id}`);
+    });
+
+    test('has no reminders after sign-out', async () => {
+      await pressButton(/^Account menu/);
+      await pressControl('menuitem', 'Sign out');
+
+      expect(listScheduledTitles()).toEqual([]);
+    });
   });
 });
 
-test.each([
-  ['start_time', '02:30', 'The clocks go forward that day and skip this time.'],
-  ['end_time', '17:00', 'The event must end after it starts.'],
-])('the form rejects %s = %s while later steps are empty', (field, value, message) => {
-  const { error } = eventFormSchema.safeParse({ ...toFormValues(EVENT), venue: '', [field]: value });
-  expect(error.issues).toContainEqual(expect.objectContaining({ path: [field], message }));
-});
+describe('scheduleReminders', () => {
+  const buildReminder = (title) => ({
+    triggerAt: new Date('2099-01-01'),
+    title,
+    body: 'Dock 2',
+    link: '/events/1',
+  });
 
-test.each([
-  ['2027-02', 1, 4, '2027-02-01'],
-  ['2027-02', 0, 5, '2027-01-31'],
-  ['2026-03', 1, 6, '2026-02-23'],
-])('%s with first weekday %i has %i weeks from %s', (month, firstDay, weekCount, firstDate) => {
-  const weeks = buildMonthWeeks(month, firstDay);
-  expect(weeks).toHaveLength(weekCount);
-  expect(weeks[0][0]).toBe(firstDate);
+  test('replaces the previous reminders', async () => {
+    await scheduleReminders([buildReminder('Unchanged'), buildReminder('Removed')]);
+    await scheduleReminders([buildReminder('Unchanged'), buildReminder('Added')]);
+    expect(listScheduledTitles()).toEqual(['Unchanged', 'Added']);
+  });
+
+  test('does not reschedule an unchanged reminder', async () => {
+    await scheduleReminders([buildReminder('Unchanged')]);
+    await scheduleReminders([buildReminder('Unchanged')]);
+    expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('applies concurrent calls in order', async () => {
+    await Promise.all([scheduleReminders([buildReminder('Earlier')]), scheduleReminders([])]);
+    expect(listScheduledTitles()).toEqual([]);
+  });
+
+  test('does not request permission for an empty list', async () => {
+    await scheduleReminders([]);
+    expect(device.shownPrompts).toEqual([]);
+  });
+
+  test('schedules nothing and does not prompt again once permission is denied', async () => {
+    device.promptAnswer = 'denied';
+    await scheduleReminders([buildReminder('First')]);
+    await scheduleReminders([buildReminder('Second')]);
+    expect(device.shownPrompts).toEqual(['notifications']);
+    expect(listScheduledTitles()).toEqual([]);
+  });
 });

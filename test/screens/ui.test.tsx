@@ -5,6 +5,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { useForm } from 'react-hook-form';
+import { RefreshControl, ScrollView } from 'react-native';
 import { z } from 'zod';
 import { AppShell } from '@/components/shell/AppShell';
 import { RootFrame } from '@/components/shell/RootFrame';
@@ -12,27 +13,27 @@ import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { Loadable } from '@/components/ui/Loadable';
 import { NumberField } from '@/components/ui/NumberField';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useLeaveGuard } from '@/hooks/leave-guard';
-
-const press = (name: string | RegExp, role = 'button') =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+import { useRefreshControl } from '@/hooks/refresh-control';
+import { flushUpdates, pressButton, pressControl } from './support/interactions';
 
 test('a button ignores presses until its work is done', async () => {
   let finish = () => {};
   const save = jest.fn(() => new Promise<void>((resolve) => (finish = resolve)));
   render(<Button label="Save" onPress={save} />);
 
-  await press('Save');
-  await press('Save');
+  await pressButton('Save');
+  await pressButton('Save');
   expect(save).toHaveBeenCalledTimes(1);
 
   await act(async () => finish());
-  await press('Save');
+  await pressButton('Save');
   expect(save).toHaveBeenCalledTimes(2);
 });
 
@@ -66,16 +67,16 @@ test('fields show their errors, and hand the form typed values', async () => {
   }
   render(<Form />);
 
-  await press('Save');
+  await pressButton('Save');
   screen.getByRole('alert', { name: 'Enter a title.' });
   screen.getByText('Mar 1, 2027');
 
   fireEvent.changeText(screen.getByLabelText('Title'), 'Rigger');
   fireEvent.changeText(screen.getByLabelText('Openings'), '3');
-  await press('Currency: EUR');
-  await press('GBP', 'radio');
-  await press('Clear End');
-  await press('Save');
+  await pressButton('Currency: EUR');
+  await pressControl('radio', 'GBP');
+  await pressButton('Clear End');
+  await pressButton('Save');
   expect(save.mock.calls).toEqual([[{ title: 'Rigger', openings: 3, currency: 'GBP', end: null }]]);
 });
 
@@ -86,13 +87,14 @@ test('a sheet with unsaved changes asks before it closes', async () => {
       {null}
     </Sheet>,
   );
+  await flushUpdates();
 
-  await press('Close');
-  await press('Keep editing');
+  await pressButton('Close');
+  await pressButton('Keep editing');
   expect(close).not.toHaveBeenCalled();
 
-  await press('Close');
-  await press('Discard');
+  await pressButton('Close');
+  await pressButton('Discard');
   expect(close).toHaveBeenCalledTimes(1);
 });
 
@@ -137,8 +139,30 @@ test('an editor inside the shell asks before it is left', async () => {
   await screen.findByRole('link', { name: 'Messages, 2 unread' });
 
   act(() => router.push('/edit'));
-  await press('Back');
+  await pressButton('Back');
   expect(app.getPathname()).toBe('/edit');
-  await press('Discard');
+  await pressButton('Discard');
   await waitFor(() => expect(app.getPathname()).toBe('/'));
+});
+
+test('the pull-to-refresh indicator is visible until the refetch resolves', async () => {
+  let resolveRefetch = () => {};
+  const refetch = () => new Promise<void>((resolve) => (resolveRefetch = resolve));
+  function RefreshableView() {
+    return <ScrollView refreshControl={useRefreshControl(refetch)} />;
+  }
+  render(<RefreshableView />);
+  const refreshControl = screen.UNSAFE_getByType(RefreshControl);
+
+  fireEvent(refreshControl, 'refresh');
+  expect(refreshControl.props.refreshing).toBe(true);
+
+  await act(async () => resolveRefetch());
+  expect(refreshControl.props.refreshing).toBe(false);
+});
+
+test('a progress bar passes whole numbers to the native accessibility value', () => {
+  render(<ProgressBar label="Uploading" value={0.375} max={1} />);
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ min: 0, max: 100, now: 38 });
 });

@@ -1,112 +1,198 @@
-import { expect, jest, test } from '@jest/globals';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { assignmentRoutes } from '@shoal/core/contract/assignments';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { entryRoutes } from '@shoal/core/contract/entries';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { renderRouter } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
-import { RootFrame } from '@/components/shell/RootFrame';
-import { QueueProvider } from '@/hooks/entries/queue';
-import { RealtimeProvider } from '@/hooks/realtime';
-import { PartsProvider } from '@/lib/parts';
-import { createQueryClient } from '@/lib/query-cache';
-import { unreachable } from '@/services/api-error';
-import { startSession } from '@/stores/session';
-import Work from '../../app/(app)/work';
+import { launchCameraAsync } from 'expo-image-picker';
+import { Linking, Modal, Platform } from 'react-native';
+import { createInMemoryServer } from '../stand-ins/api/server';
+import { createAssignmentFixture } from '../support/api-fixtures';
+import { day } from '../support/sample-data';
+import { renderApp, restartApp } from './support/app';
+import { device } from './support/device';
+import { enterText, pressAndroidBack, pressButton, runAndFlush, setOnline } from './support/interactions';
 
-jest.mock('expo-image-picker', () => ({
-  launchCameraAsync: jest.fn(),
-  requestCameraPermissionsAsync: jest.fn(),
-}));
-jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
-jest.mock('@/services/photos', () => ({ preparePhoto: async (photo) => photo }));
+const server = createInMemoryServer();
+let talent;
 
-const ASSIGNMENT = {
-  id: 'assignment',
-  job_title: 'Hull welder',
-  company_name: 'Douro Marine',
-  talent_id: 'talent',
-  approver_id: 'approver',
-  approver_name: 'Marta Reis',
-  start_date: '2020-01-01',
-  end_date: '2099-12-31',
-  hourly_rate: '20.00',
-  rates: [],
-  overtime: null,
-  currency: 'EUR',
-  time_zone: 'UTC',
-  week_starts_on: 1,
-  status: 'active',
-};
+beforeEach(async () => {
+  ({ talent } = await createAssignmentFixture(server));
+  await renderApp(server, talent, '/work');
+});
 
-/** Every request fails, except the one for the assignment list. */
-async function callOfflineApi(route) {
-  if (route === assignmentRoutes.list) return { items: [ASSIGNMENT], next_cursor: null };
-  throw unreachable();
-}
+const listTimeEntries = async () => (await talent.call(entryRoutes.listTime, {})).items;
+const listExpenses = async () => (await talent.call(entryRoutes.listExpenses, {})).items;
 
-async function renderWorkScreen() {
-  await AsyncStorage.clear();
-  startSession({ access_token: 'token', user: { id: 'talent', role: 'talent' } });
-  const queryClient = createQueryClient();
-  const parts = {
-    api: () => ({ call: callOfflineApi }),
-    createConnection: () => ({ open() {}, close() {}, on: () => () => {} }),
-  };
-  renderRouter({
-    index: () => (
-      <PartsProvider parts={parts}>
-        <QueryClientProvider client={queryClient}>
-          <RealtimeProvider>
-            <RootFrame side="talent">
-              <QueueProvider>
-                <Work />
-              </QueueProvider>
-            </RootFrame>
-          </RealtimeProvider>
-        </QueryClientProvider>
-      </PartsProvider>
-    ),
+describe('hours', () => {
+  async function fillHoursForm(hours) {
+    await pressButton('Add hours');
+    await enterText('Hours', hours);
+  }
+
+  async function addHours(hours) {
+    await fillHoursForm(hours);
+    await pressButton('Save');
+  }
+
+  async function selectInSystemPicker(date) {
+    if (Platform.OS === 'android') {
+      const [{ onValueChange }] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall;
+      return runAndFlush(() => onValueChange({}, date));
+    }
+    fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
+    return pressButton('Done');
+  }
+
+  test('reach the server as submitted once the week is submitted', async () => {
+    await addHours('7:30');
+
+    await pressButton('Submit week');
+    await pressButton('Submit');
+
+    expect(await listTimeEntries()).toMatchObject([{ hours: '7.50', status: 'submitted' }]);
   });
-}
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+  test('take the local date that the system picker returns', async () => {
+    await fillHoursForm('8');
 
-test('hours saved offline count towards the expected pay', async () => {
-  await renderWorkScreen();
-  await pressButton('Add hours');
-  fireEvent.changeText(screen.getByLabelText('Hours'), '7:30');
-  await pressButton('Save');
-  expect(await screen.findByText('€150.00')).toBeTruthy();
+    await pressButton(/^Date:/);
+    await selectInSystemPicker(new Date(`${day(-3)}T23:30`));
+    await pressButton('Save');
+
+    expect(await listTimeEntries()).toMatchObject([{ work_date: day(-3) }]);
+  });
+
+  test('saved offline count towards the expected pay', async () => {
+    await setOnline(false);
+
+    await addHours('7:30');
+
+    expect(screen.getByText('€150.00')).toBeOnTheScreen();
+  });
+
+  test('check 6: saved offline sync exactly once on reconnection, and the banner clears', async () => {
+    await setOnline(false);
+    await addHours('3');
+    await addHours('4');
+    expect(screen.getByText(/^2 unsynced entries/)).toBeOnTheScreen();
+
+    await setOnline(true);
+
+    expect(await listTimeEntries()).toMatchObject([{ hours: '3.00' }, { hours: '4.00' }]);
+    expect(screen.queryByText(/unsynced/)).not.toBeOnTheScreen();
+  });
+
+  test('saved offline sync after a restart', async () => {
+    await setOnline(false);
+    await addHours('3');
+
+    device.isOnline = true;
+    await restartApp(server);
+
+    expect(await listTimeEntries()).toMatchObject([{ hours: '3.00' }]);
+  });
+
+  if (Platform.OS === 'android') {
+    test('are not discarded by the back button without a confirmation', async () => {
+      await fillHoursForm('8');
+
+      await pressAndroidBack();
+      await pressButton('Keep editing');
+
+      expect(screen.getByDisplayValue('8')).toBeOnTheScreen();
+    });
+  }
+
+  if (Platform.OS === 'ios') {
+    test("are discarded through a confirmation inside the sheet's own modal", async () => {
+      await fillHoursForm('8');
+
+      await pressButton('Close');
+
+      expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+      expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+    });
+  }
 });
 
-test('denied camera access offers to open the settings', async () => {
-  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
-  await renderWorkScreen();
-  await pressButton('Add expense');
-  await pressButton('Camera');
-  await pressButton('Open settings');
-  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-});
+describe('an expense', () => {
+  async function fillExpenseForm(amount) {
+    await pressButton('Add expense');
+    await enterText('Amount', amount);
+  }
 
-test('a camera receipt is copied from the cache to the documents directory', async () => {
-  const cachedPhoto = new File(Paths.cache, 'photo.jpeg');
-  cachedPhoto.write('taxi receipt');
-  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: true });
-  jest.mocked(launchCameraAsync).mockResolvedValue({ assets: [{ uri: cachedPhoto.uri }] });
-  await renderWorkScreen();
-  await pressButton('Add expense');
-  fireEvent.changeText(screen.getByLabelText('Amount'), '40');
-  await pressButton('Camera');
-  await pressButton('Save');
-  await screen.findByText('€40.00 · Travel');
+  function setPickedPhoto() {
+    const photo = new File(Paths.cache, `${randomUUID()}.jpeg`);
+    photo.write('taxi receipt');
+    device.pickedAsset = { uri: photo.uri };
+    return photo;
+  }
 
-  cachedPhoto.delete();
-  const [storedReceipt] = new Directory(Paths.document, 'receipts').list();
-  expect(await storedReceipt.text()).toBe('taxi receipt');
+  test('is saved with a receipt from the camera', async () => {
+    setPickedPhoto();
+    await fillExpenseForm('40');
+
+    await pressButton('Camera');
+    await pressButton('Save');
+
+    expect(await listExpenses()).toMatchObject([{ amount: '40.00', receipt_url: expect.any(String) }]);
+  });
+
+  test('takes a receipt from the gallery while the camera is blocked', async () => {
+    device.permissions.camera = 'blocked';
+    setPickedPhoto();
+    await fillExpenseForm('40');
+
+    await pressButton('Gallery');
+
+    expect(screen.getByRole('button', { name: 'Remove receipt' })).toBeOnTheScreen();
+  });
+
+  test('saved offline keeps its receipt outside the cache directory', async () => {
+    const cachedPhoto = setPickedPhoto();
+    await setOnline(false);
+    await fillExpenseForm('40');
+    await pressButton('Camera');
+    await pressButton('Save');
+
+    cachedPhoto.delete();
+
+    const [storedReceipt] = new Directory(Paths.document, 'receipts').list();
+    expect(await storedReceipt.text()).toBe('taxi receipt');
+  });
+
+  test('of 20 is saved without a receipt after the camera is denied', async () => {
+    device.promptAnswer = 'denied';
+    await fillExpenseForm('20');
+
+    await pressButton('Camera');
+    await pressButton('Not now');
+    await pressButton('Save');
+
+    expect(await listExpenses()).toMatchObject([{ amount: '20.00', receipt_url: null }]);
+  });
+
+  test('offers the system settings instead of a blocked camera', async () => {
+    device.permissions.camera = 'blocked';
+    await fillExpenseForm('40');
+
+    await pressButton('Camera');
+    await pressButton('Open settings');
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    expect(launchCameraAsync).not.toHaveBeenCalled();
+  });
+
+  test.each(['Camera', 'Gallery', 'PDF'])(
+    'check 7: of 40 is blocked after the %s picker is cancelled',
+    async (source) => {
+      await fillExpenseForm('40');
+
+      await pressButton(source);
+      await pressButton('Save');
+
+      expect(screen.getByText('A receipt is required above 25 EUR.')).toBeOnTheScreen();
+    },
+  );
 });

@@ -7,12 +7,15 @@ import { Button } from '@/components/ui/Button';
 import type { Read } from '@/components/ui/Loadable';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
+import { useAndroidBack } from '@/hooks/android-back';
 import { useCacheImport } from '@/hooks/imports';
 import { useWrite } from '@/hooks/writes';
 import { formatCount, formatPersonCount, plural } from '@/lib/format';
 import { FailedRowsBanner } from './FailedRowsBanner';
 import { PreviewTable } from './PreviewTable';
 import { StepHeading, StepScreen } from './StepScreen';
+
+const goToColumnsStep = (): void => router.setParams({ step: undefined });
 
 export function ReviewStep({
   preview,
@@ -21,6 +24,7 @@ export function ReviewStep({
   preview: PoolImport;
   query: Read<PoolImport>;
 }): ReactElement {
+  useAndroidBack(goToColumnsStep);
   const { id, row_count, problem_count } = preview;
   const confirmImport = useWrite(importRoutes.confirm, { refresh: [] });
   const cacheImport = useCacheImport();
@@ -40,11 +44,7 @@ export function ReviewStep({
             {`Each new person gets one invitation by e-mail, and can decline. Your company sends up to ${formatCount(preview.daily_invitation_limit)} a day.`}
           </Text>
           <View className="flex-row gap-2">
-            <Button
-              variant="secondary"
-              label="Previous"
-              onPress={() => router.setParams({ step: undefined })}
-            />
+            <Button variant="secondary" label="Previous" onPress={goToColumnsStep} />
             <Button
               label={`Confirm ${formatPersonCount(validCount)}`}
               disabled={validCount === 0}

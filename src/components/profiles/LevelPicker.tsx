@@ -14,7 +14,7 @@ interface Props {
 
 export function LevelPicker({ skill, value, onChange, disabled }: Props): ReactElement {
   return (
-    <View role="radiogroup" aria-label={`Level of ${skill}`} className="grow flex-row">
+    <View role="radiogroup" aria-label={`Level of ${skill}`} className="shrink grow flex-row">
       {LEVELS.map((level) => (
         <Tap
           key={level}

@@ -1,11 +1,15 @@
-import { Slot, usePathname } from 'expo-router';
-import { createContext, useState, type ReactElement, type ReactNode } from 'react';
+import { Navigator, Slot, usePathname } from 'expo-router';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '@/hooks/layout';
 import { cn } from '@/lib/cn';
+import { NavigatorContent } from './NavigatorContent';
 
 /** True for a detail whose list is on show, which then needs no way back. */
 export const BesideListContext = createContext(false);
+
+/** False for an area that is only an earlier entry of the navigation history. */
+export const CurrentAreaContext = createContext(true);
 
 interface Props {
   /** The list's own address, such as `/jobs`. Any address under it is a detail. */
@@ -14,8 +18,7 @@ interface Props {
   list: ReactNode;
 }
 
-/** An area's layout. Its index route shows only beside the list, while nothing is chosen. */
-export function ListDetail({ path, list }: Props): ReactElement {
+function ListDetailPanes({ path, list }: Props): ReactElement {
   const { isWide } = useLayout();
   const pathname = usePathname();
   const atDetail = pathname.startsWith(`${path}/`);
@@ -41,5 +44,15 @@ export function ListDetail({ path, list }: Props): ReactElement {
         </BesideListContext>
       </View>
     </View>
+  );
+}
+
+/** An area's layout. Its index route is visible only beside the list, while no detail is selected. */
+export function ListDetail(props: Props): ReactElement {
+  const isCurrentArea = use(CurrentAreaContext);
+  return (
+    <Navigator>
+      <NavigatorContent>{isCurrentArea && <ListDetailPanes {...props} />}</NavigatorContent>
+    </Navigator>
   );
 }

@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEdgeSwipe } from '@/hooks/edge-swipe';
 import { usePageTitle } from '@/hooks/page-title';
 import { useRefreshControl } from '@/hooks/refresh-control';
 import { cn } from '@/lib/cn';
@@ -55,9 +56,12 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const besideList = useContext(BesideListContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const leaveScreen = back && !besideList ? (): void => goBack(back) : undefined;
+  const edgeSwipeProps = useEdgeSwipe(leaveScreen);
   const column = cn('w-full self-center px-4 md:px-6', widths[width]);
   return (
     <Main
+      {...edgeSwipeProps}
       className="flex-1 bg-page"
       style={{
         paddingTop: insets.top,
@@ -68,9 +72,7 @@ export function Screen({
     >
       {wash && <Wash />}
       <View className={cn('min-h-[60px] flex-row items-center gap-2 py-2 md:min-h-[76px]', column)}>
-        {!!back && !besideList && (
-          <IconButton label="Back" icon={ArrowLeft} onPress={() => goBack(back)} className="-ml-2" />
-        )}
+        {leaveScreen && <IconButton label="Back" icon={ArrowLeft} onPress={leaveScreen} className="-ml-2" />}
         {leading}
         <View className="flex-1">
           <Text variant="title" numberOfLines={maxTitleLines}>

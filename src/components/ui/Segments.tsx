@@ -29,7 +29,13 @@ export function Segments<V extends string>({
         className,
       )}
     >
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="grow-0"
+        contentContainerClassName="grow"
+      >
         <View role="tablist" aria-label={label} className="grow flex-row p-1">
           {options.map((option) => {
             const selected = option.value === value;

@@ -9,8 +9,10 @@ import { entryEndpoints } from './entries';
 import { eventEndpoints } from './events';
 import { fileEndpoints } from './files';
 import { homeEndpoints } from './home';
+import { importEndpoints } from './imports';
 import { jobEndpoints } from './jobs';
 import { messageEndpoints } from './messages';
+import { moderationEndpoints } from './moderation';
 import { newsEndpoints } from './news';
 import { noticeEndpoints } from './notices';
 import { payrollEndpoints } from './payroll';
@@ -33,8 +35,10 @@ export const ENDPOINTS = [
   ...eventEndpoints,
   ...fileEndpoints,
   ...homeEndpoints,
+  ...importEndpoints,
   ...jobEndpoints,
   ...messageEndpoints,
+  ...moderationEndpoints,
   ...newsEndpoints,
   ...noticeEndpoints,
   ...payrollEndpoints,

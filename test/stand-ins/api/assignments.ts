@@ -96,6 +96,13 @@ export const assignmentEndpoints = [
 
   defineEndpoint(assignmentRoutes.get, ({ id }, context) => getAssignment(context, id)),
 
+  defineEndpoint(assignmentRoutes.overlaps, (input, context) => {
+    const overlaps = listAssignments(context)
+      .filter(({ talent_id }) => input.talent_ids.includes(talent_id))
+      .filter(({ start_date, end_date }) => start_date <= input.end_date && end_date >= input.start_date);
+    return buildPage(overlaps, input);
+  }),
+
   defineEndpoint(assignmentRoutes.update, ({ id, ...changes }, context) => {
     const updated = checkPeriod({ ...getAssignment(context, id), ...changes });
     for (const entry of context.store.entries.listRows(({ assignment_id }) => assignment_id === id)) {

@@ -1,5 +1,5 @@
 import { jobRoutes } from '@shoal/core/contract/jobs';
-import { blockRoutes, moderationRoutes } from '@shoal/core/contract/messages';
+import { blockRoutes } from '@shoal/core/contract/messages';
 import { missingTimeRoutes } from '@shoal/core/contract/missing-time';
 import { phoneRoutes } from '@shoal/core/contract/notices';
 import { profileRoutes } from '@shoal/core/contract/profiles';
@@ -10,7 +10,6 @@ const EMPTY_LIST_ROUTES = [
   jobRoutes.skillGaps,
   missingTimeRoutes.list,
   missingTimeRoutes.listNotWorked,
-  moderationRoutes.list,
   profileRoutes.expiringCertifications,
 ];
 

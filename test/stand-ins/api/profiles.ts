@@ -58,7 +58,8 @@ export const profileEndpoints = [
   defineEndpoint(profileRoutes.get, ({ id }, context) => {
     if (!findSharedCompanyId(context.store, context.caller.id, id)) throw notFound('person');
     const profile = getProfile(context, id);
-    if (isStaff(context.caller.role)) return { ...profile, work_record: buildWorkRecord(context, id) };
+    if (isStaff(context.caller.role))
+      return { ...profile, invited: false, work_record: buildWorkRecord(context, id) };
     const { user_id, display_name, headline, city } = profile;
     return { user_id, display_name, headline, city };
   }),

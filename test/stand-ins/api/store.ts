@@ -4,7 +4,9 @@ import type { Assignment } from '@shoal/core/contract/assignments';
 import type { Company, StaffInvitation } from '@shoal/core/contract/companies';
 import type { Entry } from '@shoal/core/contract/entries';
 import type { eventRoutes } from '@shoal/core/contract/events';
+import type { PoolImport, PoolInvitation } from '@shoal/core/contract/imports';
 import type { Job } from '@shoal/core/contract/jobs';
+import type { MessageReport } from '@shoal/core/contract/messages';
 import type { newsRoutes } from '@shoal/core/contract/news';
 import type { AlertChoices, Notice } from '@shoal/core/contract/notices';
 import type { PayRun, RunLine } from '@shoal/core/contract/payroll';
@@ -103,6 +105,10 @@ export function createStore() {
     invitations: new Table<Omit<StaffInvitation, 'id'>>('invitation'),
     pools: new Table<Pick<Pool, 'company_id' | 'name' | 'city' | 'is_open'>>('pool'),
     memberships: new Table<MembershipFields>('member'),
+    imports: new Table<Omit<PoolImport, 'id'> & { company_id: string }>('import'),
+    poolInvitations: new Table<Omit<PoolInvitation, 'id' | 'decline_token'> & { email: string }>(
+      'invitation',
+    ),
     jobs: new Table<JobFields>('job'),
     pipelineEntries: new Table<PipelineFields>('candidate'),
     assignments: new Table<AssignmentFields>('assignment'),
@@ -111,6 +117,7 @@ export function createStore() {
     events: new Table<EventFields>('event'),
     posts: new Table<PostFields>('post'),
     threads: new Table<{ member_ids: string[] }>('conversation'),
+    messageReports: new Table<Omit<MessageReport, 'id'> & { company_id: string | null }>('report'),
     notices: new Table<Omit<Notice, 'id'> & { user_id: string }>('notice'),
     files: new Table<LocalFile>('file'),
   };
