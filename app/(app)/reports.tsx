@@ -8,12 +8,12 @@ import { ReportOverview } from '@/components/reports/ReportOverview';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
-import { useLayout } from '@/hooks/layout';
 import { usePages, useRead } from '@/hooks/reads';
 import { type ReportFilterState, useReportFilter } from '@/hooks/reports';
+import { useLayout } from '@/hooks/ui/layout';
+import { combineReads } from '@/lib/combine-reads';
 import { formatDateRange, formatHours } from '@/lib/format';
 import { isNonZero } from '@/lib/pay-format';
-import { combineReads } from '@/lib/combine-reads';
 
 function renderSubmittedHours({ submitted_hours }: ReportLine): ReactNode {
   return (

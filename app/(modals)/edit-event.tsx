@@ -6,7 +6,7 @@ import { EventEditor } from '@/components/events/EventEditor';
 import { PendingScreen } from '@/components/ui/PendingScreen';
 import { useDefaultPool } from '@/hooks/default-pool';
 import { useRead } from '@/hooks/reads';
-import { buildDefaultFormValues, toDuplicateFormValues, toFormValues } from '@/lib/event-form';
+import { buildDefaultFormValues, toDuplicateFormValues, toFormValues } from '@/lib/events/form';
 
 function EditEvent({ id }: { id: string }): ReactElement {
   const query = useRead(eventRoutes.get, { id });

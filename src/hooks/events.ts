@@ -1,7 +1,7 @@
 import { eventRoutes, type PoolEvent } from '@shoal/core/contract/events';
 import { date } from '@shoal/core/contract/fields';
 import type { Sent } from '@shoal/core/contract/route';
-import { getMonthStart, getMonth } from '@/lib/months';
+import { getMonthStart, getMonth } from '@/lib/events/months';
 import { today } from '@/lib/today';
 import { useFilters } from './filters';
 import { keys } from './reads';

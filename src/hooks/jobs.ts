@@ -8,7 +8,7 @@ import { today } from '@/lib/today';
 import { useUser } from '@/stores/session';
 import { toast } from '@/stores/toast';
 import { type Form, useCheckedForm } from './form';
-import { useLeaveGuard } from './leave-guard';
+import { useLeaveGuard } from './ui/leave-guard';
 import { useWrite } from './writes';
 
 export type JobValues = z.input<typeof jobInput>;

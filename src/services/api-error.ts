@@ -6,7 +6,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export function unreachable(): ApiError {
+export function createUnreachableError(): ApiError {
   return new ApiError(0, 'Shoal cannot be reached. Check your connection.');
 }
 

@@ -3,7 +3,7 @@ import { ApiError, type ErrorBody } from '@shoal/core/errors';
 import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import { deviceZone } from '@/lib/today';
 import type { ApiClient, CallOptions } from './api-client';
-import { toApiError, unreachable } from './api-error';
+import { toApiError, createUnreachableError } from './api-error';
 import { formPart, keepBytes } from './local-files';
 
 const CALL_TIMEOUT_MS = 20_000;
@@ -30,7 +30,7 @@ function readErrorBody({ data, headers }: AxiosResponse<unknown>): Partial<Error
 
 function convertRequestError(error: unknown): ApiError {
   if (!isAxiosError(error)) return toApiError(error);
-  if (!error.response?.status) return unreachable();
+  if (!error.response?.status) return createUnreachableError();
 
   // `details` is undefined if a proxy in front of the server responded in its own format.
   const details = readErrorBody(error.response)?.error;
@@ -38,7 +38,7 @@ function convertRequestError(error: unknown): ApiError {
   return new ApiError(error.response.status, message, details?.fields);
 }
 
-export function httpClient(serverUrl: string, token: string | null): ApiClient {
+export function createHttpClient(serverUrl: string, token: string | null): ApiClient {
   async function sendRequest<T>(
     route: Route,
     input: object,

@@ -1,16 +1,16 @@
 import type { AppParts } from '@/lib/parts';
 import type { ApiClient } from './api-client';
-import { unreachable } from './api-error';
+import { createUnreachableError } from './api-error';
 import { serverUrl } from './server-url';
 import { createSocketConnection } from './socket-connection';
 
 /** Imports axios at the first request, so that the sign-in screen renders without it. */
 function createLazyHttpClient(url: string, token: string | null): ApiClient {
   async function loadClient(): Promise<ApiClient> {
-    const { httpClient } = await import('./http-client').catch(() => {
-      throw unreachable();
+    const { createHttpClient } = await import('./http-client').catch(() => {
+      throw createUnreachableError();
     });
-    return httpClient(url, token);
+    return createHttpClient(url, token);
   }
   return {
     call: async (route, input, options) => (await loadClient()).call(route, input, options),

@@ -5,7 +5,7 @@ import {
   unwrapAcknowledgement,
 } from '@shoal/core/contract/socket';
 import type { Socket } from 'socket.io-client';
-import { unreachable } from './api-error';
+import { createUnreachableError } from './api-error';
 import type { ConnectionEvents, RealtimeConnection } from './realtime-connection';
 
 interface Subscription {
@@ -53,12 +53,12 @@ export function createSocketConnection(serverUrl: string, token: string): Realti
     },
     async send<Name extends ClientEventName>(event: Name, payload: EventPayload<Name>) {
       // Socket.IO would buffer the event and send it on reconnection, in addition to the caller's own retry.
-      if (!socket?.connected) throw unreachable();
+      if (!socket?.connected) throw createUnreachableError();
       const response: unknown = await socket
         .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
         .emitWithAck(event as string, payload)
         .catch(() => {
-          throw unreachable();
+          throw createUnreachableError();
         });
       return unwrapAcknowledgement<Name>(response);
     },

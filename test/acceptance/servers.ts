@@ -1,4 +1,4 @@
-import { httpClient } from '@/services/http-client';
+import { createHttpClient } from '@/services/http-client';
 import { createSocketConnection } from '@/services/socket-connection';
 import { createInMemoryServer } from '../stand-ins/api/server';
 import { startShoal } from '../support/server';
@@ -7,7 +7,7 @@ import { startShoal } from '../support/server';
 export async function startServers() {
   const shoal = await startShoal();
   const realServer = {
-    createClient: (token) => httpClient(shoal.url, token),
+    createClient: (token) => createHttpClient(shoal.url, token),
     createConnection: (token) => createSocketConnection(shoal.url, token),
     getSignInCode: shoal.mailbox.takeCode,
     runDailyJob: shoal.runDailyJob,

@@ -5,7 +5,7 @@ import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import Constants from 'expo-constants';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { formatEventTime } from '@/lib/event-time';
+import { formatEventTime } from '@/lib/events/time';
 import { deviceZone } from '@/lib/today';
 import { scheduleReminders } from '@/services/scheduled-reminders';
 import { createInMemoryServer } from '../stand-ins/api/server';

@@ -7,7 +7,7 @@ import axios from 'axios';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Modal, Platform } from 'react-native';
-import { httpClient } from '@/services/http-client';
+import { createHttpClient } from '@/services/http-client';
 import { createInMemoryServer } from '../stand-ins/api/server';
 import {
   createAssignmentFixture,
@@ -128,7 +128,7 @@ test('the HTTP client writes a download to a file in the cache directory', async
     },
   });
 
-  const { uri } = await httpClient('https://shoal.example', 'token').download(reportRoutes.linesCsv, {
+  const { uri } = await createHttpClient('https://shoal.example', 'token').download(reportRoutes.linesCsv, {
     from: day(-7),
     to: day(),
   });

@@ -19,8 +19,8 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useLeaveGuard } from '@/hooks/leave-guard';
-import { useRefreshControl } from '@/hooks/refresh-control';
+import { useLeaveGuard } from '@/hooks/ui/leave-guard';
+import { useRefreshControl } from '@/hooks/ui/refresh-control';
 import { flushUpdates, pressButton, pressControl } from './support/interactions';
 
 test('a button ignores presses until its work is done', async () => {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { eventFormSchema, toFormValues } from '@/lib/event-form';
-import { buildMonthWeeks } from '@/lib/months';
+import { eventFormSchema, toFormValues } from '@/lib/events/form';
+import { buildMonthWeeks } from '@/lib/events/months';
 
 const EVENT = {
   id: '1',

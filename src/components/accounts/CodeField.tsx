@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { bindField, type InputProps } from '@/components/ui/bind-field';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Text } from '@/components/ui/Text';
-import { useAccent } from '@/hooks/accent';
+import { useAccent } from '@/hooks/ui/accent';
 import { cn } from '@/lib/cn';
 import { glow } from '@/lib/theme';
 

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { useRefreshUser } from '@/hooks/accounts';
 import { useCheckedForm } from '@/hooks/form';
-import { useLeaveGuard } from '@/hooks/leave-guard';
+import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { useWrite } from '@/hooks/writes';
 import { goBack } from '@/lib/go-back';
 import { deviceZone } from '@/lib/today';

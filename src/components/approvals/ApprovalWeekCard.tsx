@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/layout';
+import { useLayout } from '@/hooks/ui/layout';
 import { type ApprovalWeek, hasWarning, sumEntryHours } from '@/lib/approval-weeks';
 import { formatDateRange, formatEntryCount, formatHours } from '@/lib/format';
 import { DayTotals } from './DayTotals';

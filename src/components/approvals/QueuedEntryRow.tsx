@@ -6,7 +6,7 @@ import { EntryRow, formatEntryTitle } from '@/components/entries/EntryRow';
 import { HistorySheet } from '@/components/entries/HistorySheet';
 import { StoredFile } from '@/components/files/StoredFile';
 import { Pill } from '@/components/ui/Pill';
-import { useLayout } from '@/hooks/layout';
+import { useLayout } from '@/hooks/ui/layout';
 import { getEntryWarning } from '@/lib/approval-weeks';
 import { EntryDecisionButtons, type QueueActions } from './DecisionButtons';
 

@@ -10,7 +10,7 @@ import { SelectionBar } from '@/components/ui/SelectionBar';
 import { Table } from '@/components/ui/Table';
 import { useFilters } from '@/hooks/filters';
 import { usePages } from '@/hooks/reads';
-import { useSelection } from '@/hooks/selection';
+import { useSelection } from '@/hooks/ui/selection';
 import { AssignmentFilters, type FilterChanges } from './AssignmentFilters';
 import { AssignmentCard, buildAssignmentColumns } from './AssignmentRow';
 import { EndDateSheet } from './EndDateSheet';

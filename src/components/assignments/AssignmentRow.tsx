@@ -8,7 +8,7 @@ import { Pill } from '@/components/ui/Pill';
 import type { Column } from '@/components/ui/Table';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import type { Selection } from '@/hooks/selection';
+import type { Selection } from '@/hooks/ui/selection';
 import { formatDateRange } from '@/lib/format';
 import { formatCurrentRate, getStatusPill } from './labels';
 

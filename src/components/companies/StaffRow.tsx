@@ -7,7 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Menu } from '@/components/ui/Menu';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
-import { useLayout } from '@/hooks/layout';
+import { useLayout } from '@/hooks/ui/layout';
 import { useWrite } from '@/hooks/writes';
 import { confirm } from '@/stores/confirm';
 import { useUser } from '@/stores/session';

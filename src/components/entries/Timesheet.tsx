@@ -16,7 +16,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOwnEntries } from '@/hooks/entries/timesheet';
 import { useFilters } from '@/hooks/filters';
-import { useLayout } from '@/hooks/layout';
+import { useLayout } from '@/hooks/ui/layout';
 import { today } from '@/lib/today';
 import { buildWeek } from '@/lib/week';
 import { AssignmentPicker } from './AssignmentPicker';

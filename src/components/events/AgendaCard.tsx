@@ -8,8 +8,8 @@ import { Fact } from '@/components/ui/Fact';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { CalendarFilters } from '@/hooks/events';
-import { formatEventTime, isActive } from '@/lib/event-time';
-import { getMonth } from '@/lib/months';
+import { getMonth } from '@/lib/events/months';
+import { formatEventTime, isActive } from '@/lib/events/time';
 import { DateTile } from './DateTile';
 import { ANSWER_PILLS } from './labels';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { PoolField } from '@/components/pools/PoolField';
 import { Banner } from '@/components/ui/Banner';
-import { audienceFormSchema } from '@/lib/event-form';
+import { audienceFormSchema } from '@/lib/events/form';
 import { RadiusField } from './RadiusField';
 import { ReachEstimate } from './ReachEstimate';
 import type { StepProps } from './step-props';

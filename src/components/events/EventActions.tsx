@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Menu } from '@/components/ui/Menu';
 import { useDownload, useWrite } from '@/hooks/writes';
-import { isActive } from '@/lib/event-time';
+import { isActive } from '@/lib/events/time';
 import { confirm } from '@/stores/confirm';
 
 export function EventActions({ event }: { event: PoolEvent }): ReactElement {

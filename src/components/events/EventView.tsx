@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useRead } from '@/hooks/reads';
-import { formatEventTime, hasEnded, isActive } from '@/lib/event-time';
+import { formatEventTime, hasEnded, isActive } from '@/lib/events/time';
 import { useUser } from '@/stores/session';
 import { AddToCalendar } from './AddToCalendar';
 import { AttendeeList } from './AttendeeList';

@@ -10,12 +10,12 @@ import { Section } from '@/components/ui/Section';
 import { Toggle } from '@/components/ui/ToggleField';
 import { useCalendarFilters } from '@/hooks/events';
 import { usePages } from '@/hooks/reads';
+import { getMonthStart, getMonthEnd } from '@/lib/events/months';
 import { formatDate } from '@/lib/format';
-import { getMonthStart, getMonthEnd } from '@/lib/months';
 import { useUser } from '@/stores/session';
 import { AgendaCard } from './AgendaCard';
-import { MonthGrid } from './MonthGrid';
 import { CalendarEmptyState } from './CalendarEmptyState';
+import { MonthGrid } from './MonthGrid';
 
 export function MonthAgenda(): ReactElement {
   const isStaffUser = isStaff(useUser().role);

@@ -10,9 +10,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { CalendarFilters } from '@/hooks/events';
 import { useRead } from '@/hooks/reads';
+import {
+  getMonthStart,
+  getNextMonth,
+  getPreviousMonth,
+  getMonth,
+  buildMonthWeeks,
+} from '@/lib/events/months';
 import { formatDate, formatWeekday } from '@/lib/format';
 import { getFirstWeekday } from '@/lib/locale';
-import { getMonthStart, getNextMonth, getPreviousMonth, getMonth, buildMonthWeeks } from '@/lib/months';
 import { today } from '@/lib/today';
 import { DayCell } from './DayCell';
 

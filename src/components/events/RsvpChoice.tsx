@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { showRefusal } from '@/hooks/busy-press';
 import { useRsvp } from '@/hooks/events';
+import { showRefusal } from '@/hooks/ui/busy-press';
 import { ANSWER_OPTIONS } from './labels';
 
 const QUESTION = 'Are you going?';

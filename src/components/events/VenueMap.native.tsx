@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
-import { useAccent } from '@/hooks/accent';
+import { useAccent } from '@/hooks/ui/accent';
 import type { Coordinates } from '@/services/location';
 
 const REGION_SPAN = { latitudeDelta: 0.01, longitudeDelta: 0.01 };

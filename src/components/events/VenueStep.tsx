@@ -9,7 +9,7 @@ import { bindField } from '@/components/ui/bind-field';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextBox, type TextBoxProps, TextField } from '@/components/ui/TextField';
-import { coordinatesFormSchema } from '@/lib/event-form';
+import { coordinatesFormSchema } from '@/lib/events/form';
 import { locateDevice } from '@/services/location';
 import { toast } from '@/stores/toast';
 import type { StepProps } from './step-props';

@@ -1,5 +1,5 @@
 import type { Form } from '@/hooks/form';
-import type { EventFormOutput, EventFormValues } from '@/lib/event-form';
+import type { EventFormOutput, EventFormValues } from '@/lib/events/form';
 
 export interface StepProps {
   form: Form<EventFormValues, EventFormOutput>;

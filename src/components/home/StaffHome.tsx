@@ -9,8 +9,8 @@ import { RedeploymentSection } from '@/components/redeployment/RedeploymentFigur
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loadable } from '@/components/ui/Loadable';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useLayout } from '@/hooks/layout';
 import { useRead } from '@/hooks/reads';
+import { useLayout } from '@/hooks/ui/layout';
 import { FirstSteps } from './FirstSteps';
 import { HomeColumns } from './HomeColumns';
 import { PendingCounts } from './PendingCounts';

@@ -10,8 +10,8 @@ import { OneSkillAway } from '@/components/jobs/OneSkillAway';
 import { UnreadMessages } from '@/components/messages/UnreadMessages';
 import { LatestNews } from '@/components/news/LatestNews';
 import { AvailabilityOffer } from '@/components/profiles/AvailabilityOffer';
-import { useLayout } from '@/hooks/layout';
 import { useRead } from '@/hooks/reads';
+import { useLayout } from '@/hooks/ui/layout';
 import { HomeColumns } from './HomeColumns';
 
 export function TalentHome(): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
-import { useInk } from '@/hooks/accent';
+import { useInk } from '@/hooks/ui/accent';
 import { colors } from '@/lib/theme';
 import { verdictOn } from './fit-words';
 

@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StepButtons } from '@/components/ui/StepButtons';
 import { Steps } from '@/components/ui/Steps';
 import { type JobValues, useJobEditor } from '@/hooks/jobs';
-import { type Step, useSteps } from '@/hooks/steps';
+import { type Step, useSteps } from '@/hooks/ui/steps';
 import { RequirementFields, LocationAndDateFields, DescriptionFields } from './JobEditorFields';
 
 const STEPS: Step<JobValues>[] = [

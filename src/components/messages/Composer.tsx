@@ -5,10 +5,10 @@ import { Platform, TextInput, type TextInputKeyPressEvent, View } from 'react-na
 import { fieldBox } from '@/components/ui/field-box';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAccent } from '@/hooks/accent';
-import { useLayout } from '@/hooks/layout';
 import { useMessageDraft } from '@/hooks/messages/draft';
 import { useOutbox } from '@/hooks/messages/outbox';
+import { useAccent } from '@/hooks/ui/accent';
+import { useLayout } from '@/hooks/ui/layout';
 import { cn } from '@/lib/cn';
 import { formatCount, plural } from '@/lib/format';
 import { colors } from '@/lib/theme';

@@ -15,12 +15,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useIsUploading } from '@/hooks/files';
 import { useCheckedForm } from '@/hooks/form';
-import { useLeaveGuard } from '@/hooks/leave-guard';
 import { useRead } from '@/hooks/reads';
+import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { useWrite } from '@/hooks/writes';
 import { toast } from '@/stores/toast';
-import { buildPostHref } from './post-href';
 import { Article } from './Article';
+import { buildPostHref } from './post-href';
 
 type PostFields = Parsed<typeof newsRoutes.create>;
 

@@ -14,8 +14,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Loadable } from '@/components/ui/Loadable';
 import { Section } from '@/components/ui/Section';
 import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
-import { showRefusal } from '@/hooks/busy-press';
 import { keys, useRead } from '@/hooks/reads';
+import { showRefusal } from '@/hooks/ui/busy-press';
 import { useWrite } from '@/hooks/writes';
 import { TOPIC_TILES } from './topics';
 

@@ -5,7 +5,7 @@ import { PayLineTable } from '@/components/reports/PayLineTable';
 import type { PagedRead } from '@/components/ui/PagedList';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/layout';
+import { useLayout } from '@/hooks/ui/layout';
 
 /** The window width from which the table's columns fit beside the list of runs. */
 const MIN_WIDTH_BESIDE_LIST = 1200;

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { useStableCallback } from '@/hooks/stable-callback';
+import { useStableCallback } from '@/hooks/ui/stable-callback';
 import { BoardContext, type BoardState, type CardActions, CardActionsContext } from './board-context';
 
 interface Props {

@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/layout';
+import { useLayout } from '@/hooks/ui/layout';
 import { cn } from '@/lib/cn';
 import { formatRelative } from '@/lib/format';
 import { useCardActions } from './board-context';

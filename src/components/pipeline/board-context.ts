@@ -3,7 +3,7 @@ import type { PipelineEntry } from '@shoal/core/contract/pipeline';
 import type { Stage } from '@shoal/core/rules/stages';
 import { createContext, use } from 'react';
 import type { BoardQuery } from '@/hooks/pipeline';
-import type { Selection } from '@/hooks/selection';
+import type { Selection } from '@/hooks/ui/selection';
 
 /** Has its own context, with a constant value, so that a change to the board does not render every card. */
 export interface CardActions {

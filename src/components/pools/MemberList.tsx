@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useFilters } from '@/hooks/filters';
 import { useMemberDecision } from '@/hooks/pools';
 import { usePages } from '@/hooks/reads';
-import { useSelection } from '@/hooks/selection';
+import { useSelection } from '@/hooks/ui/selection';
 import { useUser } from '@/stores/session';
 import { MemberDecisions } from './MemberDecisions';
 import { MemberRow } from './MemberRow';

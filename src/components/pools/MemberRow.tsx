@@ -10,8 +10,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/layout';
 import type { DecideMembers } from '@/hooks/pools';
+import { useLayout } from '@/hooks/ui/layout';
 import { formatRelative } from '@/lib/format';
 import { MEMBER_PILLS } from './labels';
 

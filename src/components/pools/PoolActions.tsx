@@ -11,7 +11,7 @@ import { buildImportAction } from '@/components/imports/labels';
 import { type Action, Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
-import { useLayout } from '@/hooks/layout';
+import { useLayout } from '@/hooks/ui/layout';
 import { useDownload, useWrite } from '@/hooks/writes';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';

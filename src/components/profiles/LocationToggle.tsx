@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Toggle } from '@/components/ui/ToggleField';
-import { useBusyPress } from '@/hooks/busy-press';
+import { useBusyPress } from '@/hooks/ui/busy-press';
 import { type Coordinates, locateDevice } from '@/services/location';
 import { toast } from '@/stores/toast';
 

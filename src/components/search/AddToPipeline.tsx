@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { JobChoices } from '@/components/jobs/JobBox';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { showRefusal } from '@/hooks/busy-press';
+import { showRefusal } from '@/hooks/ui/busy-press';
 import { useWrite } from '@/hooks/writes';
 import { formatPersonCount } from '@/lib/format';
 import { toast } from '@/stores/toast';

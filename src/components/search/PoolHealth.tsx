@@ -10,9 +10,9 @@ import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { useAccent } from '@/hooks/accent';
 import { useRead } from '@/hooks/reads';
 import { serializeSkills } from '@/hooks/search';
+import { useAccent } from '@/hooks/ui/accent';
 import { formatCount, plural } from '@/lib/format';
 import { colors } from '@/lib/theme';
 

@@ -15,7 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useRead } from '@/hooks/reads';
 import { hasFitCriteria, useMatches, useSearchFilters } from '@/hooks/search';
-import { useSelection } from '@/hooks/selection';
+import { useSelection } from '@/hooks/ui/selection';
 import { AddToPipeline } from './AddToPipeline';
 import { MatchCard } from './MatchCard';
 import { SearchHeader } from './SearchHeader';

@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Main } from '@/components/ui/Main';
+import { scrolling } from '@/components/ui/scrolling';
 import { Text } from '@/components/ui/Text';
 import { Wash } from '@/components/ui/Wash';
-import { scrolling } from '@/components/ui/scrolling';
-import { useAccent } from '@/hooks/accent';
-import { useLayout } from '@/hooks/layout';
-import { usePageTitle } from '@/hooks/page-title';
+import { useAccent } from '@/hooks/ui/accent';
+import { useLayout } from '@/hooks/ui/layout';
+import { usePageTitle } from '@/hooks/ui/page-title';
 import { Mark } from './Mark';
 
 interface Props {

@@ -7,7 +7,7 @@ import { Badge, withUnread } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { useKeyboardOpen } from '@/hooks/keyboard';
+import { useKeyboardOpen } from '@/hooks/ui/keyboard';
 import { type Badges, listDestinations, isCurrent } from './destinations';
 
 export function BottomTabs({ role, badges }: { role: Role; badges: Badges }): ReactElement | null {

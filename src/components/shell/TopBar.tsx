@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/layout';
+import { useLayout } from '@/hooks/ui/layout';
 import { type Badges, listDestinations } from './destinations';
 import { Mark } from './Mark';
 import { TopLinks } from './TopLinks';
@@ -32,7 +32,7 @@ const roleNames: Record<Role, string> = {
 export function TopBar({ role, name, badges, onSignOut }: TopBarProps): ReactElement {
   const { isPhone } = useLayout();
   const { top } = useSafeAreaInsets();
-  const places = isPhone ? listDestinations(role, 'link', 'menu') : listDestinations(role, 'menu');
+  const menuDestinations = isPhone ? listDestinations(role, 'link', 'menu') : listDestinations(role, 'menu');
   return (
     <View role="banner" className="border-b border-line" style={{ paddingTop: top }}>
       <View className="h-14 flex-row items-center gap-1 pl-4 pr-2 md:h-16 md:pl-6 md:pr-4">
@@ -51,7 +51,7 @@ export function TopBar({ role, name, badges, onSignOut }: TopBarProps): ReactEle
         <Menu
           label={`Account menu, ${initials(name)}`}
           className="px-1.5"
-          items={[...places, { label: 'Sign out', icon: LogOut, onPress: onSignOut }]}
+          items={[...menuDestinations, { label: 'Sign out', icon: LogOut, onPress: onSignOut }]}
           header={
             <>
               <Text variant="strong" numberOfLines={1}>

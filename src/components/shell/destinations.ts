@@ -26,13 +26,13 @@ export interface Badges {
 }
 
 /** A tab is always on show; a link is on a desktop, and in the menu on a phone; the rest are in the menu. */
-type Place = 'tab' | 'link' | 'menu';
+type Placement = 'tab' | 'link' | 'menu';
 
 interface Destination {
   label: string;
   href: string;
   icon: LucideIcon;
-  place: Place;
+  placement: Placement;
   roles: Role[];
   badge?: keyof Badges;
 }
@@ -42,30 +42,39 @@ const staff: Role[] = ['recruiter', 'admin'];
 const all = [...talent, ...staff];
 
 const destinations: Destination[] = [
-  { label: 'Home', href: '/', icon: House, place: 'tab', roles: all },
-  { label: 'Jobs', href: '/jobs', icon: Briefcase, place: 'tab', roles: all },
-  { label: 'Work', href: '/work', icon: Clock, place: 'tab', roles: talent },
-  { label: 'Events', href: '/events', icon: Calendar, place: 'tab', roles: talent },
-  { label: 'Talent', href: '/talent', icon: UserSearch, place: 'tab', roles: staff },
-  { label: 'Approvals', href: '/approvals', icon: ClipboardCheck, place: 'tab', roles: staff },
-  { label: 'Messages', href: '/messages', icon: MessageCircle, place: 'tab', roles: all, badge: 'messages' },
-  { label: 'Applications', href: '/applications', icon: Send, place: 'link', roles: talent },
-  { label: 'Earnings', href: '/earnings', icon: Wallet, place: 'link', roles: talent },
-  { label: 'Assignments', href: '/assignments', icon: ClipboardList, place: 'link', roles: staff },
-  { label: 'Reports', href: '/reports', icon: ChartColumn, place: 'link', roles: staff },
-  { label: 'Pools', href: '/pools', icon: Users, place: 'link', roles: all },
-  { label: 'Events', href: '/events', icon: Calendar, place: 'link', roles: staff },
-  { label: 'News', href: '/news', icon: Newspaper, place: 'link', roles: all },
-  { label: 'Payroll', href: '/payroll', icon: Banknote, place: 'link', roles: staff },
-  { label: 'Redeployment', href: '/redeployment', icon: Repeat, place: 'link', roles: staff },
-  { label: 'Profile', href: '/profile', icon: User, place: 'menu', roles: talent },
-  { label: 'Company', href: '/company', icon: Building, place: 'menu', roles: staff },
-  { label: 'Moderation', href: '/moderation', icon: Shield, place: 'menu', roles: ['admin'] },
-  { label: 'Settings', href: '/settings', icon: Settings, place: 'menu', roles: all },
+  { label: 'Home', href: '/', icon: House, placement: 'tab', roles: all },
+  { label: 'Jobs', href: '/jobs', icon: Briefcase, placement: 'tab', roles: all },
+  { label: 'Work', href: '/work', icon: Clock, placement: 'tab', roles: talent },
+  { label: 'Events', href: '/events', icon: Calendar, placement: 'tab', roles: talent },
+  { label: 'Talent', href: '/talent', icon: UserSearch, placement: 'tab', roles: staff },
+  { label: 'Approvals', href: '/approvals', icon: ClipboardCheck, placement: 'tab', roles: staff },
+  {
+    label: 'Messages',
+    href: '/messages',
+    icon: MessageCircle,
+    placement: 'tab',
+    roles: all,
+    badge: 'messages',
+  },
+  { label: 'Applications', href: '/applications', icon: Send, placement: 'link', roles: talent },
+  { label: 'Earnings', href: '/earnings', icon: Wallet, placement: 'link', roles: talent },
+  { label: 'Assignments', href: '/assignments', icon: ClipboardList, placement: 'link', roles: staff },
+  { label: 'Reports', href: '/reports', icon: ChartColumn, placement: 'link', roles: staff },
+  { label: 'Pools', href: '/pools', icon: Users, placement: 'link', roles: all },
+  { label: 'Events', href: '/events', icon: Calendar, placement: 'link', roles: staff },
+  { label: 'News', href: '/news', icon: Newspaper, placement: 'link', roles: all },
+  { label: 'Payroll', href: '/payroll', icon: Banknote, placement: 'link', roles: staff },
+  { label: 'Redeployment', href: '/redeployment', icon: Repeat, placement: 'link', roles: staff },
+  { label: 'Profile', href: '/profile', icon: User, placement: 'menu', roles: talent },
+  { label: 'Company', href: '/company', icon: Building, placement: 'menu', roles: staff },
+  { label: 'Moderation', href: '/moderation', icon: Shield, placement: 'menu', roles: ['admin'] },
+  { label: 'Settings', href: '/settings', icon: Settings, placement: 'menu', roles: all },
 ];
 
-export function listDestinations(role: Role, ...places: Place[]): Destination[] {
-  return destinations.filter(({ roles, place }) => roles.includes(role) && places.includes(place));
+export function listDestinations(role: Role, ...placements: Placement[]): Destination[] {
+  return destinations.filter(
+    ({ roles, placement }) => roles.includes(role) && placements.includes(placement),
+  );
 }
 
 /** Role-restricted routes that are not in a menu. */

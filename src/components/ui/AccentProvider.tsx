@@ -1,7 +1,7 @@
 import { vars } from 'nativewind';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { SideContext } from '@/hooks/accent';
+import { SideContext } from '@/hooks/ui/accent';
 import { accents, type Side } from '@/lib/theme';
 
 function channels(hex: string): string {

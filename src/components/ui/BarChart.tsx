@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useAccent } from '@/hooks/accent';
+import { useAccent } from '@/hooks/ui/accent';
 import { formatCount } from '@/lib/format';
 import { scrolling } from './scrolling';
 import { Text } from './Text';

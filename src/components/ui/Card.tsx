@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAccent } from '@/hooks/accent';
+import { useAccent } from '@/hooks/ui/accent';
 import { cn } from '@/lib/cn';
 import { glow } from '@/lib/theme';
 import { Tap, type TapProps } from './Tap';

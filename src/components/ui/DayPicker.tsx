@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import DateTimePicker from 'react-native-ui-datepicker';
-import { useAccent } from '@/hooks/accent';
+import { useAccent } from '@/hooks/ui/accent';
 import { DEVICE_LOCALE, getFirstWeekday } from '@/lib/locale';
 import { colors, fonts } from '@/lib/theme';
 import { DAY_FORMAT, type DateProps } from './date-props';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnnounce } from '@/hooks/announce';
+import { useAnnounce } from '@/hooks/ui/announce';
 import { cn } from '@/lib/cn';
 import type { InputProps } from './bind-field';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useInk } from '@/hooks/accent';
+import { useInk } from '@/hooks/ui/accent';
 import type { InkTone } from '@/lib/theme';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useBusyPress } from '@/hooks/busy-press';
+import { useBusyPress } from '@/hooks/ui/busy-press';
 import { cn } from '@/lib/cn';
 import { colors, type InkTone } from '@/lib/theme';
 import { Badge, withUnread } from './Badge';

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useAnnounce } from '@/hooks/announce';
+import { useAnnounce } from '@/hooks/ui/announce';
 import { cn } from '@/lib/cn';
 import { Backdrop } from './Backdrop';
 import type { ModalFrameProps } from './ModalFrame';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ComponentType, createElement, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { unreachable } from '@/services/api-error';
+import { createUnreachableError } from '@/services/api-error';
 import { Loadable } from './Loadable';
 
 interface Props<Name extends string> {
@@ -17,7 +17,7 @@ interface Props<Name extends string> {
 export function LazyComponent<Name extends string>({ importModule, exportName }: Props<Name>): ReactElement {
   const moduleQuery = useQuery({
     queryKey: ['module', exportName],
-    queryFn: () => importModule().catch(() => Promise.reject(unreachable())),
+    queryFn: () => importModule().catch(() => Promise.reject(createUnreachableError())),
     staleTime: 'static',
     meta: { transient: true },
   });

@@ -1,7 +1,7 @@
 import { Navigator, Slot, usePathname } from 'expo-router';
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLayout } from '@/hooks/layout';
+import { useLayout } from '@/hooks/ui/layout';
 import { cn } from '@/lib/cn';
 import { NavigatorContent } from './NavigatorContent';
 

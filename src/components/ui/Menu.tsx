@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { LayoutRectangle, View } from 'react-native';
-import { showRefusal } from '@/hooks/busy-press';
+import { showRefusal } from '@/hooks/ui/busy-press';
 import { cn } from '@/lib/cn';
 import { Icon } from './Icon';
 import { MenuList, type MenuItem } from './MenuList';

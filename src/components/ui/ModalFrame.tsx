@@ -1,7 +1,7 @@
 import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { SideContext } from '@/hooks/accent';
+import { SideContext } from '@/hooks/ui/accent';
 import { cn } from '@/lib/cn';
 import { AccentProvider } from './AccentProvider';
 import { Backdrop } from './Backdrop';

@@ -1,6 +1,6 @@
 import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, Platform, ScrollView, type ScrollViewProps, View } from 'react-native';
-import { useRefreshControl } from '@/hooks/refresh-control';
+import { useRefreshControl } from '@/hooks/ui/refresh-control';
 import { cn } from '@/lib/cn';
 import { colors } from '@/lib/theme';
 import { Banner } from './Banner';

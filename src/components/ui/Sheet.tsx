@@ -2,16 +2,16 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout } from '@/hooks/layout';
+import { useLayout } from '@/hooks/ui/layout';
 import { cn } from '@/lib/cn';
 import { confirmDiscard } from '@/stores/confirm';
 import { Appear } from './Appear';
+import { ColumnContext } from './column';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { LoadableGroupContext } from './Loadable';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { ColumnContext } from './column';
 
 interface Props {
   open: boolean;

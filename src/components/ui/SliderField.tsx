@@ -1,6 +1,6 @@
 import { lazy, type ReactElement, Suspense } from 'react';
 import { View } from 'react-native';
-import { useAccent } from '@/hooks/accent';
+import { useAccent } from '@/hooks/ui/accent';
 import { colors } from '@/lib/theme';
 import { bindField, type InputProps } from './bind-field';
 import { FieldFrame } from './FieldFrame';

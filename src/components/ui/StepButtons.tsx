@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Stepper } from '@/hooks/steps';
+import type { Stepper } from '@/hooks/ui/steps';
 import { type Action, Button } from './Button';
 
 interface Props {

@@ -3,7 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useAccent } from '@/hooks/accent';
+import { useAccent } from '@/hooks/ui/accent';
 import type { InputProps } from './bind-field';
 import { Button } from './Button';
 import { PickerButton } from './PickerButton';

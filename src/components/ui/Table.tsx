@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import { type ReactElement, type ReactNode, useId } from 'react';
 import { View } from 'react-native';
-import { useLayout } from '@/hooks/layout';
+import { useLayout } from '@/hooks/ui/layout';
 import { PagedList, type PagedRead } from './PagedList';
 import { TableHead, TableRow, type Column } from './TableRow';
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useAccent } from '@/hooks/accent';
+import { useAccent } from '@/hooks/ui/accent';
 import { cn } from '@/lib/cn';
 import { colors } from '@/lib/theme';
 import { bindField, type InputProps } from './bind-field';

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnounce } from '@/hooks/announce';
+import { useAnnounce } from '@/hooks/ui/announce';
 import { useLayers } from '@/stores/layers';
 import { dismissToast, useToasts, type Toast } from '@/stores/toast';
 import { Banner } from './Banner';

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { useAccent } from '@/hooks/accent';
+import { useAccent } from '@/hooks/ui/accent';
 
 /** The role's colour, fading down from the top of its parent. */
 export function Wash(): ReactElement {

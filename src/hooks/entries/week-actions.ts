@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { formatHours, plural } from '@/lib/format';
 import type { LocalEntry, QueueRecord } from '@/lib/queue/record';
 import type { Week } from '@/lib/week';
-import { unreachable } from '@/services/api-error';
+import { createUnreachableError } from '@/services/api-error';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 import { useApi } from '../api';
@@ -51,7 +51,7 @@ export function useWeekActions({
   async function recallOnServer(): Promise<void> {
     // A submit that is retried after the recall would undo it.
     await queue.syncRecords();
-    if (queue.state.getState().records?.some(hasPendingSubmit)) throw unreachable();
+    if (queue.state.getState().records?.some(hasPendingSubmit)) throw createUnreachableError();
     try {
       const { time_entries, expenses } = await api.call(entryRoutes.recallWeek, {
         id: assignment.id,

@@ -3,7 +3,7 @@ import { fileRoutes } from '@shoal/core/contract/files';
 import type { JsonRoute, Reply, Sent } from '@shoal/core/contract/route';
 import { ApiError } from '@shoal/core/errors';
 import type { CallOptions, LocalFile } from '@/services/api-client';
-import { unreachable } from '@/services/api-error';
+import { createUnreachableError } from '@/services/api-error';
 import type { QueueDependencies } from './dependencies';
 import type { EntryValues } from './record';
 
@@ -19,7 +19,7 @@ async function sendRequest<R extends JsonRoute>(
   options?: CallOptions,
 ): Promise<Reply<R>> {
   const response = await api.call(route, input, options);
-  if (!route.output.safeParse(response).success) throw unreachable();
+  if (!route.output.safeParse(response).success) throw createUnreachableError();
   return response;
 }
 

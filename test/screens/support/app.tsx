@@ -2,14 +2,14 @@ import { accountRoutes } from '@shoal/core/contract/accounts';
 import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { PartsProvider } from '@/lib/parts';
-import { unreachable } from '@/services/api-error';
+import { createUnreachableError } from '@/services/api-error';
 import { startSession, useSession } from '@/stores/session';
 import { device } from './device';
 import { flushUpdates } from './interactions';
 
 function withDeviceNetwork(sendRequest) {
   return async (...request) => {
-    if (!device.isOnline) throw unreachable();
+    if (!device.isOnline) throw createUnreachableError();
     await new Promise((resolve) => setTimeout(resolve, device.latencyMs));
     return sendRequest(...request);
   };

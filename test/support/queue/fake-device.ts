@@ -3,11 +3,11 @@ import { ApiError } from '@shoal/core/errors';
 import { createKeyedMutex } from '@/lib/queue/mutex';
 import { applyRecords } from '@/lib/queue/overlay';
 import { EntryQueue } from '@/lib/queue/queue';
-import { unreachable } from '@/services/api-error';
+import { createUnreachableError } from '@/services/api-error';
 
 // A transport decides the outcome of a request. Calling its `deliverRequest` argument runs it on the server.
 export const ONLINE = (deliverRequest, _route?, _input?) => deliverRequest();
-export const OFFLINE = () => Promise.reject(unreachable());
+export const OFFLINE = () => Promise.reject(createUnreachableError());
 export const RESPONSE_LOST = (deliverRequest) => deliverRequest().then(OFFLINE, OFFLINE);
 export const CAPTIVE_PORTAL = async () => '<html>Sign in to this network</html>';
 export const createErrorTransport = (status) => () =>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { FieldErrors, FieldValues, Path } from 'react-hook-form';
+import type { Form } from '../form';
 import { useAndroidBack } from './android-back';
-import type { Form } from './form';
 
 export interface Step<Values> {
   title: string;

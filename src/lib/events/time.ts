@@ -1,7 +1,7 @@
 import type { PoolEvent } from '@shoal/core/contract/events';
 import { dateIn } from '@shoal/core/rules/dates';
-import { formatDate, formatTime } from './format';
-import { deviceZone } from './today';
+import { formatDate, formatTime } from '../format';
+import { deviceZone } from '../today';
 
 /** Formats the start and end in the event's `time_zone`, and names that zone if it differs from the device's. */
 export function formatEventTime({ starts_at, ends_at, starts_on, ends_on, time_zone }: PoolEvent): string {
