@@ -23,17 +23,15 @@ export interface JobWithMissingSkill<Job> {
 
 /** An inverted index from skills to jobs, for scoring one candidate against thousands of jobs. */
 export class JobIndex<Job extends IndexableJob> {
-  private readonly entries: { job: Job; jobIndex: number; required: number; cityKey: string }[];
+  // Both are indexed like `jobs`.
+  private readonly requiredCounts: Uint8Array;
+  private readonly cityKeys: string[];
   private readonly postingsBySkill: Map<string, { jobIndex: number; min_level: number }[]>;
 
   /** The order of `jobs` breaks ties between equal scores. */
   constructor(readonly jobs: readonly Job[]) {
-    this.entries = jobs.map((job, jobIndex) => ({
-      job,
-      jobIndex,
-      required: job.skills.length,
-      cityKey: matchKey(job.city),
-    }));
+    this.requiredCounts = Uint8Array.from(jobs, ({ skills }) => skills.length);
+    this.cityKeys = jobs.map(({ city }) => matchKey(city));
     const postings = jobs.flatMap(({ skills }, jobIndex) =>
       skills.map(({ name, min_level }) => ({ name, min_level, jobIndex })),
     );
@@ -51,12 +49,14 @@ export class JobIndex<Job extends IndexableJob> {
     const personCityKey = matchKey(person.city);
     const bestJobs: ScoredJob<Job>[] = [];
     let scoreThreshold = -1;
-    for (const { job, jobIndex, required, cityKey } of this.entries) {
+    for (let jobIndex = 0; jobIndex < metCounts.length; jobIndex++) {
+      const required = this.requiredCounts[jobIndex] ?? 0;
       const met = metCounts[jobIndex] ?? 0;
-      // The upper bound rules out most jobs without a string comparison.
+      // The upper bound rules out most jobs without reading their objects.
       if (fitScore({ required, met, available: true, located: true }) <= scoreThreshold) continue;
+      const job = this.jobs[jobIndex] as Job;
       const available = person.available_from !== null && person.available_from <= job.start_date;
-      const located = cityKey === personCityKey || (job.remote && person.remote_ok);
+      const located = this.cityKeys[jobIndex] === personCityKey || (job.remote && person.remote_ok);
       const score = fitScore({ required, met, available, located });
       if (score <= scoreThreshold || !isEligible(job, score)) continue;
 
@@ -71,9 +71,9 @@ export class JobIndex<Job extends IndexableJob> {
   /** The jobs with exactly one required skill that the person does not meet. */
   findJobsMissingOneSkill(person: Candidate, skillIndex: SkillIndex): JobWithMissingSkill<Job>[] {
     const metCounts = this.countMetSkills(skillIndex);
-    return this.entries
-      .filter(({ jobIndex, required }) => metCounts[jobIndex] === required - 1)
-      .map(({ job }) => ({
+    return this.jobs
+      .filter((_, jobIndex) => (metCounts[jobIndex] ?? 0) + 1 === this.requiredCounts[jobIndex])
+      .map((job) => ({
         job,
         missingSkill: assessIndexedFit(job, person, skillIndex).missing[0] as RequiredSkill,
       }));

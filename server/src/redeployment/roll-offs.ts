@@ -42,7 +42,8 @@ function buildEndDateFilter(
     assignmentVisibleTo(caller),
     isNull(assignments.frozen_at),
     between(end_date, addDays(utcDate, minOffset - 1), addDays(utcDate, maxOffset + 1)),
-    sql`${end_date} - ${today} between ${minOffset} and ${maxOffset}`,
+    // Without `coalesce` the planner expects 0.5% of the rows to match, and sorts them instead of using the index order.
+    sql`coalesce(${end_date} - ${today} between ${minOffset} and ${maxOffset}, false)`,
   );
 }
 

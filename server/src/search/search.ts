@@ -3,7 +3,7 @@ import type { searchRoutes } from '@shoal/core/contract/search';
 import { dateIn } from '@shoal/core/rules/dates';
 import { assessFit, type Requirements } from '@shoal/core/rules/fit';
 import type { Stage } from '@shoal/core/rules/stages';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Staff } from '../accounts/caller';
 import { nameMatches } from '../accounts/queries';

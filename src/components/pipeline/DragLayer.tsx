@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { FitScore } from '@/components/jobs/FitScore';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
@@ -11,11 +12,14 @@ const PREVIEW_STYLE = { position: 'absolute', left: -96, top: 8, width: 192, poi
 
 function DragPreview(): ReactElement | null {
   const cards = useDrag(({ draggedCards }) => draggedCards);
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y } = pointerPosition.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { rotate: '2deg' }] };
+  });
   const [firstCard] = cards;
   if (!firstCard) return null;
-  const transform = [...pointerPosition.getTranslateTransform(), { rotate: '2deg' }];
   return (
-    <Animated.View aria-hidden style={[PREVIEW_STYLE, { transform }]}>
+    <Animated.View aria-hidden style={[PREVIEW_STYLE, positionStyle]}>
       <View
         className="flex-row items-center gap-2 rounded-xl border border-accent bg-raised p-2.5"
         style={{ boxShadow: '0 12px 32px #000' }}

@@ -1,8 +1,9 @@
 import type { PipelineEntry } from '@shoal/core/contract/pipeline';
 import { type Stage, STAGES } from '@shoal/core/rules/stages';
 import type { RefCallback } from 'react';
-import { Animated, type LayoutRectangle, type View } from 'react-native';
+import type { LayoutRectangle, View } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { makeMutable } from 'react-native-reanimated';
 import { create } from 'zustand';
 
 interface DragState {
@@ -23,8 +24,8 @@ const IDLE_STATE: DragState = { draggedCards: [], hoveredStage: null };
 
 export const useDrag = create<DragState>(() => IDLE_STATE);
 
-/** Relative to the board. An animated value, so that pointer movement does not re-render the cards. */
-export const pointerPosition = new Animated.ValueXY();
+/** Relative to the board. A shared value, so that pointer movement does not re-render the cards. */
+export const pointerPosition = makeMutable({ x: 0, y: 0 });
 
 const regionViews = new Map<Region, View>();
 const regionBounds = new Map<Region, LayoutRectangle>();
@@ -55,7 +56,7 @@ function findStageAt(event: PointerEvent): Stage | null {
 
 function trackPointer(event: PointerEvent): void {
   const origin = regionBounds.get('board') ?? { x: 0, y: 0 };
-  pointerPosition.setValue({ x: event.absoluteX - origin.x, y: event.absoluteY - origin.y });
+  pointerPosition.set({ x: event.absoluteX - origin.x, y: event.absoluteY - origin.y });
   const hoveredStage = findStageAt(event);
   if (hoveredStage !== useDrag.getState().hoveredStage) useDrag.setState({ hoveredStage });
 }

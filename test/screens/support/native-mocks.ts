@@ -18,9 +18,14 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// No screen uses Reanimated, but the router's testing library would load its 300 modules for each test file.
-jest.mock('react-native-reanimated', () => ({}));
-jest.mock('react-native-reanimated/mock', () => ({}));
+// Reanimated's own mock loads its 300 modules in each test file. This one covers what the board's drag preview uses.
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated/mock', () => ({
+  __esModule: true,
+  default: { View: require('react-native').View },
+  makeMutable: (value) => ({ get: () => value, set: jest.fn() }),
+  useAnimatedStyle: (getStyle) => getStyle(),
+}));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
