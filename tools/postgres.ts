@@ -61,8 +61,8 @@ export interface Database {
   drop(): Promise<unknown>;
 }
 
-/** A database of our own, on the server that `DATABASE_URL` names or else on a usual local one. */
-export async function database(name: string): Promise<Database> {
+/** The database `name` on the server at `DATABASE_URL`, or on the first reachable default server. It need not exist yet. */
+export async function locateDatabase(name: string): Promise<Database> {
   const server = await findServer();
   const identifier = pg.escapeIdentifier(name);
   return {
@@ -70,12 +70,20 @@ export async function database(name: string): Promise<Database> {
     exists: async () =>
       (await query(server, 'select from pg_database where datname = $1', [name])).length > 0,
     create: () => query(server, `create database ${identifier} template template0 encoding 'UTF8'`),
-    drop: () => query(server, `drop database if exists ${identifier} with (force)`),
+    async drop() {
+      // `with (force)` fails for a role that is not a superuser whenever an autovacuum worker is connected.
+      await query(
+        server,
+        'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+        [name],
+      );
+      await query(server, `drop database if exists ${identifier}`);
+    },
   };
 }
 
 export async function scratchDatabase(purpose: string): Promise<Database> {
-  const scratch = await database(`shoal_${purpose}_${randomBytes(6).toString('hex')}`);
+  const scratch = await locateDatabase(`shoal_${purpose}_${randomBytes(6).toString('hex')}`);
   await scratch.create();
   return scratch;
 }

@@ -1,4 +1,4 @@
-import { database, query } from '../../tools/postgres';
+import { locateDatabase, query } from '../../tools/postgres';
 
 interface DevDatabase {
   url: string;
@@ -9,7 +9,7 @@ interface DevDatabase {
 const SEEDING = 'seeding_under_way';
 
 export async function openDevDatabase(name: string, reset = false): Promise<DevDatabase> {
-  const dev = await database(name);
+  const dev = await locateDatabase(name);
   const wasInterrupted = async (): Promise<boolean> =>
     (await query(dev.url, 'select from pg_tables where tablename = $1', [SEEDING])).length > 0;
 

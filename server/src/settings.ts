@@ -1,13 +1,16 @@
 import { z } from 'zod';
 
 const MAX_PORT = 65535;
+const SECRET_MESSAGE = 'must have 32 characters or more';
+const SENDER_MESSAGE = 'must be a sender like "Shoal <shoal@example.com>"';
 
 function createUrlSchema(protocol: RegExp, example: string): z.ZodURL {
   return z.url({ protocol, error: `must be an address like ${example}` });
 }
 
 function createIntegerSchema(min: number, max: number): z.ZodCoercedNumber {
-  return z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
+  const message = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(message).int(message).min(min, message).max(max, message);
 }
 
 // A prefix length of 0 would trust every client to report its own address.
@@ -28,7 +31,7 @@ const schema = z.object({
   PUBLIC_URL: createUrlSchema(/^https?$/, 'https://shoal.example.com').transform(
     (url) => new URL(url).origin,
   ),
-  APP_SECRET: z.string('must have 32 characters or more').min(32),
+  APP_SECRET: z.string(SECRET_MESSAGE).min(32, SECRET_MESSAGE),
   HOST: z.string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, MAX_PORT).default(3000),
   TRUST_PROXY: proxyAddresses.default([]),
@@ -43,7 +46,7 @@ const schema = z.object({
 /** Adds the settings that only the production parts read. */
 const productionSchema = schema.extend({
   SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@host:465'),
-  MAIL_FROM: z.string('must be a sender like "Shoal <shoal@example.com>"').includes('@'),
+  MAIL_FROM: z.string(SENDER_MESSAGE).includes('@', SENDER_MESSAGE),
   FILES_DIR: z.string('must name the directory for uploads'),
   APPLE_TEAM_ID: z
     .string()

@@ -31,7 +31,7 @@ describe('a formula stays text in', async () => {
     const id = await createImportPreview(
       scenario.admin,
       scenario.poolId,
-      'Email,Name,=1+1\nno address,Ana,=2+2',
+      'Email,Name,=1+1\nana@incomplete,Ana,=2+2',
     );
     const failedRows = readCsv(await scenario.admin.request('GET', `/v1/imports/${id}/failed-rows.csv`));
     expect(failedRows).toMatchObject([{ "'=1+1": "'=2+2" }]);
