@@ -3,8 +3,12 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import packageJson from '../package.json' with { type: 'json' };
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+/** The Node.js options of `npm start`. */
+const NODE_OPTIONS = packageJson.scripts.start.match(/--\S+/g)?.join(' ');
 
 export interface ServerProcess {
   url: string;
@@ -31,7 +35,7 @@ export async function startProduction(
   const url = `http://127.0.0.1:${PORT}`;
   const child = spawn(command, [...args, 'server/dist/main.js'], {
     cwd: ROOT,
-    env: { ...process.env, HOST: '127.0.0.1', PORT, PUBLIC_URL: url, ...settings },
+    env: { ...process.env, NODE_OPTIONS, HOST: '127.0.0.1', PORT, PUBLIC_URL: url, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
