@@ -46,7 +46,7 @@ const schema = z.object({
 /** Adds the settings that only the production parts read. */
 const productionSchema = schema.extend({
   SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@host:465'),
-  MAIL_FROM: z.string(SENDER_MESSAGE).includes('@', SENDER_MESSAGE),
+  MAIL_FROM: z.string(SENDER_MESSAGE).includes('@', { error: SENDER_MESSAGE }),
   FILES_DIR: z.string('must name the directory for uploads'),
   APPLE_TEAM_ID: z
     .string()
