@@ -3,5 +3,5 @@ import baseConfig from '../../vitest.config.mts';
 
 export default defineConfig({
   ...baseConfig,
-  test: { ...baseConfig.test, include: ['test/stored-data/create-fixture.ts'] },
+  test: { ...baseConfig.test, projects: undefined, include: ['test/stored-data/create-fixture.ts'] },
 });
