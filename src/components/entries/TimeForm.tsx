@@ -35,7 +35,6 @@ export function TimeForm(props: EntryFormProps<LocalTimeEntry>): ReactElement {
         keyboardType={HOURS_KEYBOARD_TYPE}
         autoComplete="off"
         autoFocus={!entry}
-        selectTextOnFocus
       />
       <DateField control={control} name="work_date" label="Date" {...getDateBounds(assignment)} />
       <TextField control={control} name="note" {...NOTE_FIELD_PROPS} />
