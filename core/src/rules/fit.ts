@@ -100,14 +100,15 @@ export function isExpired(certification: { expires_on: string | null }, today: s
   return certification.expires_on !== null && certification.expires_on < today;
 }
 
-function availabilityFit(job: Requirements, person: Candidate): Fit['availability'] {
+export function availabilityFit(job: Requirements, person: Candidate): Fit['availability'] {
   if (person.available_from === null) return 'unknown';
   return person.available_from <= job.start_date ? 'in_time' : 'late';
 }
 
-function locationFit(job: Requirements, person: Candidate): Fit['location'] {
+/** `hasSameCityKey` is a parameter so that a caller that scores many jobs can compute the match keys once. */
+export function locationFit(job: Requirements, person: Candidate, hasSameCityKey: boolean): Fit['location'] {
   if (job.city === null) return 'anywhere';
-  if (person.city !== '' && matchKey(job.city) === matchKey(person.city)) return 'same_city';
+  if (person.city !== '' && hasSameCityKey) return 'same_city';
   return job.remote && person.remote_ok ? 'remote' : 'elsewhere';
 }
 
@@ -125,22 +126,24 @@ export function indexSkills({ skills, certifications }: Candidate, today: string
   };
 }
 
+/** A valid certification meets a skill at any level. */
+export function isSkillMet({ levels, certifiedKeys }: SkillIndex, key: string, minLevel: number): boolean {
+  return (levels.get(key) ?? 0) >= minLevel || certifiedKeys.has(key);
+}
+
 /** `assessFit` with the result of `indexSkills`, which a caller reuses across many jobs. */
-export function assessIndexedFit(
-  job: Requirements,
-  person: Candidate,
-  { levels, certifiedKeys }: SkillIndex,
-): Fit {
+export function assessIndexedFit(job: Requirements, person: Candidate, skillIndex: SkillIndex): Fit {
+  const { levels, certifiedKeys } = skillIndex;
   const matched: SkillFit[] = [];
   const missing: SkillFit[] = [];
   for (const { name, min_level } of job.skills) {
     const key = matchKey(name);
     const skill = { name, min_level, level: levels.get(key) ?? null, certified: certifiedKeys.has(key) };
-    (skill.certified || (skill.level ?? 0) >= min_level ? matched : missing).push(skill);
+    (isSkillMet(skillIndex, key, min_level) ? matched : missing).push(skill);
   }
 
   const availability = availabilityFit(job, person);
-  const location = locationFit(job, person);
+  const location = locationFit(job, person, matchKey(job.city ?? '') === matchKey(person.city));
   const score = fitScore(factsOf({ matched, missing, availability, location }));
   return { score, matched, missing, availability, location };
 }

@@ -10,16 +10,18 @@ function coversOn(date: string, companyId: string): SQL {
   return sql`cover.company_id = ${companyId} and ${date}::date between cover.start_date and cover.end_date`;
 }
 
-/** Assignments that the caller approves, or whose approver they stand in for today. */
-export function approvedBy(caller: Staff, now: Date): SQL {
-  return sql`${assignments.approver_id} = any(${caller.id}::uuid || array(
+/** An array of the caller's id and the ids of the approvers for whom the caller substitutes today. */
+export function selectApproverIds(caller: Staff, now: Date): SQL {
+  return sql`(${caller.id}::uuid || array(
     select cover.approver_id from substitutes cover
     where cover.substitute_id = ${caller.id} and ${coversOn(dateIn(caller.company_zone, now), caller.company_id)}))`;
 }
 
 /** Of their company's assignments, those whose entries the caller may decide. */
 export function decidableBy(caller: Staff, now: Date): SQL {
-  return caller.role === 'admin' ? sql`true` : approvedBy(caller, now);
+  return caller.role === 'admin'
+    ? sql`true`
+    : sql`${assignments.approver_id} = any(${selectApproverIds(caller, now)})`;
 }
 
 /** Whom to tell that entries wait: the approver and today's substitute, so long as they are on the company's staff. */

@@ -53,8 +53,19 @@ async function lockEntries(
   return rows;
 }
 
+/** An entry that becomes submitted copies its assignment's `approver_id`, which must not change until the commit. */
+async function lockApprovers(tx: Db, { caller }: StaffContext, selection: Selection): Promise<void> {
+  await tx.execute(sql`
+    select from assignments where company_id = ${caller.company_id} and id in (
+      select assignment_id from time_entries where ${isAnyOf(timeEntries.id, selection.time_entry_ids)}
+      union all select assignment_id from expenses where ${isAnyOf(expenses.id, selection.expense_ids)})
+    order by id for share`);
+}
+
 function moveAll(context: StaffContext, selection: Selection, move: Move): Promise<{ changed: number }> {
   return context.db.transaction(async (tx) => {
+    if (move.columns.status === 'submitted') await lockApprovers(tx, context, selection);
+
     async function moveIn(table: EntryTable, ids: string[]): Promise<LockedEntry[]> {
       if (ids.length === 0) return [];
       const lockedEntries = await lockEntries(tx, context, table, ids);

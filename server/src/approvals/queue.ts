@@ -6,29 +6,53 @@ import type { EntryTable } from '../entries/access';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
 import { keyset, toPage } from '../platform/db/keyset';
-import { subquery } from '../platform/db/sql';
-import { approvedBy } from './deciders';
+import { subquery, toLiteral } from '../platform/db/sql';
+import { selectApproverIds } from './deciders';
 import { isUnpaid, isWaiting } from './states';
 
 type Filter = Omit<Parsed<typeof approvalRoutes.list>, 'limit'>;
 
-function inQueue(table: EntryTable, caller: Staff, now: Date, filter: Filter): SQL | undefined {
-  const onlyOwn = filter.own || caller.role !== 'admin';
-  return and(
-    eq(table.company_id, caller.company_id),
-    filter.status === 'submitted' ? isWaiting(table) : isUnpaid(table),
-    eq(table.assignment_id, filter.assignment_id ?? '').if(filter.assignment_id),
-    sql`${table.assignment_id} in (select id from assignments where ${approvedBy(caller, now)})`.if(onlyOwn),
+/**
+ * A `from` list that yields the caller's queue as `entry`. `selectEntries` runs for each table and approver, so that
+ * each part is one ordered index range, however many entries wait for other approvers.
+ */
+function buildQueueSource(
+  caller: Staff,
+  now: Date,
+  filter: Filter,
+  selectEntries: (table: EntryTable, condition: SQL | undefined) => SQL,
+): SQL {
+  const isOwnQueue = filter.own || caller.role !== 'admin';
+  const isSubmitted = filter.status === 'submitted';
+  const hasApprover = isSubmitted
+    ? sql`approver_id = approver.id`
+    : sql`assignment_id in (select id from assignments where approver_id = approver.id)`;
+  const selects = [timeEntries, expenses].map((table) =>
+    selectEntries(
+      table,
+      and(
+        eq(table.company_id, caller.company_id),
+        isSubmitted ? isWaiting(table) : isUnpaid(table),
+        filter.assignment_id ? eq(table.assignment_id, filter.assignment_id) : undefined,
+        hasApprover.if(isOwnQueue),
+      ),
+    ),
   );
+  const entries = sql`(${sql.join(selects, sql` union all `)}) entry`;
+  return isOwnQueue
+    ? sql`unnest(${selectApproverIds(caller, now)}) approver(id), lateral ${entries}`
+    : entries;
 }
 
-/** How many entries wait for the caller, as a column. It stops at `most`, so that a long queue costs no more. */
-export function waitingCount(caller: Staff, now: Date, most: number): SQL<number> {
-  const waiting = (table: EntryTable): SQL =>
-    sql`select from ${table} where ${inQueue(table, caller, now, { status: 'submitted', own: false })}`;
-  return subquery(
-    sql`select count(*)::int from (${waiting(timeEntries)} union all ${waiting(expenses)} limit ${most}) waiting`,
+/** The number of entries that wait for the caller, as a column. Counts no further than `maxCount`. */
+export function selectWaitingCount(caller: Staff, now: Date, maxCount: number): SQL<number> {
+  const entries = buildQueueSource(
+    caller,
+    now,
+    { status: 'submitted', own: false },
+    (table, condition) => sql`(select from ${table} where ${condition} limit ${toLiteral(maxCount)})`,
   );
+  return subquery(sql`select least(count(*), ${toLiteral(maxCount)})::int from ${entries}`);
 }
 
 const TIME_COLUMNS = sql`'time' as kind, work_date, hours, null::date as spent_on, null::numeric as amount,
@@ -54,16 +78,16 @@ export const listQueue: Handler<typeof approvalRoutes.list> = async (
   const waiting = filter.status === 'submitted';
   const direction = waiting ? 'asc' : 'desc';
   const mergedKeyset = keyset(direction, sql`entry.since`, sql`entry.assignment_id`, sql`entry.id`);
-  // A literal: with a parameter as its limit, PostgreSQL plans this query again at every execution.
-  const rowLimit = sql.raw(String(limit + 1));
+  const rowLimit = toLiteral(limit + 1);
   const mergedOrder = sql.join(mergedKeyset.order, sql`, `);
 
-  function selectFirstRows(table: EntryTable, columns: SQL): SQL {
+  function selectFirstRows(table: EntryTable, condition: SQL | undefined): SQL {
+    const columns = table === timeEntries ? TIME_COLUMNS : EXPENSE_COLUMNS;
     const since = waiting ? table.submitted_at : table.decided_at;
     const { after, order } = keyset(direction, since, table.assignment_id, table.id);
     return sql`(
       select id, assignment_id, client_id, entered_by, note, status, reject_reason, ${since} as since, ${columns}
-      from ${table} where ${and(inQueue(table, caller, now, filter), after(filter.cursor))}
+      from ${table} where ${and(condition, after(filter.cursor))}
       order by ${sql.join(order, sql`, `)} limit ${rowLimit})`;
   }
 
@@ -73,8 +97,7 @@ export const listQueue: Handler<typeof approvalRoutes.list> = async (
       (select display_name from users where id = entry.entered_by and entry.entered_by <> talent.id) as entered_by_name,
       ${MARKS}, ${mergedKeyset.position} as position
     from (
-      select * from (${selectFirstRows(timeEntries, TIME_COLUMNS)} union all ${selectFirstRows(expenses, EXPENSE_COLUMNS)}) entry
-      order by ${mergedOrder} limit ${rowLimit}
+      select entry.* from ${buildQueueSource(caller, now, filter, selectFirstRows)} order by ${mergedOrder} limit ${rowLimit}
     ) entry
     join assignments on assignments.id = entry.assignment_id
     join users talent on talent.id = assignments.talent_id

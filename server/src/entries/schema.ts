@@ -43,6 +43,8 @@ const entryColumns = {
   reject_reason: text(),
   created_at: instantOfInsert(),
   submitted_at: instant(),
+  /** While `status` is "submitted", triggers keep this equal to the assignment's, so that a queue is one index range. */
+  approver_id: uuid(),
   decided_at: instant(),
   decided_by: uuid(),
   /** No foreign key, whose check would double the time that closing a run takes. */
@@ -57,6 +59,9 @@ function whileOpen(
   return [
     index(`${name}_waiting_index`)
       .on(table.company_id, table.submitted_at, table.assignment_id, table.id)
+      .where(sql`status = 'submitted'`),
+    index(`${name}_waiting_by_approver_index`)
+      .on(table.approver_id, table.company_id, table.submitted_at, table.assignment_id, table.id)
       .where(sql`status = 'submitted'`),
     index(`${name}_unpaid_index`)
       .on(table.company_id, table.decided_at, table.assignment_id, table.id)

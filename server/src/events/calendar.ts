@@ -1,6 +1,6 @@
 import type { eventRoutes } from '@shoal/core/contract/events';
 import { addDays, dateIn } from '@shoal/core/rules/dates';
-import { and, eq, gt, gte, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import ical, { ICalEventStatus } from 'ical-generator';
 import type { Staff, Talent } from '../accounts/caller';
 import { users } from '../accounts/schema';
@@ -13,10 +13,12 @@ import { events } from './schema';
 /** An event that talent may go to stays on their calendar, wherever it is and even once it is cancelled. */
 function buildCalendarFilter(caller: Talent | Staff, everywhere: boolean): SQL | undefined {
   if (caller.role !== 'talent') return undefined;
-  const near = everywhere
-    ? sql`true`
-    : sql`(select ${buildRadiusFilter(users, events)} from users where users.id = ${caller.id})`;
-  return sql`((${events.cancelled_at} is null and ${near}) or ${answerOf(caller)} <> 'no')`;
+  // These subqueries do not refer to `events`, so each runs once instead of once per event.
+  const selectOwn = (column: SQLWrapper): SQL => sql`(select ${column} from users where id = ${caller.id})`;
+  const home = { lat: selectOwn(users.lat), lng: selectOwn(users.lng), city_key: selectOwn(users.city_key) };
+  const isNear = everywhere ? sql`true` : buildRadiusFilter(home, events);
+  const mayAttend = sql`${events.id} in (select event_id from rsvps where user_id = ${caller.id} and answer <> 'no')`;
+  return sql`((${events.cancelled_at} is null and ${isNear}) or ${mayAttend})`;
 }
 
 function stillToCome(now: Date): SQL | undefined {

@@ -48,7 +48,7 @@ async function createJobFilter(
   filters: JobFilters,
 ): Promise<(jobId: string) => boolean> {
   const matchingIds = await findMatchingJobIds(db, candidate, filters);
-  const completedIds = findJobIdsCompletedBy(candidate, employers, filters);
+  const completedIds = findJobIdsCompletedBy(employers, filters);
   const excludedIds = candidate.applications
     .filter(({ stage }) => filters.exclude_decided && (stage === 'hired' || stage === 'rejected'))
     .map(({ job_id }) => job_id);

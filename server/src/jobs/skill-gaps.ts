@@ -1,6 +1,5 @@
 import type { JobFilters, jobRoutes, SkillGap } from '@shoal/core/contract/jobs';
 import { TOP_LEVEL } from '@shoal/core/contract/skills';
-import type { Candidate } from '@shoal/core/rules/fit';
 import { groupBy } from '@shoal/core/rules/groups';
 import type { JobWithMissingSkill } from '@shoal/core/rules/job-index';
 import { matchKey } from '@shoal/core/rules/text';
@@ -10,25 +9,21 @@ import { decodeCursor, toPage } from '../platform/db/keyset';
 import { type EmployerJobs, findJobCandidate, loadEmployerJobs } from './candidate';
 import type { OpenJob } from './open-jobs';
 
-function findVisibleJobsMissingOneSkill(
-  candidate: Candidate,
-  employers: EmployerJobs[],
-): JobWithMissingSkill<OpenJob>[] {
+function findVisibleJobsMissingOneSkill(employers: EmployerJobs[]): JobWithMissingSkill<OpenJob>[] {
   return employers.flatMap(({ openJobs, skillIndex, isVisible }) =>
-    openJobs.findJobsMissingOneSkill(candidate, skillIndex).filter(({ job }) => isVisible(job)),
+    openJobs.findJobsMissingOneSkill(skillIndex).filter(({ job }) => isVisible(job)),
   );
 }
 
 /** The jobs whose only missing skill is `gap_skill`, at `gap_level` or lower. Returns undefined without `gap_skill`. */
 export function findJobIdsCompletedBy(
-  candidate: Candidate,
   employers: EmployerJobs[],
   { gap_skill, gap_level = TOP_LEVEL }: JobFilters,
 ): Set<string> | undefined {
   if (gap_skill === undefined) return undefined;
-  const completedJobs = findVisibleJobsMissingOneSkill(candidate, employers).filter(
-    ({ missingSkill }) =>
-      missingSkill.min_level <= gap_level && matchKey(missingSkill.name) === matchKey(gap_skill),
+  const gapKey = matchKey(gap_skill);
+  const completedJobs = findVisibleJobsMissingOneSkill(employers).filter(
+    ({ missingSkill }) => missingSkill.min_level <= gap_level && missingSkill.key === gapKey,
   );
   return new Set(completedJobs.map(({ job }) => job.id));
 }
@@ -50,12 +45,10 @@ export const listSkillGaps: Handler<typeof jobRoutes.skillGaps> = async (
   const lastPosition = cursor ? decodeCursor(cursor, positionSchema) : undefined;
   const candidate = await findJobCandidate(db, caller);
   const employers = await loadEmployerJobs(db, candidate, now);
-  const missingSkills = findVisibleJobsMissingOneSkill(candidate, employers).map(
-    ({ missingSkill }) => missingSkill,
-  );
+  const missingSkills = findVisibleJobsMissingOneSkill(employers).map(({ missingSkill }) => missingSkill);
 
   const gaps: (SkillGap & { position: Position })[] = [];
-  for (const [key, skills] of groupBy(missingSkills, ({ name }) => matchKey(name))) {
+  for (const [key, skills] of groupBy(missingSkills, (skill) => skill.key)) {
     for (const min_level of new Set(skills.map((skill) => skill.min_level))) {
       // A level also completes the jobs that require a lower one.
       const jobs = skills.filter((skill) => skill.min_level <= min_level).length;

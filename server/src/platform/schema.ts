@@ -27,7 +27,7 @@ export const socketAttachments = pgTable('socket_io_attachments', {
   payload: bytea(),
 });
 
-/** Written by the `bump_data_version` trigger, and read through `selectDataVersion`. */
+/** Written by triggers through `set_data_version`, and read through `selectDataVersion`. */
 export const dataVersions = pgTable(
   'data_versions',
   { company_id: uuid().notNull(), table_name: text().notNull(), version: text().notNull() },

@@ -77,7 +77,7 @@ export const listRollOffs: Handler<typeof redeploymentRoutes.list> = async (
     .where(and(buildRollOffFilter(caller, today, now), nextEndFirst.after(cursor)))
     .orderBy(...nextEndFirst.order)
     .limit(limit + 1);
-  const [rows, jobsVersion] = await Promise.all([people, readDataVersion(db, jobs, caller.company_id)]);
+  const [rows, jobsVersion] = await Promise.all([people, readDataVersion(db, [jobs], caller.company_id)]);
   const openJobs = await getOpenJobIndex(db, caller.company_id, jobsVersion);
 
   const companyToday = dateIn(caller.company_zone, now);
@@ -101,7 +101,7 @@ export const getRedeploymentSummary: Handler<typeof redeploymentRoutes.summary> 
   caller,
   now,
 }) => {
-  const dataVersion = await readDataVersion(db, assignments, caller.company_id);
+  const dataVersion = await readDataVersion(db, [assignments], caller.company_id);
   const datesByZone = await todayByZone(db, now);
   return summaryCache.getOrLoad(caller.company_id, JSON.stringify([dataVersion, datesByZone]), async () => {
     const today = selectLocalDate(datesByZone);

@@ -1,7 +1,7 @@
 import { GOOD_FIT, type Requirements } from '@shoal/core/rules/fit';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../platform/db/connect';
-import type { Scope } from './postings';
+import type { Scope } from './blocks';
 import { rankTalent } from './ranking';
 
 const AUDIENCE_BATCH_SIZE = 20_000;

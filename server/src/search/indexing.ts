@@ -32,7 +32,10 @@ const indexBatch = sql`
     from changed, lateral (select term from unnest(terms || old_terms) term group by term having count(*) = 1) differing
     group by 1, 2
     on conflict (term, block) do update set bits = search_postings.bits # excluded.bits
-    returning term, people
+    returning term, block, people
+  ), versioned as (
+    insert into search_blocks (block) select distinct block from flipped
+    on conflict (block) do update set version = excluded.version
   )
   select array(select term from flipped where people = 0) as emptied`;
 

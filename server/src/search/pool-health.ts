@@ -1,43 +1,69 @@
-import type { searchRoutes } from '@shoal/core/contract/search';
+import type { searchRoutes, SkillSupply } from '@shoal/core/contract/search';
 import { LIMITS } from '@shoal/core/limits';
 import { dateIn } from '@shoal/core/rules/dates';
 import { and, eq, sql } from 'drizzle-orm';
 import { jobs, jobSkills } from '../jobs/schema';
 import type { Handler } from '../platform/area';
-import { countMembers } from './postings';
-import { hasSkill, isAvailableBy, isSkillTerm } from './terms';
+import type { Db } from '../platform/db/connect';
+import { readDataVersion, VersionedCache } from '../platform/db/versioned-cache';
+import { countSupply, estimateSupply, readWorkforce, type Workforce } from './supply';
+
+type SkillDemand = Omit<SkillSupply, 'available'>;
 
 const LISTED_SKILL_COUNT = 30;
+const MAX_CACHED_SKILLS = 50_000;
 
-const openings = sql<number>`sum(${jobs.openings} - ${jobs.filled})::int`;
+const demandCache = new VersionedCache<SkillDemand[]>(MAX_CACHED_SKILLS, (skills) => skills.length + 1);
+const shortageCache = new VersionedCache<SkillSupply[]>(MAX_CACHED_SKILLS, (skills) => skills.length + 1);
 
-/** An estimate that reads no bitmap: the number of people in any company who list the skill at that level. */
-const estimatedSupply = sql`(
-  select coalesce(sum(people), 0)::float from search_postings where ${isSkillTerm(jobSkills.name_key, jobSkills.min_level)})`;
-
-export const readPoolHealth: Handler<typeof searchRoutes.poolHealth> = async ({ db, caller, now }) => {
-  const today = dateIn(caller.company_zone, now);
-  const requiredSkills = await db
+async function readDemand(db: Db, companyId: string): Promise<SkillDemand[]> {
+  return db
     .select({
       name: sql<string>`min(${jobSkills.name} collate "C")`,
       min_level: jobSkills.min_level,
-      openings,
-      totalCount: sql<number>`(count(*) over ())::int`,
+      openings: sql<number>`sum(${jobs.openings} - ${jobs.filled})::int`,
     })
     .from(jobs)
     .innerJoin(jobSkills, eq(jobSkills.job_id, jobs.id))
-    .where(and(eq(jobs.company_id, caller.company_id), eq(jobs.status, 'open')))
+    .where(and(eq(jobs.company_id, companyId), eq(jobs.status, 'open')))
     .groupBy(jobSkills.name_key, jobSkills.min_level)
-    .orderBy(sql`${estimatedSupply} / greatest(${openings}, 1)`, jobSkills.name_key, jobSkills.min_level)
-    .limit(LIMITS.poolHealthSkills);
-  const availableCounts = await countMembers(
-    db,
-    { company_id: caller.company_id, pool_ids: [] },
-    requiredSkills.map((skill) => hasSkill(skill, today)),
-    isAvailableBy(today),
+    .orderBy(jobSkills.name_key, jobSkills.min_level);
+}
+
+/** The `limit` skills with the fewest people per opening. `peopleCounts` is indexed like `skills`. */
+function findScarcestSkills(skills: SkillDemand[], peopleCounts: number[], limit: number): SkillSupply[] {
+  return skills
+    .map(({ name, min_level, openings }, index) => ({
+      name,
+      min_level,
+      openings,
+      available: peopleCounts[index] ?? 0,
+    }))
+    .sort(
+      (first, second) =>
+        first.available * second.openings - second.available * first.openings ||
+        second.openings - first.openings,
+    )
+    .slice(0, limit);
+}
+
+async function findShortages(db: Db, workforce: Workforce, demand: SkillDemand[]): Promise<SkillSupply[]> {
+  const shortlist =
+    demand.length > LIMITS.poolHealthSkills
+      ? findScarcestSkills(demand, await estimateSupply(db, workforce, demand), LIMITS.poolHealthSkills)
+      : demand;
+  return findScarcestSkills(shortlist, await countSupply(db, workforce, shortlist), LISTED_SKILL_COUNT);
+}
+
+export const readPoolHealth: Handler<typeof searchRoutes.poolHealth> = async ({ db, caller, now }) => {
+  const { company_id } = caller;
+  const today = dateIn(caller.company_zone, now);
+  const jobsVersion = await readDataVersion(db, [jobs], company_id);
+  const demand = await demandCache.getOrLoad(company_id, jobsVersion, () => readDemand(db, company_id));
+  const workforce = await readWorkforce(db, company_id, today);
+  const version = [jobsVersion, today, ...workforce.blocks.map((block) => block.version)].join();
+  const skills = await shortageCache.getOrLoad(company_id, version, () =>
+    findShortages(db, workforce, demand),
   );
-  const skills = requiredSkills
-    .map((skill, index) => ({ ...skill, available: availableCounts[index] ?? 0 }))
-    .sort((a, b) => a.available / a.openings - b.available / b.openings || b.openings - a.openings);
-  return { skills: skills.slice(0, LISTED_SKILL_COUNT), needed: requiredSkills[0]?.totalCount ?? 0 };
+  return { skills, needed: demand.length };
 };

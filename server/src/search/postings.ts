@@ -1,79 +1,77 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import { type SQL, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import type { Db } from '../platform/db/connect';
-import { isAnyOf } from '../platform/db/sql';
-import { pools } from '../pools/schema';
 import { type Bitmap, NOBODY } from './bitmaps';
-import { refreshIndex } from './indexing';
-import { type Criterion, rangesOf, termOfPool } from './terms';
+import { BLOCK_SIZE, type IndexBlock } from './schema';
+import { type Criterion, rangesOf } from './terms';
 
-/** A company's pools: the ones named, or all of them if none is. */
-export interface Scope {
-  company_id: string;
-  pool_ids: string[];
-}
+/** 16 MB. A key includes its block's version, so an outdated bitmap is never read again. */
+const bitmapCache = new LRUCache<string, Bitmap>({ max: 4096 });
 
-interface Block {
+/** Who meets one criterion in one block. `bitmap` is undefined until it is loaded. */
+interface BitmapLookup {
   block: number;
-  members: Bitmap;
-  /** For each criterion, who meets it, whether or not they are members. */
-  meeting: Bitmap[];
+  criterionIndex: number;
+  cacheKey: string;
+  bitmap: Bitmap | undefined;
 }
 
-const MEMBERS = -1;
-
-/** Defines `members` and `meeting`, with a bitmap for each block in which the scope has anyone. */
-function bitmapsFor({ company_id, pool_ids }: Scope, criteria: Criterion[]): SQL {
-  const inScope = and(
-    eq(pools.company_id, company_id),
-    pool_ids.length > 0 ? isAnyOf(pools.id, pool_ids) : undefined,
-  );
-  return sql`
-    members as (
-      select block, bit_or(bits) as bits from search_postings
-      where term = any(array(select ${termOfPool} from pools where ${inScope})) group by block
-    ), meeting as (
-      select criterion, block, bit_or(bits) as bits
-      from ${rangesOf(criteria)}, lateral (
-        select block, bits from search_postings where term >= first and term < beyond offset 0
-      ) posting
-      where block in (select block from members) group by criterion, block
-    )`;
+/** For a query on `rangesOf`: the postings of each range in `block`. `offset 0` keeps it one index scan per range. */
+function selectPostings(block: SQL | number): SQL {
+  return sql`lateral (
+    select bits from search_postings where block = ${block} and term >= first and term < beyond offset 0) posting`;
 }
 
-export async function readBlocks(db: Db, scope: Scope, criteria: Criterion[]): Promise<Block[]> {
-  await refreshIndex(db);
+async function loadBitmaps(db: Db, criteria: Criterion[], lookups: BitmapLookup[]): Promise<void> {
+  const blockNumbers = sql.param(lookups.map(({ block }) => block));
+  const criterionIndexes = sql.param(lookups.map(({ criterionIndex }) => criterionIndex));
   // The wire form of a bit string is four bytes of length, then the bits.
-  const { rows } = await db.execute<{ criterion: number; block: number; hex: string }>(sql`
-    with ${bitmapsFor(scope, criteria)}
-    select criterion, block, encode(substr(varbit_send(bits), 5), 'hex') as hex
-    from (select ${sql.raw(String(MEMBERS))} as criterion, * from members union all select * from meeting) bitmaps`);
-
-  const blocks = new Map<number, Block>();
-  for (const { criterion, block, hex } of rows) {
-    const read = blocks.get(block) ?? { block, members: NOBODY, meeting: criteria.map(() => NOBODY) };
-    if (criterion === MEMBERS) read.members = BigInt(`0x${hex}`);
-    else read.meeting[criterion] = BigInt(`0x${hex}`);
-    blocks.set(block, read);
+  const { rows } = await db.execute<{ lookup_index: number; hex: string }>(sql`
+    select ordinality::int - 1 as lookup_index, encode(substr(varbit_send(bit_or(bits)), 5), 'hex') as hex
+    from unnest(${blockNumbers}::int[], ${criterionIndexes}::int[]) with ordinality lookup(block, criterion)
+    join ${rangesOf(criteria)} using (criterion), ${selectPostings(sql`lookup.block`)}
+    group by ordinality`);
+  const bitmapsByIndex = new Map(rows.map(({ lookup_index, hex }) => [lookup_index, BigInt(`0x${hex}`)]));
+  for (const [index, lookup] of lookups.entries()) {
+    lookup.bitmap = bitmapsByIndex.get(index) ?? NOBODY;
+    bitmapCache.set(lookup.cacheKey, lookup.bitmap);
   }
-  return [...blocks.values()].sort((a, b) => a.block - b.block);
 }
 
-/** For each criterion, how many members meet both it and `common`. */
-export async function countMembers(
+/** Adds `bitmaps` to each of `blocks`: for each of `criteria`, the people in any company who meet it. */
+export async function readBitmaps<Block extends IndexBlock>(
   db: Db,
-  scope: Scope,
+  blocks: Block[],
   criteria: Criterion[],
-  common: Criterion,
+): Promise<(Block & { bitmaps: Bitmap[] })[]> {
+  const criterionHashes = criteria.map((criterion) => hash('sha256', JSON.stringify(criterion), 'base64'));
+  const requests = blocks.map((block) => ({
+    block,
+    lookups: criterionHashes.map((criterionHash, criterionIndex): BitmapLookup => {
+      const cacheKey = block.version + criterionHash;
+      return { block: block.block, criterionIndex, cacheKey, bitmap: bitmapCache.get(cacheKey) };
+    }),
+  }));
+  const cacheMisses = requests.flatMap(({ lookups }) => lookups.filter(({ bitmap }) => bitmap === undefined));
+  if (cacheMisses.length > 0) await loadBitmaps(db, criteria, cacheMisses);
+  return requests.map(({ block, lookups }) => ({
+    ...block,
+    bitmaps: lookups.map(({ bitmap }) => bitmap ?? NOBODY),
+  }));
+}
+
+/** For each of `criteria`, how many of `people` in `block` meet it. Counts in SQL, so that no bitmap is transferred. */
+export async function countMatches(
+  db: Db,
+  block: number,
+  people: Bitmap,
+  criteria: Criterion[],
 ): Promise<number[]> {
-  await refreshIndex(db);
-  const { rows } = await db.execute<{ criterion: number; people: number }>(sql`
-    with ${bitmapsFor(scope, [...criteria, common])}, eligible as materialized (
-      select block, members.bits & meeting.bits as bits from members join meeting using (block)
-      where criterion = ${criteria.length}
-    )
-    select criterion, sum(bit_count(meeting.bits & eligible.bits))::int as people
-    from meeting join eligible using (block) where criterion < ${criteria.length} group by criterion`);
-  const counts = criteria.map(() => 0);
-  for (const { criterion, people } of rows) counts[criterion] = people;
-  return counts;
+  const peopleBits = `x${people.toString(16).padStart(BLOCK_SIZE / 4, '0')}`;
+  const { rows } = await db.execute<{ criterion: number; match_count: number }>(sql`
+    select criterion, bit_count(bit_or(bits) & ${peopleBits}::varbit)::int as match_count
+    from ${rangesOf(criteria)}, ${selectPostings(block)} group by criterion`);
+  const countsByIndex = new Map(rows.map(({ criterion, match_count }) => [criterion, match_count]));
+  return criteria.map((_, index) => countsByIndex.get(index) ?? 0);
 }

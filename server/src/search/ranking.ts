@@ -1,7 +1,8 @@
 import { type FitFacts, fitTiers, type Requirements } from '@shoal/core/rules/fit';
 import type { Db } from '../platform/db/connect';
 import { type Bitmap, bitmapsOf, byCount, NOBODY, peopleIn } from './bitmaps';
-import { readBlocks, type Scope } from './postings';
+import { readMemberBlocks, type Scope } from './blocks';
+import { readBitmaps } from './postings';
 import { BLOCK_SIZE } from './schema';
 import { canWorkIn, hasSkill, hasWorkedFor, isAvailableBy } from './terms';
 
@@ -56,15 +57,15 @@ export async function rankTalent(
   { allowedSeqs, workedWithUs, after = { score: Infinity, seq: 0 } }: RankingOptions = {},
 ): Promise<Generator<Rank>> {
   const { skills, start_date, city, remote } = requirements;
-  const blocks = await readBlocks(db, scope, [
+  const blocks = await readBitmaps(db, await readMemberBlocks(db, scope), [
     workedWithUs ? hasWorkedFor(scope.company_id) : [],
     isAvailableBy(start_date),
     city === null ? [] : canWorkIn(city, remote),
     ...skills.map((skill) => hasSkill(skill, today)),
   ]);
   const allowedByBlock = allowedSeqs && bitmapsOf(allowedSeqs);
-  const groupedBlocks = blocks.map(({ block, members, meeting }) => {
-    const [formerHires = NOBODY, available = NOBODY, located = NOBODY, ...skilled] = meeting;
+  const groupedBlocks = blocks.map(({ block, members, bitmaps }) => {
+    const [formerHires = NOBODY, available = NOBODY, located = NOBODY, ...skilled] = bitmaps;
     let candidates = workedWithUs ? members & formerHires : members;
     if (allowedByBlock) candidates &= allowedByBlock.get(block) ?? NOBODY;
     return {

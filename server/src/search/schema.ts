@@ -26,8 +26,18 @@ export const postings = pgTable(
     bits: bit({ dimensions: BLOCK_SIZE }).notNull(),
     people: integer().generatedAlwaysAs(sql`bit_count(bits)`),
   },
-  (table) => [primaryKey({ columns: [table.term, table.block] }), index().on(table.term, table.people)],
+  (table) => [
+    primaryKey({ columns: [table.term, table.block] }),
+    index().on(table.block, table.term, table.people),
+  ],
 );
+
+/** `version` changes whenever a posting of `block` does, which invalidates what a process has cached of that block. */
+export const indexBlocks = pgTable('search_blocks', {
+  block: integer().primaryKey(),
+  version: uuid().notNull().defaultRandom(),
+});
+export type IndexBlock = typeof indexBlocks.$inferSelect;
 
 /** The terms that the postings hold for each person, so that a change flips only the bits that differ. */
 export const indexedPeople = pgTable('search_people', {

@@ -18,7 +18,8 @@ import { candidateColumns, selectFitColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
 import { workedWithUs } from '../profiles/work-record';
 import { sizeOf } from './bitmaps';
-import { readBlocks } from './postings';
+import { readMemberBlocks } from './blocks';
+import { readBitmaps } from './postings';
 import { rankTalent, takeWhile } from './ranking';
 import { hasSkill } from './terms';
 
@@ -93,13 +94,10 @@ export const countQualified: Handler<typeof searchRoutes.count> = async (
   const today = dateIn(caller.company_zone, now);
   const criteria = skills.map((skill) => hasSkill(skill, today));
   const counts = { qualified: 0, members: 0 };
-  for (const { members, meeting } of await readBlocks(
-    db,
-    { company_id: caller.company_id, pool_ids },
-    criteria,
-  )) {
+  const blocks = await readMemberBlocks(db, { company_id: caller.company_id, pool_ids });
+  for (const { members, bitmaps } of await readBitmaps(db, blocks, criteria)) {
     counts.members += sizeOf(members);
-    counts.qualified += sizeOf(meeting.reduce((all, skilled) => all & skilled, members));
+    counts.qualified += sizeOf(bitmaps.reduce((all, skilled) => all & skilled, members));
   }
   return counts;
 };

@@ -1,7 +1,8 @@
+import { TOP_LEVEL } from '@shoal/core/contract/skills';
 import { addDays } from '@shoal/core/rules/dates';
 import type { RequiredSkill } from '@shoal/core/rules/fit';
 import { matchKey } from '@shoal/core/rules/text';
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 // A term is one fact about a person: "kind, name, value", joined by tabs, which no match key holds.
 // Values sort as text, so "level 3 or more" is one range of terms.
@@ -28,9 +29,6 @@ export const termsOfPerson = sql`array(
   union select ${term('city', 'users.city_key')} where users.city <> ''
   union select ${term('remote', `''`)} where profiles.remote_ok)`;
 
-/** The term of the pool in a query's `pools`. */
-export const termOfPool = term('pool', 'pools.id');
-
 /** From the first term up to, but not including, the second. */
 type TermRange = [from: string, until: string];
 
@@ -56,10 +54,18 @@ export function hasSkill({ name, min_level }: RequiredSkill, today: string): Cri
   return [range('skill', key, String(min_level)), ...validCertifications];
 }
 
-/** The SQL form of the first range of `hasSkill`, for a query on `search_postings`. */
-export function isSkillTerm(nameKey: SQLWrapper, minLevel: SQLWrapper): SQL {
-  const prefix = sql`E'skill\\t' || ${nameKey} || E'\\t'`;
-  return sql`term >= ${prefix} || ${minLevel} and term < ${prefix} || ${AFTER_ANY_VALUE}`;
+export const IS_SKILL_TERM = sql`term like E'skill\\t%'`;
+
+/** The terms of `min_level` and of every higher level. */
+export function listSkillTerms({ name, min_level }: RequiredSkill): string[] {
+  const [prefix] = range('skill', matchKey(name));
+  const terms: string[] = [];
+  for (let level = min_level; level <= TOP_LEVEL; level++) terms.push(`${prefix}${level}`);
+  return terms;
+}
+
+export function isInAnyPool(poolIds: string[]): Criterion {
+  return poolIds.map((poolId) => range('pool', poolId));
 }
 
 export function hasWorkedFor(companyId: string): Criterion {

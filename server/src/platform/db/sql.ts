@@ -11,6 +11,11 @@ export function isAnyOf(column: SQLWrapper, values: readonly unknown[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
+/** Inlines `value`. With a parameter as its limit, PostgreSQL may plan a query again at every execution. */
+export function toLiteral(value: number): SQL {
+  return sql.raw(String(value));
+}
+
 /**
  * A subquery as a column. In a select from one table Drizzle drops the table's name from the columns at the top
  * level of an expression, which breaks a correlated subquery; nested here, they keep it.

@@ -1,23 +1,32 @@
-import { getTableName, type SQL, sql, type SQLWrapper, type Table } from 'drizzle-orm';
+import { eq, getTableName, type SQL, sql, type SQLWrapper, type Table } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { dataVersions } from '../schema';
 import type { Db } from './connect';
-import { only, subquery } from './sql';
+import { definePreparedQuery } from './prepared';
+import { subquery } from './sql';
 
-/** A value that changes with every committed write to the company's rows of `table`, which needs the `bump_data_version` trigger. */
+/** A value that changes with every committed write to the company's rows of `table`, which needs a trigger that calls `set_data_version`. */
 export function selectDataVersion(table: Table, companyId: SQLWrapper | string): SQL<string> {
   return subquery(sql`
     select coalesce(max(version), '') from data_versions where company_id = ${companyId} and table_name = ${getTableName(table)}`);
 }
 
-export async function readDataVersion(db: Db, table: Table, companyId: string): Promise<string> {
-  const { rows } = await db.execute<{ version: string }>(
-    sql`select ${selectDataVersion(table, companyId)} as version`,
-  );
-  return only(rows).version;
+const getVersionsQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(dataVersions)
+    .where(eq(dataVersions.company_id, sql.placeholder('companyId')))
+    .prepare('read_data_versions'),
+);
+
+/** The combined version of `tables`. For one table it equals `selectDataVersion`. */
+export async function readDataVersion(db: Db, tables: Table[], companyId: string): Promise<string> {
+  const rows = await getVersionsQuery(db).execute({ companyId });
+  return tables.map((table) => rows.find((row) => row.table_name === getTableName(table))?.version).join();
 }
 
 /**
- * A per-process cache with one value per company. It is never stale, because each request reads the current version
+ * A per-process cache with one value per key, usually a company id. It is never stale, because each request reads the current version
  * from PostgreSQL first and a value is loaded only after its version was read.
  */
 export class VersionedCache<Value> {
@@ -32,15 +41,15 @@ export class VersionedCache<Value> {
   }
 
   /** Concurrent calls with the same `version` share one `load`. */
-  async getOrLoad(companyId: string, version: string, load: () => Promise<Value>): Promise<Value> {
-    const cached = this.entries.get(companyId);
+  async getOrLoad(key: string, version: string, load: () => Promise<Value>): Promise<Value> {
+    const cached = this.entries.get(key);
     if (cached?.version === version) return cached.value;
     const value = load();
-    this.entries.set(companyId, { version, value }, { size: 1 });
+    this.entries.set(key, { version, value }, { size: 1 });
     try {
-      this.entries.set(companyId, { version, value }, { size: this.getSize(await value) });
+      this.entries.set(key, { version, value }, { size: this.getSize(await value) });
     } catch (error) {
-      this.entries.delete(companyId);
+      this.entries.delete(key);
       throw error;
     }
     return value;
