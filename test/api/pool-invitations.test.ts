@@ -1,5 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { newAddress } from '../support/cast';
 import { buildCsv, createImporter, getDeclineUrl, takeInvitationMail } from '../support/imports';
 import { refusal } from '../support/person';
@@ -90,6 +90,42 @@ test('a member of the pool is not invited to it', async () => {
   const member = await shoal.member(pool);
   await importPerson(member.user.email);
   expect(await listMembers()).toMatchObject([{ user_id: member.id, status: 'member' }]);
+});
+
+describe('a member of one pool who is invited to another', () => {
+  const searchTalentIds = async (admin, search) =>
+    (await admin.post('/talent/search', search)).items.map(({ talent_id }) => talent_id);
+
+  async function inviteMember() {
+    const { admin, pool, importPerson } = await createImporter(shoal);
+    const member = await shoal.member(await shoal.pool(admin));
+    return { admin, pool, member, invitee: await importPerson(member.user.email) };
+  }
+
+  test('is found once, as their account', async () => {
+    const { admin, member } = await inviteMember();
+    expect(await searchTalentIds(admin, {})).toEqual([member.id]);
+  });
+
+  test('is found once if they joined after the import', async () => {
+    const { admin, talent } = await inviteTalent();
+    await talent.post(`/pools/${(await shoal.pool(admin)).id}/join`);
+    expect(await searchTalentIds(admin, {})).toEqual([talent.id]);
+  });
+
+  test('is found as invited in a search of only the inviting pool', async () => {
+    const { admin, pool, invitee } = await inviteMember();
+    expect(await searchTalentIds(admin, { pool_id: pool.id })).toEqual([invitee.id]);
+  });
+
+  test('is found as invited if their membership is with another company', async () => {
+    const [{ admin, importPerson }, { worker }] = await Promise.all([
+      createImporter(shoal),
+      shoal.sourcing(),
+    ]);
+    const invitee = await importPerson(worker.user.email);
+    expect(await searchTalentIds(admin, {})).toEqual([invitee.id]);
+  });
 });
 
 test("accepting replaces the company's record with the account, even in a closed pool", async () => {

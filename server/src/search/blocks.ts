@@ -6,7 +6,7 @@ import { type Bitmap, NOBODY } from './bitmaps';
 import { refreshIndex } from './indexing';
 import { readBitmaps } from './postings';
 import { backlog, type IndexBlock } from './schema';
-import { isInAnyPool } from './terms';
+import { duplicatesPoolMember, isInAnyPool } from './terms';
 
 /** A company's pools: the ones named, or all of them if none is. */
 export interface Scope {
@@ -39,8 +39,12 @@ export async function readMemberBlocks(db: Db, { company_id, pool_ids }: Scope):
     state = only(await stateQuery.execute({ companyId: company_id }));
   }
   const poolIds = state.poolIds.filter((id) => pool_ids.length === 0 || pool_ids.includes(id));
-  const blocks = await readBitmaps(db, state.blocks, [isInAnyPool(poolIds)]);
+  const blocks = await readBitmaps(db, state.blocks, [isInAnyPool(poolIds), duplicatesPoolMember(poolIds)]);
   return blocks
-    .map(({ block, version, bitmaps: [members = NOBODY] }) => ({ block, version, members }))
+    .map(({ block, version, bitmaps: [members = NOBODY, duplicates = NOBODY] }) => ({
+      block,
+      version,
+      members: members & ~duplicates,
+    }))
     .filter(({ members }) => members !== NOBODY);
 }

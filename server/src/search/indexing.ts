@@ -7,14 +7,21 @@ import { termsOfPerson } from './terms';
 const BATCH = 20_000;
 const SIZE = sql.raw(String(BLOCK_SIZE));
 
-/** One statement, so that it takes a change off the backlog exactly when it can see that change. */
+/**
+ * One statement, so that it takes a change off the backlog exactly when it can see that change. An account is indexed
+ * together with the imported records of its address, whose terms depend on its memberships.
+ */
 const indexBatch = sql`
   with taken as (
     delete from search_backlog where id = any(array(select id from search_backlog order by id limit ${sql.raw(String(BATCH))}))
     returning user_id
+  ), person as (
+    select user_id from taken
+    union select unnest(array(
+      select invitees.user_id from users join invitees using (email) where users.id = taken.user_id)) from taken
   ), changed as materialized (
     select user_id, coalesce(now.seq, was.seq) as seq, now.terms, was.terms as old_terms
-    from (select distinct user_id from taken) person
+    from person
     left join lateral (select seq, terms from search_people where user_id = person.user_id limit 1) was on true
     left join lateral (
       select users.seq, ${termsOfPerson} as terms

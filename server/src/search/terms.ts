@@ -24,6 +24,10 @@ export const termsOfPerson = sql`array(
   union select ${term('employer', 'hire.company_id')} from assignments hire
     where talent_id = users.id and exists (select from time_entries where assignment_id = hire.id and status = 'approved')
   union select ${term('pool', 'pool_id')} from pool_members where user_id = users.id and status in ('member', 'invited')
+  union select ${term('duplicate', 'pool_id')} from invitees invitee
+    join users account on account.email = invitee.email
+    join pool_members membership on membership.user_id = account.id and membership.status = 'member'
+    where invitee.user_id = users.id
   union select ${term('available', 'digits', 'left(profiles.available_from::text, digits)')}
     from ${DATE_PRECISION_ROWS} where profiles.available_from is not null
   union select ${term('city', 'users.city_key')} where users.city <> ''
@@ -66,6 +70,11 @@ export function listSkillTerms({ name, min_level }: RequiredSkill): string[] {
 
 export function isInAnyPool(poolIds: string[]): Criterion {
   return poolIds.map((poolId) => range('pool', poolId));
+}
+
+/** Holds for an imported record whose person's own account is a member of one of `poolIds`. */
+export function duplicatesPoolMember(poolIds: string[]): Criterion {
+  return poolIds.map((poolId) => range('duplicate', poolId));
 }
 
 export function hasWorkedFor(companyId: string): Criterion {
