@@ -52,17 +52,25 @@ async function createActiveTalent(display_name) {
   await talent.post(`/pools/${closedPool.id}/join`);
   await employer.post('/company/invitations', { email: talent.user.email });
 
-  const event = await employer.post('/events', { ...EVENT, pool_id: pool.id });
+  const event = await employer.post('/events', {
+    ...EVENT,
+    pool_id: pool.id,
+    title: `Farewell to ${display_name}`,
+    description: signature,
+  });
   await talent.put(`/events/${event.id}/rsvp`, { answer: 'going' });
   const post = await employer.post('/news', {
-    title: 'New dock',
-    body: 'It opens soon.',
+    title: `Welcome, ${display_name}`,
+    body: signature,
     pool_ids: [pool.id],
   });
   await employer.post(`/news/${post.id}/publish`);
   await talent.post(`/news/${post.id}/read`);
 
-  const jobs = [await shoal.openJob(employer, pool), await shoal.openJob(employer, pool)];
+  const jobs = [
+    await shoal.openJob(employer, pool),
+    await shoal.openJob(employer, pool, { description: signature }),
+  ];
   for (const job of jobs) {
     await talent.post(`/jobs/${job.id}/interest`);
     const [pipelineEntry] = await employer.all(`/jobs/${job.id}/pipeline`);
@@ -142,6 +150,23 @@ describe('deleting a talent account', () => {
     const { thread_id } = await sendDirectMessage(employer, talent, body);
     await talent.delete('/me');
     expect(await employer.all(`/threads/${thread_id}/messages`)).toMatchObject([{ body: expectedBody }]);
+  });
+
+  test("cannot change a company's text through the name of a member whom it never hired", async () => {
+    const { employer, pool } = await shoal.sourcing();
+    const job = await shoal.openJob(employer, pool, { description: 'Night shift only.' });
+    const member = await shoal.member(pool, { display_name: 'Night shift' });
+    await member.delete('/me');
+    expect(await employer.get(`/jobs/${job.id}`)).toMatchObject({ description: 'Night shift only.' });
+  });
+
+  test('keeps a published name that another hired person shares', async () => {
+    const { employer, pool, worker } = await shoal.working();
+    const description = `Ask ${PROFILE.display_name}.`;
+    const job = await shoal.openJob(employer, pool, { description });
+    await shoal.hire(employer, job, await shoal.member(pool));
+    await worker.delete('/me');
+    expect(await employer.get(`/jobs/${job.id}`)).toMatchObject({ description });
   });
 
   test('keeps the receipts of approved expenses only', async () => {

@@ -15,6 +15,7 @@ import { disconnectUser } from '../sessions';
 import { deleteSignInCode } from '../sign-in';
 import { redactMentions } from './mentions';
 import { erasePersonalDataTask, erasePersonalData } from './personal-data';
+import { redactPublications } from './publications';
 import { terminateAssignments } from './assignments';
 
 const SECOND_PASS_DELAY_MINUTES = 10;
@@ -41,6 +42,7 @@ export const deleteMe: Handler<typeof accountRoutes.deleteMe> = async (
     if (account.email) await eraseImportedData(tx, settings, account.email, now);
     if (company) await removeFromCompany(tx, company, { id, successor_id }, now);
     await terminateAssignments(tx, id, now);
+    await redactPublications(tx, account);
     await erasePersonalData(tx, id, now);
     await redactMentions(tx, account);
     if (account.email) {

@@ -1,4 +1,3 @@
-import { DELETED_NAME } from '@shoal/core/contract/accounts';
 import { type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { deletedEntries, entryHistory, expenses, timeEntries } from '../../entries/schema';
@@ -8,20 +7,7 @@ import { pipelineNotes } from '../../pipeline/schema';
 import type { Db } from '../../platform/db/connect';
 import { isAnyOf } from '../../platform/db/sql';
 import type { users } from '../schema';
-
-/** Builds a PostgreSQL regular expression that matches `phrase` at word boundaries. */
-function buildPhrasePattern(phrase: string): string {
-  const escapedPhrase = phrase.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-  // A one-word name such as "Will" may also be a common word, so it is matched case-sensitively.
-  const flags = /[ @]/.test(phrase) ? '(?i)' : '';
-  return `${flags}(?<!\\w)${escapedPhrase}(?!\\w)`;
-}
-
-async function redactColumn(tx: Db, column: PgColumn, rowFilter: SQL, pattern: string): Promise<void> {
-  await tx.execute(sql`
-    update ${column.table} set ${sql.identifier(column.name)} = regexp_replace(${column}, ${pattern}, ${DELETED_NAME}, 'g')
-    where ${rowFilter} and ${column} ~ ${pattern}`);
-}
+import { buildPhrasePattern, redactColumn } from './redaction';
 
 /** The assignments on which `userId` worked, entered an entry, or gave a reason for a decision. */
 async function findRelatedAssignmentIds(tx: Db, userId: string): Promise<string[]> {
