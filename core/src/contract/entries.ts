@@ -121,7 +121,13 @@ export const entryRoutes = {
     path: '/time-entries',
     summary: 'Log hours; a repeated client_id gives the stored entry',
     access: 'any-role',
-    input: typedTime.extend(origin),
+    input: typedTime.extend({
+      ...origin,
+      only_if_day_empty: z
+        .boolean()
+        .optional()
+        .describe('If the day already has hours, adds none: gives its one equal entry, or else answers 409'),
+    }),
     output: timeEntry.extend(perhapsDeleted),
   },
   addExpense: {

@@ -1,3 +1,4 @@
+import { stale } from '../errors';
 import { addDays } from './dates';
 import type { EntryStatus } from './entries';
 import { sumHours } from './hours';
@@ -37,6 +38,18 @@ export function copyPreviousWeek(
     const hours = getDayTotal(addDays(work_date, -7), unrejectedEntries);
     return hours && !getDayTotal(work_date, entries) ? [{ work_date, hours }] : [];
   });
+}
+
+/** Returns the entry that `copy` duplicates, or undefined if `dayEntries` is empty. Throws if the day has other hours. */
+export function findDuplicateOfCopy<Entry extends { hours: string; note: string; status: EntryStatus }>(
+  copy: { hours: string; note?: string },
+  dayEntries: readonly Entry[],
+): Entry | undefined {
+  const [entry] = dayEntries;
+  if (!entry) return undefined;
+  const hasEqualValues = entry.hours === copy.hours && (!copy.note || entry.note === copy.note);
+  if (dayEntries.length === 1 && hasEqualValues && entry.status !== 'rejected') return entry;
+  throw stale('This day already has other hours. Discard these, or retry to add them as well.');
 }
 
 const STATUS_PRECEDENCE: EntryStatus[] = ['rejected', 'draft', 'submitted', 'approved'];

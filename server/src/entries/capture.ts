@@ -1,9 +1,11 @@
-import type { Entry, entryRoutes } from '@shoal/core/contract/entries';
+import type { Entry, entryRoutes, TimeEntry } from '@shoal/core/contract/entries';
+import { findDuplicateOfCopy } from '@shoal/core/rules/timesheets';
+import { and, eq } from 'drizzle-orm';
 import { lockAssignment } from '../assignments/queries';
 import { checkAttachable } from '../files/access';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import type { EntryTable } from './access';
+import { type EntryTable, entryVisibleTo } from './access';
 import { checkWritten, sameDay, savedStatus, type Saving } from './checks';
 import { notifyTalent } from './notices';
 import { expenseFields, timeEntryFields } from './queries';
@@ -15,14 +17,17 @@ type Origin = Pick<
   'company_id' | 'entered_by' | 'created_at' | 'status' | 'submitted_at'
 >;
 
-function addEntry<Added extends Entry & { was_deleted: boolean }>(
+function addEntry<Added extends Entry>(
   context: Saving & { db: Db },
   assignmentId: string,
-  insert: (tx: Db, origin: Origin) => Promise<Added[]>,
+  insert: (tx: Db, origin: Origin) => Promise<(Added & { was_deleted: boolean })[]>,
+  findDuplicate?: (tx: Db) => Promise<Added | undefined>,
 ): Promise<Added> {
   const { db, caller, now } = context;
   return db.transaction(async (tx) => {
     const assignment = await lockAssignment(tx, caller, assignmentId);
+    const duplicate = await findDuplicate?.(tx);
+    if (duplicate) return duplicate;
     const origin = { company_id: assignment.company_id, entered_by: caller.id, created_at: now };
     const entry = unlessRepeated(await insert(tx, { ...origin, ...savedStatus(context) }));
     checkWritten(context, assignment, entry);
@@ -31,18 +36,37 @@ function addEntry<Added extends Entry & { was_deleted: boolean }>(
   });
 }
 
-export const addTime: Handler<typeof entryRoutes.addTime> = (context, input) =>
-  addEntry(context, input.assignment_id, (tx, origin) =>
-    tx
-      .insert(timeEntries)
-      .values({ ...input, ...origin })
-      .onConflictDoNothing()
-      .returning({
-        ...timeEntryFields,
-        same_day: sameDay,
-        was_deleted: wasDeleted('time', context.caller, input.client_id),
-      }),
+export const addTime: Handler<typeof entryRoutes.addTime> = (context, { only_if_day_empty, ...input }) => {
+  async function findDuplicate(tx: Db): Promise<TimeEntry | undefined> {
+    const dayEntries = await tx
+      .select(timeEntryFields)
+      .from(timeEntries)
+      .where(
+        and(
+          eq(timeEntries.assignment_id, input.assignment_id),
+          eq(timeEntries.work_date, input.work_date),
+          entryVisibleTo(context.caller, timeEntries),
+        ),
+      );
+    return findDuplicateOfCopy(input, dayEntries);
+  }
+
+  return addEntry<TimeEntry>(
+    context,
+    input.assignment_id,
+    (tx, origin) =>
+      tx
+        .insert(timeEntries)
+        .values({ ...input, ...origin })
+        .onConflictDoNothing()
+        .returning({
+          ...timeEntryFields,
+          same_day: sameDay,
+          was_deleted: wasDeleted('time', context.caller, input.client_id),
+        }),
+    only_if_day_empty ? findDuplicate : undefined,
   );
+};
 
 export const addExpense: Handler<typeof entryRoutes.addExpense> = (context, input) =>
   addEntry(context, input.assignment_id, async (tx, origin) => {

@@ -68,7 +68,7 @@ export function useWeekActions({
     async copyLastWeek() {
       setIsCopying(true);
       try {
-        for (const values of copyableHours) await queue.addEntry(assignment.id, { ...values, note: '' });
+        await queue.addCopiedHours(assignment.id, copyableHours);
       } finally {
         setIsCopying(false);
       }

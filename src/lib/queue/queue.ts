@@ -1,5 +1,6 @@
 import { ApiError, stale } from '@shoal/core/errors';
 import { changesBetween, dateOf, type EntryField } from '@shoal/core/rules/entries';
+import type { Work } from '@shoal/core/rules/pay';
 import { isInWeek } from '@shoal/core/rules/timesheets';
 import { createStore } from 'zustand/vanilla';
 import type { LocalFile } from '@/services/api-client';
@@ -64,19 +65,16 @@ export class EntryQueue {
     values: EntryValues,
     receiptFile?: LocalFile | null,
   ): Promise<LocalEntry> {
-    const entry: LocalEntry = {
-      ...('hours' in values ? values : { ...values, receipt_url: null }),
-      id: null,
-      assignment_id: assignmentId,
-      client_id: this.dependencies.createUuid(),
-      entered_by: this.dependencies.userId,
-      entered_by_name: null,
-      status: 'draft',
-      reject_reason: null,
-    };
+    const entry = this.createDraft(assignmentId, values);
     const receipt = await this.saveReceipt(receiptFile);
     await this.enqueueChanges([entry], () => ({ isCreateAttempted: false, receipt }));
     return entry;
+  }
+
+  /** Queues `copies` for days that look empty here. Another device may have filled them, so the server checks again. */
+  addCopiedHours(assignmentId: string, copies: Work[]): Promise<void> {
+    const entries = copies.map((work) => this.createDraft(assignmentId, { ...work, note: '' }));
+    return this.enqueueChanges(entries, () => ({ isCreateAttempted: false, isCopy: true }));
   }
 
   /** Queues the `values` that differ from `entry`. An undefined `receiptFile` keeps the receipt; null removes it. */
@@ -133,6 +131,19 @@ export class EntryQueue {
   /** Does nothing if another tab has already resolved the error. */
   async discardFailedRecord(record: QueueRecord): Promise<void> {
     await this.store.updateRecord(record, (current) => (current.error ? null : current));
+  }
+
+  private createDraft(assignmentId: string, values: EntryValues): LocalEntry {
+    return {
+      ...('hours' in values ? values : { ...values, receipt_url: null }),
+      id: null,
+      assignment_id: assignmentId,
+      client_id: this.dependencies.createUuid(),
+      entered_by: this.dependencies.userId,
+      entered_by_name: null,
+      status: 'draft',
+      reject_reason: null,
+    };
   }
 
   private async saveReceipt(file?: LocalFile | null): Promise<QueuedReceipt | null> {

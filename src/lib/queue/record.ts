@@ -34,6 +34,8 @@ export interface QueueRecord {
   entry: LocalEntry;
   /** Set before the create request is sent: from then on the server may hold the entry. */
   isCreateAttempted: boolean;
+  /** Set for hours from "Same as last week", which the server adds only to an empty day. Absent in older records. */
+  isCopy?: boolean;
   receipt: QueuedReceipt | null;
   /** The fields to update. An empty array is still sent, because an update returns a rejected entry to draft. */
   editedFields: EntryField[] | null;

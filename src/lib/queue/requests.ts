@@ -32,9 +32,10 @@ export async function uploadReceipt(api: Api, file: LocalFile): Promise<string> 
 export function createEntry(
   api: Api,
   entry: EntryValues & ReceiptField & Pick<Entry, 'assignment_id' | 'client_id'>,
+  isCopy?: boolean,
 ): Promise<Entry & { deleted?: true }> {
   return 'hours' in entry
-    ? sendRequest(api, entryRoutes.addTime, entry)
+    ? sendRequest(api, entryRoutes.addTime, { ...entry, only_if_day_empty: isCopy })
     : sendRequest(api, entryRoutes.addExpense, entry);
 }
 

@@ -4,6 +4,7 @@ import { toApiError } from '@/services/api-error';
 import { type Batch, getNextBatch } from './batches';
 import type { QueueDependencies } from './dependencies';
 import {
+  createRecord,
   getNextOperation,
   type LocalEntry,
   pickFields,
@@ -82,14 +83,30 @@ export class Sender {
       isCreateAttempted: true,
     }));
     if (attempted?.revision !== record.revision) return;
-    const { deleted, ...savedEntry } = await createEntry(this.dependencies.api, getPayload(record));
+    const { deleted, ...savedEntry } = await createEntry(
+      this.dependencies.api,
+      getPayload(record),
+      attempted.isCopy,
+    );
     if (!deleted) await this.dependencies.listener.onEntrySaved(savedEntry);
+    if (savedEntry.client_id !== record.entry.client_id) return this.mergeCopy(record, savedEntry);
     // A repeated create returns the values of the first request, so later edits must still be sent.
     await this.store.updateRecord(record, (current) =>
       current.editedFields
         ? { ...current, entry: { ...current.entry, id: savedEntry.id } }
         : markSaved(current, savedEntry),
     );
+  }
+
+  /** Drops `copy` in favour of the equal `storedEntry` from another device, which inherits its pending submit. */
+  private async mergeCopy(copy: QueueRecord, storedEntry: Entry): Promise<void> {
+    if (copy.submit && storedEntry.status === 'draft') {
+      await this.store.upsertRecord(storedEntry.client_id, (current) => ({
+        ...(current ?? createRecord(storedEntry, copy.sequence)),
+        submit: copy.submit,
+      }));
+    }
+    await this.store.updateRecord(copy, (current) => (current.revision === copy.revision ? null : current));
   }
 
   private async sendUpdate(record: QueueRecord, id: string): Promise<void> {
@@ -134,11 +151,13 @@ export class Sender {
   private async markFailed(record: QueueRecord, { status, message, fields }: ApiError): Promise<void> {
     await this.store.updateRecord(record, (current) => {
       if (current.revision !== record.revision) return current;
-      // The server answers a repeated client_id before it validates, so a 422 proves there is nothing to delete.
-      if (current.isDeleted && !current.entry.id && status === 422) return null;
+      // The server answers a repeated client_id before it validates, so these prove there is nothing to delete.
+      if (current.isDeleted && !current.entry.id && (status === 409 || status === 422)) return null;
       // The server deletes unattached uploads, so a retry must upload the receipt again.
       const receipt = current.receipt && { ...current.receipt, url: null };
-      return { ...current, receipt, error: { message, fields } };
+      // A 409 tells the user that the day has other hours, so a retry adds the copy regardless.
+      const isCopy = current.isCopy && status !== 409;
+      return { ...current, receipt, isCopy, error: { message, fields } };
     });
   }
 

@@ -10,6 +10,7 @@ import {
   statusAfterSaving,
 } from '@shoal/core/rules/entries';
 import { weekOf } from '@shoal/core/rules/periods';
+import { findDuplicateOfCopy } from '@shoal/core/rules/timesheets';
 import { getAssignment, listAssignments } from './assignments';
 import { buildPage, defineEndpoint, isInRange, matchesFilter, type RequestContext } from './endpoint';
 import type { EntryFields, Row } from './store';
@@ -78,6 +79,11 @@ function createEntry(
   const { store, caller } = context;
   const storedEntry = listEntries(context).find(({ client_id }) => client_id === input.client_id);
   if (storedEntry) return storedEntry;
+  if ('hours' in input && input.only_if_day_empty) {
+    const day = { assignment_id: input.assignment_id, from: input.work_date, to: input.work_date };
+    const duplicate = findDuplicateOfCopy(input, listEntries(context, day).filter(isTimeEntry));
+    if (duplicate) return duplicate;
+  }
   const entry = {
     ...('hours' in input ? input : { ...input, receipt_url: input.receipt_url ?? null }),
     ...buildSavedState(context),
