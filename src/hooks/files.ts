@@ -1,5 +1,6 @@
 import { fileIdOf, fileRoutes } from '@shoal/core/contract/files';
 import type { JsonRoute, Reply, Sent } from '@shoal/core/contract/route';
+import type { ApiError, FieldMessages } from '@shoal/core/errors';
 import {
   type QueryClient,
   useIsMutating,
@@ -47,38 +48,52 @@ interface FileUploadOptions<R extends JsonRoute> {
   onUploaded: (response: Reply<R>) => void;
 }
 
-interface FileUpload {
+interface FileUpload<R extends JsonRoute> {
   pickAndUpload: () => Promise<void>;
+  /** Uploads the last file again, with `input` in place of the hook's own. */
+  retryUpload: (input: Sent<R>) => Promise<void>;
   /** From 0 to 1 during the request, and null otherwise. */
   progress: number | null;
   /** The error of the last attempt, from `pickFile`, the request or `onUploaded`. */
   errorMessage?: string;
+  errorFields?: FieldMessages;
 }
 
 export function useFileUpload<R extends JsonRoute>(
   route: R,
   input: Sent<R>,
   { pickFile, onUploaded }: FileUploadOptions<R>,
-): FileUpload {
+): FileUpload<R> {
   const api = useApi();
   const [progress, setProgress] = useState(0);
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const { mutateAsync: uploadFile, isPending } = useMutation({
+  const [error, setError] = useState<ApiError>();
+  const {
+    mutateAsync: sendUpload,
+    variables: lastUpload,
+    isPending,
+  } = useMutation({
     mutationKey: keys.all(route),
-    mutationFn: (file: LocalFile) => api.call(route, input, { file, onProgress: setProgress }),
+    mutationFn: (upload: { file: LocalFile; input: Sent<R> }) =>
+      api.call(route, upload.input, { file: upload.file, onProgress: setProgress }),
   });
 
-  async function pickAndUpload(): Promise<void> {
-    setErrorMessage(undefined);
+  async function uploadFile(uploadInput: Sent<R>, pickedFile?: LocalFile): Promise<void> {
+    setError(undefined);
     setProgress(0);
     try {
-      const file = await pickFile();
-      if (file) onUploaded(await uploadFile(file));
-    } catch (error) {
-      setErrorMessage(toApiError(error).message);
+      const file = pickedFile ?? (await pickFile());
+      if (file) onUploaded(await sendUpload({ file, input: uploadInput }));
+    } catch (cause) {
+      setError(toApiError(cause));
     }
   }
-  return { pickAndUpload, progress: isPending ? progress : null, errorMessage };
+  return {
+    pickAndUpload: () => uploadFile(input),
+    retryUpload: (retryInput) => uploadFile(retryInput, lastUpload?.file),
+    progress: isPending ? progress : null,
+    errorMessage: error?.message,
+    errorFields: error?.fields,
+  };
 }
 
 /** A form should not be saved while one of its files is still on its way. */

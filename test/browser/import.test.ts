@@ -24,6 +24,7 @@ test('a messy file goes through preview, confirm, search, invitation and joining
   const staffPage = await shoal.open(admin, `/pools/${pool.id}`);
   await staffPage.getByRole('link', { name: 'Import people' }).click();
   await chooseFile(staffPage, Buffer.from(MESSY_LINES.join('\r\n'), 'latin1'));
+  await staffPage.getByRole('radio', { name: 'English or Western European' }).click();
 
   await pressButton(staffPage, 'Depot: Leave out');
   await staffPage.getByRole('radio', { name: 'City' }).click();

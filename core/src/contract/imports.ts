@@ -35,6 +35,26 @@ export const IMPORT_FIELD_LABELS: Record<ImportField, string> = {
 export const DATE_ORDERS = ['day_first', 'month_first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+/** The code pages in which Excel saves a plain CSV, by their names in the WHATWG Encoding Standard. */
+export const CSV_ENCODINGS = [
+  'windows-1252',
+  'windows-1250',
+  'windows-1257',
+  'windows-1254',
+  'windows-1251',
+  'windows-1253',
+  'windows-1255',
+  'windows-1256',
+  'windows-1258',
+  'windows-874',
+  'shift_jis',
+  'gbk',
+  'big5',
+  'euc-kr',
+  'macintosh',
+] as const;
+export type CsvEncoding = (typeof CSV_ENCODINGS)[number];
+
 export const IMPORT_STATUSES = ['preview', 'running', 'done'] as const;
 
 const columnField = z.enum(IMPORT_FIELDS).nullable();
@@ -100,7 +120,12 @@ export const importRoutes = {
     summary: 'Upload a CSV or XLSX of people, and preview its import into a pool',
     access: 'staff',
     uploadLimit: LIMITS.importBytes,
-    input: byId,
+    input: byId.extend({
+      encoding: z
+        .enum(CSV_ENCODINGS)
+        .optional()
+        .describe('Required for a CSV that is neither UTF-8 nor UTF-16'),
+    }),
     output: poolImport,
   },
   list: {

@@ -41,10 +41,10 @@ async function lockPreview(tx: Db, caller: Staff, id: string): Promise<ImportRec
   return record;
 }
 
-export const createImport: Handler<typeof importRoutes.create> = async (context, { id }) => {
+export const createImport: Handler<typeof importRoutes.create> = async (context, { id, encoding }) => {
   const { db, settings, caller, upload, now } = context;
   const pool = await findOwnPool(db, caller, id);
-  const { columns, rows } = await readTable(context, upload.bytes);
+  const { columns, rows } = await readTable(context, upload.bytes, encoding);
   const values = {
     company_id: pool.company_id,
     pool_id: pool.id,

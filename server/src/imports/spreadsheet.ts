@@ -1,3 +1,4 @@
+import type { CsvEncoding } from '@shoal/core/contract/imports';
 import { type ApiError, invalid } from '@shoal/core/errors';
 import { LIMITS, MB } from '@shoal/core/limits';
 import { findTable, type ImportTable } from '@shoal/core/rules/imports/table';
@@ -13,6 +14,8 @@ const ERROR_MESSAGES = {
   unsupported_type:
     'Choose a CSV or an Excel file (.xlsx) that has no password. Save other formats as one of these.',
   malformed: 'This file is damaged. Save it again as a CSV or an Excel file (.xlsx).',
+  wrong_encoding:
+    'This file does not say how its accents and other letters are stored. Choose its encoding, or save it as “CSV UTF-8” or as an Excel file (.xlsx).',
   too_large: `This file holds too much to read. ${ROW_LIMIT} and ${LIMITS.importColumns} columns.`,
   too_many_rows: `${ROW_LIMIT}. Split the file, and import each part.`,
   too_many_columns: `A row can have at most ${LIMITS.importColumns} columns.`,
@@ -27,13 +30,15 @@ const ERROR_MESSAGES = {
 type ErrorCode = keyof typeof ERROR_MESSAGES;
 
 function createFileError({ error, line }: { error: ErrorCode; line?: number }): ApiError {
-  return invalid(line ? `Line ${line}: ${ERROR_MESSAGES[error]}` : ERROR_MESSAGES[error], 'file');
+  const field = error === 'wrong_encoding' ? 'encoding' : 'file';
+  return invalid(line ? `Line ${line}: ${ERROR_MESSAGES[error]}` : ERROR_MESSAGES[error], field);
 }
 
 /** Returns the table of the first sheet in `bytes` that has a column of e-mail addresses and data rows. */
-export async function readTable(parts: Parts, bytes: Buffer): Promise<ImportTable> {
+export async function readTable(parts: Parts, bytes: Buffer, encoding?: CsvEncoding): Promise<ImportTable> {
   const result = await runIsolatedParser<SpreadsheetResult>(parts, 'spreadsheet', {
     bytes,
+    encoding,
     maxMemoryBytes: MAX_MEMORY_BYTES,
   });
   if ('error' in result) throw createFileError(result);

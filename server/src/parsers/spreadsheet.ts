@@ -1,7 +1,5 @@
 // Child process that reads one CSV or XLSX into sheets of rows, omitting empty rows.
-import { PassThrough, Readable } from 'node:stream';
-import { text as readText } from 'node:stream/consumers';
-import { LIMITS, MB } from '@shoal/core/limits';
+import { LIMITS } from '@shoal/core/limits';
 import type { SheetRow } from '@shoal/core/rules/imports/table';
 import { serveRequest } from './supervisor';
 
@@ -9,6 +7,7 @@ export interface SpreadsheetFailure {
   error:
     | 'unsupported_type'
     | 'malformed'
+    | 'wrong_encoding'
     | 'no_addresses'
     | 'too_large'
     | 'too_many_rows'
@@ -19,7 +18,8 @@ export interface SpreadsheetFailure {
 }
 export type SpreadsheetResult = { sheets: SheetRow[][] } | SpreadsheetFailure;
 
-const ENCODING_SAMPLE_BYTES = 4 * MB;
+/** A decoder emits this for bytes that are invalid in its encoding. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
 const EXCEL_MAX_ROWS = 2 ** 20;
 // Zero-width characters, lone surrogates, and control characters other than tab and line feed.
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u2060\uFEFF\p{Cs}]|[^\P{Cc}\t\n]/gu;
@@ -57,12 +57,12 @@ async function readXlsx(bytes: Buffer): Promise<SheetRow[][]> {
   });
 }
 
-async function decodeText(bytes: Buffer): Promise<string> {
-  const { default: createDecoder } = await import('to-utf-8');
-  const decoder = createDecoder({ newline: false, detectSize: ENCODING_SAMPLE_BYTES });
-  // The decoder samples whole chunks, and its stream is not async-iterable.
-  const chunks = [bytes.subarray(0, ENCODING_SAMPLE_BYTES), bytes.subarray(ENCODING_SAMPLE_BYTES)];
-  return readText(Readable.from(chunks).pipe(decoder).pipe(new PassThrough()));
+async function decodeText(bytes: Buffer, encoding?: string): Promise<string> {
+  const { legacyHookDecode } = await import('@exodus/bytes/encoding.js');
+  const text = legacyHookDecode(bytes, encoding);
+  if (text.includes(REPLACEMENT_CHARACTER) && !bytes.includes(REPLACEMENT_CHARACTER))
+    throw new SpreadsheetError({ error: 'wrong_encoding' });
+  return text;
 }
 
 /** Returns `text` from its header, the line above the first address. A title would mislead the delimiter guess. */
@@ -71,9 +71,9 @@ function skipTitleLines(text: string): string {
   return text.slice(text.slice(0, firstRowOffset).trimEnd().lastIndexOf('\n') + 1);
 }
 
-async function readCsv(bytes: Buffer): Promise<SheetRow[]> {
+async function readCsv(bytes: Buffer, encoding?: string): Promise<SheetRow[]> {
   const { default: Papa } = await import('papaparse');
-  const text = (await decodeText(bytes)).replace(/\r\n?/g, '\n');
+  const text = (await decodeText(bytes, encoding)).replace(/\r\n?/g, '\n');
   const { delimiter } = Papa.parse(skipTitleLines(text), { preview: 1, skipEmptyLines: true }).meta;
   const rows: SheetRow[] = [];
   let line = 0;
@@ -94,7 +94,7 @@ async function readCsv(bytes: Buffer): Promise<SheetRow[]> {
   return rows;
 }
 
-async function readSpreadsheet(bytes: Buffer): Promise<SpreadsheetResult> {
+async function readSpreadsheet(bytes: Buffer, encoding?: string): Promise<SpreadsheetResult> {
   if (bytes.length === 0) return { sheets: [] };
   const { fileTypeFromBuffer } = await import('file-type');
   try {
@@ -104,7 +104,7 @@ async function readSpreadsheet(bytes: Buffer): Promise<SpreadsheetResult> {
     if (/^(application|image)\//.test(fileType?.mime ?? '')) return { error: 'unsupported_type' };
     // Rejects a large unusable file before the cost of parsing it.
     if (!bytes.includes('@')) return { error: 'no_addresses' };
-    return { sheets: [await readCsv(bytes)] };
+    return { sheets: [await readCsv(bytes, encoding)] };
   } catch (error) {
     return error instanceof SpreadsheetError ? error.failure : { error: 'malformed' };
   }

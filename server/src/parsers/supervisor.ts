@@ -9,13 +9,15 @@ export const TOO_LARGE = { error: 'too_large' } as const;
 
 export interface ParserRequest {
   bytes: Uint8Array;
+  /** The encoding of a text file that has no byte-order mark. Defaults to UTF-8. */
+  encoding?: string;
   maxMemoryBytes: number;
 }
 
 async function superviseWorker(scriptUrl: string): Promise<void> {
   process.on('disconnect', () => process.exit());
   const [request] = (await once(process, 'message')) as [ParserRequest];
-  const worker = new Worker(new URL(scriptUrl), { workerData: request.bytes });
+  const worker = new Worker(new URL(scriptUrl), { workerData: request });
   const memoryPoll = setInterval(() => {
     if (process.memoryUsage.rss() > request.maxMemoryBytes) sendResult(TOO_LARGE);
   }, MEMORY_POLL_INTERVAL_MS);
@@ -30,8 +32,9 @@ async function superviseWorker(scriptUrl: string): Promise<void> {
 /** Answers the parent's single request with the result of `parseFile`. `scriptUrl` is the caller's `import.meta.url`. */
 export async function serveRequest(
   scriptUrl: string,
-  parseFile: (bytes: Buffer) => Promise<object>,
+  parseFile: (bytes: Buffer, encoding?: string) => Promise<object>,
 ): Promise<void> {
-  if (parentPort) parentPort.postMessage(await parseFile(Buffer.from(workerData as Uint8Array)));
-  else await superviseWorker(scriptUrl);
+  if (!parentPort) return superviseWorker(scriptUrl);
+  const { bytes, encoding } = workerData as ParserRequest;
+  parentPort.postMessage(await parseFile(Buffer.from(bytes), encoding));
 }

@@ -18,6 +18,7 @@ import { useCacheImport } from '@/hooks/imports';
 import { useDownload } from '@/hooks/writes';
 import { formatCount } from '@/lib/format';
 import { pickDocument } from '@/services/pickers';
+import { EncodingQuestion } from './EncodingQuestion';
 import { RecentImports } from './RecentImports';
 import { StepHeading, StepScreen } from './StepScreen';
 
@@ -34,7 +35,7 @@ const SPREADSHEET_MIME_TYPES = [
 export function FileStep({ poolId }: { poolId: string | undefined }): ReactElement {
   const cacheImport = useCacheImport();
   const downloadTemplate = useDownload(importRoutes.template);
-  const { pickAndUpload, progress, errorMessage } = useFileUpload(
+  const { pickAndUpload, retryUpload, progress, errorMessage, errorFields } = useFileUpload(
     importRoutes.create,
     { id: poolId ?? '' },
     {
@@ -56,7 +57,11 @@ export function FileStep({ poolId }: { poolId: string | undefined }): ReactEleme
     >
       <StepHeading step="file" />
       <PoolBox label="Import into" value={poolId} onChange={(pool_id) => router.setParams({ pool_id })} />
-      {!!errorMessage && <Banner tone="bad" message={errorMessage} />}
+      {poolId && errorFields?.encoding ? (
+        <EncodingQuestion onChoose={(encoding) => retryUpload({ id: poolId, encoding })} />
+      ) : (
+        !!errorMessage && <Banner tone="bad" message={errorMessage} />
+      )}
       <Card className="items-center gap-3 border-accent/30 bg-accent/5 py-8">
         <IconTile icon={FileSpreadsheet} size={56} />
         <Text variant="subheading">A CSV or Excel file</Text>
