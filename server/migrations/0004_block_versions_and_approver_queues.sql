@@ -69,3 +69,6 @@ FROM assignments WHERE assignments.id = assignment_id AND status = 'submitted';
 --> statement-breakpoint
 UPDATE expenses SET approver_id = assignments.approver_id
 FROM assignments WHERE assignments.id = assignment_id AND status = 'submitted';
+--> statement-breakpoint
+-- Imported people gain the "duplicate" search term.
+INSERT INTO search_backlog (user_id) SELECT user_id FROM invitees;

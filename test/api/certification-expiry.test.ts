@@ -56,6 +56,22 @@ describe('GET /expiring-certifications', () => {
     ]);
   });
 
+  test('reflects a renewal in the next response', async () => {
+    const { employer, worker } = await shoal.working();
+    await worker.put('/me/profile', EXPIRING_PROFILE);
+    await employer.all('/expiring-certifications');
+    await worker.put('/me/profile', buildProfile({ 'First aid': day(20) }));
+    expect(await employer.all('/expiring-certifications')).toMatchObject([{ expires_on: day(20) }]);
+  });
+
+  test('reflects a hire in the next response', async () => {
+    const { employer, pool, worker } = await shoal.sourcing();
+    await worker.put('/me/profile', EXPIRING_PROFILE);
+    await employer.all('/expiring-certifications');
+    await shoal.hire(employer, await shoal.openJob(employer, pool), worker);
+    expect(await employer.all('/expiring-certifications')).toMatchObject([{ talent_id: worker.id }]);
+  });
+
   test('filters by assignment_id', async () => {
     const { employer, pool, worker, assignment } = await shoal.working();
     await worker.put('/me/profile', EXPIRING_PROFILE);

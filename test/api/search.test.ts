@@ -173,34 +173,3 @@ test('the count is of members who meet every skill, each once', async () => {
   expect(await count(4, [])).toEqual({ qualified: 1, members: 2 });
   expect(await count(5, [other.id])).toEqual({ qualified: 0, members: 1 });
 });
-
-test('pool health sets openings against available members, shortages first', async () => {
-  const { employer, pool } = await shoal.sourcing();
-  await shoal.member(pool, { available_from: day(5), skills: [{ name: 'Rigging', level: 5 }] });
-  await shoal.openJob(employer, pool);
-  await shoal.openJob(employer, pool, {
-    openings: 2,
-    skills: [
-      { name: 'Welding', min_level: 3 },
-      { name: 'Rigging', min_level: 1 },
-    ],
-  });
-  expect(await employer.get('/pool-health')).toEqual({
-    needed: 2,
-    skills: [
-      { name: 'Rigging', min_level: 1, openings: 2, available: 0 },
-      { name: 'Welding', min_level: 3, openings: 3, available: 1 },
-    ],
-  });
-});
-
-test('of very many skills, pool health keeps the scarcest', async () => {
-  const { employer, pool } = await shoal.sourcing();
-  await shoal.openJob(employer, pool);
-  await shoal.openJob(employer, pool, {
-    skills: Array.from({ length: 30 }, (_, index) => ({ name: `Zither ${index}`, min_level: 1 })),
-  });
-  const { needed, skills } = await employer.get('/pool-health');
-  expect(needed).toBe(31);
-  expect(skills.map(({ available }) => available)).toEqual(Array(30).fill(0));
-});

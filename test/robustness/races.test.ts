@@ -1,6 +1,6 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { day, JOB, TERMS } from '../support/cast';
-import { approve, reject } from '../support/pay';
+import { approve, reject, undo } from '../support/pay';
 import { statuses } from '../support/person';
 import { startShoal } from '../support/server';
 
@@ -92,6 +92,18 @@ test('of two different decisions, the second is stale', async () => {
       () => reject(employer, 'Wrong day', entry),
     ),
   ).toEqual([200, 409]);
+});
+
+test('an approval that is undone during a change of approver waits for the new approver', async () => {
+  const { employer, entry } = await createEntryFixture();
+  const newApprover = await shoal.recruiter(employer);
+  await approve(employer, entry);
+  await runBehindLock(
+    `update assignments set approver_id = '${newApprover.id}' where id = $1`,
+    entry.assignment_id,
+    [() => undo(employer, 'Wrong week', entry)],
+  );
+  expect(await newApprover.all('/approvals')).toMatchObject([{ id: entry.id }]);
 });
 
 test('of two edits of one job revision, the second is stale', async () => {

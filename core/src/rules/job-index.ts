@@ -35,6 +35,7 @@ interface Posting {
   jobIndexes: number[];
 }
 
+const PERFECT_SCORE = fitScore({ required: 0, met: 0, available: true, located: true });
 const SKILL_COUNT_RANGE = LIMITS.jobSkills + 1;
 
 /** The highest score that `met` of `required` skills allows, at the index `required * SKILL_COUNT_RANGE + met`. */
@@ -104,6 +105,7 @@ export class JobIndex<Job extends IndexableJob> {
       bestJobs.splice(insertIndex < 0 ? bestJobs.length : insertIndex, 0, { job, score });
       if (bestJobs.length > limit) bestJobs.pop();
       scoreThreshold = bestJobs[limit - 1]?.score ?? -1;
+      if (scoreThreshold === PERFECT_SCORE) break;
     }
     return bestJobs;
   }

@@ -16,5 +16,5 @@ export function suggestJobs<Job extends IndexableJob & { id: string }>(
   const skillIndex = indexSkills(person, today);
   return openJobs
     .findBestJobs(person, skillIndex, SUGGESTED_JOBS, ({ id }) => !excludedJobIds.includes(id))
-    .map(({ job }) => ({ ...job, fit: assessIndexedFit(job, person, skillIndex) }));
+    .map(({ job }) => ({ fit: assessIndexedFit(job, person, skillIndex), ...job }));
 }

@@ -45,9 +45,9 @@ export async function findAssignmentPage(
     .orderBy(...order)
     .limit(limit + 1);
   const withStatus = rows.map((row) => ({
-    ...row,
     status: assignmentStatus(row, now),
     is_frozen: row.frozen_at !== null,
+    ...row,
   }));
   return toPage(withStatus, limit);
 }

@@ -10,7 +10,8 @@ const selectInvitedPools = sql`
   select pool.id, pool.name from pool_members membership join pools pool on pool.id = membership.pool_id
   where membership.user_id = ${invitees.user_id} and membership.status = 'invited' order by pool.name`;
 export const invitedPools = rowsOf<{ id: string; name: string }>(selectInvitedPools);
-export const isInvited = sql`exists (${selectInvitedPools})`;
+// Without `offset 0`, statistics from before a large import make the planner start from all invited members.
+export const isInvited = sql`exists (${selectInvitedPools} offset 0)`;
 
 export function isAddressedTo(accountId: string): SQL {
   return sql`${invitees.email} = (select account.email from users account where account.id = ${accountId})`;

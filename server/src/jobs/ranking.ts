@@ -86,10 +86,10 @@ export async function listJobsByFit(
   const items = page.items.map(({ job, employer }) => {
     const application = candidate.applications.find(({ job_id }) => job_id === job.id);
     return {
-      ...job,
       company_name: employer.companyName,
       fit: assessIndexedFit(job, candidate, employer.skillIndex),
       application: application ? applicationStatus(application) : null,
+      ...job,
     };
   });
   return { ...page, items };

@@ -10,7 +10,7 @@ import { keyset, toPage } from '../platform/db/keyset';
 import { selectFitColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
 import { workedWithUs } from '../profiles/work-record';
-import { cardColumns, findCard, scoreCard } from './queries';
+import { addFit, cardColumns, findCard } from './queries';
 import { pipelineEntries } from './schema';
 
 const { job_id, talent_id, stage, updated_at } = pipelineEntries;
@@ -40,7 +40,7 @@ export const listCards: Handler<typeof pipelineRoutes.list> = async ({ db, calle
     .orderBy(...order)
     .limit(input.limit + 1);
   const today = dateIn(caller.company_zone, now);
-  const cards = rows.map((row) => ({ ...row, ...scoreCard(row, job, today) }));
+  const cards = rows.map((row) => addFit(row, job, today));
   return toPage(cards, input.limit);
 };
 

@@ -36,13 +36,17 @@ export const cardColumns = {
 
 type Scorable = Omit<Candidate, 'remote_ok'> & { remote_ok: boolean | null; score_at_hire: number | null };
 
-export function scoreCard(
-  { remote_ok, ...row }: Scorable,
+function hasProfile(row: Scorable): row is Scorable & Candidate {
+  return row.remote_ok !== null;
+}
+
+export function addFit<Row extends Scorable>(
+  row: Row,
   job: Requirements,
   today: string,
-): Pick<Candidacy, 'fit' | 'fit_score'> {
-  const fit = remote_ok === null ? null : assessFit(job, { ...row, remote_ok }, today);
-  return { fit, fit_score: row.score_at_hire ?? fit?.score ?? 0 };
+): Row & Pick<Candidacy, 'fit' | 'fit_score'> {
+  const fit = hasProfile(row) ? assessFit(job, row, today) : null;
+  return { fit, fit_score: row.score_at_hire ?? fit?.score ?? 0, ...row };
 }
 
 export async function cardsWhere(db: Db, caller: Staff, where: SQL | undefined, now: Date): Promise<Card[]> {
@@ -62,7 +66,7 @@ export async function cardsWhere(db: Db, caller: Staff, where: SQL | undefined, 
     .leftJoin(profiles, eq(profiles.user_id, users.id))
     .where(and(where, eq(jobs.company_id, caller.company_id)));
   const today = dateIn(caller.company_zone, now);
-  return rows.map((row) => ({ ...row, ...scoreCard(row, row.job, today) }));
+  return rows.map((row) => addFit(row, row.job, today));
 }
 
 export async function findCard(db: Db, caller: Staff, id: string, now: Date): Promise<Card> {

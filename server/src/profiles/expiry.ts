@@ -92,7 +92,7 @@ export const listExpiringCertifications: Handler<typeof profileRoutes.expiringCe
     .orderBy(...byExpiryDate.order)
     .limit(limit + 1);
   return toPage(
-    rows.map((row) => ({ ...row, expired: isExpired(row, today) })),
+    rows.map((row) => ({ expired: isExpired(row, today), ...row })),
     limit,
   );
 };

@@ -14,7 +14,7 @@ import type { Handler, Result } from '../platform/area';
 import { toPage } from '../platform/db/keyset';
 import { only, rowsOf, subquery } from '../platform/db/sql';
 import { readDataVersion, VersionedCache } from '../platform/db/versioned-cache';
-import { candidateColumns } from '../profiles/queries';
+import { selectFitColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
 
 const { id, company_id, job_id, talent_id, end_date } = assignments;
@@ -58,7 +58,7 @@ export const listRollOffs: Handler<typeof redeploymentRoutes.list> = async (
   const today = await selectLocalToday(db, now);
   const people = db
     .select({
-      ...candidateColumns,
+      ...selectFitColumns(),
       assignment_id: id,
       talent_id,
       talent_name: users.display_name,
@@ -81,13 +81,17 @@ export const listRollOffs: Handler<typeof redeploymentRoutes.list> = async (
   const openJobs = await getOpenJobIndex(db, caller.company_id, jobsVersion);
 
   const companyToday = dateIn(caller.company_zone, now);
-  const rollOffs = rows.map(({ pipelines, ...person }) => {
+  const rollOffs = rows.map((person) => {
+    const { pipelines } = person;
     const hiredFor = pipelines.filter(({ stage }) => stage === 'hired').map((entry) => entry.job_id);
     const suggestedJobs = suggestJobs(openJobs, person, companyToday, hiredFor).map((job) => ({
-      ...job,
+      id: job.id,
+      title: job.title,
+      start_date: job.start_date,
+      fit: job.fit,
       stage: pipelines.find((entry) => entry.job_id === job.id)?.stage ?? null,
     }));
-    return { ...person, jobs: suggestedJobs };
+    return { jobs: suggestedJobs, ...person };
   });
   return toPage(rollOffs, limit);
 };

@@ -47,11 +47,17 @@ function findScarcestSkills(skills: SkillDemand[], peopleCounts: number[], limit
     .slice(0, limit);
 }
 
+/** The skills to count exactly. Their order is fixed, so that cached counts survive a change of the estimates. */
+async function findShortlist(db: Db, workforce: Workforce, demand: SkillDemand[]): Promise<SkillDemand[]> {
+  if (demand.length <= LIMITS.poolHealthSkills) return demand;
+  const estimates = await estimateSupply(db, workforce, demand);
+  return findScarcestSkills(demand, estimates, LIMITS.poolHealthSkills).sort(
+    (first, second) => first.name.localeCompare(second.name) || first.min_level - second.min_level,
+  );
+}
+
 async function findShortages(db: Db, workforce: Workforce, demand: SkillDemand[]): Promise<SkillSupply[]> {
-  const shortlist =
-    demand.length > LIMITS.poolHealthSkills
-      ? findScarcestSkills(demand, await estimateSupply(db, workforce, demand), LIMITS.poolHealthSkills)
-      : demand;
+  const shortlist = await findShortlist(db, workforce, demand);
   return findScarcestSkills(shortlist, await countSupply(db, workforce, shortlist), LISTED_SKILL_COUNT);
 }
 

@@ -56,8 +56,8 @@ export async function readBitmaps<Block extends IndexBlock>(
   const cacheMisses = requests.flatMap(({ lookups }) => lookups.filter(({ bitmap }) => bitmap === undefined));
   if (cacheMisses.length > 0) await loadBitmaps(db, criteria, cacheMisses);
   return requests.map(({ block, lookups }) => ({
-    ...block,
     bitmaps: lookups.map(({ bitmap }) => bitmap ?? NOBODY),
+    ...block,
   }));
 }
 

@@ -79,9 +79,9 @@ export const searchTalent: Handler<typeof searchRoutes.search> = async ({ db, ca
     .where(isAnyOf(users.seq, order));
   people.sort((a, b) => order.indexOf(a.seq) - order.indexOf(b.seq));
   const items = people.map((person) => ({
-    ...person,
     top_skills: person.skills.slice(0, TOP_SKILL_COUNT).map(({ name }) => name),
     fit: assessFit(requirements, person, today),
+    ...person,
   }));
   return { ...page, items };
 };

@@ -11,21 +11,23 @@ export interface Database {
   connections: pg.Pool;
 }
 
-const MOST_PREPARED_STATEMENTS = 1000;
+const MAX_PREPARED_STATEMENTS = 1000;
 const statementNames = new Map<string, string>();
 
-function named(query: pg.QueryConfig): pg.QueryConfig {
-  if (!statementNames.has(query.text) && statementNames.size < MOST_PREPARED_STATEMENTS) {
-    statementNames.set(query.text, `shoal_${statementNames.size}`);
+function getStatementName(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(text, `shoal_${statementNames.size}`);
   }
-  return { ...query, name: query.name ?? statementNames.get(query.text) };
+  return statementNames.get(text);
 }
 
 /** Names each statement that has parameters, so that PostgreSQL parses it once a connection and can keep its plan. */
 class PreparingClient extends pg.Client {
-  override query = ((query: string | pg.QueryConfig, values?: unknown, callback?: unknown): unknown => {
-    const prepare = typeof query === 'object' && Array.isArray(values) && values.length > 0;
-    return super.query(...([prepare ? named(query) : query, values, callback] as unknown as [string]));
+  override query = ((...args: [query: string | pg.QueryConfig, values?: unknown[]]): unknown => {
+    const [query, values] = args;
+    const hasParameters = Array.isArray(values) && values.length > 0;
+    if (typeof query === 'object' && hasParameters) query.name ??= getStatementName(query.text);
+    return super.query(...args);
   }) as pg.Client['query'];
 }
 
@@ -33,8 +35,8 @@ export function connectDatabase(config: pg.PoolConfig, log: Logger): Database {
   const connections = new pg.Pool({
     Client: PreparingClient,
     connectionTimeoutMillis: 10_000,
-    // Compiling a plan takes longer than any of our queries.
-    options: '-c jit=off -c TimeZone=UTC -c DateStyle=ISO',
+    // Compiling a plan takes longer than any of our queries. The default `random_page_cost` is for rotating disks.
+    options: '-c jit=off -c random_page_cost=1.1 -c TimeZone=UTC -c DateStyle=ISO',
     ...config,
   });
   // Without these listeners a lost connection would end the process. The pool opens another when it needs one.

@@ -48,13 +48,13 @@ function createRequestHandler(runtime: Runtime, endpoint: Endpoint): RequestHand
     const fields = takesJsonBody(route) ? await readJson(request, response) : request.query;
     const zone = request.get('Time-Zone');
     const context = {
-      ...runtime,
       caller,
       now,
       deviceZone: zone && isTimeZone(zone) ? zone : undefined,
       userAgent: request.get('User-Agent') ?? '',
       networkAddress: request.ip ?? '',
       upload: route.uploadLimit && (await readUpload(request, response, route.uploadLimit)),
+      ...runtime,
     };
     const result = await run(endpoint, context, { ...fields, ...request.params });
 
