@@ -47,6 +47,10 @@ export const assignmentChanges = assignmentTerms.pick({
   approver_id: true,
 });
 
+/** The input and the output of a change to many assignments. */
+export const byAssignmentIds = z.object({ assignment_ids: ids().min(1) });
+export const changedCount = z.object({ changed: z.number() });
+
 export const assignmentRoutes = {
   list: {
     method: 'GET',
@@ -85,8 +89,16 @@ export const assignmentRoutes = {
     path: '/assignments/ends',
     summary: 'Extend many assignments to a date, or end them by it; if one is refused, none changes',
     access: 'staff',
-    input: z.object({ assignment_ids: ids().min(1), change: z.enum(END_CHANGES), end_date: date }),
-    output: z.object({ changed: z.number() }),
+    input: byAssignmentIds.extend({ change: z.enum(END_CHANGES), end_date: date }),
+    output: changedCount,
+  },
+  changeApprovers: {
+    method: 'POST',
+    path: '/assignments/approvers',
+    summary: 'Give many assignments, with their waiting entries, to one approver',
+    access: 'staff',
+    input: byAssignmentIds.extend({ approver_id: id }),
+    output: changedCount,
   },
   overlaps: {
     method: 'POST',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { EARNING_PERIODS, EARNING_STAGES } from '../rules/earnings';
 import { checkOvertime } from '../rules/pay-terms';
 import { LINE_KINDS } from '../rules/settlement';
-import { assignment } from './assignments';
+import { assignment, byAssignmentIds, changedCount } from './assignments';
 import { byId, byRule, date, id, instant, nothing, page, paging, typedNumber } from './fields';
 import { namedPayLine, payLine, totals } from './reports';
 import { csv, type Routes } from './route';
@@ -47,13 +47,20 @@ export type EarningsPeriod = z.output<typeof earningsPeriod>;
 
 const byPeriod = z.object({ by: z.enum(EARNING_PERIODS).default('week') });
 
+const rateFields = { hourly_rate: typedNumber, from_date: date };
+const overtimeFields = {
+  daily_hours: typedNumber.nullish(),
+  weekly_hours: typedNumber.nullish(),
+  multiplier: typedNumber,
+};
+
 export const payTermRoutes = {
   addRate: {
     method: 'POST',
     path: '/assignments/:id/rates',
     summary: 'Set the rate for work from a date on',
     access: 'staff',
-    input: byId.extend({ hourly_rate: typedNumber, from_date: date }),
+    input: byId.extend(rateFields),
     output: assignment,
   },
   removeRate: {
@@ -70,11 +77,7 @@ export const payTermRoutes = {
     summary: "Set the overtime terms for all of an assignment's work",
     access: 'staff',
     input: byId
-      .extend({
-        daily_hours: typedNumber.nullish(),
-        weekly_hours: typedNumber.nullish(),
-        multiplier: typedNumber,
-      })
+      .extend(overtimeFields)
       .transform(byRule((typed) => ({ id: typed.id, ...checkOvertime(typed) }))),
     output: assignment,
   },
@@ -85,6 +88,32 @@ export const payTermRoutes = {
     access: 'staff',
     input: byId,
     output: assignment,
+  },
+  addCrewRate: {
+    method: 'POST',
+    path: '/assignments/rates',
+    summary: 'Set the rate of many assignments in one currency; if one is refused, none changes',
+    access: 'staff',
+    input: byAssignmentIds.extend(rateFields),
+    output: changedCount,
+  },
+  setCrewOvertime: {
+    method: 'POST',
+    path: '/assignments/overtime',
+    summary: 'Set the overtime terms of many assignments',
+    access: 'staff',
+    input: byAssignmentIds
+      .extend(overtimeFields)
+      .transform(byRule((typed) => ({ assignment_ids: typed.assignment_ids, ...checkOvertime(typed) }))),
+    output: changedCount,
+  },
+  removeCrewOvertime: {
+    method: 'POST',
+    path: '/assignments/overtime/removals',
+    summary: 'Turn overtime off for many assignments',
+    access: 'staff',
+    input: byAssignmentIds,
+    output: changedCount,
   },
 } satisfies Routes;
 

@@ -10,6 +10,7 @@ const LARGEST_MULTIPLIER = 10;
 type Typed = string | number;
 
 interface Rated {
+  talent_name: string;
   start_date: string;
   end_date: string;
   currency: string;
@@ -23,10 +24,10 @@ export function withRate(assignment: Rated, rate: { from_date: string; hourly_ra
   if (from_date < assignment.start_date)
     throw invalid('A rate cannot start before the assignment does.', 'from_date');
   if (from_date > assignment.end_date)
-    throw invalid('A rate cannot start after the assignment ends.', 'from_date');
+    throw invalid(`${assignment.talent_name}’s assignment ends before this date.`, 'from_date');
   if (assignment.rates.some((other) => other.from_date === from_date)) {
     throw invalid(
-      'Another rate starts on this date, and rates cannot overlap. Remove it first.',
+      `${assignment.talent_name} has another rate from this date, and rates cannot overlap. Remove it first.`,
       'from_date',
     );
   }

@@ -1,5 +1,5 @@
 import type { Assignment, assignmentRoutes } from '@shoal/core/contract/assignments';
-import { invalid, notFound } from '@shoal/core/errors';
+import { invalid } from '@shoal/core/errors';
 import { affectedByEndChange, assignmentStatus, checkDatesHoldEntries } from '@shoal/core/rules/assignments';
 import { checkPeriod } from '@shoal/core/rules/dates';
 import { and, inArray } from 'drizzle-orm';
@@ -11,8 +11,8 @@ import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { isAnyOf, only } from '../platform/db/sql';
 import { entrySpans } from './entry-spans';
-import { approverNotices, newDatesNotice } from './notices';
-import { assignmentVisibleTo, findAssignment, findAssignments } from './queries';
+import { buildApproverNotices, newDatesNotice } from './notices';
+import { assignmentVisibleTo, findAssignment, lockAssignments } from './queries';
 import { assignments } from './schema';
 
 type Changes = Partial<Pick<Assignment, 'start_date' | 'end_date' | 'approver_id'>>;
@@ -28,17 +28,9 @@ async function lockGroup(tx: Db, caller: Staff, ids: string[], now: Date): Promi
   const isRequested = and(isAnyOf(assignments.id, ids), assignmentVisibleTo(caller));
   const approverIds = tx.select({ id: assignments.approver_id }).from(assignments).where(isRequested);
   const approvers = await tx.select().from(users).where(inArray(users.id, approverIds)).for('share');
-  const lockedRows = await tx
-    .select({ id: assignments.id })
-    .from(assignments)
-    .where(isRequested)
-    .orderBy(assignments.id)
-    .for('no key update');
-  if (lockedRows.length < ids.length) throw notFound('assignment');
-
   const formerStaff = approvers.filter(({ company_id }) => company_id !== caller.company_id);
   return {
-    group: await findAssignments(tx, ids, now),
+    group: await lockAssignments(tx, caller, ids, now),
     formerStaffIds: new Set(formerStaff.map(({ id }) => id)),
   };
 }
@@ -53,6 +45,7 @@ async function applyChanges(
   const ids = group.map(({ id }) => id);
   const spans = await entrySpans(tx, ids);
   const notices: NoticeFor[] = [];
+  const reassignedGroup: Assignment[] = [];
   for (const before of group) {
     const after = checkPeriod({ ...before, ...changes });
     checkDatesHoldEntries(after, spans.get(after.id));
@@ -65,10 +58,10 @@ async function applyChanges(
       }
       notices.push(newDatesNotice(after));
     }
-    if (after.approver_id !== before.approver_id) notices.push(...approverNotices(after, caller));
+    if (after.approver_id !== before.approver_id) reassignedGroup.push(after);
   }
   await tx.update(assignments).set(changes).where(isAnyOf(assignments.id, ids));
-  await notify(tx, notices);
+  await notify(tx, [...notices, ...buildApproverNotices(reassignedGroup, caller)]);
 }
 
 export const updateAssignment: Handler<typeof assignmentRoutes.update> = (
@@ -89,5 +82,17 @@ export const changeEnds: Handler<typeof assignmentRoutes.changeEnds> = ({ db, ca
     const lockedGroup = await lockGroup(tx, caller, input.assignment_ids, now);
     const group = affectedByEndChange(lockedGroup.group, input.change, input.end_date);
     await applyChanges(tx, { ...lockedGroup, group }, { end_date: input.end_date }, caller, now);
+    return { changed: group.length };
+  });
+
+export const changeApprovers: Handler<typeof assignmentRoutes.changeApprovers> = (
+  { db, caller, now },
+  { assignment_ids, approver_id },
+) =>
+  db.transaction(async (tx) => {
+    const lockedGroup = await lockGroup(tx, caller, assignment_ids, now);
+    await holdApprover(tx, caller.company_id, approver_id);
+    const group = lockedGroup.group.filter((assignment) => assignment.approver_id !== approver_id);
+    await applyChanges(tx, { ...lockedGroup, group }, { approver_id }, caller, now);
     return { changed: group.length };
   });

@@ -19,14 +19,25 @@ function toTalent({ id, talent_id }: Assignment, text: Pick<NoticeText, 'title' 
   return { user_id: talent_id, topic: 'assignments', link: TALENT_LINK + id, needs_action: true, ...text };
 }
 
-/** Someone who names themselves as the approver needs no telling. */
-export function approverNotices(assignment: Assignment, caller: Staff): NoticeFor[] {
-  if (assignment.approver_id === caller.id) return [];
+/** One notice to the approver whom all of `group` share, or none if that is `caller`. */
+export function buildApproverNotices(group: Assignment[], caller: Staff): NoticeFor[] {
+  const [assignment] = group;
+  if (!assignment || assignment.approver_id === caller.id) return [];
+  const recipient = { user_id: assignment.approver_id, topic: 'assignments' } as const;
+  if (group.length > 1) {
+    return [
+      {
+        ...recipient,
+        title: `You are the approver for ${group.length} assignments`,
+        body: 'Their hours and expenses now come to you.',
+        link: `/assignments?approver_id=${assignment.approver_id}`,
+      },
+    ];
+  }
   return [
     {
-      user_id: assignment.approver_id,
+      ...recipient,
       about_user_id: assignment.talent_id,
-      topic: 'assignments',
       title: `You are the approver for ${assignment.talent_name}`,
       body: `${assignment.job_title}, ${period(assignment)}.`,
       link: STAFF_LINK + assignment.id,
@@ -34,12 +45,11 @@ export function approverNotices(assignment: Assignment, caller: Staff): NoticeFo
   ];
 }
 
-export function hireNotices(assignment: Assignment, caller: Staff): NoticeFor[] {
-  const hired = toTalent(assignment, {
+export function buildHireNotice(assignment: Assignment): NoticeFor {
+  return toTalent(assignment, {
     title: `You are hired: ${assignment.job_title}`,
     body: `Your assignment with ${assignment.company_name} runs ${period(assignment)}.`,
   });
-  return [hired, ...approverNotices(assignment, caller)];
 }
 
 export function newDatesNotice(assignment: Assignment): NoticeFor {

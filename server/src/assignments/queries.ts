@@ -1,6 +1,6 @@
 import type { Assignment } from '@shoal/core/contract/assignments';
 import type { Page } from '@shoal/core/contract/fields';
-import { found, invalid } from '@shoal/core/errors';
+import { found, invalid, notFound } from '@shoal/core/errors';
 import { assignmentStatus } from '@shoal/core/rules/assignments';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Staff, Talent } from '../accounts/caller';
@@ -70,6 +70,23 @@ export async function findAssignment(
 /** With no access check: for ids that the caller has just locked or made. */
 export async function findAssignments(db: Db, ids: string[], now: Date): Promise<Assignment[]> {
   return (await findAssignmentPage(db, isAnyOf(assignments.id, ids), { limit: ids.length }, now)).items;
+}
+
+/** Locks `ids` in id order, to avoid a deadlock. Throws 404 unless `caller` may see all of them. */
+export async function lockAssignments(
+  tx: Db,
+  caller: Staff,
+  ids: string[],
+  now: Date,
+): Promise<Assignment[]> {
+  const lockedRows = await tx
+    .select({ id: assignments.id })
+    .from(assignments)
+    .where(and(isAnyOf(assignments.id, ids), assignmentVisibleTo(caller)))
+    .orderBy(assignments.id)
+    .for('no key update');
+  if (lockedRows.length < ids.length) throw notFound('assignment');
+  return findAssignments(tx, ids, now);
 }
 
 /** Whatever changes an assignment's entries or dates takes this lock first, so that rules over several rows hold. */

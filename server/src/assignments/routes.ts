@@ -1,6 +1,6 @@
 import { assignmentRoutes } from '@shoal/core/contract/assignments';
 import { type Area, implement } from '../platform/area';
-import { changeEnds, updateAssignment } from './changing';
+import { changeApprovers, changeEnds, updateAssignment } from './changing';
 import { announceStartsAndEnds } from './daily';
 import { listAssignments, listOverlaps, readAssignment } from './reading';
 
@@ -10,6 +10,7 @@ export const assignmentsArea: Area = {
     get: readAssignment,
     update: updateAssignment,
     changeEnds,
+    changeApprovers,
     overlaps: listOverlaps,
   }),
   daily: [announceStartsAndEnds],

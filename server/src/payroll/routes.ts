@@ -4,11 +4,27 @@ import { closeRun } from './closing';
 import { exportEarnings, listEarnings, getEarningTotals } from './earnings';
 import { previewLines, previewRun } from './preview';
 import { exportRun, listRunLines, listRuns, readRun } from './runs';
-import { addRate, removeOvertime, removeRate, setOvertime } from './terms';
+import {
+  addCrewRate,
+  addRate,
+  removeCrewOvertime,
+  removeOvertime,
+  removeRate,
+  setCrewOvertime,
+  setOvertime,
+} from './terms';
 
 export const payrollArea: Area = {
   endpoints: [
-    ...implement(payTermRoutes, { addRate, removeRate, setOvertime, removeOvertime }),
+    ...implement(payTermRoutes, {
+      addRate,
+      removeRate,
+      setOvertime,
+      removeOvertime,
+      addCrewRate,
+      setCrewOvertime,
+      removeCrewOvertime,
+    }),
     ...implement(payRunRoutes, {
       list: listRuns,
       close: closeRun,

@@ -1,80 +1,92 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Assignment } from '@shoal/core/contract/assignments';
 import type { payTermRoutes } from '@shoal/core/contract/payroll';
-import { found } from '@shoal/core/errors';
-import { spellDate } from '@shoal/core/rules/dates';
-import { rateOn } from '@shoal/core/rules/pay';
-import { overtimeInWords, withRate } from '@shoal/core/rules/pay-terms';
-import { eq } from 'drizzle-orm';
+import { invalid } from '@shoal/core/errors';
+import { sql } from 'drizzle-orm';
 import { TALENT_LINK } from '../assignments/notices';
-import { findAssignment, lockAssignment } from '../assignments/queries';
-import { assignments } from '../assignments/schema';
-import { notify } from '../notices/notify';
+import { lockAssignments } from '../assignments/queries';
+import { type NoticeFor, notify } from '../notices/notify';
 import type { Context, Handler } from '../platform/area';
+import { only } from '../platform/db/sql';
+import { buildOvertimeChange, buildRateAddition, buildRateRemoval, type TermChange } from './term-changes';
 
-type Stored = typeof assignments.$inferSelect;
+type TermsContext = Context<(typeof payTermRoutes)[keyof typeof payTermRoutes]>;
+type ChangeBuilder = (assignment: Assignment, crew: Assignment[]) => TermChange;
 
-interface Change {
-  apply: (before: Stored) => Partial<Pick<Stored, 'rates' | 'overtime'>>;
-  /** What the talent is told. */
-  describe: (after: Assignment) => string;
+function buildPayNotice({ assignment, message }: TermChange): NoticeFor {
+  return {
+    user_id: assignment.talent_id,
+    topic: 'assignments',
+    title: `Your pay for ${assignment.job_title} has changed`,
+    body: message,
+    link: TALENT_LINK + assignment.id,
+  };
 }
 
-function changeTerms(
-  { db, caller, now }: Context<(typeof payTermRoutes)[keyof typeof payTermRoutes]>,
-  id: string,
-  change: Change,
-): Promise<Assignment> {
+/** Applies `buildChange` to all of `ids` or to none. Only talent whose terms differ afterwards are notified. */
+function changeCrewTerms(
+  { db, caller, now }: TermsContext,
+  ids: string[],
+  buildChange: ChangeBuilder,
+): Promise<{ assignments: Assignment[]; changed: number }> {
   return db.transaction(async (tx) => {
-    const before = await lockAssignment(tx, caller, id, { allowFrozen: true });
-    const columns = change.apply(before);
-    await tx.update(assignments).set(columns).where(eq(assignments.id, id));
-    const after = await findAssignment(tx, caller, id, now);
-    if (isDeepStrictEqual(before, { ...before, ...columns })) return after;
-    await notify(tx, [
-      {
-        user_id: after.talent_id,
-        topic: 'assignments',
-        title: `Your pay for ${after.job_title} has changed`,
-        body: change.describe(after),
-        link: TALENT_LINK + id,
-      },
-    ]);
-    return after;
+    const crew = await lockAssignments(tx, caller, ids, now);
+    const changes = crew.map((assignment) => buildChange(assignment, crew));
+    const effectiveChanges = changes.filter(
+      ({ assignment }, index) => !isDeepStrictEqual(assignment, crew[index]),
+    );
+    const rows = effectiveChanges.map(({ assignment: { id, rates, overtime } }) => ({ id, rates, overtime }));
+    await tx.execute(sql`
+      update assignments set rates = terms.rates, overtime = terms.overtime
+      from jsonb_to_recordset(${JSON.stringify(rows)}) as terms(id uuid, rates jsonb, overtime jsonb)
+      where assignments.id = terms.id`);
+    await notify(tx, effectiveChanges.map(buildPayNotice));
+    return { assignments: changes.map(({ assignment }) => assignment), changed: effectiveChanges.length };
   });
 }
 
-const rateFrom =
-  (date: string): Change['describe'] =>
-  (after) =>
-    `From ${spellDate(date)} your rate is ${rateOn(after, date)} ${after.currency} an hour.`;
+async function changeTerms(
+  context: TermsContext,
+  id: string,
+  buildChange: ChangeBuilder,
+): Promise<Assignment> {
+  const { assignments } = await changeCrewTerms(context, [id], buildChange);
+  return only(assignments);
+}
 
 export const addRate: Handler<typeof payTermRoutes.addRate> = (context, { id, ...rate }) =>
-  changeTerms(context, id, {
-    apply: (before) => ({ rates: withRate(before, rate) }),
-    describe: rateFrom(rate.from_date),
-  });
+  changeTerms(context, id, (assignment) => buildRateAddition(assignment, rate));
 
 export const removeRate: Handler<typeof payTermRoutes.removeRate> = (context, { id, from_date }) =>
-  changeTerms(context, id, {
-    apply: ({ rates }) => {
-      const removed = found(
-        rates.find((rate) => rate.from_date === from_date),
-        'rate',
-      );
-      return { rates: rates.filter((rate) => rate !== removed) };
-    },
-    describe: rateFrom(from_date),
-  });
+  changeTerms(context, id, (assignment) => buildRateRemoval(assignment, from_date));
 
 export const setOvertime: Handler<typeof payTermRoutes.setOvertime> = (context, { id, ...overtime }) =>
-  changeTerms(context, id, {
-    apply: () => ({ overtime }),
-    describe: () => `Overtime is ${overtimeInWords(overtime)}.`,
-  });
+  changeTerms(context, id, (assignment) => buildOvertimeChange(assignment, overtime));
 
 export const removeOvertime: Handler<typeof payTermRoutes.removeOvertime> = (context, { id }) =>
-  changeTerms(context, id, {
-    apply: () => ({ overtime: null }),
-    describe: () => 'Overtime is off: every hour is paid at your rate.',
+  changeTerms(context, id, (assignment) => buildOvertimeChange(assignment, null));
+
+/** An assignment that starts after `from_date` gets the rate from its own `start_date`. */
+export const addCrewRate: Handler<typeof payTermRoutes.addCrewRate> = (
+  context,
+  { assignment_ids, hourly_rate, from_date },
+) =>
+  changeCrewTerms(context, assignment_ids, (assignment, crew) => {
+    if (assignment.currency !== crew[0]?.currency)
+      throw invalid(
+        'These assignments are in different currencies. Change one currency at a time.',
+        'hourly_rate',
+      );
+    const firstDate = from_date > assignment.start_date ? from_date : assignment.start_date;
+    return buildRateAddition(assignment, { hourly_rate, from_date: firstDate });
   });
+
+export const setCrewOvertime: Handler<typeof payTermRoutes.setCrewOvertime> = (
+  context,
+  { assignment_ids, ...overtime },
+) => changeCrewTerms(context, assignment_ids, (assignment) => buildOvertimeChange(assignment, overtime));
+
+export const removeCrewOvertime: Handler<typeof payTermRoutes.removeCrewOvertime> = (
+  context,
+  { assignment_ids },
+) => changeCrewTerms(context, assignment_ids, (assignment) => buildOvertimeChange(assignment, null));

@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { users } from '../accounts/schema';
 import { entrySpans } from '../assignments/entry-spans';
-import { hireNotices } from '../assignments/notices';
+import { buildApproverNotices, buildHireNotice } from '../assignments/notices';
 import { findAssignments, lockAssignment } from '../assignments/queries';
 import { assignments } from '../assignments/schema';
 import { holdApprover } from '../companies/staff';
@@ -57,8 +57,7 @@ async function hire(tx: Db, cards: Card[], terms: Terms, caller: Staff, now: Dat
     .returning({ id: assignments.id });
   const ids = rows.map(({ id }) => id);
   const created = await findAssignments(tx, ids, now);
-  const notices = created.flatMap((assignment) => hireNotices(assignment, caller));
-  await notify(tx, notices);
+  await notify(tx, [...created.map(buildHireNotice), ...buildApproverNotices(created, caller)]);
   return created;
 }
 

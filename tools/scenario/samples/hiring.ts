@@ -97,6 +97,11 @@ export const HIRING_SAMPLES = [
     await admin.call(assignmentRoutes.update, { id: assignmentId, end_date: ASSIGNMENT_TERMS.end_date });
     return [admin, { assignment_ids: [assignmentId], change: 'extend', end_date: getDate(12) }];
   }),
+  defineSample(assignmentRoutes.changeApprovers, async (scenario) => {
+    const { entryId } = await createCandidate(scenario);
+    const assignmentId = await createAssignment(scenario, entryId);
+    return [scenario.admin, { assignment_ids: [assignmentId], approver_id: scenario.admin.id }];
+  }),
   defineSample(assignmentRoutes.overlaps, ({ admin, owner }) => [
     admin,
     { talent_ids: [owner.id], start_date: getDate(0), end_date: getDate(30) },

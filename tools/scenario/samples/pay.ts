@@ -57,6 +57,18 @@ export const PAY_SAMPLES = [
     admin,
     { id: assignmentId, daily_hours: '8', weekly_hours: '40', multiplier: '1.5' },
   ]),
+  defineSample(payTermRoutes.addCrewRate, async (scenario) => {
+    const { entryId } = await createCandidate(scenario);
+    return [scenario.admin, { ...RATE_CHANGE, assignment_ids: [await createAssignment(scenario, entryId)] }];
+  }),
+  defineSample(payTermRoutes.removeCrewOvertime, ({ admin, assignmentId }) => [
+    admin,
+    { assignment_ids: [assignmentId] },
+  ]),
+  defineSample(payTermRoutes.setCrewOvertime, ({ admin, assignmentId }) => [
+    admin,
+    { assignment_ids: [assignmentId], daily_hours: '8', weekly_hours: '40', multiplier: '1.5' },
+  ]),
 
   defineSample(payRunRoutes.list, ({ admin }) => [admin, {}]),
   defineSample(payRunRoutes.preview, ({ admin }) => [admin, { through: getDate(0) }]),
