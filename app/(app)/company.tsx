@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CompanyDetails } from '@/components/companies/CompanyDetails';
 import { PendingInvitations } from '@/components/companies/PendingInvitations';
 import { StaffList } from '@/components/companies/StaffList';
-import { Loadable } from '@/components/ui/Loadable';
+import { LoadableRecord } from '@/components/ui/LoadableGroup';
 import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/hooks/reads';
 import { useUser } from '@/stores/session';
@@ -13,7 +13,7 @@ export default function CompanyScreen(): ReactElement {
   const isAdmin = useUser().role === 'admin';
   return (
     <Screen title="Company">
-      <Loadable query={company}>
+      <LoadableRecord query={company}>
         {(details) => (
           <>
             <CompanyDetails company={details} canEdit={isAdmin} />
@@ -21,7 +21,7 @@ export default function CompanyScreen(): ReactElement {
             {isAdmin && <PendingInvitations />}
           </>
         )}
-      </Loadable>
+      </LoadableRecord>
     </Screen>
   );
 }

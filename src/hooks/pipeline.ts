@@ -4,7 +4,7 @@ import type { Sent } from '@shoal/core/contract/route';
 import { isNotifiedOfMove, type Stage } from '@shoal/core/rules/stages';
 import type { QueryClient } from '@tanstack/react-query';
 import { STAGE_LOOKS } from '@/components/pipeline/stages';
-import { formatPersonCount } from '@/lib/format';
+import { formatNameOrCount } from '@/lib/format';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 import { keys } from './reads';
@@ -14,11 +14,6 @@ import { patchPages, useWrite } from './writes';
 export interface BoardQuery {
   id: string;
   q: string;
-}
-
-export function formatNameOrCount(people: readonly { talent_name: string }[]): string {
-  const [first] = people;
-  return first && people.length === 1 ? first.talent_name : formatPersonCount(people.length);
 }
 
 function applyMoveToCache(

@@ -119,3 +119,13 @@ export function formatPersonCount(personCount: number): string {
 export function formatEntryCount(entryCount: number): string {
   return plural(entryCount, 'entry', 'entries');
 }
+
+export function formatNameOrCount(people: readonly { talent_name: string }[]): string {
+  const [first] = people;
+  return first && people.length === 1 ? first.talent_name : formatPersonCount(people.length);
+}
+
+/** A select-all checkbox covers only the loaded rows, so it says "all" only when there are no others. */
+export function formatSelectAllLabel(loadedCount: number, hasNextPage: boolean): string {
+  return hasNextPage ? `Select first ${formatCount(loadedCount)}` : 'Select all';
+}

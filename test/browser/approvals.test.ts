@@ -37,6 +37,18 @@ test("a team's week is approved in 3 clicks from Home", async () => {
   expect(await employer.all('/approvals', { status: 'approved' })).toHaveLength(6);
 });
 
+test('"Approve all" includes the pages that are not loaded yet', async () => {
+  const { employer, assignment } = await shoal.working({ start_date: day(-220) });
+  for (let dayOffset = -210; dayOffset < 0; dayOffset++)
+    await shoal.logTime(employer, assignment, { work_date: day(dayOffset) });
+  const page = await shoal.open(employer, '/approvals', PHONE);
+
+  await page.getByRole('button', { name: /^Approve all \(\d+\+\)$/ }).click();
+  await page.getByRole('button', { name: 'Approve', exact: true }).click();
+
+  await expect(page.getByText('210 entries approved')).toBeVisible();
+});
+
 test('check 8: a rejection needs a reason, and then the talent sees it and can edit the entry', async () => {
   const { employer, worker, assignment, submitTime } = await timesheet(shoal);
   await submitTime(march(9), '13');

@@ -37,7 +37,8 @@ test('selected assignments are ended together from the list', async () => {
   await page.getByRole('checkbox', { name: 'Select all' }).click();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'End early' }).click();
+  await page.getByRole('button', { name: 'Change' }).click();
+  await page.getByRole('menuitem', { name: 'End early' }).click();
   await page.getByLabel('New last day').fill(day(-1));
   await page.getByRole('button', { name: 'End 2 assignments' }).click();
 

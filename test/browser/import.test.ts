@@ -36,7 +36,7 @@ test('a messy file goes through preview, confirm, search, invitation and joining
   await expect(staffPage.getByRole('row', { name: /^4 Zoë Müller.*Köln.*3 Apr 2098 Ready/ })).toBeVisible();
   await expect(staffPage.getByRole('row', { name: /^6 André Sá.*is not an e-mail address/ })).toBeVisible();
   await expectAccessible(staffPage);
-  await pressButton(staffPage, 'Confirm 1 person');
+  await pressButton(staffPage, 'Import 1 person');
   await expect(staffPage.getByText('Import finished')).toBeVisible();
   await pressButton(staffPage, 'Search by skill');
   await expect(staffPage.getByRole('link', { name: /Zoë Müller.*Invited/ })).toBeVisible();

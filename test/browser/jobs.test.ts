@@ -119,7 +119,7 @@ describe('staff', () => {
     const page = await openLastEditorStep(employer);
 
     await addSkill(page, 'Required skills', 'Welding', 4);
-    await expect(page.getByText('1 of 2 members meets every skill.')).toBeVisible();
+    await expect(page.getByText('1 of 2 people meets every skill.')).toBeVisible();
     await expectAccessible(page);
   });
 

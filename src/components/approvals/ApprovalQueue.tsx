@@ -9,10 +9,10 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useDecisions, useQueueFilter } from '@/hooks/approvals';
 import { usePages } from '@/hooks/reads';
-import { describeEntries, groupByWeek } from '@/lib/approval-weeks';
-import { Text } from '@/components/ui/Text';
+import { groupByWeek } from '@/lib/approval-weeks';
 import { ApprovalWeekCard } from './ApprovalWeekCard';
-import { BulkDecisionButtons, type QueueActions } from './DecisionButtons';
+import { BulkDecisions } from './BulkDecisions';
+import type { QueueActions } from './DecisionButtons';
 import { QueueFilters } from './QueueFilters';
 import { ReasonSheet } from './ReasonSheet';
 import { SubstitutesSheet } from './SubstitutesSheet';
@@ -42,7 +42,7 @@ export function ApprovalQueue(): ReactElement {
 
   const { status } = filter;
   const weeks = groupByWeek(queue.data ?? [], queue.hasNextPage);
-  const bulkEntries = weeks.flatMap((week) => week.entries).slice(0, LIMITS.batch);
+  const isShortQueue = weeks.length <= MAX_EXPANDED_WEEKS && !queue.hasNextPage;
   const actions: QueueActions = { status, onApprove: approveEntries, onRequestReason: setReasonEntries };
 
   return (
@@ -59,28 +59,14 @@ export function ApprovalQueue(): ReactElement {
           onPress={() => setIsSubstitutesOpen(true)}
         />
       }
-      footer={
-        status === 'submitted' &&
-        bulkEntries.length > 0 && (
-          <>
-            <Text variant="small" className="hidden flex-1 md:flex">
-              {describeEntries(bulkEntries)}
-            </Text>
-            <BulkDecisionButtons entries={bulkEntries} actions={actions} />
-          </>
-        )
-      }
+      footer={status === 'submitted' && weeks.length > 0 && <BulkDecisions queue={queue} actions={actions} />}
     >
       <PagedList
         query={{ ...queue, data: queue.data && weeks }}
         keyOf={(week) => week.key}
         header={<QueueFilters />}
         renderItem={(week) => (
-          <ApprovalWeekCard
-            week={week}
-            actions={actions}
-            defaultExpanded={weeks.length <= MAX_EXPANDED_WEEKS}
-          />
+          <ApprovalWeekCard week={week} actions={actions} defaultExpanded={isShortQueue} />
         )}
         empty={<EmptyState icon={ClipboardCheck} {...EMPTY_STATES[status]} />}
       />

@@ -1,7 +1,7 @@
 import { weekDays } from '@shoal/core/rules/dates';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { type ApprovalWeek, hasWarning, sumEntryHours } from '@/lib/approval-weeks';
 import { cn } from '@/lib/cn';
 import { formatCount, formatWeekday } from '@/lib/format';
@@ -23,13 +23,19 @@ export function DayTotals({ week }: { week: ApprovalWeek }): ReactElement {
               isLongDay && 'bg-warn/15',
             )}
           >
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} numberOfLines={1}>
               {formatWeekday(date)}
             </Text>
             {entries.length === 0 ? (
-              <Text variant="small">–</Text>
+              <Text variant="small" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+                –
+              </Text>
             ) : (
-              <Text variant="label" tone={isLongDay ? 'warn' : 'ink'}>
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+                tone={isLongDay ? 'warn' : 'ink'}
+              >
                 {formatCount(Number(sumEntryHours(entries)))}
               </Text>
             )}

@@ -9,9 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { QueueStatus } from '@/hooks/approvals';
 import { dateOf } from '@shoal/core/rules/entries';
-import { describeEntries, hasWarning } from '@/lib/approval-weeks';
-import { formatDate, formatEntryCount } from '@/lib/format';
-import { confirm } from '@/stores/confirm';
+import { formatDate } from '@/lib/format';
 
 export interface QueueActions {
   status: QueueStatus;
@@ -54,7 +52,7 @@ export function WeekDecisionButtons({ entries, actions }: Props): ReactElement {
   if (actions.status === 'approved')
     return <Button small variant="secondary" label="Undo week" icon={Undo2} onPress={requestReason} />;
   return (
-    <View className="ml-auto flex-row gap-2">
+    <View className="ml-auto max-w-full flex-row flex-wrap justify-end gap-2">
       <Button small variant="secondary" label="Reject" aria-label="Reject week" onPress={requestReason} />
       <Button
         small
@@ -64,32 +62,6 @@ export function WeekDecisionButtons({ entries, actions }: Props): ReactElement {
         icon={Check}
         className="border-good/30 bg-good/15 hover:bg-good/25"
         onPress={() => actions.onApprove(entries)}
-      />
-    </View>
-  );
-}
-
-export function BulkDecisionButtons({ entries, actions }: Props): ReactElement {
-  async function approveAll(): Promise<void> {
-    const warningCount = entries.filter(hasWarning).length;
-    const warning =
-      warningCount > 0 ? ` This includes ${formatEntryCount(warningCount)} marked as unusual.` : '';
-    const isConfirmed = await confirm({
-      title: `Approve ${formatEntryCount(entries.length)}?`,
-      message: `${describeEntries(entries)}.${warning}`,
-      confirmLabel: 'Approve',
-    });
-    if (isConfirmed) await actions.onApprove(entries);
-  }
-
-  return (
-    <View className="flex-row gap-2">
-      <Button variant="secondary" label="Reject all" onPress={() => actions.onRequestReason(entries)} />
-      <Button
-        label={`Approve all (${entries.length})`}
-        icon={Check}
-        className="shrink grow px-3 md:px-5"
-        onPress={approveAll}
       />
     </View>
   );

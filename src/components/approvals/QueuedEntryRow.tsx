@@ -24,6 +24,7 @@ export function QueuedEntryRow({ entry, actions }: Props): ReactElement {
     <View className="border-t border-line px-2">
       <EntryRow
         entry={entry}
+        hideIcon={isPhone}
         trailing={!isPhone && warningPill}
         onPress={() => setIsHistoryOpen(true)}
         actions={
@@ -39,7 +40,7 @@ export function QueuedEntryRow({ entry, actions }: Props): ReactElement {
           </>
         }
       />
-      {isPhone && warningPill && <View className="pb-2.5 pl-14">{warningPill}</View>}
+      {isPhone && warningPill && <View className="px-2 pb-2.5">{warningPill}</View>}
       {isHistoryOpen && <HistorySheet entry={entry} onClose={() => setIsHistoryOpen(false)} />}
     </View>
   );

@@ -1,4 +1,5 @@
 import { approvalRoutes, type Substitute } from '@shoal/core/contract/approvals';
+import { companyRoutes } from '@shoal/core/contract/companies';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -10,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePages } from '@/hooks/reads';
+import { usePages, useWholeList } from '@/hooks/reads';
 import { useWrite } from '@/hooks/writes';
 import { formatDateRange } from '@/lib/format';
 import { confirm } from '@/stores/confirm';
@@ -48,6 +49,7 @@ function SubstituteRow({ substitute }: { substitute: Substitute }): ReactElement
 
 export function SubstitutesSheet({ onClose }: { onClose: () => void }): ReactElement {
   const substitutes = usePages(approvalRoutes.substitutes, {});
+  const isOnlyStaffMember = useWholeList(companyRoutes.staff, {}).length === 1;
   const [isAdding, setIsAdding] = useState(false);
   return (
     <Sheet
@@ -55,7 +57,13 @@ export function SubstitutesSheet({ onClose }: { onClose: () => void }): ReactEle
       title="Substitutes"
       scroll={false}
       onClose={onClose}
-      footer={<Button label="Add a substitute" icon={Plus} onPress={() => setIsAdding(true)} />}
+      footer={
+        isOnlyStaffMember ? (
+          <Button label="Invite a colleague" href="/company" onPress={onClose} />
+        ) : (
+          <Button label="Add a substitute" icon={Plus} onPress={() => setIsAdding(true)} />
+        )
+      }
     >
       <PagedList
         flush

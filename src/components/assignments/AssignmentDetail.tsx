@@ -3,6 +3,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AssignmentEntries } from '@/components/entries/AssignmentEntries';
 import { MessageButton } from '@/components/messages/MessageButton';
 import { AssignmentCertifications } from '@/components/profiles/ExpiringCertifications';
@@ -38,16 +39,23 @@ export function AssignmentDetail({ id }: { id: string }): ReactElement {
       title={query.data?.talent_name ?? 'Assignment'}
       subtitle={query.data?.job_title}
       back="/assignments"
+      width="wide"
       actions={query.data && <RelatedLinks assignment={query.data} />}
     >
       <LoadableRecord query={query}>
         {(assignment) => (
           <>
             <AssignmentCertifications assignmentId={assignment.id} />
-            <AssignmentSummary assignment={assignment} />
-            <AssignmentTotals assignment={assignment} />
-            <PayTermsSection assignment={assignment} />
-            <AssignmentEntries assignment={assignment} />
+            <View className="gap-4 lg:flex-row lg:items-start lg:gap-6">
+              <View className="gap-4 lg:flex-[5]">
+                <AssignmentSummary assignment={assignment} />
+                <AssignmentTotals assignment={assignment} />
+                <PayTermsSection assignment={assignment} />
+              </View>
+              <View className="lg:flex-[3]">
+                <AssignmentEntries assignment={assignment} />
+              </View>
+            </View>
           </>
         )}
       </LoadableRecord>

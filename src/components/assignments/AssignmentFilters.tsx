@@ -40,13 +40,13 @@ export function AssignmentFilters({ filters, onChange }: Props): ReactElement {
         onChange={(q) => onChange({ q })}
         className="lg:flex-1"
       />
-      <View className="flex-row gap-2 lg:flex-[2]">
+      <View className="flex-row flex-wrap gap-2 lg:flex-[2]">
         <JobBox
           label="Job"
           hideLabel
           clearable
           placeholder="All jobs"
-          className="flex-1"
+          className="min-w-36 flex-1"
           value={filters.job_id}
           onChange={(job_id) => onChange({ job_id })}
         />
@@ -55,7 +55,7 @@ export function AssignmentFilters({ filters, onChange }: Props): ReactElement {
           hideLabel
           icon={UserCheck}
           placeholder="All approvers"
-          className="flex-1"
+          className="min-w-44 flex-1"
           options={[
             { value: '', label: 'All approvers' },
             ...staff.map(({ id, display_name }) => ({ value: id, label: display_name })),

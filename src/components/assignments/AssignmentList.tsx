@@ -1,26 +1,29 @@
 import { type Assignment, assignmentRoutes } from '@shoal/core/contract/assignments';
-import { ASSIGNMENT_STATUSES, type EndChange } from '@shoal/core/rules/assignments';
+import { ASSIGNMENT_STATUSES } from '@shoal/core/rules/assignments';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { type ReactElement, useState } from 'react';
-import { Button } from '@/components/ui/Button';
+import type { ReactElement } from 'react';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { SelectionBar } from '@/components/ui/SelectionBar';
 import { Table } from '@/components/ui/Table';
 import { useFilters } from '@/hooks/filters';
 import { usePages } from '@/hooks/reads';
+import { useLayout } from '@/hooks/ui/layout';
 import { useSelection } from '@/hooks/ui/selection';
+import { formatSelectAllLabel } from '@/lib/format';
 import { AssignmentFilters, type FilterChanges } from './AssignmentFilters';
 import { AssignmentCard, buildAssignmentColumns } from './AssignmentRow';
-import { EndDateSheet } from './EndDateSheet';
+import { CrewActions } from './CrewActions';
 
 export function AssignmentList(): ReactElement {
   const [filters, changeFilters] = useFilters('status', 'job_id', 'approver_id', 'q');
   const status = ASSIGNMENT_STATUSES.find((name) => name === filters.status);
   const query = usePages(assignmentRoutes.list, { ...filters, status }, { keepPrevious: true });
   const selection = useSelection<Assignment>();
-  const [endChange, setEndChange] = useState<EndChange | null>(null);
+  const { isWide } = useLayout();
+  const assignments = query.data ?? [];
+  // Not `selection.items`, whose terms are stale after a change.
+  const selectedAssignments = assignments.filter((assignment) => selection.checkbox([assignment]).value);
 
   function applyFilters(changes: FilterChanges): void {
     selection.clear();
@@ -51,18 +54,17 @@ export function AssignmentList(): ReactElement {
       title="Assignments"
       width="wide"
       body="list"
-      actions={!!query.data?.length && <Checkbox label="Select all" {...selection.checkbox(query.data)} />}
+      actions={
+        assignments.length > 0 && (
+          <Checkbox
+            label={formatSelectAllLabel(assignments.length, query.hasNextPage)}
+            {...selection.checkbox(assignments)}
+          />
+        )
+      }
       footer={
-        selection.items.length > 0 && (
-          <SelectionBar selectedCount={selection.items.length} onClear={selection.clear}>
-            <Button
-              label="End early"
-              variant="secondary"
-              className="grow px-4"
-              onPress={() => setEndChange('end')}
-            />
-            <Button label="Extend" className="grow px-4" onPress={() => setEndChange('extend')} />
-          </SelectionBar>
+        selectedAssignments.length > 0 && (
+          <CrewActions assignments={selectedAssignments} onClear={selection.clear} />
         )
       }
     >
@@ -70,20 +72,13 @@ export function AssignmentList(): ReactElement {
         label="Assignments"
         query={query}
         header={<AssignmentFilters filters={filters} onChange={applyFilters} />}
+        compact={!isWide}
         columns={buildAssignmentColumns(selection)}
         renderCard={(assignment) => <AssignmentCard assignment={assignment} selection={selection} />}
         keyOf={({ id }) => id}
         hrefOf={({ id }) => `/assignments/${id}`}
         empty={emptyState}
       />
-      {endChange && (
-        <EndDateSheet
-          assignments={selection.items}
-          change={endChange}
-          onSaved={selection.clear}
-          onClose={() => setEndChange(null)}
-        />
-      )}
     </Screen>
   );
 }

@@ -51,14 +51,14 @@ export function buildAssignmentColumns(selection: Selection<Assignment>): Column
   ];
 }
 
-/** The phone layout of a table row. */
+/** The narrow layout of a table row. */
 export function AssignmentCard({ assignment, selection }: Props): ReactElement {
   return (
     <Card className="flex-row items-center gap-0 p-1">
       <RowCheckbox assignment={assignment} selection={selection} />
       <Tap href={`/assignments/${assignment.id}`} className="flex-1 rounded-xl py-2 pr-2">
-        <View className="flex-row items-start gap-2">
-          <Text variant="strong" className="flex-1">
+        <View className="flex-row flex-wrap items-start justify-between gap-x-2">
+          <Text variant="strong" className="shrink">
             {assignment.talent_name}
           </Text>
           <Pill {...getStatusPill(assignment)} />
@@ -66,7 +66,16 @@ export function AssignmentCard({ assignment, selection }: Props): ReactElement {
         <Text variant="small" tone="soft" numberOfLines={1}>
           {assignment.job_title}
         </Text>
-        <Text variant="small">{formatDateRange(assignment.start_date, assignment.end_date)}</Text>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="small" className="shrink">
+            {formatDateRange(assignment.start_date, assignment.end_date)}
+          </Text>
+          <Text
+            variant="small"
+            numberOfLines={1}
+            className="shrink"
+          >{`${formatCurrentRate(assignment)} · ${assignment.approver_name} approves`}</Text>
+        </View>
       </Tap>
     </Card>
   );

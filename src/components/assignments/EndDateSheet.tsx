@@ -3,7 +3,6 @@ import type { EndChange } from '@shoal/core/rules/assignments';
 import { addDays } from '@shoal/core/rules/dates';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/ChoiceField';
 import { DateField } from '@/components/ui/DateField';
@@ -45,13 +44,12 @@ export function EndDateSheet({ assignments, change, onSaved, onClose }: Props): 
   const latestEndDate = getEndDateRange(assignments).latest;
   const getExtendedDate = (weekCount: number): string => addDays(latestEndDate, 7 * weekCount);
   const changeEnds = useWrite(assignmentRoutes.changeEnds);
-  const { control, formState, setValue, submit } = useCheckedForm(assignmentRoutes.changeEnds.input, {
+  const { control, setValue, submit } = useCheckedForm(assignmentRoutes.changeEnds.input, {
     assignment_ids: assignments.map(({ id }) => id),
     change,
     end_date: isExtension ? getExtendedDate(DEFAULT_EXTENSION_WEEKS) : today(),
   });
   const newEndDate = useWatch({ control, name: 'end_date' });
-  const selectionError = formState.errors.assignment_ids?.message;
 
   const saveEndDate = submit(async (input) => {
     const { changed } = await changeEnds(input);
@@ -73,7 +71,6 @@ export function EndDateSheet({ assignments, change, onSaved, onClose }: Props): 
         <Button label={actionLabel} variant={isExtension ? 'primary' : 'danger'} onPress={saveEndDate} />
       }
     >
-      {!!selectionError && <Banner tone="bad" message={`Select fewer assignments. ${selectionError}`} />}
       <Text tone="soft">{describeEndDates(assignments, change)}</Text>
       {isExtension && (
         <Choices

@@ -17,11 +17,13 @@ export function CompanyDetails({ company, canEdit }: { company: Company; canEdit
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Card className="gap-4">
-      <View className="flex-row items-center gap-3">
-        <CompanyLogo name={company.name} url={company.logo_url} size={56} />
-        <Text variant="heading" className="flex-1">
-          {company.name}
-        </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
+        <View className="max-w-full flex-row items-center gap-3">
+          <CompanyLogo name={company.name} url={company.logo_url} size={56} />
+          <Text variant="heading" className="shrink">
+            {company.name}
+          </Text>
+        </View>
         {canEdit && (
           <Button label="Edit" icon={Pencil} variant="secondary" small onPress={() => setIsEditing(true)} />
         )}

@@ -28,12 +28,13 @@ export function DepartureSheet({
   isOnlyStaffMember,
   onClose,
 }: Props): ReactElement {
-  const isSelf = useUser().id === id;
+  const userId = useUser().id;
+  const isSelf = userId === id;
   const duties = useRead(companyRoutes.duties, { id });
   const remove = useWrite(companyRoutes.removeStaff);
   const close = useWrite(companyRoutes.close);
   const signOut = useSignOut();
-  const { control, submit } = useCheckedForm(succession, { successor_id: null });
+  const { control, submit } = useCheckedForm(succession, { successor_id: isSelf ? null : userId });
   const label = getDepartureLabel({ isSelf, isOnlyStaffMember });
 
   const submitDeparture = submit(async ({ successor_id }) => {

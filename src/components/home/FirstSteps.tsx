@@ -1,4 +1,6 @@
 import type { Home } from '@shoal/core/contract/home';
+import { jobRoutes } from '@shoal/core/contract/jobs';
+import type { LucideIcon } from 'lucide-react-native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Check from 'lucide-react-native/icons/check';
@@ -13,48 +15,62 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useRead } from '@/hooks/reads';
 
-const STEPS = [
-  {
-    key: 'pool',
-    title: 'Create a pool',
-    subtitle: 'A place for the people you would hire again',
-    icon: Users,
-    href: '/pools?editor=open',
-  },
-  {
-    key: 'members',
-    title: 'Bring people in',
-    subtitle: 'Import a spreadsheet, or let talent nearby join',
-    icon: UserPlus,
-    href: '/import',
-  },
-  {
-    key: 'job',
-    title: 'Publish a job',
-    subtitle: 'Members who fit it well are told at once',
-    icon: Briefcase,
-    href: '/edit-job',
-  },
-  {
-    key: 'hire',
-    title: 'Make your first hire',
-    subtitle: 'Pick from a ranked list, then approve their hours',
-    icon: BadgeCheck,
-    href: '/talent',
-  },
-] as const;
+interface FirstStep {
+  key: keyof Home['first_steps'];
+  title: string;
+  subtitle: string;
+  icon: LucideIcon;
+  href: string;
+}
+
+/** The last step ranks the talent for `openJobId`, if there is one. */
+function buildSteps(openJobId: string | undefined): FirstStep[] {
+  return [
+    {
+      key: 'pool',
+      title: 'Create a pool',
+      subtitle: 'A place for the people you would hire again',
+      icon: Users,
+      href: '/pools?editor=open',
+    },
+    {
+      key: 'members',
+      title: 'Bring people in',
+      subtitle: 'Import a spreadsheet, or let talent nearby join',
+      icon: UserPlus,
+      href: '/import',
+    },
+    {
+      key: 'job',
+      title: 'Publish a job',
+      subtitle: 'Members who fit it well are told at once',
+      icon: Briefcase,
+      href: '/edit-job',
+    },
+    {
+      key: 'hire',
+      title: 'Make your first hire',
+      subtitle: 'Pick from a ranked list, then approve their hours',
+      icon: BadgeCheck,
+      href: openJobId ? `/talent?job_id=${openJobId}` : '/talent',
+    },
+  ];
+}
 
 export function FirstSteps({ completedSteps }: { completedSteps: Home['first_steps'] }): ReactElement {
-  const completedCount = STEPS.filter(({ key }) => completedSteps[key]).length;
+  const openJobs = useRead(jobRoutes.list, { status: 'open', limit: 1 }, { enabled: completedSteps.job });
+  const steps = buildSteps(openJobs.data?.items[0]?.id);
+  const completedCount = steps.filter(({ key }) => completedSteps[key]).length;
   return (
     <Section title="First steps">
       <Card className="gap-0 p-2">
         <View className="flex-row items-center gap-3 p-2">
-          <Text variant="label">{`${completedCount} of ${STEPS.length} done`}</Text>
-          <ProgressBar label="First steps" value={completedCount} max={STEPS.length} className="flex-1" />
+          <Text variant="label">{`${completedCount} of ${steps.length} done`}</Text>
+          <ProgressBar label="First steps" value={completedCount} max={steps.length} className="flex-1" />
         </View>
-        {STEPS.map(({ key, icon, ...step }) =>
+        {steps.map(({ key, icon, ...step }) =>
           completedSteps[key] ? (
             <Row
               key={key}

@@ -1,7 +1,6 @@
 import { searchRoutes } from '@shoal/core/contract/search';
 import type { ReactElement } from 'react';
-import { SkillSupplyRow } from '@/components/search/PoolHealth';
-import { Card } from '@/components/ui/Card';
+import { SkillSupplyChart } from '@/components/search/PoolHealth';
 import { Section } from '@/components/ui/Section';
 import { useRead } from '@/hooks/reads';
 
@@ -13,11 +12,7 @@ export function ScarceSkills(): ReactElement | null {
   if (skills.length === 0) return null;
   return (
     <Section title="Scarcest skills" action={{ label: 'Pool health', href: '/talent/health' }}>
-      <Card className="gap-0 p-1">
-        {skills.slice(0, ROW_COUNT).map((skill) => (
-          <SkillSupplyRow key={`${skill.name} ${skill.min_level}`} skill={skill} />
-        ))}
-      </Card>
+      <SkillSupplyChart skills={skills.slice(0, ROW_COUNT)} />
     </Section>
   );
 }

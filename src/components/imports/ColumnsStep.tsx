@@ -76,7 +76,7 @@ export function ColumnsStep({ preview }: { preview: PoolImport }): ReactElement 
       footer={
         <>
           {errors && <Banner tone="bad" message={Object.values(errors).join(' ')} className="md:flex-1" />}
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             <Button variant="secondary" label="Change file" onPress={changeFile} />
             <Button label="Continue" busy={isPending} onPress={goToReview} className="grow" />
           </View>
@@ -96,16 +96,24 @@ export function ColumnsStep({ preview }: { preview: PoolImport }): ReactElement 
         {columns.map(({ header, example }, index) => (
           <View
             key={index}
-            className={cn('flex-row items-center gap-3 py-2', index > 0 && 'border-t border-line')}
+            className={cn(
+              'gap-2 py-3 md:flex-row md:items-center md:gap-3 md:py-2',
+              index > 0 && 'border-t border-line',
+            )}
           >
-            <Icon icon={fields[index] ? CircleCheck : CircleMinus} tone={fields[index] ? 'good' : 'muted'} />
-            <View className="flex-1">
-              <Text variant="strong" numberOfLines={2}>
-                {header}
-              </Text>
-              <Text variant="small" numberOfLines={1}>
-                {example || 'Empty'}
-              </Text>
+            <View className="flex-row items-center gap-3 md:flex-1">
+              <Icon
+                icon={fields[index] ? CircleCheck : CircleMinus}
+                tone={fields[index] ? 'good' : 'muted'}
+              />
+              <View className="flex-1">
+                <Text variant="strong" numberOfLines={2}>
+                  {header}
+                </Text>
+                <Text variant="small" numberOfLines={1}>
+                  {example || 'Empty'}
+                </Text>
+              </View>
             </View>
             <SelectBox
               hideLabel
@@ -114,7 +122,7 @@ export function ColumnsStep({ preview }: { preview: PoolImport }): ReactElement 
               value={fields[index] ?? null}
               disabled={isPending}
               onChange={(field) => updateMapping({ column_fields: assignField(fields, index, field) })}
-              className="w-40 md:w-64"
+              className="md:w-64"
             />
           </View>
         ))}

@@ -10,6 +10,7 @@ import { Fact } from '@/components/ui/Fact';
 import type { PagedRead } from '@/components/ui/PagedList';
 import { type Column, Table } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/ui/layout';
 import { cn } from '@/lib/cn';
 import { formatDate, formatHours } from '@/lib/format';
 import { SkillPills } from './SkillPills';
@@ -46,7 +47,7 @@ function RowCard({ row }: { row: PreviewRow }): ReactElement {
     <Card className={cn('gap-1.5 py-3', row.problem && 'border-bad/30')}>
       <View className="flex-row items-center justify-between gap-2">
         <PersonName row={row} />
-        <Text variant="caption">{`Line ${row.line}`}</Text>
+        <Text variant="caption" className="shrink-0">{`Line ${row.line}`}</Text>
       </View>
       {!!row.email && <Text variant="small">{row.email}</Text>}
       <View className="flex-row flex-wrap gap-x-4">
@@ -70,9 +71,11 @@ const COLUMNS: Column<PreviewRow>[] = [
 ];
 
 export function PreviewTable(props: { query: PagedRead<PreviewRow>; header: ReactNode }): ReactElement {
+  const { isWide } = useLayout();
   return (
     <Table
       {...props}
+      compact={!isWide}
       label="Rows of the file"
       columns={COLUMNS}
       keyOf={({ line }) => String(line)}

@@ -38,7 +38,7 @@ function ImportProgress({ result }: { result: PoolImport }): ReactElement {
       />
       <Text variant="small">
         {isDone
-          ? `You can search these people now. Invitations go out at up to ${formatCount(result.daily_invitation_limit)} a day, and each person becomes a member by accepting.`
+          ? `You can search these people now, and hire each one once they accept their invitation. Up to ${formatCount(result.daily_invitation_limit)} invitations go out a day.`
           : 'You can leave this page. The import carries on.'}
       </Text>
     </Card>
@@ -60,17 +60,18 @@ export function ResultStep({ result, query }: { result: PoolImport; query: Read<
       fileName={result.file_name}
       body="list"
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             variant="secondary"
-            label="Open the pool"
-            onPress={() => router.dismissTo(`/pools/${pool_id}?tab=invited`)}
-          />
-          <Button
             label="Search by skill"
             disabled={!isDone}
             onPress={() => router.dismissTo(`/talent?pool_id=${pool_id}`)}
-            className="grow"
+            className="grow px-3 md:px-5"
+          />
+          <Button
+            label="Write a job"
+            onPress={() => router.replace(`/edit-job?pool=${pool_id}`)}
+            className="grow px-3 md:px-5"
           />
         </View>
       }

@@ -39,20 +39,15 @@ export function ReviewStep({
       fileName={preview.file_name}
       body="list"
       footer={
-        <>
-          <Text variant="small" className="md:flex-1">
-            {`Each new person gets one invitation by e-mail, and can decline. Your company sends up to ${formatCount(preview.daily_invitation_limit)} a day.`}
-          </Text>
-          <View className="flex-row gap-2">
-            <Button variant="secondary" label="Previous" onPress={goToColumnsStep} />
-            <Button
-              label={`Confirm ${formatPersonCount(validCount)}`}
-              disabled={validCount === 0}
-              onPress={() => confirmImport({ id }).then(cacheImport)}
-              className="grow"
-            />
-          </View>
-        </>
+        <View className="flex-row flex-wrap gap-2">
+          <Button variant="secondary" label="Previous" onPress={goToColumnsStep} />
+          <Button
+            label={`Import ${formatPersonCount(validCount)}`}
+            disabled={validCount === 0}
+            onPress={() => confirmImport({ id }).then(cacheImport)}
+            className="max-w-full grow"
+          />
+        </View>
       }
     >
       <PreviewTable
@@ -60,6 +55,7 @@ export function ReviewStep({
         header={
           <>
             <StepHeading step="review" />
+            <Text tone="soft">{`Each new person gets one invitation by e-mail, and can decline. Your company sends up to ${formatCount(preview.daily_invitation_limit)} a day.`}</Text>
             {problem_count > 0 && (
               <>
                 <FailedRowsBanner

@@ -3,6 +3,7 @@ import type { JobStatus } from '@shoal/core/rules/stages';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import { type ReactElement, useState } from 'react';
 import type { InputProps } from '@/components/ui/bind-field';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { PickerButton } from '@/components/ui/PickerButton';
 import { Pill } from '@/components/ui/Pill';
@@ -12,7 +13,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { usePages, useRead } from '@/hooks/reads';
 import { formatDateRange } from '@/lib/format';
-import { describePlace, JOB_STATUS_PILLS } from './labels';
+import { describePlace, JOB_STATUS_PILLS, NEW_JOB_ACTION } from './labels';
 
 interface Props extends InputProps<string | null> {
   /** Offers only the jobs with this status. */
@@ -25,7 +26,8 @@ export function JobChoices({
   status,
   value,
   onChange,
-}: Pick<Props, 'status' | 'value' | 'onChange'>): ReactElement {
+  onClose,
+}: Pick<Props, 'status' | 'value' | 'onChange'> & { onClose: () => void }): ReactElement {
   const [q, setQ] = useState('');
   const jobs = usePages(jobRoutes.list, { status, q }, { keepPrevious: true });
   return (
@@ -34,7 +36,17 @@ export function JobChoices({
       query={jobs}
       keyOf={({ id }) => id}
       header={<SearchBox label="Search jobs" value={q} onChange={setQ} />}
-      empty={<Text tone="muted">{q ? 'No job matches that.' : 'There is no job to choose yet.'}</Text>}
+      empty={
+        q ? (
+          <Text tone="muted">No job matches that.</Text>
+        ) : (
+          <EmptyState
+            icon={Briefcase}
+            title="No job to choose yet"
+            action={{ ...NEW_JOB_ACTION, label: 'Write a job', onPress: onClose }}
+          />
+        )
+      }
       renderItem={(job) => (
         <Row
           title={job.title}
@@ -77,7 +89,7 @@ export function JobBox({
         onClear={clearable ? () => onChange(null) : undefined}
       />
       <Sheet open={open} title={field.label} scroll={false} onClose={() => setOpen(false)}>
-        <JobChoices status={status} value={value} onChange={choose} />
+        <JobChoices status={status} value={value} onChange={choose} onClose={() => setOpen(false)} />
       </Sheet>
     </>
   );

@@ -3,6 +3,7 @@ import { STAGES } from '@shoal/core/rules/stages';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { STAGE_LOOKS } from '@/components/pipeline/stages';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -38,15 +39,26 @@ export function JobFunnel({ job, funnel }: { job: JobDetail; funnel: Funnel }): 
           );
         })}
       </View>
-      <View className="mx-2 flex-row items-center gap-3 border-t border-line pb-1 pt-3">
-        <Text variant="label">{formatFilledOpenings(job)}</Text>
+      <View className="mx-2 min-h-11 flex-row flex-wrap items-center gap-x-3 border-t border-line pt-2">
+        <Text variant="label" className="shrink py-2">
+          {formatFilledOpenings(job)}
+        </Text>
         <ProgressBar
           label="Openings filled"
           tone="good"
           value={job.filled}
           max={job.openings}
-          className="flex-1"
+          className="min-w-12 flex-1"
         />
+        {job.filled > 0 && (
+          <Button
+            small
+            variant="ghost"
+            label="See assignments"
+            href={`/assignments?job_id=${job.id}`}
+            className="-mx-3"
+          />
+        )}
       </View>
     </Card>
   );

@@ -5,34 +5,34 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import type { JobValues } from '@/hooks/jobs';
 import { useRead } from '@/hooks/reads';
-import { formatCount, plural } from '@/lib/format';
+import { formatCount, formatPersonCount } from '@/lib/format';
 
 function formatQualifiedCount(
   { qualified, members }: Reply<typeof searchRoutes.count>,
   skillCount: number,
 ): string {
-  if (members === 0) return 'There are no members to match yet.';
-  if (skillCount === 0) return `${plural(members, 'member')}. Add skills to see who has them.`;
-  return `${formatCount(qualified)} of ${plural(members, 'member')} ${qualified === 1 ? 'meets' : 'meet'} every skill.`;
+  if (members === 0) return 'There is nobody to match yet.';
+  if (skillCount === 0) return `${formatPersonCount(members)}. Add skills to see who has them.`;
+  return `${formatCount(qualified)} of ${formatPersonCount(members)} ${qualified === 1 ? 'meets' : 'meet'} every skill.`;
 }
 
-/** The number of members of `pool_ids` (of all pools, if it is empty) who meet every one of `skills`. */
+/** The number of members and invitees of `pool_ids` (of all pools, if it is empty) who meet every one of `skills`. */
 export function QualifiedCount({ skills, pool_ids }: Pick<JobValues, 'skills' | 'pool_ids'>): ReactElement {
   const { data, isError, refetch } = useRead(
     searchRoutes.count,
     { skills, pool_ids },
     { keepPrevious: true },
   );
-  if (isError) {
+  if (isError && !data) {
     return (
       <Banner
         tone="warn"
-        message="The members could not be counted."
+        message="The matches could not be counted."
         action={{ label: 'Count again', onPress: () => refetch() }}
       />
     );
   }
-  if (!data) return <Banner icon={UserCheck} tone="neutral" message="Counting members…" />;
+  if (!data) return <Banner icon={UserCheck} tone="neutral" message="Counting matches…" />;
   return (
     <Banner
       icon={UserCheck}

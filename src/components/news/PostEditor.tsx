@@ -72,8 +72,20 @@ export function PostEditor({ post, poolId }: { post?: NewsPost; poolId?: string 
     setPreview(undefined);
   }
 
+  const previewButton = (
+    <Button
+      variant={isPublished ? 'secondary' : 'primary'}
+      label="Preview"
+      icon={Eye}
+      busy={isUploading}
+      onPress={openPreview}
+      className="grow"
+    />
+  );
+  // The primary button comes last.
   const footer = (
     <View className="flex-row flex-wrap gap-2">
+      {isPublished && previewButton}
       <Button
         variant={isPublished ? 'primary' : 'secondary'}
         label={isPublished ? 'Save' : 'Save draft'}
@@ -81,14 +93,7 @@ export function PostEditor({ post, poolId }: { post?: NewsPost; poolId?: string 
         onPress={submitSave}
         className="grow"
       />
-      <Button
-        variant={isPublished ? 'secondary' : 'primary'}
-        label="Preview"
-        icon={Eye}
-        busy={isUploading}
-        onPress={openPreview}
-        className="grow"
-      />
+      {!isPublished && previewButton}
     </View>
   );
   return (

@@ -11,14 +11,16 @@ import { toast } from '@/stores/toast';
 
 /** Sends the preview's `digest`, so that the server rejects a run whose figures differ from those on screen. */
 export function CloseRunButton({ preview }: { preview: RunPreview }): ReactElement {
-  const { through, digest, people, totals } = preview;
+  const { through, digest, people, totals, undecided } = preview;
   const closeRun = useWrite(payRunRoutes.close);
 
   async function confirmAndClose(): Promise<void> {
     const expenses = totals.expenses.length > 0 ? ` and ${formatAmounts(totals.expenses)} of expenses` : '';
+    const exclusion =
+      undecided.assignment_count > 0 ? ', and leaves out entries that wait for a decision' : '';
     const isConfirmed = await confirm({
       title: `Close the run through ${formatDate(through)}?`,
-      message: `It holds ${formatAmounts(totals.pay)} of pay${expenses} for ${formatPersonCount(people)}. A closed run never changes, and its approvals cannot be undone.`,
+      message: `It holds ${formatAmounts(totals.pay)} of pay${expenses} for ${formatPersonCount(people)}${exclusion}. A closed run never changes, and its approvals cannot be undone.`,
       confirmLabel: 'Close run',
     });
     if (!isConfirmed) return;

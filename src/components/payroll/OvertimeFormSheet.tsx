@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/form';
 import { useWrite } from '@/hooks/writes';
+import { formatNameOrCount } from '@/lib/format';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 
@@ -17,18 +18,19 @@ function formatThreshold(hours: string | null | undefined): string {
   return hours ? String(Number(hours)) : '';
 }
 
-export function OvertimeFormSheet({
-  assignment,
-  onClose,
-}: {
-  assignment: Assignment;
+interface Props {
+  assignments: Assignment[];
   onClose: () => void;
-}): ReactElement {
-  const { id, overtime } = assignment;
-  const setOvertime = useWrite(payTermRoutes.setOvertime);
-  const removeOvertime = useWrite(payTermRoutes.removeOvertime);
-  const form = useCheckedForm(payTermRoutes.setOvertime.input, {
-    id,
+}
+
+export function OvertimeFormSheet({ assignments, onClose }: Props): ReactElement {
+  const assignment_ids = assignments.map(({ id }) => id);
+  // The first terms in the crew are the default, so that later hires get the same ones without typing.
+  const overtime = assignments.find((assignment) => assignment.overtime)?.overtime;
+  const setOvertime = useWrite(payTermRoutes.setCrewOvertime);
+  const removeOvertime = useWrite(payTermRoutes.removeCrewOvertime);
+  const form = useCheckedForm(payTermRoutes.setCrewOvertime.input, {
+    assignment_ids,
     daily_hours: formatThreshold(overtime?.daily_hours),
     weekly_hours: formatThreshold(overtime?.weekly_hours),
     multiplier: overtime?.multiplier ?? DEFAULT_MULTIPLIER,
@@ -38,18 +40,18 @@ export function OvertimeFormSheet({
     const isConfirmed = await confirm({
       title: 'Turn overtime off?',
       message:
-        'Every hour of this assignment is then paid at its plain rate. The next pay run takes back any overtime extra that is already paid.',
+        'Every hour is then paid at its plain rate. The next pay run takes back any overtime extra that is already paid.',
       confirmLabel: 'Turn off',
       destructive: true,
     });
     if (!isConfirmed) return;
-    await removeOvertime({ id });
+    await removeOvertime({ assignment_ids });
     onClose();
   }
 
   return (
     <FormSheet
-      title="Overtime"
+      title={`Overtime for ${formatNameOrCount(assignments)}`}
       form={form}
       submitLabel="Save overtime"
       onSubmit={(values) => setOvertime(values).then(() => toast('Overtime saved.'))}

@@ -4,7 +4,9 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { PagedList } from '@/components/ui/PagedList';
@@ -21,17 +23,16 @@ export const NEXT_RUN_PATH = '/payroll/next';
 function PayRunCard({ run }: { run: PayRun }): ReactElement {
   const href = `/payroll/${run.id}`;
   return (
-    <Card href={href} selected={usePathname() === href} className="p-2">
-      <Row
-        title={`Through ${formatDate(run.through)}`}
-        subtitle={`Run ${run.number} · ${formatPersonCount(run.people)} · ${formatHours(run.totals.hours)}`}
-        leading={<IconTile icon={Lock} tone="good" />}
-        trailing={
-          <Text variant="subheading" className="max-w-[50%] text-right">
-            {formatAmounts(run.totals.pay)}
-          </Text>
-        }
-      />
+    <Card href={href} selected={usePathname() === href} className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="strong" className="shrink">{`Through ${formatDate(run.through)}`}</Text>
+        <Text variant="subheading" className="shrink">
+          {formatAmounts(run.totals.pay)}
+        </Text>
+      </View>
+      <Fact
+        icon={Lock}
+      >{`Run ${run.number} · ${formatPersonCount(run.people)} · ${formatHours(run.totals.hours)}`}</Fact>
     </Card>
   );
 }

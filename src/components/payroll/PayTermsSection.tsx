@@ -71,8 +71,8 @@ export function PayTermsSection({ assignment }: { assignment: Assignment }): Rea
           onPress={() => setOpenSheet('overtime')}
         />
       </Card>
-      {openSheet === 'rate' && <RateFormSheet assignment={assignment} onClose={closeSheet} />}
-      {openSheet === 'overtime' && <OvertimeFormSheet assignment={assignment} onClose={closeSheet} />}
+      {openSheet === 'rate' && <RateFormSheet assignments={[assignment]} onClose={closeSheet} />}
+      {openSheet === 'overtime' && <OvertimeFormSheet assignments={[assignment]} onClose={closeSheet} />}
     </Section>
   );
 }

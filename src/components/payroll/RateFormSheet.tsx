@@ -7,26 +7,28 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/form';
 import { useWrite } from '@/hooks/writes';
+import { formatNameOrCount } from '@/lib/format';
 import { today } from '@/lib/today';
 import { toast } from '@/stores/toast';
 
-export function RateFormSheet({
-  assignment,
-  onClose,
-}: {
-  assignment: Assignment;
+interface Props {
+  assignments: Assignment[];
   onClose: () => void;
-}): ReactElement {
-  const { id, currency, start_date, end_date, status } = assignment;
-  const addRate = useWrite(payTermRoutes.addRate);
-  const form = useCheckedForm(payTermRoutes.addRate.input, {
-    id,
+}
+
+export function RateFormSheet({ assignments, onClose }: Props): ReactElement {
+  const currencies = [...new Set(assignments.map(({ currency }) => currency))];
+  const [earliestStartDate] = assignments.map(({ start_date }) => start_date).sort();
+  const [earliestEndDate] = assignments.map(({ end_date }) => end_date).sort();
+  const addRate = useWrite(payTermRoutes.addCrewRate);
+  const form = useCheckedForm(payTermRoutes.addCrewRate.input, {
+    assignment_ids: assignments.map(({ id }) => id),
     hourly_rate: '',
-    from_date: status === 'active' ? today() : start_date,
+    from_date: assignments.some(({ status }) => status === 'active') ? today() : earliestStartDate,
   });
   return (
     <FormSheet
-      title="Change the rate"
+      title={`Rate for ${formatNameOrCount(assignments)}`}
       form={form}
       submitLabel="Save rate"
       onSubmit={(values) => addRate(values).then(() => toast('Rate saved.'))}
@@ -35,7 +37,7 @@ export function RateFormSheet({
       <TextField
         control={form.control}
         name="hourly_rate"
-        label={`New hourly rate (${currency})`}
+        label={`New hourly rate (${currencies.join(', ')})`}
         icon={Banknote}
         inputMode="decimal"
         autoFocus
@@ -45,8 +47,8 @@ export function RateFormSheet({
         name="from_date"
         label="For work from"
         hint="Earlier work keeps its pay. If work from this date is already paid, the next pay run adjusts it."
-        min={start_date}
-        max={end_date}
+        min={earliestStartDate}
+        max={earliestEndDate}
       />
     </FormSheet>
   );

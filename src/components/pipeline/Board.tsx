@@ -5,7 +5,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactElement, useState } from 'react';
-import { JOB_STATUS_PILLS } from '@/components/jobs/labels';
+import { formatFilledOpenings, JOB_STATUS_PILLS } from '@/components/jobs/labels';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,7 +18,6 @@ import { useRead } from '@/hooks/reads';
 import { showRefusal } from '@/hooks/ui/busy-press';
 import { useLayout } from '@/hooks/ui/layout';
 import { useSelection } from '@/hooks/ui/selection';
-import { formatCount, plural } from '@/lib/format';
 import type { CardActions } from './board-context';
 import { BoardProvider } from './BoardProvider';
 import { CandidateSheet } from './CandidateSheet';
@@ -41,7 +40,7 @@ export function Board({ job }: { job: Job }): ReactElement {
   async function moveOrHire(cards: PipelineEntry[], stage: Stage): Promise<void> {
     if (stage !== 'hired') return sendMove(cards, stage);
     // Throws if the job has too few openings, before the user has typed the terms.
-    afterHiring(job, cards.length);
+    afterHiring(job, cards.filter((card) => card.has_account).length);
     setCrew(cards);
   }
 
@@ -69,7 +68,7 @@ export function Board({ job }: { job: Job }): ReactElement {
       <DragLayer>
         <Screen
           title={job.title}
-          subtitle={`${JOB_STATUS_PILLS[job.status].label} · ${formatCount(job.filled)} of ${plural(job.openings, 'opening')} filled`}
+          subtitle={`${JOB_STATUS_PILLS[job.status].label} · ${formatFilledOpenings(job)}`}
           back={`/jobs/${job.id}`}
           width="full"
           body="fixed"

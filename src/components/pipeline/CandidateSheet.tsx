@@ -6,7 +6,7 @@ import { APPLICATION_STATUS_PILLS } from '@/components/applications/labels';
 import { FitBreakdown } from '@/components/jobs/FitBreakdown';
 import { TalentProfile } from '@/components/profiles/TalentProfile';
 import { Button } from '@/components/ui/Button';
-import { Loadable } from '@/components/ui/Loadable';
+import { LoadableRecord } from '@/components/ui/LoadableGroup';
 import { Pill } from '@/components/ui/Pill';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
@@ -25,13 +25,13 @@ function describeVisibility(card: Candidacy): string {
   const visibleStatus = applicationStatus(card);
   return visibleStatus
     ? `They see this as “${APPLICATION_STATUS_PILLS[visibleStatus].label}”.`
-    : 'They cannot see that they are here.';
+    : 'They are not told that they are a candidate.';
 }
 
 function CandidateActions({ card }: { card: Candidacy }): ReactElement {
   const { moveCards, undoHire } = useCardActions();
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {card.assignment_id ? (
         <>
           <Button label="Undo hire" variant="secondary" className="grow" onPress={() => undoHire(card)} />
@@ -71,7 +71,7 @@ export function CandidateSheet({ id, onClose, children }: Props): ReactElement {
       onClose={onClose}
       footer={query.data && <CandidateActions card={query.data} />}
     >
-      <Loadable query={query}>
+      <LoadableRecord query={query}>
         {(card) => (
           <>
             <View className="flex-row flex-wrap items-center gap-2">
@@ -101,7 +101,7 @@ export function CandidateSheet({ id, onClose, children }: Props): ReactElement {
             {tab === 'history' && <CandidateHistory card={card} />}
           </>
         )}
-      </Loadable>
+      </LoadableRecord>
       {children}
     </Sheet>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FitScore } from '@/components/jobs/FitScore';
 import { Tap } from '@/components/ui/Tap';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { plural } from '@/lib/format';
 import type { InkTone } from '@/lib/theme';
 
@@ -11,7 +11,7 @@ function getCardTags(card: PipelineEntry): { label: string; tone: InkTone }[] {
   const tags = [
     { isShown: card.worked_with_us, label: 'Worked with us', tone: 'good' },
     { isShown: card.withdrawn, label: 'Withdrew', tone: 'warn' },
-    { isShown: !card.has_account, label: 'Not on Shoal', tone: 'warn' },
+    { isShown: !card.has_account && card.stage !== 'hired', label: 'Invited, not joined', tone: 'warn' },
     { isShown: card.note_count > 0, label: plural(card.note_count, 'note'), tone: 'info' },
   ] as const;
   return tags.filter(({ isShown }) => isShown);
@@ -32,7 +32,12 @@ export function CandidateSummary({
       className="flex-row items-center gap-2 rounded-xl p-2.5 lg:items-start"
     >
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={2} className="leading-5 lg:text-[15px]">
+        <Text
+          variant="strong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+          className="leading-5 lg:text-[15px]"
+        >
           {card.talent_name}
         </Text>
         {!!card.headline && (

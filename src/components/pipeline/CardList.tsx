@@ -6,6 +6,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { PagedList, type PagedRead } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import { usePages } from '@/hooks/reads';
+import { useLayout } from '@/hooks/ui/layout';
 import { useBoard } from './board-context';
 import { CandidateCard } from './CandidateCard';
 import { STAGE_LOOKS } from './stages';
@@ -21,6 +22,7 @@ const EMPTY_MESSAGES: Record<Stage, string> = {
 
 /** The cards of `stage`, under a row with `heading` and a select-all checkbox. */
 export function CardList({ stage, heading }: { stage: Stage; heading: ReactNode }): ReactElement {
+  const { isWide } = useLayout();
   const { boardQuery, selection } = useBoard();
   const pages = usePages(pipelineRoutes.list, { ...boardQuery, stage }, { keepPrevious: true });
   const cards = pages.data ?? [];
@@ -28,19 +30,25 @@ export function CardList({ stage, heading }: { stage: Stage; heading: ReactNode 
   const query: PagedRead<PipelineEntry> = pages.isRefetchError
     ? { ...pages, error: null, hasNextPage: false }
     : pages;
+  const headingRow = (
+    <View className="min-h-11 flex-row items-center gap-1.5 pl-1.5">
+      {heading}
+      {stage !== 'hired' && cards.length > 0 && (
+        <Checkbox
+          hideLabel
+          label={`Select all in ${STAGE_LOOKS[stage].label}`}
+          {...selection.checkbox(cards)}
+        />
+      )}
+    </View>
+  );
   return (
     <>
-      <View className="min-h-11 flex-row items-center gap-1.5 pl-1.5">
-        {heading}
-        {stage !== 'hired' && cards.length > 0 && (
-          <Checkbox
-            hideLabel
-            label={`Select all in ${STAGE_LOOKS[stage].label}`}
-            {...selection.checkbox(cards)}
-          />
-        )}
-      </View>
+      {' '}
+      {isWide && headingRow}{' '}
       <PagedList
+        // A phone has no height for a second fixed row under the tabs.
+        header={!isWide && <View className="-mb-3">{headingRow}</View>}
         query={query}
         keyOf={({ id }) => id}
         renderItem={(card) => (

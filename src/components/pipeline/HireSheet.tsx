@@ -18,9 +18,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useCheckedForm } from '@/hooks/form';
-import { formatNameOrCount } from '@/hooks/pipeline';
 import { useRead } from '@/hooks/reads';
 import { useWrite } from '@/hooks/writes';
+import { formatNameOrCount } from '@/lib/format';
 import { useUser } from '@/stores/session';
 import { toast } from '@/stores/toast';
 
@@ -125,7 +125,7 @@ export function HireSheet(props: Props): ReactElement {
   const warning = invitedCards.length > 0 && (
     <Banner
       tone="warn"
-      message={`${formatNameOrCount(invitedCards)} cannot be hired until they accept your invitation to Shoal.`}
+      message={`${formatNameOrCount(invitedCards)} cannot be hired until they accept your invitation. If the e-mail is lost, they can sign in to Shoal with that address and accept there.`}
     />
   );
   if (company.data && hireableCards.length > 0)

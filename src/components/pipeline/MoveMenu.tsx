@@ -1,14 +1,12 @@
 import type { PipelineEntry } from '@shoal/core/contract/pipeline';
 import { STAGES } from '@shoal/core/rules/stages';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useOpenThread } from '@/components/messages/MessageButton';
-import { Icon } from '@/components/ui/Icon';
 import { Menu } from '@/components/ui/Menu';
+import { MenuButton } from '@/components/ui/MenuButton';
 import type { MenuItem } from '@/components/ui/MenuList';
-import { Text } from '@/components/ui/Text';
 import { type CardActions, useCardActions } from './board-context';
 import { STAGE_LOOKS } from './stages';
 
@@ -24,16 +22,7 @@ function buildMoveItems(cards: PipelineEntry[], moveCards: CardActions['moveCard
 
 export function MoveMenu({ cards }: { cards: PipelineEntry[] }): ReactElement {
   const { moveCards } = useCardActions();
-  return (
-    <Menu
-      label="Move to"
-      items={buildMoveItems(cards, moveCards)}
-      className="grow gap-2 border border-line bg-white/5 px-4"
-    >
-      <Text className="font-heading">Move to</Text>
-      <Icon icon={ChevronDown} size={16} tone="soft" />
-    </Menu>
-  );
+  return <MenuButton label="Move to" items={buildMoveItems(cards, moveCards)} />;
 }
 
 /** The alternative to dragging, for keyboards and screen readers. */

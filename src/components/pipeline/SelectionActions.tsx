@@ -14,7 +14,7 @@ export function SelectionActions(): ReactElement {
       <MoveMenu cards={cards} />
       <Button
         label={`Hire ${formatCount(cards.length)}`}
-        className="grow"
+        className="grow px-3"
         onPress={() => moveCards(cards, 'hired')}
       />
     </SelectionBar>

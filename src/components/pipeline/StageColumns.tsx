@@ -1,7 +1,7 @@
 import { type Stage, STAGES } from '@shoal/core/rules/stages';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
 import { tints } from '@/lib/theme';
@@ -40,7 +40,13 @@ function ColumnTitle({ stage }: { stage: Stage }): ReactElement {
   return (
     <>
       <View className={cn('h-2 w-2 rounded-full', tints[tone].solid)} />
-      <Text variant="label" tone="ink" level={2} className="flex-1 font-heading">
+      <Text
+        variant="label"
+        tone="ink"
+        level={2}
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+        className="flex-1 font-heading"
+      >
         {label} <Text variant="small">{formatCount(stageCounts?.[stage] ?? 0)}</Text>
       </Text>
     </>

@@ -25,20 +25,22 @@ function StageTab({ stage, selected, onPress }: TabProps): ReactElement {
   const canDrop = useDrag(({ draggedCards }) => draggedCards.length > 0) && !selected;
   const isDropTarget = useDrag(({ hoveredStage }) => hoveredStage === stage) && canDrop;
   return (
-    <View ref={createRegionRef(stage)} collapsable={false} className="w-1/3 p-[3px] md:w-1/6">
+    <View ref={createRegionRef(stage)} collapsable={false} className="w-1/3 p-[3px] sm:w-1/6">
       <Tap
         role="tab"
         aria-selected={selected}
         onPress={onPress}
         className={cn(
-          'rounded-xl border px-2.5 py-1.5',
+          'rounded-xl border px-1.5 py-1 min-[360px]:px-2.5',
           selected ? 'border-accent bg-accent/15' : 'border-line bg-card',
           canDrop && 'border-dashed border-muted',
           isDropTarget && 'border-accent bg-accent/30',
         )}
       >
         <View className="flex-row items-center justify-between">
-          <Text variant="subheading">{cardCount}</Text>
+          <Text variant="subheading" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+            {cardCount}
+          </Text>
           <Icon icon={icon} size={14} tone={tints[tone].ink} />
         </View>
         <Text variant="caption" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} tone="soft" numberOfLines={1}>

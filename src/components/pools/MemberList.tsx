@@ -6,11 +6,13 @@ import { TalentProfile } from '@/components/profiles/TalentProfile';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { SelectionBar } from '@/components/ui/SelectionBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFilters } from '@/hooks/filters';
 import { useMemberDecision } from '@/hooks/pools';
 import { usePages } from '@/hooks/reads';
 import { useSelection } from '@/hooks/ui/selection';
+import { formatSelectAllLabel } from '@/lib/format';
 import { useUser } from '@/stores/session';
 import { MemberDecisions } from './MemberDecisions';
 import { MemberRow } from './MemberRow';
@@ -21,7 +23,7 @@ export function MemberList({ pool, status }: { pool: Pool; status: MemberStatus 
   const [{ name = '', person }, change] = useFilters('name', 'person');
   const query = usePages(poolRoutes.members, { id: pool.id, status, name }, { keepPrevious: true });
   const members = query.data ?? [];
-  const { checkbox } = useSelection();
+  const { checkbox, clear: clearSelection } = useSelection();
   const getCheckboxProps = (rows: Member[]): ReturnType<typeof checkbox> =>
     checkbox(rows.map(({ user_id }) => ({ id: user_id })));
   const selectedMembers = members.filter((member) => getCheckboxProps([member]).value);
@@ -31,19 +33,27 @@ export function MemberList({ pool, status }: { pool: Pool; status: MemberStatus 
   const setSearchText = (next: string): void => change({ name: next });
   const closeProfile = (): void => change({ person: null });
 
-  return (
+  const header = (
     <>
+      {' '}
       <SearchBox label="Search by name" value={name} onChange={setSearchText} />
       {canDecide && members.length > 0 && (
-        <View className="flex-row flex-wrap items-center gap-2">
-          <View className="grow pl-3 md:pl-2">
-            <Checkbox label="Select all" {...getCheckboxProps(members)} />
-          </View>
-          <MemberDecisions members={selectedMembers} decide={decide} showCount />
+        <View className="-mb-2 self-start pl-3 md:pl-2">
+          <Checkbox
+            label={formatSelectAllLabel(members.length, query.hasNextPage)}
+            {...getCheckboxProps(members)}
+          />
         </View>
-      )}
+      )}{' '}
+    </>
+  );
+
+  return (
+    <>
+      {' '}
       <PagedList
         flush
+        header={header}
         query={query}
         keyOf={({ user_id }) => user_id}
         renderItem={(member) => (
@@ -56,6 +66,13 @@ export function MemberList({ pool, status }: { pool: Pool; status: MemberStatus 
         )}
         empty={<NoMembers status={status} onClearSearch={name ? () => setSearchText('') : undefined} />}
       />
+      {selectedMembers.length > 0 && (
+        <View className="-mt-3 border-t border-line py-3 md:flex-row">
+          <SelectionBar selectedCount={selectedMembers.length} onClear={clearSelection}>
+            <MemberDecisions members={selectedMembers} decide={decide} showCount />
+          </SelectionBar>
+        </View>
+      )}
       {!!person && (
         <Sheet open title="Profile" onClose={closeProfile}>
           <TalentProfile

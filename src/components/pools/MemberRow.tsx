@@ -23,7 +23,8 @@ export function MemberRow({ member, decide }: { member: Member; decide?: DecideM
       className="flex-1 gap-0"
       title={name}
       subtitle={[member.city, member.headline].filter(Boolean).join(' · ')}
-      leading={<Avatar name={name} />}
+      // On a phone, the checkbox of a row with `decide` takes the avatar's width.
+      leading={!(isPhone && decide) && <Avatar name={name} />}
       onPress={status === 'removed' ? undefined : () => router.setParams({ person: user_id })}
       trailing={
         <>

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { bindField, type Option, type PresetInputProps } from '@/components/ui/bind-field';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/ChoiceField';
+import { FailedField } from '@/components/ui/FailedField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SelectBox } from '@/components/ui/SelectField';
 import { useAllPages, useWholeList } from '@/hooks/reads';
@@ -15,10 +16,6 @@ export function usePoolOptions(): Option[] {
   return useWholeList(poolRoutes.list, { own: true })
     .filter(({ status }) => status === null || status === 'member')
     .map(({ id, name }) => ({ value: id, label: name }));
-}
-
-function useHasNoPools(): boolean {
-  return useAllPages(poolRoutes.list, { own: true }).data?.length === 0;
 }
 
 interface FirstPoolFieldProps {
@@ -45,17 +42,33 @@ function FirstPoolField({ label, error, onCreated }: FirstPoolFieldProps): React
   );
 }
 
+/** Renders `children` unless the company has no pools, or they failed to load. */
+function PoolFieldFallback({
+  children,
+  ...field
+}: FirstPoolFieldProps & { children: ReactElement }): ReactElement {
+  const poolsQuery = useAllPages(poolRoutes.list, { own: true });
+  if (poolsQuery.isLoadingError)
+    return <FailedField label={field.label} onRetry={() => poolsQuery.refetch()} />;
+  return poolsQuery.data?.length === 0 ? <FirstPoolField {...field} /> : children;
+}
+
 export function PoolBox({ label = 'Pool', ...input }: PresetInputProps<string>): ReactElement {
   const options = usePoolOptions();
-  if (useHasNoPools()) return <FirstPoolField label={label} error={input.error} onCreated={input.onChange} />;
-  return <SelectBox {...input} label={label} icon={Users} placeholder="Choose a pool" options={options} />;
+  return (
+    <PoolFieldFallback label={label} error={input.error} onCreated={input.onChange}>
+      <SelectBox {...input} label={label} icon={Users} placeholder="Choose a pool" options={options} />
+    </PoolFieldFallback>
+  );
 }
 
 function PoolChoices({ label = 'Pools', ...input }: PresetInputProps<string[]>): ReactElement {
   const options = usePoolOptions();
-  if (useHasNoPools())
-    return <FirstPoolField label={label} error={input.error} onCreated={(id) => input.onChange([id])} />;
-  return <Choices {...input} multiple label={label} options={options} />;
+  return (
+    <PoolFieldFallback label={label} error={input.error} onCreated={(id) => input.onChange([id])}>
+      <Choices {...input} multiple label={label} options={options} />
+    </PoolFieldFallback>
+  );
 }
 
 /** Its value is a pool's id, or undefined for all of them. */

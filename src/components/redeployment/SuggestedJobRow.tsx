@@ -16,7 +16,7 @@ import { toast } from '@/stores/toast';
 function describeGap(endDate: string, nextStartDate: string): string {
   const gapDays = daysBetween(endDate, nextStartDate) - 1;
   if (gapDays < 0) return 'starts before they are free';
-  return gapDays === 0 ? 'starts the next day' : `${plural(gapDays, 'day')} between`;
+  return gapDays === 0 ? 'starts the next day' : `a gap of ${plural(gapDays, 'day')}`;
 }
 
 export function SuggestedJobRow({ person, job }: { person: RollOff; job: SuggestedJob }): ReactElement {

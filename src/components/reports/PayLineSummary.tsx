@@ -17,12 +17,14 @@ export function PayLineSummary({ line, title, subtitle, pill }: Props): ReactEle
   const hasPay = line.bands.length > 0;
   return (
     <View className="gap-1">
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <Text variant="strong">{title}</Text>
-          <Text variant="small">{subtitle}</Text>
+      <View>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="strong" className="shrink">
+            {title}
+          </Text>
+          {hasPay && <Text variant="subheading">{formatMoney(line.pay, line.currency)}</Text>}
         </View>
-        {hasPay && <Text variant="subheading">{formatMoney(line.pay, line.currency)}</Text>}
+        <Text variant="small">{subtitle}</Text>
       </View>
       <View className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-1">
         <View className="shrink">

@@ -24,7 +24,7 @@ export function ReportFilters({
   return (
     <View className="gap-2">
       <View className="gap-2 md:flex-row">
-        <View className="flex-row gap-2 md:flex-[2]">
+        <View className="flex-row flex-wrap gap-2 md:flex-[2]">
           <SelectBox
             label="Period"
             hideLabel
@@ -32,7 +32,7 @@ export function ReportFilters({
             options={[...presets, { value: CUSTOM_PERIOD, label: 'Other dates' }]}
             value={period}
             onChange={selectPeriod}
-            className="flex-1"
+            className="min-w-44 flex-1"
           />
           <JobBox
             label="Job"
@@ -41,7 +41,7 @@ export function ReportFilters({
             placeholder="All jobs"
             value={filter.job_id}
             onChange={(job) => setParams({ job })}
-            className="flex-1"
+            className="min-w-36 flex-1"
           />
         </View>
         <SearchBox

@@ -49,6 +49,7 @@ export function AddToPipeline({ talentIds, jobId, small, onAdded }: Props): Reac
         <JobChoices
           status="open"
           value={null}
+          onClose={() => setIsJobPickerOpen(false)}
           onChange={(id) => void (id && addToJob(id).catch(showRefusal))}
         />
       </Sheet>

@@ -9,39 +9,42 @@ import { Loadable } from '@/components/ui/Loadable';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { Tap } from '@/components/ui/Tap';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useRead } from '@/hooks/reads';
 import { serializeSkills } from '@/hooks/search';
 import { useAccent } from '@/hooks/ui/accent';
 import { formatCount, plural } from '@/lib/format';
 import { colors } from '@/lib/theme';
 
+const MIN_BAR_PERCENT = 2;
+
 function Bar({ label, fraction, color }: { label: string; fraction: number; color: string }): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
-      <Text variant="small" className="w-28">
+      <Text variant="small" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} className="w-28">
         {label}
       </Text>
       <View aria-hidden className="flex-1">
         <Svg width="100%" height={8}>
           <Rect width="100%" height={8} rx={4} fill={colors.line} />
-          <Rect width={`${fraction * 100}%`} height={8} rx={4} fill={color} />
+          {fraction > 0 && (
+            <Rect width={`${Math.max(fraction * 100, MIN_BAR_PERCENT)}%`} height={8} rx={4} fill={color} />
+          )}
         </Svg>
       </View>
     </View>
   );
 }
 
-export function SkillSupplyRow({ skill }: { skill: SkillSupply }): ReactElement {
+function SkillSupplyRow({ skill, maxCount }: { skill: SkillSupply; maxCount: number }): ReactElement {
   const { name, min_level, openings, available } = skill;
-  const maxCount = Math.max(openings, available);
   return (
     <Tap
       href={{ pathname: '/talent', params: { skills: serializeSkills([skill]) } }}
       className="gap-1 rounded-xl p-3 hover:bg-white/5"
     >
-      <View className="flex-row items-center gap-2">
-        <Text variant="strong" className="flex-1">{`${name}, level ${min_level}`}</Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="strong" className="shrink">{`${name}, level ${min_level}`}</Text>
         {available < openings ? (
           <Pill tone="bad" label={`${formatCount(openings - available)} short`} />
         ) : (
@@ -58,6 +61,18 @@ export function SkillSupplyRow({ skill }: { skill: SkillSupply }): ReactElement 
   );
 }
 
+/** All bars share one scale, so that their lengths compare across `skills`. */
+export function SkillSupplyChart({ skills }: { skills: SkillSupply[] }): ReactElement {
+  const maxCount = Math.max(...skills.flatMap(({ openings, available }) => [openings, available]));
+  return (
+    <Card className="gap-0 p-1">
+      {skills.map((skill) => (
+        <SkillSupplyRow key={`${skill.name} ${skill.min_level}`} skill={skill} maxCount={maxCount} />
+      ))}
+    </Card>
+  );
+}
+
 const emptyState = (
   <EmptyState
     icon={HeartPulse}
@@ -70,18 +85,14 @@ const emptyState = (
 export function PoolHealth(): ReactElement {
   const health = useRead(searchRoutes.poolHealth, {});
   return (
-    <Screen title="Pool health" subtitle="What open jobs need, and who is free today" back="/talent">
+    <Screen title="Pool health" subtitle="Openings, and who is free today" back="/talent">
       <Loadable query={health}>
         {({ skills, needed }) =>
           needed === 0 ? (
             emptyState
           ) : (
             <>
-              <Card className="gap-0 p-2">
-                {skills.map((skill) => (
-                  <SkillSupplyRow key={`${skill.name} ${skill.min_level}`} skill={skill} />
-                ))}
-              </Card>
+              <SkillSupplyChart skills={skills} />
               {needed > skills.length && (
                 <Text variant="small">{`These are the ${skills.length} scarcest of ${formatCount(needed)} skills that your open jobs need.`}</Text>
               )}

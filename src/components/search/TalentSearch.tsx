@@ -16,6 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { useRead } from '@/hooks/reads';
 import { hasFitCriteria, useMatches, useSearchFilters } from '@/hooks/search';
 import { useSelection } from '@/hooks/ui/selection';
+import { selectBestMatches } from '@/lib/best-matches';
 import { AddToPipeline } from './AddToPipeline';
 import { MatchCard } from './MatchCard';
 import { SearchHeader } from './SearchHeader';
@@ -56,10 +57,9 @@ export function TalentSearch(): ReactElement {
   const selection = useSelection();
   const selectedIds = selection.items.map(({ id }) => id);
   const shortlistSize = useShortlistSize(params.job_id);
-  const shortlist = (matches.data ?? [])
-    .filter(({ stage }) => !stage)
-    .slice(0, shortlistSize)
-    .map(({ talent_id }) => ({ id: talent_id }));
+  const shortlist = selectBestMatches(matches.data ?? [], shortlistSize).map(({ talent_id }) => ({
+    id: talent_id,
+  }));
 
   const selectionHeader = (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 pl-3">
@@ -68,7 +68,7 @@ export function TalentSearch(): ReactElement {
       ) : (
         <Checkbox label={`Select the best ${shortlist.length}`} {...selection.checkbox(shortlist)} />
       )}
-      <Text variant="overline">Best fit first</Text>
+      {showFit && <Text variant="overline">Best fit first</Text>}
     </View>
   );
 
