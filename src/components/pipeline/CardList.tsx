@@ -44,8 +44,7 @@ export function CardList({ stage, heading }: { stage: Stage; heading: ReactNode 
   );
   return (
     <>
-      {' '}
-      {isWide && headingRow}{' '}
+      {isWide && headingRow}
       <PagedList
         // A phone has no height for a second fixed row under the tabs.
         header={!isWide && <View className="-mb-3">{headingRow}</View>}

@@ -35,7 +35,6 @@ export function MemberList({ pool, status }: { pool: Pool; status: MemberStatus 
 
   const header = (
     <>
-      {' '}
       <SearchBox label="Search by name" value={name} onChange={setSearchText} />
       {canDecide && members.length > 0 && (
         <View className="-mb-2 self-start pl-3 md:pl-2">
@@ -44,13 +43,12 @@ export function MemberList({ pool, status }: { pool: Pool; status: MemberStatus 
             {...getCheckboxProps(members)}
           />
         </View>
-      )}{' '}
+      )}
     </>
   );
 
   return (
     <>
-      {' '}
       <PagedList
         flush
         header={header}
