@@ -1,25 +1,42 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vitest/config';
+import {
+  defineConfig,
+  defineProject,
+  type TestProjectConfiguration,
+  type TestUserConfig,
+} from 'vitest/config';
 
-// Importing the server takes seconds, so the files that start it in-process share their worker's modules.
-const IN_PROCESS_TESTS = 'test/{acceptance,access,api,robustness}/**/*.test.ts';
+// Projects do not use `extends`, which would run `globalSetup` again for each of them.
+export function createProject(
+  options: Pick<TestUserConfig, 'name' | 'include' | 'exclude' | 'isolate'>,
+): TestProjectConfiguration {
+  return defineProject({
+    resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
+    test: {
+      setupFiles: ['test/support/setup.ts'],
+      // Each file has its own database and server, and PostgreSQL's default `max_connections` is 100.
+      maxWorkers: 3,
+      testTimeout: 120_000,
+      hookTimeout: 120_000,
+      expect: { poll: { timeout: 20_000 } },
+      ...options,
+    },
+  });
+}
 
 export default defineConfig({
-  resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
-    setupFiles: ['test/support/setup.ts'],
-    // Each file has its own database and server, and PostgreSQL's default `max_connections` is 100.
-    maxWorkers: 3,
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
-    expect: { poll: { timeout: 20_000 } },
     globalSetup: ['test/support/global-setup.ts'],
+    // Importing the server or Playwright takes seconds, so the files that do share their worker's modules.
     projects: [
-      { extends: true, test: { name: 'shared', include: [IN_PROCESS_TESTS], isolate: false } },
-      {
-        extends: true,
-        test: { name: 'isolated', include: ['test/**/*.test.ts'], exclude: [IN_PROCESS_TESTS] },
-      },
+      createProject({ name: 'browser', include: ['test/browser/**/*.test.ts'], isolate: false }),
+      createProject({
+        name: 'server',
+        include: ['test/**/*.test.ts'],
+        exclude: ['test/{browser,unit}/**'],
+        isolate: false,
+      }),
+      createProject({ name: 'unit', include: ['test/unit/**/*.test.ts'] }),
     ],
   },
 });

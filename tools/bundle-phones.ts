@@ -1,4 +1,4 @@
 import { exportApp } from './expo';
 
-// Plain JavaScript, since the Hermes compiler has no build for Linux on Arm.
-await exportApp('dist/phones', '--platform', 'ios', '--platform', 'android', '--no-bytecode');
+// These bundles are only checked, never shipped, so they are not minified. Hermes has no compiler for Linux on Arm.
+await exportApp('dist/phones', '--platform', 'ios', '--platform', 'android', '--no-bytecode', '--no-minify');

@@ -25,6 +25,7 @@ export async function openMailbox(options: SMTPServerOptions = {}): Promise<Mail
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
+    greetingDelay: 0,
     closeTimeout: 100,
     ...options,
     onData(stream, { envelope }, done): void {

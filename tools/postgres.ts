@@ -55,9 +55,11 @@ async function findServer(): Promise<string> {
 }
 
 export interface Database {
+  name: string;
   url: string;
   exists(): Promise<boolean>;
-  create(): Promise<unknown>;
+  /** Creates a copy of the database `templateName`, or by default an empty database. */
+  create(templateName?: string): Promise<unknown>;
   drop(): Promise<unknown>;
 }
 
@@ -66,10 +68,15 @@ export async function locateDatabase(name: string): Promise<Database> {
   const server = await findServer();
   const identifier = pg.escapeIdentifier(name);
   return {
+    name,
     url: withDatabase(server, name),
     exists: async () =>
       (await query(server, 'select from pg_database where datname = $1', [name])).length > 0,
-    create: () => query(server, `create database ${identifier} template template0 encoding 'UTF8'`),
+    create: (templateName = 'template0') =>
+      query(
+        server,
+        `create database ${identifier} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
+      ),
     async drop() {
       // `with (force)` fails for a role that is not a superuser whenever an autovacuum worker is connected.
       await query(
@@ -82,8 +89,8 @@ export async function locateDatabase(name: string): Promise<Database> {
   };
 }
 
-export async function scratchDatabase(purpose: string): Promise<Database> {
+export async function scratchDatabase(purpose: string, templateName?: string): Promise<Database> {
   const scratch = await locateDatabase(`shoal_${purpose}_${randomBytes(6).toString('hex')}`);
-  await scratch.create();
+  await scratch.create(templateName);
   return scratch;
 }

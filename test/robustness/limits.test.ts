@@ -12,7 +12,7 @@ const MAX_HEAP_MEGABYTES = 128;
 const MAX_RESIDENT_MEGABYTES = 350;
 const MEMORY_POLL_INTERVAL_MS = 100;
 
-const site = await prepareSite();
+const site = await prepareSite({ isMigrated: true });
 const server = await startProduction({
   ...site.settings,
   NODE_OPTIONS: `--max-old-space-size=${MAX_HEAP_MEGABYTES}`,

@@ -1,7 +1,9 @@
 import { defineConfig } from 'vitest/config';
-import baseConfig from '../../vitest.config.mts';
+import baseConfig, { createProject } from '../../vitest.config.mts';
 
 export default defineConfig({
-  ...baseConfig,
-  test: { ...baseConfig.test, projects: undefined, include: ['test/stored-data/create-fixture.ts'] },
+  test: {
+    ...baseConfig.test,
+    projects: [createProject({ name: 'fixture', include: ['test/stored-data/create-fixture.ts'] })],
+  },
 });

@@ -16,7 +16,7 @@ export { DESKTOP, PHONE };
 
 /** The production build on an empty database, and Chromium, for one test file. */
 export async function openShoal(settings = {}) {
-  const site = await prepareSite();
+  const site = await prepareSite({ isMigrated: true });
   const showWarning = (line) => JSON.parse(line).level >= 40 && console.warn(line);
   const [server, browser] = await Promise.all([
     startProduction({ ...site.settings, ...settings }, showWarning),

@@ -20,7 +20,7 @@ export function runEntryPoint(name, env, args = []) {
 /** The environment of production processes, with a proxy in front of the database and of the SMTP server. */
 export async function createDeployment() {
   const handleRecipient = vi.fn((_address, _session, callback) => callback());
-  const site = await prepareSite({ onRcptTo: handleRecipient });
+  const site = await prepareSite({ smtpOptions: { onRcptTo: handleRecipient } });
   const databaseProxy = await startDatabaseProxy(site.settings.DATABASE_URL);
   const smtpProxy = await startTcpProxy({ host: '127.0.0.1', port: Number(new URL(site.mailbox.url).port) });
   const settings = {

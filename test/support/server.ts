@@ -10,7 +10,7 @@ import { prepareSite } from './site';
 
 /** A server inside this process, for one test file. Its clock can be moved, and is put back after each test. */
 export async function startShoal(extraParts = {}) {
-  const site = await prepareSite();
+  const site = await prepareSite({ isMigrated: true });
   let offset = 0;
   const clock = () => new Date(Date.now() + offset);
   const parts = {

@@ -1,13 +1,15 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll } from 'vitest';
+import { afterAll, inject } from 'vitest';
 import { openMailbox } from '../../tools/mailbox';
 import { query, scratchDatabase } from '../../tools/postgres';
 
-/** Creates an empty database, an SMTP server and a files directory, and removes them after the test file. */
-export async function prepareSite(smtpOptions = {}) {
-  const database = await scratchDatabase('test');
+/** Creates a database, an SMTP server and a files directory, and removes them after the test file. */
+export async function prepareSite({ isMigrated = false, smtpOptions = {} } = {}) {
+  const database = await scratchDatabase('test', isMigrated ? inject('templateDatabaseName') : undefined);
+  // No test crashes PostgreSQL itself, so a commit need not wait for the disk.
+  await query(database.url, `alter database ${database.name} set synchronous_commit = off`);
   const mailbox = await openMailbox(smtpOptions);
   const filesDirectory = await mkdtemp(join(tmpdir(), 'shoal-files-'));
   afterAll(() =>
