@@ -14,7 +14,10 @@ module.exports = {
         ...colors,
         accent: { DEFAULT: variable('accent'), text: variable('accent-text'), on: variable('accent-on') },
       },
-      fontFamily: Object.fromEntries(Object.entries(fonts).map(([name, family]) => [name, [family]])),
+      // On a phone NativeWind uses only the first family.
+      fontFamily: Object.fromEntries(
+        Object.entries(fonts).map(([name, family]) => [name, [family, 'sans-serif']]),
+      ),
     },
   },
 };

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { openDirectoryStore } from '@shoal/server/files/store';
 import { startServer } from '@shoal/server/server';
 import { readSettings, SetupError } from '@shoal/server/settings';
-import { Router } from 'express';
+import express, { Router } from 'express';
 import { pino } from 'pino';
 import { bundleParsers } from '../tools/bundle-server';
 import { startExpo } from '../tools/expo';
@@ -55,6 +55,8 @@ async function startDevelopmentServer({ lan, reset }: { lan?: boolean; reset?: b
     log: pino({ level: 'warn' }),
   });
   push.attachServer(server.runtime);
+  // Expo serves only a `public` directory inside its project, which here is dev/.
+  site.use('/fonts', express.static(join(ROOT, 'public/fonts')));
   site.use(mailer.page, testLogins(server.runtime), proxy.requests);
   server.http.on('upgrade', proxy.upgrades);
   await database.seedOnce(() => seedDemo(server));

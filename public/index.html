@@ -7,6 +7,18 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>Shoal</title>
+    <link
+      rel="preload"
+      href="/fonts/outfit-latin.29c227bdc6e27537b9b932a375a2d6e4.woff2"
+      as="font"
+      crossorigin
+    />
+    <link
+      rel="preload"
+      href="/fonts/source-sans-3-latin.9ef356ea553ac473c76cc863ff644c35.woff2"
+      as="font"
+      crossorigin
+    />
     <style>
       html,
       body,

@@ -7,14 +7,11 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { PartsProvider, type AppParts } from '@/lib/parts';
-import { useIsRootLayoutLoaded } from '@/lib/route-preload';
 import { routeContext } from '@/lib/route-context';
 
 export function startApp(parts: AppParts): void {
   void preventAutoHideAsync();
-  registerRootComponent(function App(): ReactElement | null {
-    const isRootLayoutLoaded = useIsRootLayoutLoaded();
-    if (!isRootLayoutLoaded) return null;
+  registerRootComponent(function App(): ReactElement {
     return (
       <PartsProvider parts={parts}>
         <ExpoRoot context={routeContext} />

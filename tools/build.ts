@@ -24,8 +24,8 @@ async function buildServiceWorker(): Promise<void> {
   const { warnings } = await generateSW({
     swDest: join(WEB_DIR, 'service-worker.js'),
     globDirectory: WEB_DIR,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
-    // The default ignores node_modules, which is where Expo exports the fonts.
+    globPatterns: ['**/*.{html,js,css,woff2,png,ico}'],
+    // The default ignores node_modules, which is where Expo exports the router's images.
     globIgnores: [],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     maximumFileSizeToCacheInBytes: 10 * MB,
@@ -52,5 +52,5 @@ await exportApp(WEB_DIR, '--platform', 'web');
 await buildServiceWorker();
 const names = await readdir(WEB_DIR, { recursive: true });
 await Promise.all(
-  names.filter((name) => /\.(js|css|ttf)$/.test(name)).map((name) => compress(join(WEB_DIR, name))),
+  names.filter((name) => /\.(js|css)$/.test(name)).map((name) => compress(join(WEB_DIR, name))),
 );

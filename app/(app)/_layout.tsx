@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { SignedIn } from '@/components/accounts/SignedIn';
 import { SyncBanner } from '@/components/entries/SyncBanner';
 import { AppShell } from '@/components/shell/AppShell';
@@ -8,19 +8,26 @@ import { QueueProvider } from '@/hooks/entries/queue';
 import { OutboxProvider } from '@/hooks/messages/outbox';
 import { useLiveMessages, useUnreadMessageCount } from '@/hooks/messages/realtime';
 import { useLiveNotices, usePushRegistration, useUnreadNotices } from '@/hooks/notices';
+import { useBackgroundPreload } from '@/hooks/preload';
 import { useReminders } from '@/hooks/reminders';
 import { useUser } from '@/stores/session';
 
-function Workspace(): ReactElement {
-  const user = useUser();
-  const signOut = useSignOut();
-  const notices = useUnreadNotices();
-  const messages = useUnreadMessageCount();
+/** Separate from `Workspace`, so that a state change in these hooks does not render the shell. */
+function BackgroundTasks(): null {
+  useBackgroundPreload();
   useCurrentAccount();
   useLiveMessages();
   useLiveNotices();
   usePushRegistration();
   useReminders();
+  return null;
+}
+
+function Workspace({ children }: { children: ReactNode }): ReactElement {
+  const user = useUser();
+  const signOut = useSignOut();
+  const notices = useUnreadNotices();
+  const messages = useUnreadMessageCount();
   return (
     <AppShell
       role={user.role ?? 'talent'}
@@ -29,7 +36,7 @@ function Workspace(): ReactElement {
       banner={<SyncBanner />}
       onSignOut={signOut}
     >
-      <ScreenHistory />
+      {children}
     </AppShell>
   );
 }
@@ -39,7 +46,10 @@ export default function AppLayout(): ReactElement {
     <SignedIn>
       <OutboxProvider>
         <QueueProvider>
-          <Workspace />
+          <Workspace>
+            <ScreenHistory />
+          </Workspace>
+          <BackgroundTasks />
         </QueueProvider>
       </OutboxProvider>
     </SignedIn>

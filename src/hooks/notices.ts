@@ -12,12 +12,12 @@ import { patchPages, useWrite } from './writes';
 export const INBOX_READS = [noticeRoutes.list, noticeRoutes.countUnread];
 
 export function useUnreadNotices(): number {
-  return useRead(noticeRoutes.countUnread, {}).data?.count ?? 0;
+  return useRead(noticeRoutes.countUnread, {}, { skipDefaultRefresh: true }).data?.count ?? 0;
 }
 
 /** The user's toggles by topic, once they are known. */
 export function useAlertChoices(): AlertChoices | undefined {
-  return useRead(alertRoutes.read, {}).data;
+  return useRead(alertRoutes.read, {}, { skipDefaultRefresh: true }).data;
 }
 
 const asRead = (notice: Notice): Notice => ({

@@ -1,8 +1,8 @@
 import type { Funnel } from '@shoal/core/contract/jobs';
 import { type Candidacy, type PipelineEntry, pipelineRoutes } from '@shoal/core/contract/pipeline';
 import type { Sent } from '@shoal/core/contract/route';
-import { isNotifiedOfMove, type Stage } from '@shoal/core/rules/stages';
-import type { QueryClient } from '@tanstack/react-query';
+import { isNotifiedOfMove, type Stage, STAGES } from '@shoal/core/rules/stages';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { STAGE_LOOKS } from '@/components/pipeline/stages';
 import { formatNameOrCount } from '@/lib/format';
 import { confirm } from '@/stores/confirm';
@@ -45,6 +45,17 @@ function applyMoveToCache(
   }
 }
 
+/** The keys of the columns that the move neither takes a card from nor adds one to. */
+function getOtherColumnKeys(
+  boardQuery: BoardQuery,
+  { entries, stage: targetStage }: Sent<typeof pipelineRoutes.moveMany>,
+): QueryKey[] {
+  const changedStages = [targetStage, ...entries.map(({ from_stage }) => from_stage)];
+  return STAGES.filter((stage) => !changedStages.includes(stage)).map((stage) =>
+    keys.pages(pipelineRoutes.list, { ...boardQuery, stage }),
+  );
+}
+
 /** Notices cannot be recalled, so a move that sends any needs confirmation. */
 async function confirmMove(cards: PipelineEntry[], stage: Stage): Promise<boolean> {
   const recipients = cards.filter((card) => card.has_account && isNotifiedOfMove(card, stage));
@@ -65,6 +76,7 @@ export function useMoveCards(
 ): (cards: PipelineEntry[], stage: Stage) => Promise<void> {
   const sendMove = useWrite(pipelineRoutes.moveMany, {
     optimistic: (cache, input) => applyMoveToCache(cache, boardQuery, input),
+    getUnaffectedKeys: (input) => getOtherColumnKeys(boardQuery, input),
     sequential: true,
   });
   return async (cards, stage) => {

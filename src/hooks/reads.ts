@@ -6,13 +6,14 @@ import {
   keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { z } from 'zod';
 import { useApi } from './api';
+import { useStableCallback } from './ui/stable-callback';
 
 export type ListRoute = Route & { output: z.ZodType<Page<unknown>> };
 export type ItemOf<R extends ListRoute> = Reply<R>['items'][number];
@@ -31,6 +32,11 @@ interface ReadOptions {
   keepPrevious?: boolean;
   /** Polling interval in milliseconds, for data that changes without a socket event. */
   refetchInterval?: number;
+  /**
+   * For the shell's reads, which are mounted on every screen: a write refetches it only if it names the route in
+   * `refresh`. Mounting, focus, reconnection and socket events still refetch it.
+   */
+  skipDefaultRefresh?: boolean;
 }
 
 export function useRead<R extends JsonRoute>(
@@ -42,6 +48,7 @@ export function useRead<R extends JsonRoute>(
   return useQuery({
     queryKey: keys.read(route, input),
     queryFn: () => api.call(route, input),
+    meta: { skipDefaultRefresh: options.skipDefaultRefresh },
     enabled: options.enabled,
     refetchInterval: options.refetchInterval,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
@@ -52,15 +59,39 @@ function flatten<Item>({ pages }: CachedPages<Item>): Item[] {
   return pages.flatMap(({ items }) => items);
 }
 
-/** A list, a page at a time. Its `data` is the items loaded so far. */
+interface PagesOptions<Item> extends Omit<ReadOptions, 'skipDefaultRefresh'> {
+  /** While this returns true for the loaded `items`, the next page is fetched automatically. */
+  needsNextPage?: (items: Item[]) => boolean;
+}
+
+export interface PagesState<Item> {
+  /** The items of the loaded pages. */
+  data: Item[] | undefined;
+  error: UseQueryResult['error'];
+  hasNextPage: boolean;
+}
+
+/** It omits the fetch status, so a refetch that returns the same items renders nothing. */
+export interface PagesResult<Item> extends PagesState<Item> {
+  isError: boolean;
+  isLoadingError: boolean;
+  isRefetchError: boolean;
+  isPlaceholderData: boolean;
+  refetch: () => Promise<unknown>;
+  fetchNextPage: () => Promise<PagesState<Item>>;
+}
+
+/** A list, a page at a time. */
 export function usePages<R extends ListRoute>(
   route: R,
   input: Sent<R>,
-  options: ReadOptions = {},
-): UseInfiniteQueryResult<ItemOf<R>[]> {
+  options: PagesOptions<ItemOf<R>> = {},
+): PagesResult<ItemOf<R>> {
   const api = useApi();
-  return useInfiniteQuery({
-    queryKey: keys.pages(route, input),
+  const cache = useQueryClient();
+  const queryKey = keys.pages(route, input);
+  const query = useInfiniteQuery({
+    queryKey,
     queryFn: ({ pageParam, signal }): Promise<Page<ItemOf<R>>> =>
       api.call(route, { ...input, cursor: pageParam }, { signal }),
     initialPageParam: null as string | null,
@@ -70,19 +101,38 @@ export function usePages<R extends ListRoute>(
     enabled: options.enabled,
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   });
+  const { data, error, isError, isLoadingError, isRefetchError, isPlaceholderData, hasNextPage, refetch } =
+    query;
+
+  const fetchNextPage = useStableCallback(async () => {
+    // During another fetch, the first call only waits for it. Cancelling a refetch would keep stale items.
+    if (cache.isFetching({ queryKey, exact: true }) > 0) await query.fetchNextPage({ cancelRefetch: false });
+    return query.fetchNextPage({ cancelRefetch: false });
+  });
+
+  // `isFetching` is last, because reading it subscribes the component to it.
+  const shouldFetchNextPage =
+    hasNextPage && !isError && options.needsNextPage?.(data ?? []) && !query.isFetching;
+  useEffect(() => {
+    if (shouldFetchNextPage) void fetchNextPage();
+  }, [shouldFetchNextPage, data, fetchNextPage]);
+
+  return {
+    data,
+    error,
+    isError,
+    isLoadingError,
+    isRefetchError,
+    isPlaceholderData,
+    hasNextPage,
+    refetch,
+    fetchNextPage,
+  };
 }
 
 /** A short list, which goes on loading until it is whole. */
-export function useAllPages<R extends ListRoute>(
-  route: R,
-  input: Sent<R>,
-): UseInfiniteQueryResult<ItemOf<R>[]> {
-  const query = usePages(route, { ...input, limit: LIMITS.largestPage });
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-  return query;
+export function useAllPages<R extends ListRoute>(route: R, input: Sent<R>): PagesResult<ItemOf<R>> {
+  return usePages(route, { ...input, limit: LIMITS.largestPage }, { needsNextPage: () => true });
 }
 
 /** Every item of a short list, for a picker. */

@@ -2,9 +2,8 @@ import { date } from '@shoal/core/contract/fields';
 import { type Match, searchRoutes } from '@shoal/core/contract/search';
 import { requiredSkills } from '@shoal/core/contract/skills';
 import type { RequiredSkill } from '@shoal/core/rules/fit';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type Filters, useFilters } from './filters';
-import { usePages } from './reads';
+import { type PagesResult, usePages } from './reads';
 
 const FILTERS = [
   'job_id',
@@ -42,7 +41,7 @@ export function useSearchFilters(): ReturnType<typeof useFilters<SearchFilter>> 
 }
 
 /** Runs the talent search that the URL query parameters describe. */
-export function useMatches(): UseInfiniteQueryResult<Match[]> {
+export function useMatches(): PagesResult<Match> {
   const [filters] = useSearchFilters();
   const search = {
     ...filters,

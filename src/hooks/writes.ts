@@ -1,5 +1,13 @@
 import type { DownloadRoute, JsonRoute, Reply, Route, Sent } from '@shoal/core/contract/route';
-import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  matchQuery,
+  notifyManager,
+  type QueryClient,
+  type QueryKey,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useRef } from 'react';
 import { handOver } from '@/services/local-files';
 import { useApi } from './api';
 import { type CachedPages, type ItemOf, keys, type ListRoute } from './reads';
@@ -9,6 +17,8 @@ interface WriteOptions<R extends JsonRoute> {
   optimistic?: (cache: QueryClient, input: Sent<R>) => void;
   /** The reads to refresh afterwards. By default all that are on screen, so that none is forgotten. */
   refresh?: Route[];
+  /** The keys of the reads that a successful call with `input` cannot change. The default refresh skips them. */
+  getUnaffectedKeys?: (input: Sent<R>) => QueryKey[];
   /** Sends calls one at a time, so that the server applies them in the order that the user made them. */
   sequential?: boolean;
 }
@@ -16,11 +26,19 @@ interface WriteOptions<R extends JsonRoute> {
 /** Gives the way to take the change back. */
 function change(cache: QueryClient, apply: () => void): () => void {
   const before = cache.getQueriesData({});
-  apply();
+  notifyManager.batch(apply);
   const changed = before.filter(([key, data]) => cache.getQueryData(key) !== data);
   // A read that began earlier would paint over the change.
   for (const [queryKey] of changed) void cache.cancelQueries({ queryKey, exact: true });
   return () => changed.forEach(([key, data]) => cache.setQueryData(key, data));
+}
+
+/** Refetches the mounted reads, except `unaffectedKeys`. Any other read is refetched when it is next mounted. */
+export function refreshAfterWrite(cache: QueryClient, unaffectedKeys: QueryKey[] = []): void {
+  void cache.invalidateQueries({
+    predicate: (query) =>
+      !query.meta?.skipDefaultRefresh && !unaffectedKeys.some((queryKey) => matchQuery({ queryKey }, query)),
+  });
 }
 
 /** A function that calls the route and rejects with its refusal. A button or a form shows that by itself. */
@@ -30,7 +48,8 @@ export function useWrite<R extends JsonRoute>(
 ): (input: Sent<R>) => Promise<Reply<R>> {
   const api = useApi();
   const cache = useQueryClient();
-  const { optimistic, refresh } = options;
+  const { optimistic, refresh, getUnaffectedKeys } = options;
+  const hasDeferredRefresh = useRef(false);
   const mutationKey = keys.all(route);
   return useMutation({
     mutationKey,
@@ -38,10 +57,14 @@ export function useWrite<R extends JsonRoute>(
     mutationFn: (input: Sent<R>) => api.call(route, input),
     onMutate: (input) => optimistic && change(cache, () => optimistic(cache, input)),
     onError: (_error, _input, takeBack) => takeBack?.(),
-    onSettled: () => {
-      // A refresh now would undo, for a moment, the like writes that are still under way.
-      if (cache.isMutating({ mutationKey }) > 1) return;
-      for (const queryKey of refresh?.map(keys.all) ?? [[]]) void cache.invalidateQueries({ queryKey });
+    onSettled: (_reply, error, input) => {
+      // `input` does not describe the changes of an earlier call, nor the conflict that caused an error.
+      const isInputComplete = !error && !hasDeferredRefresh.current;
+      // A refetch now would overwrite the optimistic updates of the calls that are still pending.
+      hasDeferredRefresh.current = cache.isMutating({ mutationKey }) > 1;
+      if (hasDeferredRefresh.current) return;
+      if (!refresh) return refreshAfterWrite(cache, isInputComplete ? getUnaffectedKeys?.(input) : []);
+      for (const queryKey of refresh.map(keys.all)) void cache.invalidateQueries({ queryKey });
     },
   }).mutateAsync;
 }

@@ -1,7 +1,5 @@
 // A native bundle contains every route, so there is nothing to load.
 
-export function useIsRootLayoutLoaded(): boolean {
-  return true;
-}
+export function preloadInitialRoute(): void {}
 
-export function preloadRoutes(): void {}
+export async function preloadRemainingRoutes(): Promise<void> {}

@@ -1,10 +1,8 @@
-import { useEffect, useState } from 'react';
 import { useSession } from '@/stores/session';
 import { routeContext } from './route-context';
+import { isRouteAtPath } from './route-paths';
 
-// Expo Router suspends on a route whose chunk is not loaded, and React then keeps the screen blank for 300 ms or more.
-
-const BACKGROUND_PRELOAD_DELAY_MS = 2000;
+// Expo Router suspends on a route whose chunk is not loaded, and React then shows the fallback for 300 ms or more.
 
 /** Its chunk contains Reanimated and is larger than all the other routes together. */
 const BOARD_ROUTE = './(app)/board/[jobId].tsx';
@@ -14,27 +12,21 @@ async function loadRoute(routeKey: string): Promise<void> {
   await routeContext<Promise<unknown>>(routeKey).catch(() => undefined);
 }
 
-async function loadRemainingRoutes(): Promise<void> {
+/** Once there is a session, loads the first route that it opens, in parallel with the shell's first render. */
+export function preloadInitialRoute(): void {
+  // The session is restored asynchronously, so the listener also runs for a stored session.
+  const unsubscribe = useSession.subscribe(({ session, destination }) => {
+    if (!session) return;
+    unsubscribe();
+    const { pathname } = location.pathname === '/sign-in' ? new URL(destination, location.origin) : location;
+    for (const routeKey of routeContext.keys()) {
+      if (isRouteAtPath(routeKey, pathname)) void loadRoute(routeKey);
+    }
+  });
+}
+
+export async function preloadRemainingRoutes(): Promise<void> {
   for (const routeKey of routeContext.keys()) {
     if (routeKey !== BOARD_ROUTE) await loadRoute(routeKey);
   }
-}
-
-export function useIsRootLayoutLoaded(): boolean {
-  const [isLoaded, setIsLoaded] = useState(false);
-  useEffect(() => {
-    void loadRoute('./_layout.tsx').then(() => setIsLoaded(true));
-  }, []);
-  return isLoaded;
-}
-
-/** Loads the sign-in screen while signed out. Once signed in, loads Home at once and the other routes after a delay. */
-export function preloadRoutes(): void {
-  // The session is restored asynchronously, so the listener also runs for the initial state.
-  const unsubscribe = useSession.subscribe(({ session }) => {
-    if (!session) return void loadRoute('./(auth)/sign-in.tsx');
-    unsubscribe();
-    void loadRoute('./(app)/index.tsx');
-    setTimeout(() => void loadRemainingRoutes(), BACKGROUND_PRELOAD_DELAY_MS);
-  });
 }

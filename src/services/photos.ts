@@ -5,8 +5,10 @@ import type { LocalFile } from './api-client';
 const LONGEST_SIDE = 2000;
 const JPEG_QUALITY = 0.8;
 
-// The library is a separate chunk on the web. It is preloaded, so that a receipt can be attached offline.
-import('expo-image-manipulator').catch(() => undefined);
+/** The library is a separate chunk on the web, which must be loaded before a receipt can be attached offline. */
+export function preloadImageLibrary(): void {
+  import('expo-image-manipulator').catch(() => undefined);
+}
 
 async function reencodeImage({ uri, name, type }: LocalFile): Promise<LocalFile> {
   const { ImageManipulator, SaveFormat } = await import('expo-image-manipulator');

@@ -1,4 +1,5 @@
 import type { Session, User } from '@shoal/core/contract/accounts';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { secretStorage } from '@/lib/secret-storage';
@@ -34,9 +35,12 @@ export function endSession(token: string, { isExpired = false } = {}): void {
     useSession.setState({ session: null, destination: '/', isExpired });
 }
 
+/** Keeps the current object if `user` equals it, so that the consumers of `useUser` do not render again. */
 export function rememberUser(user: User): void {
   useSession.setState(({ session }) =>
-    session?.user.id === user.id ? { session: { ...session, user } } : {},
+    session?.user.id === user.id
+      ? { session: { ...session, user: replaceEqualDeep(session.user, user) } }
+      : {},
   );
 }
 

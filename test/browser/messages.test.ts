@@ -2,6 +2,9 @@ import { test } from 'vitest';
 import { expect, expectAccessible, openShoal, PHONE } from '../support/browser';
 import { createChatFixture, insertMessages, openThread, sendMessage } from '../support/chat';
 
+/** Engine.IO's MESSAGE type, then Socket.IO's CONNECT type. */
+const CONNECT_PACKET_PREFIX = '40';
+
 const shoal = await openShoal();
 
 const getMessageLog = (page) => page.getByRole('log', { name: 'Messages' });
@@ -24,11 +27,15 @@ async function openWithSocketControl(person, path) {
   let resolveUnblocked;
   await page.routeWebSocket(/socket\.io/, async (socket) => {
     await unblocked;
-    socket.connectToServer();
-    sockets.push(socket);
+    socket.connectToServer().onMessage((packet) => {
+      socket.send(packet);
+      if (String(packet).startsWith(CONNECT_PACKET_PREFIX)) sockets.push(socket);
+    });
   });
   await page.goto(path);
   await expect(getMessageLog(page)).toBeVisible();
+  // If a socket is closed during its handshake, Socket.IO reconnects only after its 20 s timeout.
+  await expect.poll(() => sockets.length).toBe(1);
   return {
     page,
     async blockSocket() {

@@ -104,7 +104,6 @@ test('a failed read keeps cached data, unless access to it has gone', () => {
       query={{
         data: 'Rigger',
         error: new ApiError(status, 'No answer.'),
-        fetchStatus: 'idle',
         refetch: async () => {},
       }}
     >

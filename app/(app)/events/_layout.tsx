@@ -1,17 +1,7 @@
 import type { ReactElement } from 'react';
-import { LazyComponent } from '@/components/ui/LazyComponent';
+import { AreaList } from '@/components/shell/AreaList';
 import { ListDetail } from '@/components/ui/ListDetail';
 
 export default function EventsLayout(): ReactElement {
-  return (
-    <ListDetail
-      path="/events"
-      list={
-        <LazyComponent
-          importModule={() => import('@/components/events/MonthAgenda')}
-          exportName="MonthAgenda"
-        />
-      }
-    />
-  );
+  return <ListDetail path="/events" list={<AreaList name="MonthAgenda" />} />;
 }

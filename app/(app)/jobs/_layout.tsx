@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LazyComponent } from '@/components/ui/LazyComponent';
+import { AreaList } from '@/components/shell/AreaList';
 import { ListDetail } from '@/components/ui/ListDetail';
 import { useUser } from '@/stores/session';
 
@@ -8,17 +8,7 @@ export default function JobsLayout(): ReactElement {
     <ListDetail
       path="/jobs"
       list={
-        useUser().role === 'talent' ? (
-          <LazyComponent
-            importModule={() => import('@/components/jobs/TalentJobList')}
-            exportName="TalentJobList"
-          />
-        ) : (
-          <LazyComponent
-            importModule={() => import('@/components/jobs/StaffJobList')}
-            exportName="StaffJobList"
-          />
-        )
+        useUser().role === 'talent' ? <AreaList name="TalentJobList" /> : <AreaList name="StaffJobList" />
       }
     />
   );

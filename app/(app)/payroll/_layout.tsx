@@ -1,17 +1,7 @@
 import type { ReactElement } from 'react';
-import { LazyComponent } from '@/components/ui/LazyComponent';
+import { AreaList } from '@/components/shell/AreaList';
 import { ListDetail } from '@/components/ui/ListDetail';
 
 export default function PayrollLayout(): ReactElement {
-  return (
-    <ListDetail
-      path="/payroll"
-      list={
-        <LazyComponent
-          importModule={() => import('@/components/payroll/PayRunList')}
-          exportName="PayRunList"
-        />
-      }
-    />
-  );
+  return <ListDetail path="/payroll" list={<AreaList name="PayRunList" />} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LazyComponent } from '@/components/ui/LazyComponent';
+import { AreaList } from '@/components/shell/AreaList';
 import { ListDetail } from '@/components/ui/ListDetail';
 import { useUser } from '@/stores/session';
 
@@ -7,19 +7,7 @@ export default function PoolsLayout(): ReactElement {
   return (
     <ListDetail
       path="/pools"
-      list={
-        useUser().role === 'talent' ? (
-          <LazyComponent
-            importModule={() => import('@/components/pools/PoolFinder')}
-            exportName="PoolFinder"
-          />
-        ) : (
-          <LazyComponent
-            importModule={() => import('@/components/pools/CompanyPools')}
-            exportName="CompanyPools"
-          />
-        )
-      }
+      list={useUser().role === 'talent' ? <AreaList name="PoolFinder" /> : <AreaList name="CompanyPools" />}
     />
   );
 }

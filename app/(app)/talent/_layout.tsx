@@ -1,17 +1,7 @@
 import type { ReactElement } from 'react';
-import { LazyComponent } from '@/components/ui/LazyComponent';
+import { AreaList } from '@/components/shell/AreaList';
 import { ListDetail } from '@/components/ui/ListDetail';
 
 export default function TalentLayout(): ReactElement {
-  return (
-    <ListDetail
-      path="/talent"
-      list={
-        <LazyComponent
-          importModule={() => import('@/components/search/TalentSearch')}
-          exportName="TalentSearch"
-        />
-      }
-    />
-  );
+  return <ListDetail path="/talent" list={<AreaList name="TalentSearch" />} />;
 }

@@ -26,7 +26,8 @@ export function CacheProvider({ userId, children }: { userId?: string; children:
 
   return (
     <QueryClientProvider client={cache.client}>
-      <IsRestoringProvider value={restored !== cache.client}>{children}</IsRestoringProvider>
+      {/* Waits for the first restore, so that the first screen renders once, with its cached data. */}
+      {restored && <IsRestoringProvider value={restored !== cache.client}>{children}</IsRestoringProvider>}
     </QueryClientProvider>
   );
 }

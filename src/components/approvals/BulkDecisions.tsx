@@ -1,16 +1,16 @@
 import type { QueuedEntry } from '@shoal/core/contract/approvals';
 import { LIMITS } from '@shoal/core/limits';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import type { PagesResult, PagesState } from '@/hooks/reads';
 import { describeEntries, groupByWeek, hasWarning } from '@/lib/approval-weeks';
 import { formatCount, formatEntryCount } from '@/lib/format';
 import { confirm } from '@/stores/confirm';
 import type { QueueActions } from './DecisionButtons';
 
-type QueueQuery = UseInfiniteQueryResult<QueuedEntry[]>;
+type QueueQuery = PagesResult<QueuedEntry>;
 
 interface Batch {
   entries: QueuedEntry[];
@@ -19,16 +19,17 @@ interface Batch {
 }
 
 /** The loaded entries that fit one request. */
-function getBatch({ data = [], hasNextPage }: QueueQuery): Batch {
+function getBatch({ data = [], hasNextPage }: PagesState<QueuedEntry>): Batch {
   const entries = groupByWeek(data, hasNextPage).flatMap((week) => week.entries);
   return { entries: entries.slice(0, LIMITS.batch), hasMore: hasNextPage || entries.length > LIMITS.batch };
 }
 
 /** Loads pages until the queue ends or `LIMITS.batch` is reached. */
 async function fetchBatch(queue: QueueQuery): Promise<Batch> {
-  let result = queue;
+  let result: PagesState<QueuedEntry> = queue;
   while (result.hasNextPage && (result.data?.length ?? 0) < LIMITS.batch) {
-    result = await result.fetchNextPage({ cancelRefetch: false, throwOnError: true });
+    result = await queue.fetchNextPage();
+    if (result.error) throw result.error;
   }
   return getBatch(result);
 }

@@ -30,7 +30,6 @@ export function Conversation({ threadId }: { threadId: string }): ReactElement {
   const combinedQuery = {
     data: thread && history && { thread, history },
     error: threadQuery.error ?? historyQuery.error,
-    fetchStatus: historyQuery.fetchStatus,
     refetch: (): Promise<unknown> => Promise.all([threadQuery.refetch(), historyQuery.refetch()]),
   };
 

@@ -4,7 +4,7 @@ import { afterHiring, type Stage, STAGES } from '@shoal/core/rules/stages';
 import { useQueryClient } from '@tanstack/react-query';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import UserSearch from 'lucide-react-native/icons/user-search';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { formatFilledOpenings, JOB_STATUS_PILLS } from '@/components/jobs/labels';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -31,7 +31,7 @@ export function Board({ job }: { job: Job }): ReactElement {
   const { isPhone, isWide } = useLayout();
   const cache = useQueryClient();
   const [{ q = '', card: openCardId }, setFilters] = useFilters('q', 'card');
-  const boardQuery = { id: job.id, q };
+  const boardQuery = useMemo(() => ({ id: job.id, q }), [job.id, q]);
   const counts = useRead(pipelineRoutes.counts, boardQuery, { keepPrevious: true });
   const selection = useSelection<PipelineEntry>();
   const sendMove = useMoveCards(boardQuery, selection.remove);
@@ -64,7 +64,7 @@ export function Board({ job }: { job: Job }): ReactElement {
     <HireSheet job={job} crew={crew} onHired={() => selection.remove(crew)} onClose={() => setCrew([])} />
   );
   return (
-    <BoardProvider state={{ boardQuery, selection, stageCounts: counts.data }} actions={actions}>
+    <BoardProvider state={{ boardQuery, selection }} stageCounts={counts.data} actions={actions}>
       <DragLayer>
         <Screen
           title={job.title}
@@ -85,7 +85,9 @@ export function Board({ job }: { job: Job }): ReactElement {
           footer={selection.items.length > 0 && <SelectionActions />}
         >
           {isPhone && searchBox}
-          <Loadable query={{ ...counts, refetch: () => cache.invalidateQueries() }}>
+          <Loadable
+            query={{ data: counts.data, error: counts.error, refetch: () => cache.invalidateQueries() }}
+          >
             {(funnel) => {
               if (q || counts.isPlaceholderData || STAGES.some((stage) => funnel[stage] > 0)) {
                 return isWide ? <StageColumns /> : <StageTabs />;

@@ -1,4 +1,5 @@
 import type { PipelineEntry } from '@shoal/core/contract/pipeline';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
@@ -20,6 +21,11 @@ interface Props {
   card: PipelineEntry;
   /** The whole selection if it includes `card`, otherwise undefined. */
   selectedCards?: PipelineEntry[];
+}
+
+/** Compares by value: React Query shares list items by index, so a card whose index changes is a new object. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return replaceEqualDeep(previous, next) === previous;
 }
 
 export const CandidateCard = memo(function CandidateCard({ card, selectedCards }: Props): ReactElement {
@@ -86,4 +92,4 @@ export const CandidateCard = memo(function CandidateCard({ card, selectedCards }
       {checkbox}
     </View>
   );
-});
+}, arePropsEqual);

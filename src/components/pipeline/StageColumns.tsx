@@ -1,11 +1,11 @@
 import { type Stage, STAGES } from '@shoal/core/rules/stages';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
 import { tints } from '@/lib/theme';
-import { useBoard } from './board-context';
+import { StageCountsContext } from './board-context';
 import { CardList } from './CardList';
 import { createRegionRef, useDrag } from './drag';
 import { STAGE_LOOKS } from './stages';
@@ -35,7 +35,7 @@ function DropColumn({ stage, children }: { stage: Stage; children: ReactNode }):
 }
 
 function ColumnTitle({ stage }: { stage: Stage }): ReactElement {
-  const { stageCounts } = useBoard();
+  const stageCounts = use(StageCountsContext);
   const { label, tone } = STAGE_LOOKS[stage];
   return (
     <>
@@ -53,7 +53,7 @@ function ColumnTitle({ stage }: { stage: Stage }): ReactElement {
   );
 }
 
-export function StageColumns(): ReactElement {
+export const StageColumns = memo(function StageColumns(): ReactElement {
   return (
     <View className="-mx-1 flex-1 flex-row pb-4">
       {STAGES.map((stage) => (
@@ -63,4 +63,4 @@ export function StageColumns(): ReactElement {
       ))}
     </View>
   );
-}
+});

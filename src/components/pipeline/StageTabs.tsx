@@ -1,5 +1,5 @@
 import { type Stage, STAGES } from '@shoal/core/rules/stages';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, use, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
@@ -8,7 +8,7 @@ import { useFilters } from '@/hooks/filters';
 import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
 import { tints } from '@/lib/theme';
-import { useBoard } from './board-context';
+import { StageCountsContext } from './board-context';
 import { CardList } from './CardList';
 import { createRegionRef, useDrag } from './drag';
 import { STAGE_LOOKS } from './stages';
@@ -21,7 +21,7 @@ interface TabProps {
 
 function StageTab({ stage, selected, onPress }: TabProps): ReactElement {
   const { label, icon, tone } = STAGE_LOOKS[stage];
-  const cardCount = formatCount(useBoard().stageCounts?.[stage] ?? 0);
+  const cardCount = formatCount(use(StageCountsContext)?.[stage] ?? 0);
   const canDrop = useDrag(({ draggedCards }) => draggedCards.length > 0) && !selected;
   const isDropTarget = useDrag(({ hoveredStage }) => hoveredStage === stage) && canDrop;
   return (
@@ -52,8 +52,8 @@ function StageTab({ stage, selected, onPress }: TabProps): ReactElement {
 }
 
 /** The narrow layout: one stage at a time, under tabs that are also the drop targets. */
-export function StageTabs(): ReactElement {
-  const { stageCounts } = useBoard();
+export const StageTabs = memo(function StageTabs(): ReactElement {
+  const stageCounts = use(StageCountsContext);
   const [filters, setFilters] = useFilters('stage');
   const [initialStage] = useState(STAGES.find((stage) => stageCounts?.[stage]) ?? 'sourced');
   const activeStage = STAGES.find((stage) => stage === filters.stage) ?? initialStage;
@@ -80,4 +80,4 @@ export function StageTabs(): ReactElement {
       />
     </View>
   );
-}
+});

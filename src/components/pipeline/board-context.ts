@@ -16,11 +16,11 @@ export interface CardActions {
 
 export interface BoardState {
   boardQuery: BoardQuery;
-  stageCounts: Funnel | undefined;
   selection: Selection<PipelineEntry>;
 }
 
 export const CardActionsContext = createContext<CardActions | null>(null);
+export const StageCountsContext = createContext<Funnel | undefined>(undefined);
 export const BoardContext = createContext<BoardState | null>(null);
 
 export function useBoard(): BoardState {

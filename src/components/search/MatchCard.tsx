@@ -1,6 +1,6 @@
 import type { Match } from '@shoal/core/contract/search';
 import type { Href } from 'expo-router';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FitScore } from '@/components/jobs/FitScore';
 import { FitSummary } from '@/components/jobs/FitSummary';
@@ -20,7 +20,11 @@ interface Props {
   checkbox: Pick<ComponentProps<typeof Checkbox>, 'value' | 'onChange'>;
 }
 
-export function MatchCard({ match, href, isOpen, showFit, checkbox }: Props): ReactElement {
+/** Memoized, because the card's `href` changes with every search filter. */
+const MatchSummary = memo(function MatchSummary({
+  match,
+  showFit,
+}: Pick<Props, 'match' | 'showFit'>): ReactElement {
   const statusPills = (
     <>
       {match.worked_with_us && <Pill tone="accent" label="Worked with us" />}
@@ -29,32 +33,40 @@ export function MatchCard({ match, href, isOpen, showFit, checkbox }: Props): Re
     </>
   );
   return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="subheading" numberOfLines={1}>
+            {match.display_name}
+          </Text>
+          <Text variant="small" numberOfLines={1}>
+            {[match.city, match.headline].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {showFit && <FitScore score={match.fit.score} size={44} />}
+      </View>
+      {showFit ? (
+        <FitSummary fit={match.fit}>{statusPills}</FitSummary>
+      ) : (
+        <View className="flex-row flex-wrap gap-1.5">
+          {match.top_skills.map((name) => (
+            <Pill key={name} label={name} />
+          ))}
+          {statusPills}
+        </View>
+      )}
+    </>
+  );
+});
+
+export function MatchCard({ match, href, isOpen, showFit, checkbox }: Props): ReactElement {
+  return (
     <Card selected={isOpen} className="flex-row items-start gap-0 p-0">
       <View className="py-3 pl-1">
         <Checkbox hideLabel label={`Select ${match.display_name}`} {...checkbox} disabled={!!match.stage} />
       </View>
       <Tap href={href} aria-current={isOpen} className="flex-1 gap-2 rounded-2xl py-3 pl-1 pr-3">
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
-            <Text variant="subheading" numberOfLines={1}>
-              {match.display_name}
-            </Text>
-            <Text variant="small" numberOfLines={1}>
-              {[match.city, match.headline].filter(Boolean).join(' · ')}
-            </Text>
-          </View>
-          {showFit && <FitScore score={match.fit.score} size={44} />}
-        </View>
-        {showFit ? (
-          <FitSummary fit={match.fit}>{statusPills}</FitSummary>
-        ) : (
-          <View className="flex-row flex-wrap gap-1.5">
-            {match.top_skills.map((name) => (
-              <Pill key={name} label={name} />
-            ))}
-            {statusPills}
-          </View>
-        )}
+        <MatchSummary match={match} showFit={showFit} />
       </Tap>
     </Card>
   );

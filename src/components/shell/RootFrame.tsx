@@ -1,9 +1,4 @@
 import '../../../global.css';
-import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
-import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
-import { SourceSans3_400Regular } from '@expo-google-fonts/source-sans-3/400Regular';
-import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
-import { useFonts } from 'expo-font';
 import { DarkTheme, ThemeProvider } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -11,6 +6,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { AccentProvider } from '@/components/ui/AccentProvider';
 import { Hosts } from '@/components/ui/Hosts';
+import { useAreFontsReady } from '@/hooks/fonts';
 import { colors, type Side } from '@/lib/theme';
 
 const navigationTheme = {
@@ -25,14 +21,7 @@ const navigationTheme = {
 };
 
 export function RootFrame({ side, children }: { side: Side; children: ReactNode }): ReactElement | null {
-  const [loaded, failure] = useFonts({
-    Outfit_600SemiBold,
-    Outfit_700Bold,
-    SourceSans3_400Regular,
-    SourceSans3_600SemiBold,
-  });
-  // The system's font is better than no app.
-  const ready = loaded || failure !== null;
+  const ready = useAreFontsReady();
   useEffect(() => {
     if (ready) void hideAsync();
   }, [ready]);

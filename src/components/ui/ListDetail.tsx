@@ -14,7 +14,7 @@ export const CurrentAreaContext = createContext(true);
 interface Props {
   /** The list's own address, such as `/jobs`. Any address under it is a detail. */
   path: string;
-  /** Pass a `LazyComponent`, because Expo Router downloads every layout at startup. */
+  /** Pass an `AreaList`, because Expo Router downloads every layout at startup. */
   list: ReactNode;
 }
 

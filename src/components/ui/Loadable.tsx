@@ -1,4 +1,3 @@
-import type { FetchStatus } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { Banner } from './Banner';
@@ -9,15 +8,7 @@ import { Skeleton } from './Skeleton';
 export interface Read<T> {
   data: T | undefined;
   error: Error | null;
-  fetchStatus: FetchStatus;
   refetch: () => Promise<unknown>;
-}
-
-const offline = new Error('You are offline.');
-
-/** A read that waits for the network has no error, but has failed all the same for its reader. */
-export function failureOf(query: Read<unknown>): Error | null {
-  return query.error ?? (query.fetchStatus === 'paused' ? offline : null);
 }
 
 /** True inside a `LoadableGroup`, which renders the error and the retry button once for all of its queries. */
@@ -31,7 +22,7 @@ interface Props<T> {
 
 export function Loadable<T>({ query, skeleton = <Skeleton />, children }: Props<T>): ReactElement {
   const isGrouped = use(LoadableGroupContext);
-  const failure = failureOf(query);
+  const failure = query.error;
   const retry = (): Promise<unknown> => query.refetch();
   if (query.data === undefined || isUnavailable(failure)) {
     if (!failure) return skeleton;

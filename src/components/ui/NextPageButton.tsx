@@ -1,10 +1,9 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Button } from './Button';
 
 interface Props {
   label: string;
-  query: UseInfiniteQueryResult<unknown>;
+  query: { hasNextPage: boolean; fetchNextPage: () => Promise<unknown> };
 }
 
 /** Pages a list inside a scroll view, where a `PagedList` cannot be nested. */

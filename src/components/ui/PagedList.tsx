@@ -6,13 +6,13 @@ import { colors } from '@/lib/theme';
 import { Banner } from './Banner';
 import { ColumnContext } from './column';
 import { isUnavailable } from './ErrorState';
-import { failureOf, Loadable, type Read } from './Loadable';
+import { Loadable, type Read } from './Loadable';
 import { scrolling } from './scrolling';
 
 /** An infinite query whose pages are flattened. A plain query for an array fits too. */
 export interface PagedRead<T> extends Read<readonly T[]> {
   hasNextPage?: boolean;
-  fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
+  fetchNextPage?: () => Promise<unknown>;
 }
 
 interface Props<T> {
@@ -51,13 +51,10 @@ export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }:
   const column = useContext(ColumnContext);
   const refreshControl = useRefreshControl(() => query.refetch());
   const items = isUnavailable(query.error) ? [] : (query.data ?? []);
-  const failure = failureOf(query);
+  const failure = query.error;
 
   async function loadMore(): Promise<void> {
-    if (!query.hasNextPage) return;
-    // While a fetch is under way, this call only waits for it. Cancelling it would keep stale rows.
-    if (query.fetchStatus === 'fetching') await query.fetchNextPage?.({ cancelRefetch: false });
-    await query.fetchNextPage?.({ cancelRefetch: false });
+    if (query.hasNextPage) await query.fetchNextPage?.();
   }
 
   function footer(): ReactElement | null {

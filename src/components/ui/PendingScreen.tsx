@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ErrorState } from './ErrorState';
-import { failureOf, type Read } from './Loadable';
+import type { Read } from './Loadable';
 import { Screen } from './Screen';
 import { Skeleton } from './Skeleton';
 
@@ -13,7 +13,7 @@ interface Props {
 
 /** Shows a skeleton, or the error of `query`, for an editor that cannot mount until `query` has loaded. */
 export function PendingScreen({ title, back, query }: Props): ReactElement {
-  const error = failureOf(query);
+  const { error } = query;
   return (
     <Screen title={title} back={back}>
       {error ? <ErrorState error={error} onRetry={() => query.refetch()} /> : <Skeleton />}

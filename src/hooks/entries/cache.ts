@@ -4,7 +4,7 @@ import { flushCache } from '@/lib/query-cache';
 import type { QueueListener } from '@/lib/queue/dependencies';
 import type { LocalEntry } from '@/lib/queue/record';
 import { keys } from '../reads';
-import { patchPages } from '../writes';
+import { patchPages, refreshAfterWrite } from '../writes';
 
 export function invalidateEntries(cache: QueryClient): void {
   for (const route of [entryRoutes.listTime, entryRoutes.listExpenses]) {
@@ -44,7 +44,7 @@ export function createCacheUpdater(cache: QueryClient, userId: string): QueueLis
     onEntrySaved: (entry) => saveChange(entry, [entry]),
     onEntryDeleted: (entry) => saveChange(entry, []),
     onSyncFinished() {
-      if (hasChanges) void cache.invalidateQueries();
+      if (hasChanges) refreshAfterWrite(cache);
       hasChanges = false;
     },
   };

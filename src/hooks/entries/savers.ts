@@ -11,6 +11,7 @@ import { createUuid } from '@/lib/uuid';
 import { getTimeEntries } from '@/lib/week';
 import type { LocalFile } from '@/services/api-client';
 import { useApi } from '../api';
+import { refreshAfterWrite } from '../writes';
 import { useQueue } from './queue';
 
 export interface ReceiptChange {
@@ -52,7 +53,7 @@ export function useServerSaver(assignment: Assignment, entry?: Entry): EntrySave
   const cache = useQueryClient();
   // Constant while the form is open, so that saving again after a lost response creates no duplicate.
   const [client_id] = useState(createUuid);
-  const invalidateQueries = (): void => void cache.invalidateQueries();
+  const invalidateQueries = (): void => refreshAfterWrite(cache);
   return {
     async saveEntry(values, receipt) {
       const fields = { ...values, receipt_url: receipt?.file && (await uploadReceipt(api, receipt.file)) };

@@ -3,7 +3,7 @@ import { type Entry, entryRoutes } from '@shoal/core/contract/entries';
 import { LIMITS } from '@shoal/core/limits';
 import { addDays } from '@shoal/core/rules/dates';
 import { dateOf } from '@shoal/core/rules/entries';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Read } from '@/components/ui/Loadable';
 import { applyRecords, type EntryItem } from '@/lib/queue/overlay';
 import { useAllPages, usePages } from '../reads';
@@ -29,13 +29,13 @@ interface LoadState {
 }
 
 function useEntriesSince(route: EntryListRoute, startDate: string): LoadState & { data?: Entry[] } {
-  const { data, isError, isFetching, refetch, hasNextPage, fetchNextPage } = usePages(route, LIST_INPUT);
-  const earliestEntry = data?.at(-1);
-  const needsNextPage = hasNextPage && earliestEntry !== undefined && dateOf(earliestEntry) >= startDate;
-  useEffect(() => {
-    if (needsNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [needsNextPage, isFetching, isError, fetchNextPage]);
-  return { data, refetch, isError, isComplete: data !== undefined && !needsNextPage };
+  function needsNextPage(entries: Entry[]): boolean {
+    const earliestEntry = entries.at(-1);
+    return earliestEntry !== undefined && dateOf(earliestEntry) >= startDate;
+  }
+  const { data, isError, refetch, hasNextPage } = usePages(route, LIST_INPUT, { needsNextPage });
+  const isComplete = data !== undefined && !(hasNextPage && needsNextPage(data));
+  return { data, refetch, isError, isComplete };
 }
 
 export interface OwnEntries extends LoadState {

@@ -9,6 +9,7 @@ import { createUnreachableError } from '@/services/api-error';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 import { useApi } from '../api';
+import { refreshAfterWrite } from '../writes';
 import { replaceCachedEntry } from './cache';
 import { useQueue } from './queue';
 
@@ -59,7 +60,7 @@ export function useWeekActions({
       });
       for (const entry of [...time_entries, ...expenses]) await replaceCachedEntry(cache, entry, [entry]);
     } finally {
-      void cache.invalidateQueries();
+      refreshAfterWrite(cache);
     }
   }
 

@@ -13,7 +13,7 @@ import { cacheMessage } from './history';
 const THREAD_LIST_ROUTES = [threadRoutes.list, threadRoutes.countUnread];
 
 export function useUnreadMessageCount(): number {
-  return useRead(threadRoutes.countUnread, {}).data?.count ?? 0;
+  return useRead(threadRoutes.countUnread, {}, { skipDefaultRefresh: true }).data?.count ?? 0;
 }
 
 /** Applies chat events to the query cache, and shows a toast for an incoming message that is not on screen. */

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 export interface Selection<Item> {
   /** As they were when they were ticked. */
@@ -9,12 +9,13 @@ export interface Selection<Item> {
   clear: () => void;
 }
 
-/** The rows that are ticked, for acting on many at once. */
+/** The rows that are ticked, for acting on many at once. The result keeps its identity until they change. */
 export function useSelection<Item extends { id: string }>(): Selection<Item> {
   const [ticked, setTicked] = useState<ReadonlyMap<string, Item>>(new Map());
 
-  function tick(items: readonly Item[], on: boolean): void {
+  const tick = useCallback((items: readonly Item[], on: boolean): void => {
     setTicked((before) => {
+      if (!on && !items.some(({ id }) => before.has(id))) return before;
       const after = new Map(before);
       for (const item of items) {
         if (on) after.set(item.id, item);
@@ -22,15 +23,18 @@ export function useSelection<Item extends { id: string }>(): Selection<Item> {
       }
       return after;
     });
-  }
+  }, []);
 
-  return {
-    items: [...ticked.values()],
-    checkbox(items) {
-      const count = items.filter(({ id }) => ticked.has(id)).length;
-      return { value: count > 0 && (count === items.length || 'mixed'), onChange: (on) => tick(items, on) };
-    },
-    remove: (items) => tick(items, false),
-    clear: () => setTicked(new Map()),
-  };
+  return useMemo(
+    () => ({
+      items: [...ticked.values()],
+      checkbox(items) {
+        const count = items.filter(({ id }) => ticked.has(id)).length;
+        return { value: count > 0 && (count === items.length || 'mixed'), onChange: (on) => tick(items, on) };
+      },
+      remove: (items) => tick(items, false),
+      clear: () => setTicked(new Map()),
+    }),
+    [ticked, tick],
+  );
 }
