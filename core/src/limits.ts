@@ -26,8 +26,6 @@ export const LIMITS = {
   cvCharacters: 60_000,
   cvsHourly: 20,
   jobSkills: 30,
-  /** When open jobs require more skills than this, pool health counts members only for the rarest. */
-  poolHealthSkills: 200,
   targetPools: 100,
   defaultPage: 50,
   largestPage: 200,

@@ -1,6 +1,5 @@
-import { LIMITS } from '@shoal/core/limits';
-import { BLOCK_SIZE } from '@shoal/server/search/schema';
-import { range } from 'd3-array';
+import { assessFit } from '@shoal/core/rules/fit';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { day, PROFILE } from '../support/cast';
 import { startShoal } from '../support/server';
@@ -60,43 +59,83 @@ describe('a repeated request', () => {
     expect(await getWeldingSupply()).toMatchObject({ openings: 2 });
   });
 
-  test('reflects a new member in a new index block', async () => {
+  test('reflects a new member', async () => {
     const { pool, getWeldingSupply } = await createCachedFixture();
-    await shoal.query(`alter table users alter seq restart with ${BLOCK_SIZE}`);
     await shoal.member(pool);
     expect(await getWeldingSupply()).toMatchObject({ available: 2 });
   });
 });
 
-test.each([1, 1001])(
-  'with more required skills than it counts exactly, finds the shortage among %i members',
-  async (memberCount) => {
-    const { employer, pool } = await shoal.sourcing();
-    const skills = range(LIMITS.poolHealthSkills + 10).map((index) => ({
-      name: `skill ${index}`,
-      min_level: 1,
-    }));
-    for (const start of range(0, skills.length, LIMITS.jobSkills)) {
-      await shoal.openJob(employer, pool, {
-        skills: skills.slice(start, start + LIMITS.jobSkills),
-        openings: 2,
-      });
-    }
-    // Last by name and by openings, so only its supply can select it.
-    await shoal.openJob(employer, pool, { skills: [{ name: 'Zither', min_level: 1 }], openings: 1 });
-    await shoal.query(
-      `with person as (
-        insert into users (role, display_name) select 'talent', 'Member' from generate_series(1, $1) returning id, seq
-      ), new_profiles as (
-        insert into profiles (user_id, employment_status, available_from, hours_per_week, remote_ok, headline)
-        select id, 'contracting', '2020-01-01', 40, false, '' from person
-      ), new_skills as (
-        insert into skills (user_id, name, name_key, level)
-        select id, name, name, 3 from person join unnest($2::text[]) with ordinality skill(name) on seq % $1 = ordinality % $1
-      )
-      insert into pool_members (pool_id, user_id, status, joined_at) select $3, id, 'member', now() from person`,
-      [memberCount, skills.map(({ name }) => name), pool.id],
-    );
-    expect((await employer.get('/pool-health')).skills[0]).toMatchObject({ name: 'Zither', available: 0 });
-  },
-);
+test('the counts agree with the fit rule after any edits, removals and passing days', async () => {
+  const SKILL_NAMES = ['Welding', 'First aid'];
+  const dateArbitrary = fc.option(fc.integer({ min: -5, max: 15 }).map((offset) => day(offset)));
+  const nameArbitrary = fc.constantFrom(...SKILL_NAMES);
+  const profileArbitrary = fc.record({
+    available_from: dateArbitrary,
+    skills: fc.uniqueArray(fc.record({ name: nameArbitrary, level: fc.integer({ min: 1, max: 5 }) }), {
+      selector: ({ name }) => name,
+    }),
+    certifications: fc.array(
+      fc.record({ name: nameArbitrary, issuer: fc.constant('A school'), expires_on: dateArbitrary }),
+      {
+        maxLength: 3,
+      },
+    ),
+  });
+  const steps = fc.sample(
+    fc.record({
+      memberIndex: fc.nat(4),
+      profile: profileArbitrary,
+      isMember: fc.constantFrom(true, true, false),
+    }),
+    60,
+  );
+
+  const employer = await shoal.admin();
+  const pool = await shoal.pool(employer);
+  for (const min_level of [1, 3, 5]) {
+    await shoal.openJob(employer, pool, { skills: SKILL_NAMES.map((name) => ({ name, min_level })) });
+  }
+  const members = await Promise.all(Array.from({ length: 5 }, () => shoal.member(pool, { skills: [] })));
+  const profilesByMember = new Map();
+
+  for (const [stepIndex, { memberIndex, profile, isMember }] of steps.entries()) {
+    const member = members[memberIndex];
+    await member.put('/me/profile', { ...PROFILE, ...profile });
+    await shoal.query('update pool_members set status = $1 where user_id = $2', [
+      isMember ? 'member' : 'removed',
+      member.id,
+    ]);
+    if (isMember) profilesByMember.set(member, { ...PROFILE, ...profile });
+    else profilesByMember.delete(member);
+    const today = day(Math.floor(stepIndex / 4));
+    shoal.setClock(`${today}T12:00:00Z`);
+
+    const { skills } = await employer.get('/pool-health');
+    const expectedCounts = skills.map((skill) => {
+      const job = { skills: [skill], start_date: today, city: null, remote: false };
+      return [...profilesByMember.values()].filter((person) => assessFit(job, person, today).score === 100)
+        .length;
+    });
+    expect(
+      skills.map(({ available }) => available),
+      `step ${stepIndex}`,
+    ).toEqual(expectedCounts);
+  }
+});
+
+test("the daily job merges past days' supply changes without changing a count", async () => {
+  const { employer, pool } = await shoal.sourcing();
+  await shoal.member(pool, { available_from: day() });
+  await shoal.openJob(employer, pool);
+  await employer.get('/pool-health');
+  await shoal.query('update search_supply set date = date - 5 where company_id = $1', [pool.company_id]);
+
+  await shoal.runDailyJob();
+
+  expect(
+    await shoal.query(`select delta from search_supply where company_id = $1 and name_key = 'welding'`, [
+      pool.company_id,
+    ]),
+  ).toEqual([{ delta: 2 }]);
+});

@@ -1,11 +1,15 @@
 import { sql } from 'drizzle-orm';
+import type { DailyStep } from '../platform/area';
 import type { Db } from '../platform/db/connect';
+import { only, toLiteral } from '../platform/db/sql';
 import type { Task } from '../platform/tasks/task';
 import { backlog, BLOCK_SIZE } from './schema';
+import { buildSupplyUpdate, mergePastChanges, supplyCompanyIds, supplyOfPerson } from './supply';
 import { termsOfPerson } from './terms';
 
 const BATCH = 20_000;
-const SIZE = sql.raw(String(BLOCK_SIZE));
+const SIZE = toLiteral(BLOCK_SIZE);
+const lockIndex = sql`select pg_advisory_xact_lock(hashtext('shoal search index'))`;
 
 /**
  * One statement, so that it takes a change off the backlog exactly when it can see that change. An account is indexed
@@ -13,24 +17,25 @@ const SIZE = sql.raw(String(BLOCK_SIZE));
  */
 const indexBatch = sql`
   with taken as (
-    delete from search_backlog where id = any(array(select id from search_backlog order by id limit ${sql.raw(String(BATCH))}))
+    delete from search_backlog where id = any(array(select id from search_backlog order by id limit ${toLiteral(BATCH)}))
     returning user_id
   ), person as (
     select user_id from taken
     union select unnest(array(
       select invitees.user_id from users join invitees using (email) where users.id = taken.user_id)) from taken
   ), changed as materialized (
-    select user_id, coalesce(now.seq, was.seq) as seq, now.terms, was.terms as old_terms
+    select user_id, coalesce(now.seq, was.seq) as seq, now.terms, was.terms as old_terms,
+      now.company_ids, was.company_ids as old_company_ids, now.supply, was.supply as old_supply
     from person
-    left join lateral (select seq, terms from search_people where user_id = person.user_id limit 1) was on true
+    left join lateral (select seq, terms, company_ids, supply from search_people where user_id = person.user_id limit 1) was on true
     left join lateral (
-      select users.seq, ${termsOfPerson} as terms
+      select users.seq, ${termsOfPerson} as terms, ${supplyCompanyIds} as company_ids, ${supplyOfPerson} as supply
       from users join profiles on profiles.user_id = users.id where users.id = person.user_id limit 1
     ) now on true
   ), remembered as (
-    insert into search_people (user_id, seq, terms)
-    select user_id, seq, terms from changed where terms is not null
-    on conflict (user_id) do update set terms = excluded.terms
+    insert into search_people (user_id, seq, terms, company_ids, supply)
+    select user_id, seq, terms, company_ids, supply from changed where terms is not null
+    on conflict (user_id) do update set terms = excluded.terms, company_ids = excluded.company_ids, supply = excluded.supply
   ), forgotten as (
     delete from search_people where user_id = any(array(select user_id from changed where terms is null))
   ), flipped as (
@@ -43,8 +48,19 @@ const indexBatch = sql`
   ), versioned as (
     insert into search_blocks (block) select distinct block from flipped
     on conflict (block) do update set version = excluded.version
-  )
-  select array(select term from flipped where people = 0) as emptied`;
+  ), updated_supply as (${buildSupplyUpdate(sql`
+    select company_ids, supply, 1 as sign from changed union all select old_company_ids, old_supply, -1 from changed`)})
+  select array(select term from flipped where people = 0) as empty_terms,
+    array(select ctid::text from updated_supply where delta = 0) as empty_supply_rows`;
+
+async function applyBatch(tx: Db): Promise<void> {
+  await tx.execute(lockIndex);
+  const { rows } = await tx.execute<{ empty_terms: string[]; empty_supply_rows: string[] }>(indexBatch);
+  const { empty_terms, empty_supply_rows } = only(rows);
+  await tx.execute(sql`
+    with deleted_supply as (delete from search_supply where ctid = any(${sql.param(empty_supply_rows)}))
+    delete from search_postings where term = any(${sql.param(empty_terms)}) and people = 0`);
+}
 
 async function oldestAndNewest(
   db: Db,
@@ -60,13 +76,7 @@ export async function refreshIndex(db: Db): Promise<void> {
   let ends = await oldestAndNewest(db);
   const last = ends?.newest ?? 0;
   while (ends?.oldest && ends.oldest <= last) {
-    await db.transaction(async (tx) => {
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtext('shoal search index'))`);
-      const { rows } = await tx.execute<{ emptied: string[] }>(indexBatch);
-      await tx.execute(
-        sql`delete from search_postings where term = any(${sql.param(rows[0]?.emptied)}) and people = 0`,
-      );
-    });
+    await db.transaction(applyBatch);
     ends = await oldestAndNewest(db);
   }
 }
@@ -77,6 +87,14 @@ export async function addToBacklog(db: Db, userIds: string[]): Promise<void> {
     sql`insert into search_backlog (user_id) select distinct unnest(${sql.param(userIds)}::uuid[])`,
   );
 }
+
+/** Bounds the rows that pool health reads to one for each skill and level, plus the last two days' changes. */
+export const compactSupply: DailyStep = ({ db }) =>
+  db.transaction(async (tx) => {
+    await tx.execute(lockIndex);
+    const { rowCount } = await tx.execute(mergePastChanges);
+    if (rowCount) await tx.execute(sql`delete from search_supply where delta = 0`);
+  });
 
 /** Keeps the backlog short, so that a search seldom finds any. */
 export const refreshSearchIndex: Task<never> = {

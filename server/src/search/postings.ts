@@ -3,7 +3,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../platform/db/connect';
 import { type Bitmap, NOBODY } from './bitmaps';
-import { BLOCK_SIZE, type IndexBlock } from './schema';
+import type { IndexBlock } from './schema';
 import { type Criterion, rangesOf } from './terms';
 
 /** 16 MB. A key includes its block's version, so an outdated bitmap is never read again. */
@@ -17,20 +17,16 @@ interface BitmapLookup {
   bitmap: Bitmap | undefined;
 }
 
-/** For a query on `rangesOf`: the postings of each range in `block`. `offset 0` keeps it one index scan per range. */
-function selectPostings(block: SQL | number): SQL {
-  return sql`lateral (
-    select bits from search_postings where block = ${block} and term >= first and term < beyond offset 0) posting`;
-}
-
 async function loadBitmaps(db: Db, criteria: Criterion[], lookups: BitmapLookup[]): Promise<void> {
   const blockNumbers = sql.param(lookups.map(({ block }) => block));
   const criterionIndexes = sql.param(lookups.map(({ criterionIndex }) => criterionIndex));
-  // The wire form of a bit string is four bytes of length, then the bits.
+  // A bit string's wire form is four bytes of length, then the bits. `offset 0` forces one index scan per range.
   const { rows } = await db.execute<{ lookup_index: number; hex: string }>(sql`
     select ordinality::int - 1 as lookup_index, encode(substr(varbit_send(bit_or(bits)), 5), 'hex') as hex
     from unnest(${blockNumbers}::int[], ${criterionIndexes}::int[]) with ordinality lookup(block, criterion)
-    join ${rangesOf(criteria)} using (criterion), ${selectPostings(sql`lookup.block`)}
+    join ${rangesOf(criteria)} using (criterion), lateral (
+      select bits from search_postings where block = lookup.block and term >= first and term < beyond offset 0
+    ) posting
     group by ordinality`);
   const bitmapsByIndex = new Map(rows.map(({ lookup_index, hex }) => [lookup_index, BigInt(`0x${hex}`)]));
   for (const [index, lookup] of lookups.entries()) {
@@ -59,19 +55,4 @@ export async function readBitmaps<Block extends IndexBlock>(
     bitmaps: lookups.map(({ bitmap }) => bitmap ?? NOBODY),
     ...block,
   }));
-}
-
-/** For each of `criteria`, how many of `people` in `block` meet it. Counts in SQL, so that no bitmap is transferred. */
-export async function countMatches(
-  db: Db,
-  block: number,
-  people: Bitmap,
-  criteria: Criterion[],
-): Promise<number[]> {
-  const peopleBits = `x${people.toString(16).padStart(BLOCK_SIZE / 4, '0')}`;
-  const { rows } = await db.execute<{ criterion: number; match_count: number }>(sql`
-    select criterion, bit_count(bit_or(bits) & ${peopleBits}::varbit)::int as match_count
-    from ${rangesOf(criteria)}, ${selectPostings(block)} group by criterion`);
-  const countsByIndex = new Map(rows.map(({ criterion, match_count }) => [criterion, match_count]));
-  return criteria.map((_, index) => countsByIndex.get(index) ?? 0);
 }

@@ -1,6 +1,6 @@
 import { searchRoutes } from '@shoal/core/contract/search';
 import { type Area, implement } from '../platform/area';
-import { refreshSearchIndex } from './indexing';
+import { compactSupply, refreshSearchIndex } from './indexing';
 import { readPoolHealth } from './pool-health';
 import { countQualified, searchTalent } from './search';
 
@@ -11,4 +11,5 @@ export const searchArea: Area = {
     poolHealth: readPoolHealth,
   }),
   tasks: [refreshSearchIndex],
+  daily: [compactSupply],
 };

@@ -3,10 +3,13 @@ import {
   bigint,
   bit,
   customType,
+  date,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
+  smallint,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -26,10 +29,7 @@ export const postings = pgTable(
     bits: bit({ dimensions: BLOCK_SIZE }).notNull(),
     people: integer().generatedAlwaysAs(sql`bit_count(bits)`),
   },
-  (table) => [
-    primaryKey({ columns: [table.term, table.block] }),
-    index().on(table.block, table.term, table.people),
-  ],
+  (table) => [primaryKey({ columns: [table.term, table.block] }), index().on(table.block, table.term)],
 );
 
 /** `version` changes whenever a posting of `block` does, which invalidates what a process has cached of that block. */
@@ -39,11 +39,26 @@ export const indexBlocks = pgTable('search_blocks', {
 });
 export type IndexBlock = typeof indexBlocks.$inferSelect;
 
-/** The terms that the postings hold for each person, so that a change flips only the bits that differ. */
+/** On `date`, the company's number of available members with the skill `name_key` at `level` changes by `delta`. */
+export const supplyChanges = pgTable(
+  'search_supply',
+  {
+    company_id: uuid().notNull(),
+    date: date().notNull(),
+    name_key: term().notNull(),
+    level: smallint().notNull(),
+    delta: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.company_id, table.date, table.name_key, table.level] })],
+);
+
+/** What `postings` and `supplyChanges` hold for each person, so that a change writes only the difference. */
 export const indexedPeople = pgTable('search_people', {
   user_id: uuid().primaryKey(),
   seq: integer().notNull(),
   terms: text().array().notNull(),
+  company_ids: uuid().array(),
+  supply: json(),
 });
 
 /** People who have changed since they were indexed. Filled by triggers and by `addToBacklog`. */

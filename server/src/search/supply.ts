@@ -1,93 +1,67 @@
-import { hash } from 'node:crypto';
-import type { RequiredSkill } from '@shoal/core/rules/fit';
+import { TOP_LEVEL } from '@shoal/core/contract/skills';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../platform/db/connect';
-import { only } from '../platform/db/sql';
-import { VersionedCache } from '../platform/db/versioned-cache';
-import { NOBODY, peopleIn, sizeOf } from './bitmaps';
-import { type MemberBlock, readMemberBlocks } from './blocks';
-import { countMatches, readBitmaps } from './postings';
-import { BLOCK_SIZE } from './schema';
-import { hasSkill, IS_SKILL_TERM, isAvailableBy, listSkillTerms } from './terms';
+import { only, rowsOf, toLiteral } from '../platform/db/sql';
+import { DUPLICATED_POOL_IDS, SEARCHABLE_POOL_IDS } from './terms';
 
-/** The members of a company's pools who are available on `date`. */
-export interface Workforce {
-  companyId: string;
-  date: string;
-  blocks: MemberBlock[];
+// A company's supply of a skill is stored as dated changes: +1 when a member becomes available, and a move from the
+// top level to their listed level when a certification expires. The supply on a date is the sum of the changes so far.
+
+/** For a query on `users`: the companies whose supply includes the person. */
+export const supplyCompanyIds = sql`array(
+  select company_id from pools where id = any(array(${SEARCHABLE_POOL_IDS}))
+  except select company_id from pools where id = any(array(${DUPLICATED_POOL_IDS})))`;
+
+/** For a query on `users` and `profiles`: the person's changes, as JSON. */
+export const supplyOfPerson = rowsOf(sql`
+  with certified as (
+    select name_key, greatest(profiles.available_from, max(coalesce(expires_on + 1, 'infinity'))) as end_date
+    from certifications where user_id = users.id group by name_key)
+  select * from (
+    select name_key, level, coalesce(end_date, profiles.available_from) as date, 1 as delta
+    from skills left join certified using (name_key) where user_id = users.id
+    union all select name_key, ${toLiteral(TOP_LEVEL)}, profiles.available_from, 1 from certified
+    union all select name_key, ${toLiteral(TOP_LEVEL)}, end_date, -1 from certified
+  ) change where profiles.available_from is not null`);
+
+/** Dates before this are past in every time zone, so their changes can share one row with the date `-infinity`. */
+const MERGE_BEFORE_DATE = sql`current_date - 1`;
+
+/** `changes` selects `company_id, date, name_key, level, delta`. Returns the `ctid` and `delta` of each changed row. */
+function buildUpsert(changes: SQL): SQL {
+  return sql`
+    insert into search_supply (company_id, date, name_key, level, delta)
+    select company_id, case when date < ${MERGE_BEFORE_DATE} then '-infinity' else date end, name_key, level, sum(delta)
+    from (${changes}) change group by 1, 2, 3, 4 having sum(delta) <> 0
+    on conflict (company_id, date, name_key, level) do update set delta = search_supply.delta + excluded.delta
+    returning ctid, delta`;
 }
 
-export async function readWorkforce(db: Db, companyId: string, date: string): Promise<Workforce> {
-  const memberBlocks = await readMemberBlocks(db, { company_id: companyId, pool_ids: [] });
-  const blocks = (await readBitmaps(db, memberBlocks, [isAvailableBy(date)])).map(
-    ({ block, version, members, bitmaps: [available = NOBODY] }) => ({
-      block,
-      version,
-      members: members & available,
-    }),
-  );
-  return { companyId, date, blocks };
+/** `people` selects `company_ids, supply, sign`, where a `sign` of -1 removes the person's changes. */
+export function buildSupplyUpdate(people: SQL): SQL {
+  return buildUpsert(sql`
+    select company_id, date, name_key, level, delta * sign as delta
+    from (${people}) person, unnest(company_ids) company_id,
+      json_to_recordset(supply) as change(name_key text, level smallint, date date, delta integer)`);
 }
 
-/** Returns a number of people for each of `skills`. */
-type SkillCounter = (db: Db, workforce: Workforce, skills: RequiredSkill[]) => Promise<number[]>;
+export const mergePastChanges = sql`
+  with past as (delete from search_supply where date > '-infinity' and date < ${MERGE_BEFORE_DATE} returning *)
+  ${buildUpsert(sql`table past`)}`;
 
-const MAX_CACHED_COUNTS = 500_000;
-
-/** Sums `countInBlock` over the blocks. Each block's result is cached, so a profile edit recounts only one block. */
-function createSkillCounter(
-  countInBlock: (db: Db, block: MemberBlock, skills: RequiredSkill[], date: string) => Promise<number[]>,
-): SkillCounter {
-  const cache = new VersionedCache<number[]>(MAX_CACHED_COUNTS, (counts) => counts.length + 1);
-  return async (db, { companyId, date, blocks }, skills) => {
-    const skillsHash = hash(
-      'sha256',
-      skills.map(({ name, min_level }) => `${name}\0${min_level}`).join('\0'),
-    );
-    let totals = skills.map(() => 0);
-    for (const block of blocks) {
-      const counts = await cache.getOrLoad(
-        `${companyId} ${block.block}`,
-        `${block.version} ${date} ${skillsHash}`,
-        () => countInBlock(db, block, skills, date),
-      );
-      totals = totals.map((total, index) => total + (counts[index] ?? 0));
-    }
-    return totals;
-  };
-}
-
-/** Exact, and reads several bitmaps per skill and block. */
-export const countSupply = createSkillCounter((db, { block, members }, skills, date) =>
-  countMatches(
-    db,
-    block,
-    members,
-    skills.map((skill) => hasSkill(skill, date)),
-  ),
+const COUNTS_BY_MIN_LEVEL = sql.join(
+  Array.from({ length: TOP_LEVEL }, (_, index) => sql`sum(delta) filter (where level > ${toLiteral(index)})`),
+  sql`, `,
 );
 
-/** Up to this many members, reading their own terms costs no more than reading the block's totals. */
-const MAX_INDIVIDUALLY_READ_MEMBERS = 1000;
+/** Returns the number of available members who meet the skill `nameKey` at `minLevel`. */
+type SupplyLookup = (nameKey: string, minLevel: number) => number;
 
-/** Selects `term, people`: counted if `members` are few, and otherwise their share of the block's totals. */
-function selectTermCounts({ block, members }: MemberBlock): SQL {
-  const memberCount = sizeOf(members);
-  if (memberCount > MAX_INDIVIDUALLY_READ_MEMBERS) {
-    return sql`select term, people * ${memberCount / BLOCK_SIZE}::real as people from search_postings where block = ${block}`;
-  }
-  return sql`
-    select term collate "C", count(*) as people from users join search_people on user_id = users.id, unnest(terms) term
-    where users.seq = any(${sql.param([...peopleIn(members, block)])}) group by 1`;
+export async function readSupply(db: Db, companyId: string, date: string): Promise<SupplyLookup> {
+  const { rows } = await db.execute<{ entries: [string, (number | null)[]][] | null }>(sql`
+    select json_agg(entry) as entries from (
+      select json_build_array(name_key, array[${COUNTS_BY_MIN_LEVEL}]) as entry from search_supply
+      where company_id = ${companyId} and date <= ${date} group by name_key) skill`);
+  const countsByKey = new Map(only(rows).entries);
+  return (nameKey, minLevel) => countsByKey.get(nameKey)?.[minLevel - 1] ?? 0;
 }
-
-/** Approximate, and reads no bitmap. Ignores certifications. */
-export const estimateSupply = createSkillCounter(async (db, block, skills) => {
-  const { rows } = await db.execute<{ terms: string[] | null; counts: number[] }>(sql`
-    select json_agg(term) as terms, json_agg(people) as counts from (${selectTermCounts(block)}) counted where ${IS_SKILL_TERM}`);
-  const { terms, counts } = only(rows);
-  const countsByTerm = new Map(terms?.map((term, index) => [term, counts[index]]));
-  return skills.map((skill) =>
-    listSkillTerms(skill).reduce((total, term) => total + (countsByTerm.get(term) ?? 0), 0),
-  );
-});

@@ -1,4 +1,3 @@
-import { TOP_LEVEL } from '@shoal/core/contract/skills';
 import { addDays } from '@shoal/core/rules/dates';
 import type { RequiredSkill } from '@shoal/core/rules/fit';
 import { matchKey } from '@shoal/core/rules/text';
@@ -16,6 +15,17 @@ function term(kind: string, name: string, value = `''`): SQL {
   return sql.raw(`concat_ws(E'\\t', '${kind}', ${name}, ${value})`);
 }
 
+/** For a query on `users`: the pools whose searches include the person. */
+export const SEARCHABLE_POOL_IDS = sql`
+  select pool_id from pool_members where user_id = users.id and status in ('member', 'invited')`;
+
+/** For an imported record in `users`: the pools of which the account with the same address is a member. */
+export const DUPLICATED_POOL_IDS = sql`
+  select pool_id from invitees invitee
+  join users account on account.email = invitee.email
+  join pool_members membership on membership.user_id = account.id and membership.status = 'member'
+  where invitee.user_id = users.id`;
+
 /** The terms of the person in a query's `users` and `profiles`. */
 export const termsOfPerson = sql`array(
   select ${term('skill', 'name_key', 'level')} from skills where user_id = users.id
@@ -23,11 +33,8 @@ export const termsOfPerson = sql`array(
     from certifications, ${DATE_PRECISION_ROWS} where user_id = users.id
   union select ${term('employer', 'hire.company_id')} from assignments hire
     where talent_id = users.id and exists (select from time_entries where assignment_id = hire.id and status = 'approved')
-  union select ${term('pool', 'pool_id')} from pool_members where user_id = users.id and status in ('member', 'invited')
-  union select ${term('duplicate', 'pool_id')} from invitees invitee
-    join users account on account.email = invitee.email
-    join pool_members membership on membership.user_id = account.id and membership.status = 'member'
-    where invitee.user_id = users.id
+  union select ${term('pool', 'pool_id')} from (${SEARCHABLE_POOL_IDS}) pool
+  union select ${term('duplicate', 'pool_id')} from (${DUPLICATED_POOL_IDS}) pool
   union select ${term('available', 'digits', 'left(profiles.available_from::text, digits)')}
     from ${DATE_PRECISION_ROWS} where profiles.available_from is not null
   union select ${term('city', 'users.city_key')} where users.city <> ''
@@ -56,16 +63,6 @@ export function hasSkill({ name, min_level }: RequiredSkill, today: string): Cri
     ),
   );
   return [range('skill', key, String(min_level)), ...validCertifications];
-}
-
-export const IS_SKILL_TERM = sql`term like E'skill\\t%'`;
-
-/** The terms of `min_level` and of every higher level. */
-export function listSkillTerms({ name, min_level }: RequiredSkill): string[] {
-  const [prefix] = range('skill', matchKey(name));
-  const terms: string[] = [];
-  for (let level = min_level; level <= TOP_LEVEL; level++) terms.push(`${prefix}${level}`);
-  return terms;
 }
 
 export function isInAnyPool(poolIds: string[]): Criterion {

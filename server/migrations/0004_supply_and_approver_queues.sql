@@ -3,12 +3,23 @@ CREATE TABLE "search_blocks" (
 	"version" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "search_supply" (
+	"company_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"name_key" text collate "C" NOT NULL,
+	"level" smallint NOT NULL,
+	"delta" integer NOT NULL,
+	CONSTRAINT "search_supply_company_id_date_name_key_level_pk" PRIMARY KEY("company_id","date","name_key","level")
+);
+--> statement-breakpoint
 DROP INDEX "search_postings_term_people_index";--> statement-breakpoint
 ALTER TABLE "expenses" ADD COLUMN "approver_id" uuid;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD COLUMN "approver_id" uuid;--> statement-breakpoint
+ALTER TABLE "search_people" ADD COLUMN "company_ids" uuid[];--> statement-breakpoint
+ALTER TABLE "search_people" ADD COLUMN "supply" json;--> statement-breakpoint
 CREATE INDEX "expenses_waiting_by_approver_index" ON "expenses" USING btree ("approver_id","company_id","submitted_at","assignment_id","id") WHERE status = 'submitted';--> statement-breakpoint
 CREATE INDEX "time_entries_waiting_by_approver_index" ON "time_entries" USING btree ("approver_id","company_id","submitted_at","assignment_id","id") WHERE status = 'submitted';--> statement-breakpoint
-CREATE INDEX "search_postings_block_term_people_index" ON "search_postings" USING btree ("block","term","people");
+CREATE INDEX "search_postings_block_term_index" ON "search_postings" USING btree ("block","term");
 --> statement-breakpoint
 INSERT INTO search_blocks (block) SELECT DISTINCT block FROM search_postings;
 --> statement-breakpoint
@@ -70,5 +81,5 @@ FROM assignments WHERE assignments.id = assignment_id AND status = 'submitted';
 UPDATE expenses SET approver_id = assignments.approver_id
 FROM assignments WHERE assignments.id = assignment_id AND status = 'submitted';
 --> statement-breakpoint
--- Imported people gain the "duplicate" search term.
-INSERT INTO search_backlog (user_id) SELECT user_id FROM invitees;
+-- Indexing everyone again fills search_supply, and adds the "duplicate" terms.
+INSERT INTO search_backlog (user_id) SELECT user_id FROM search_people ORDER BY seq;
