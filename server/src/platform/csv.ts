@@ -23,6 +23,7 @@ const NEEDS_QUOTES = /[",;\t\r\n]/;
 /** Larger strings would go to V8's large-object space, which is collected late. */
 const MAX_CHUNK_LENGTH = 32_768;
 
+/** Not `csv-stringify`, which takes as long to format a million rows as the whole export takes without it. */
 function formatCell(cell: Cell): string {
   const value = String(cell ?? '');
   const text = FORMULA.test(value) ? `'${value}` : value;

@@ -1,6 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Caller } from '../accounts/caller';
 import type { Db } from '../platform/db/connect';
+import { toLiteral } from '../platform/db/sql';
 import { poolsOf } from '../pools/access';
 
 /** A spelling from profiles is suggested only when this many other users have it, so that it identifies nobody. */
@@ -27,7 +28,7 @@ export function selectKeysByPrefix(source: SQL, prefix: string): SQL {
       select ${selectNextKey(sql`>= ${prefix}`)}
       union all
       select ${selectNextKey(sql`> last_key`)} from scan where last_key is not null)
-    select last_key from scan where last_key is not null limit ${sql.raw(String(MAX_CANDIDATE_KEYS))})`;
+    select last_key from scan where last_key is not null limit ${toLiteral(MAX_CANDIDATE_KEYS)})`;
 }
 
 /**
@@ -41,9 +42,9 @@ export function selectSharedSpellings(source: SQL, keys: SQL, caller: Caller): S
       from (
         select user_id, name from (
           select * from ${source} source
-          where source.key = candidate.key limit ${sql.raw(String(MAX_SAMPLE_ROWS))}) sample
+          where source.key = candidate.key limit ${toLiteral(MAX_SAMPLE_ROWS)}) sample
         where user_id <> ${caller.id} and (select email is not null from users where id = sample.user_id)
-        limit ${sql.raw(String(MAX_COUNTED_USERS))}) counted
+        limit ${toLiteral(MAX_COUNTED_USERS)}) counted
       having count(distinct user_id) >= ${MIN_USER_COUNT}) shared`;
 }
 
