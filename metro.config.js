@@ -3,11 +3,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// A module is evaluated at its first use, so a module that is needed for its side effect must be a bare `import 'name'`.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
+config.transformer.getTransformOptions = require('./tools/transform-options.cjs');
 config.transformer.minifierPath = require.resolve('./tools/minifier.cjs');
 // Terser options that make the compressed web bundle about 1.5% smaller than Metro's defaults.
 config.transformer.minifierConfig = {

@@ -4,6 +4,8 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
+config.transformer.getTransformOptions = require('../tools/transform-options.cjs');
+
 // Expo watches only the workspaces, and the app's source is in none of them.
 config.watchFolders = [path.dirname(__dirname)];
 

@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { type ComponentType, createContext, type ReactElement, type ReactNode, use } from 'react';
 import type { ApiClient } from '@/services/api-client';
 import type { RealtimeConnection } from '@/services/realtime-connection';
@@ -8,6 +9,8 @@ export interface AppParts {
   createConnection: (token: string) => RealtimeConnection;
   /** Asks to show push on this device. Gives its token, or null when that is denied. */
   requestPushToken?: () => Promise<string | null>;
+  /** Loads the screens' chunks in the background. Without it, each is loaded when its screen opens. */
+  preloadScreens?: (queryClient: QueryClient) => void;
   /** Shown under the sign-in form. */
   SignInFooter?: ComponentType;
 }
