@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CacheProvider } from '@/components/accounts/CacheProvider';
 import { RootFrame } from '@/components/shell/RootFrame';
+import { RouteContainer } from '@/components/ui/RouteContainer';
 import { RealtimeProvider } from '@/hooks/realtime';
 import { useSession } from '@/stores/session';
 
@@ -16,7 +17,10 @@ export default function RootLayout(): ReactElement | null {
     <CacheProvider userId={user?.id}>
       <RealtimeProvider>
         <RootFrame side={isStaff(user?.role) ? 'staff' : 'talent'}>
-          <Stack screenOptions={{ headerShown: false }}>
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <RouteContainer>{children}</RouteContainer>}
+          >
             <Stack.Screen name="(app)" />
             <Stack.Screen name="(modals)" options={{ animation: 'slide_from_bottom' }} />
           </Stack>

@@ -37,6 +37,36 @@
       #root {
         display: flex;
       }
+      /* Shown until the app, or a route's chunk, has loaded. The delay keeps a fast load from flashing. */
+      #root:empty::after,
+      .route-container:empty::after {
+        content: '';
+        width: 28px;
+        height: 28px;
+        margin: auto;
+        border: 3px solid #27272a;
+        border-top-color: #a1a1aa;
+        border-radius: 50%;
+        animation:
+          fade-in 0.2s 0.4s backwards,
+          rotate 0.9s linear infinite;
+      }
+      @media (prefers-reduced-motion: reduce) {
+        #root:empty::after,
+        .route-container:empty::after {
+          animation-name: fade-in;
+        }
+      }
+      @keyframes fade-in {
+        from {
+          opacity: 0;
+        }
+      }
+      @keyframes rotate {
+        to {
+          transform: rotate(1turn);
+        }
+      }
     </style>
   </head>
   <body>

@@ -42,7 +42,7 @@ export default function Inbox(): ReactElement {
           <EmptyState
             icon={Bell}
             title="Nothing here yet"
-            message="Word of jobs, hours, events and news will arrive here."
+            message="Updates about jobs, hours, events and news will arrive here."
             action={{ label: 'Choose your alerts', href: '/settings' }}
           />
         }

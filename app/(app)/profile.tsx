@@ -31,7 +31,10 @@ export default function OwnProfile(): ReactElement {
             <AvailabilityOffer />
             <View className="gap-4 md:flex-row md:gap-6">
               <View className="gap-4 md:flex-1">
-                <SkillLevels skills={profile.skills} />
+                <SkillLevels
+                  skills={profile.skills}
+                  emptyAction={{ label: 'Add skills', href: '/edit-profile' }}
+                />
                 <Certifications certifications={profile.certifications} />
               </View>
               <View className="md:flex-1">

@@ -21,7 +21,7 @@ export default function Work(): ReactElement {
       {assignment ? (
         <Timesheet assignment={assignment} assignments={assignments} />
       ) : (
-        <Screen title="Work">
+        <Screen title="Work" onRefresh={() => query.refetch()}>
           <Loadable query={query}>
             {() => (
               <EmptyState

@@ -14,7 +14,7 @@ export default function Unsubscribe(): ReactElement {
   if (!link) {
     return (
       <AuthFrame
-        title="This link is not whole"
+        title="This link is incomplete"
         subtitle="Open it again from the mail, or turn the e-mail off in Settings."
       >
         {settings}

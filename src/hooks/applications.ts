@@ -1,25 +1,36 @@
 import { applicationRoutes } from '@shoal/core/contract/applications';
-import type { JobStatus } from '@shoal/core/rules/stages';
+import type { JobDetail } from '@shoal/core/contract/jobs';
 import { confirm } from '@/stores/confirm';
 import { toast } from '@/stores/toast';
 import { useWrite } from './writes';
 
+const WITHDRAWAL_TEXTS = {
+  application: { question: 'Withdraw from', confirmLabel: 'Withdraw', result: 'You have withdrawn.' },
+  offer: { question: 'Decline the offer for', confirmLabel: 'Decline offer', result: 'Offer declined.' },
+};
+
+type Withdraw = (
+  job: Pick<JobDetail, 'id' | 'title' | 'status'>,
+  subject?: keyof typeof WITHDRAWAL_TEXTS,
+) => Promise<boolean>;
+
 /** Returns a function that withdraws after a confirmation dialog, and resolves to false if the user cancels. */
-export function useWithdraw(): (job: { id: string; title: string; status: JobStatus }) => Promise<boolean> {
+export function useWithdraw(): Withdraw {
   const withdraw = useWrite(applicationRoutes.withdraw);
-  return async ({ id, title, status }) => {
+  return async ({ id, title, status }, subject = 'application') => {
+    const { question, confirmLabel, result } = WITHDRAWAL_TEXTS[subject];
     const isConfirmed = await confirm({
-      title: `Withdraw from ${title}?`,
+      title: `${question} ${title}?`,
       message:
         status === 'open'
           ? 'You can apply again while the job is open.'
           : 'The job is no longer open, so you will not see it again.',
-      confirmLabel: 'Withdraw',
+      confirmLabel,
       destructive: true,
     });
     if (!isConfirmed) return false;
     await withdraw({ id });
-    toast('You have withdrawn.');
+    toast(result);
     return true;
   };
 }

@@ -2,7 +2,7 @@ import { decimalsOf } from '@shoal/core/rules/money';
 import { createDateTimeFormat } from '@shoal/core/rules/time-zones';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
-import { DEVICE_LOCALE } from './locale';
+import { DATE_CONVENTIONS, DEVICE_LOCALE } from './locale';
 
 dayjs.extend(relativeTime);
 
@@ -22,7 +22,7 @@ function remembered<Options, Format>(build: (options: Options) => Format): (opti
 }
 
 const dates = remembered((options: Intl.DateTimeFormatOptions) =>
-  createDateTimeFormat(DEVICE_LOCALE, options),
+  createDateTimeFormat(DATE_CONVENTIONS.locale, options),
 );
 const numbers = remembered(
   (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(DEVICE_LOCALE, options),
@@ -36,7 +36,7 @@ const dayStyles = {
   month: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-const clock = { hour: 'numeric', minute: '2-digit' } as const;
+const clock = { hour: 'numeric', minute: '2-digit', hourCycle: DATE_CONVENTIONS.hourCycle } as const;
 
 /** A calendar day, `YYYY-MM-DD`. It is both read and written in UTC, so no zone can shift it. */
 export function formatDate(
@@ -78,13 +78,12 @@ export function formatDayOf(instant: Instant): string {
   return dates(dayjs().isSame(day, 'year') ? dayStyles.weekday : dayStyles.medium).format(day.toDate());
 }
 
-/** "3 hours ago" or "in 2 days" within `MAX_RELATIVE_DAYS`, otherwise the date in the device's locale. */
+/** "3 hours ago" or "in 2 days" within `MAX_RELATIVE_DAYS`, otherwise the date. */
 export function formatRelative(instant: Instant): string {
   if (dayjs().diff(instant, 'minute') === 0) return 'just now';
   if (Math.abs(dayjs().diff(instant, 'day')) >= MAX_RELATIVE_DAYS)
     return dates(dayStyles.medium).format(new Date(instant));
-  // The phrase is embedded in English sentences, and `DayPicker` changes the global locale of dayjs.
-  return dayjs(instant).locale('en').fromNow();
+  return dayjs(instant).fromNow();
 }
 
 export function formatCount(count: number): string {

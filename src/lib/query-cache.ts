@@ -1,6 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ApiError } from '@shoal/core/errors';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type InfiniteData, type Query, QueryClient, type QueryState } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  onlineManager,
+  type Query,
+  QueryClient,
+  type QueryState,
+} from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClient,
@@ -20,6 +27,14 @@ const MAX_STORED_QUERY_COUNT = 200;
 /** A refetch requests every cached page in sequence, so a list that is not on screen retains only this many. */
 const RETAINED_PAGE_COUNT = 2;
 
+const MAX_RETRY_COUNT = 2;
+const RETRY_DELAY_MS = 200;
+
+/** A weak signal drops single requests, so a read that got no response is retried before its error is shown. */
+function shouldRetryQuery(failureCount: number, error: ApiError): boolean {
+  return failureCount < MAX_RETRY_COUNT && error.status === 0 && onlineManager.isOnline();
+}
+
 function hasExcessPages(data: unknown): data is InfiniteData<unknown> {
   const pageParams = (data as Partial<InfiniteData<unknown>> | undefined)?.pageParams ?? [];
   return pageParams.length > RETAINED_PAGE_COUNT;
@@ -33,7 +48,13 @@ export function createQueryClient(): QueryClient {
   const client = new QueryClient({
     defaultOptions: {
       // With `networkMode: 'always'` an offline request fails and shows a retry button. By default it would pause.
-      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: RETENTION_MS },
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: shouldRetryQuery,
+        retryDelay: RETRY_DELAY_MS,
+        gcTime: RETENTION_MS,
+      },
       mutations: { networkMode: 'always' },
     },
   });

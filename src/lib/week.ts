@@ -26,6 +26,8 @@ export interface Week {
   expenseTotals: Money[];
   drafts: LocalEntry[];
   recallableEntries: LocalEntry[];
+  /** The rejected entries that the talent can still edit. */
+  rejectedItems: EntryItem[];
   /** The entries that "Same as last week" would add. */
   copyableHours: Work[];
 }
@@ -72,6 +74,7 @@ export function buildWeek(
     recallableEntries: actionableEntries.filter(
       (entry) => entry.status === 'submitted' && entry.entered_by === assignment.talent_id,
     ),
+    rejectedItems: items.filter(({ entry }) => !assignment.is_frozen && entry.status === 'rejected'),
     copyableHours: copyPreviousWeek(loggableDates, getTimeEntries(allItems, assignment.id)),
   };
 }

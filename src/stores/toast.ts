@@ -23,3 +23,9 @@ export function toast(message: string, options: ToastOptions = {}): void {
 export function dismissToast(message: string): void {
   useToasts.setState(({ shown }) => ({ shown: shown.filter((other) => other.message !== message) }));
 }
+
+export function dismissErrorToasts(): void {
+  for (const { tone, message } of useToasts.getState().shown) {
+    if (tone === 'bad') dismissToast(message);
+  }
+}

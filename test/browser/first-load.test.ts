@@ -73,3 +73,16 @@ test('a list can be retried after the download of its chunk failed', async () =>
 
   await expect(page.getByRole('heading', { name: 'Messages', exact: true })).toBeVisible();
 });
+
+test("a spinner is shown while a route's chunk is loading", async () => {
+  const page = await shoal.open(await shoal.talent(), 'about:blank', PHONE);
+  await page.route('**/work-*.js', () => undefined);
+
+  await page.goto('/work', { waitUntil: 'commit' });
+  await page.getByRole('link', { name: 'Work' }).waitFor();
+
+  const container = page.locator('.route-container:empty');
+  expect(await container.evaluate((element) => getComputedStyle(element, '::after').content)).not.toBe(
+    'none',
+  );
+});

@@ -61,6 +61,20 @@ describe('talent', () => {
     await expect(page.getByText('This did not load.')).toHaveCount(0);
   });
 
+  test('accepting an offer sends a message to the contact of the job', async () => {
+    const { employer, worker, job } = await createJobFixture();
+    const entry = await employer.post(`/jobs/${job.id}/pipeline`, { talent_id: worker.id });
+    await employer.patch(`/pipeline/${entry.id}`, { from_stage: 'sourced', stage: 'offered' });
+    const page = await shoal.open(worker, `/jobs/${job.id}`, PHONE);
+
+    await pressButton(page, 'Accept offer');
+    await pressButton(page, 'Accept');
+
+    await expect
+      .poll(() => employer.all('/threads'))
+      .toMatchObject([{ last_message: { excerpt: 'I accept your offer: Hull welder.' } }]);
+  });
+
   test('a filter survives a reload', async () => {
     const { employer, pool, worker } = await createJobFixture();
     await shoal.openJob(employer, pool, { title: 'Weld inspector', remote: true });

@@ -28,6 +28,7 @@ async function finishRemainingSteps(page) {
 test('check 1: a new talent with two skills sees the empty pools prompt on Home', async () => {
   const page = await shoal.open(null, '/', PHONE);
   await signInOnScreen(shoal, page);
+  await page.getByRole('link', { name: /looking for work/ }).click();
   await completeOnboarding(page, { ...ABOUT, skills: { Welding: 4, Rigging: 2 } });
   await expect(page.getByText('Join a pool to see jobs')).toBeVisible();
   await expectAccessible(page);

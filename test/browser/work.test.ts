@@ -85,7 +85,7 @@ test('a rejected entry shows its reason and can be edited', async () => {
   await expect(page.getByText('You left at three.')).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: /^8 h/ }).click();
+  await clickButton(page, 'Fix');
   await page.getByRole('textbox', { name: 'Hours' }).fill('6,5');
   await clickButton(page, 'Save');
   await expect.poll(() => worker.all('/time-entries')).toMatchObject([{ hours: '6.50', status: 'draft' }]);

@@ -1,5 +1,6 @@
-import { afterEach, expect, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { ApiError } from '@shoal/core/errors';
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { createQueryClient, flushCache } from '@/lib/query-cache';
 
@@ -41,3 +42,18 @@ test('only the first two pages of a mounted list are written to storage', async 
   const { clientState } = JSON.parse(await AsyncStorage.getItem('shoal.cache'));
   expect(clientState.queries[0].state.data.pages).toEqual(['page 1', 'page 2']);
 });
+
+test.each([
+  { status: 0, requestCount: 3 },
+  { status: 500, requestCount: 1 },
+])(
+  'a read that fails with status $status makes $requestCount request(s)',
+  async ({ status, requestCount }) => {
+    const queryFn = jest.fn(() => Promise.reject(new ApiError(status, 'Failed.')));
+
+    void client.prefetchQuery({ queryKey, queryFn });
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(queryFn).toHaveBeenCalledTimes(requestCount);
+  },
+);

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { expect, jest, test } from '@jest/globals';
 import { ApiError } from '@shoal/core/errors';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { useForm } from 'react-hook-form';
-import { RefreshControl, ScrollView } from 'react-native';
+import { Dimensions, RefreshControl, ScrollView } from 'react-native';
 import { z } from 'zod';
 import { AppShell } from '@/components/shell/AppShell';
 import { RootFrame } from '@/components/shell/RootFrame';
@@ -19,8 +20,11 @@ import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { WrappingRow } from '@/components/ui/WrappingRow';
+import { FontScaleProvider } from '@/hooks/ui/font-scale';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { useRefreshControl } from '@/hooks/ui/refresh-control';
+import { useToasts } from '@/stores/toast';
 import { flushUpdates, pressButton, pressControl } from './support/interactions';
 
 test('a button ignores presses until its work is done', async () => {
@@ -99,16 +103,19 @@ test('a sheet with unsaved changes asks before it closes', async () => {
 });
 
 test('a failed read keeps cached data, unless access to it has gone', () => {
+  const queryClient = new QueryClient();
   const failedWith = (status: number) => (
-    <Loadable
-      query={{
-        data: 'Rigger',
-        error: new ApiError(status, 'No answer.'),
-        refetch: async () => {},
-      }}
-    >
-      {(title) => <Text>{title}</Text>}
-    </Loadable>
+    <QueryClientProvider client={queryClient}>
+      <Loadable
+        query={{
+          data: 'Rigger',
+          error: new ApiError(status, 'No answer.'),
+          refetch: async () => {},
+        }}
+      >
+        {(title) => <Text>{title}</Text>}
+      </Loadable>
+    </QueryClientProvider>
   );
   render(failedWith(503));
   screen.getByText('Rigger');
@@ -164,4 +171,54 @@ test('a progress bar passes whole numbers to the native accessibility value', ()
   render(<ProgressBar label="Uploading" value={0.375} max={1} />);
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ min: 0, max: 100, now: 38 });
+});
+
+test('pressing a button dismisses the error toast of the previous attempt', async () => {
+  const save = jest.fn<() => Promise<void>>().mockRejectedValueOnce(new ApiError(0, 'No answer.'));
+  render(<Button label="Save" onPress={save} />);
+  await pressButton('Save');
+  expect(useToasts.getState().shown).toHaveLength(1);
+
+  await pressButton('Save');
+
+  expect(useToasts.getState().shown).toEqual([]);
+});
+
+function setWindowDimensions(changes) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), ...changes } });
+}
+
+test.each([
+  { fontScale: 1, lineCount: 2 },
+  { fontScale: 2, lineCount: 4 },
+])('at a font scale of $fontScale, two-line text may use $lineCount lines', ({ fontScale, lineCount }) => {
+  setWindowDimensions({ fontScale });
+
+  render(<Text numberOfLines={2}>Hull welder</Text>, { wrapper: FontScaleProvider });
+
+  expect(screen.getByText('Hull welder')).toHaveProp('numberOfLines', lineCount);
+});
+
+test('a row wraps when text is enlarged', () => {
+  setWindowDimensions({ fontScale: 2 });
+
+  render(<WrappingRow testID="row" />, { wrapper: FontScaleProvider });
+
+  expect(screen.getByTestId('row')).toHaveStyle({ flexWrap: 'wrap' });
+});
+
+test('in a short window, the tabs are in a menu of the top bar', async () => {
+  setWindowDimensions({ height: 330 });
+  renderRouter({
+    index: () => (
+      <AppShell role="talent" name="Ada Okoye" badges={{ notices: 0, messages: 0 }} onSignOut={() => {}}>
+        {null}
+      </AppShell>
+    ),
+  });
+  expect(screen.queryByRole('link', { name: 'Work' })).toBeNull();
+
+  await pressButton('More');
+
+  expect(screen.getByRole('menuitem', { name: 'Work' })).toBeOnTheScreen();
 });

@@ -32,9 +32,8 @@ export async function fillAboutStep(page, { name, city }) {
   await page.getByRole('radio', { name: 'Contracting' }).click();
 }
 
-/** Starts on /welcome. `skills` maps each name to its level. */
+/** Starts on /onboarding. `skills` maps each name to its level. */
 export async function completeOnboarding(page, { name, city, skills }) {
-  await page.getByRole('link', { name: /looking for work/ }).click();
   await fillAboutStep(page, { name, city });
   await pressButton(page, 'Continue');
   for (const [skill, level] of Object.entries(skills)) await addSkill(page, 'Skills', skill, level);

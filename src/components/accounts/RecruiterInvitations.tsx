@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useRefreshUser } from '@/hooks/accounts';
 import { useCheckedForm } from '@/hooks/form';
 import { usePages } from '@/hooks/reads';
+import { useRetryFailedQueries } from '@/hooks/ui/retry';
 import { useWrite } from '@/hooks/writes';
 import { NameField } from './NameField';
 
@@ -35,14 +36,15 @@ function Invitation({ id, company }: { id: string; company: string }): ReactElem
 }
 
 export function RecruiterInvitations(): ReactElement | null {
-  const { data = [], isError, refetch } = usePages(companyRoutes.myInvitations, {});
+  const { data = [], isError } = usePages(companyRoutes.myInvitations, {});
+  const retry = useRetryFailedQueries();
   // Without this warning, an invited user would create a duplicate company.
   if (isError) {
     return (
       <Banner
         tone="warn"
         message="We could not check whether a company has invited you."
-        action={{ label: 'Try again', onPress: refetch }}
+        action={{ label: 'Try again', onPress: retry }}
       />
     );
   }

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { useWithdraw } from '@/hooks/applications';
 import { formatRelative } from '@/lib/format';
 import { APPLICATION_STATUS_PILLS, isUndecided } from './labels';
@@ -21,8 +22,10 @@ export function ApplicationCard({ application }: { application: Application }): 
       <Tap href={`/jobs/${job_id}`} className="gap-2 rounded-t-2xl p-4 hover:bg-white/5">
         <View className="flex-row items-start gap-3">
           <View className="flex-1">
-            <Text variant="subheading">{job.title}</Text>
-            <Text variant="small" tone="soft">
+            <Text variant="subheading" numberOfLines={2}>
+              {job.title}
+            </Text>
+            <Text variant="small" tone="soft" numberOfLines={1}>
               {application.company_name}
             </Text>
           </View>
@@ -30,15 +33,25 @@ export function ApplicationCard({ application }: { application: Application }): 
         </View>
         <JobFacts job={job} />
       </Tap>
-      <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 border-t border-line pl-4 pr-1.5">
-        <Pill {...APPLICATION_STATUS_PILLS[status]} />
-        <Text variant="small" className="grow">
+      <WrappingRow
+        className="min-h-12 gap-x-2 border-t border-line py-1 pl-4 pr-1.5"
+        leading={<Pill {...APPLICATION_STATUS_PILLS[status]} className="py-2" />}
+        trailing={
+          canWithdraw && (
+            <Button
+              small
+              variant="ghost"
+              label="Withdraw"
+              onPress={() => withdraw({ ...job, id: job_id })}
+              className="-ml-3"
+            />
+          )
+        }
+      >
+        <Text variant="small">
           {canWithdraw && job.status !== 'open' ? 'No longer open' : formatRelative(application.updated_at)}
         </Text>
-        {canWithdraw && (
-          <Button small variant="ghost" label="Withdraw" onPress={() => withdraw({ ...job, id: job_id })} />
-        )}
-      </View>
+      </WrappingRow>
     </Card>
   );
 }

@@ -4,13 +4,14 @@ import type { ApplicationStatus } from '@shoal/core/rules/stages';
 import { router } from 'expo-router';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { useWithdraw } from '@/hooks/applications';
 import { useWrite } from '@/hooks/writes';
 import { APPLICATION_STATUS_PILLS, isUndecided } from './labels';
+import { OfferActions } from './OfferActions';
 
 const HEADLINES: Record<ApplicationStatus, string> = {
   applied: 'You have applied',
@@ -33,17 +34,26 @@ export function InterestActions({ job }: { job: JobDetail }): ReactElement {
     if (hasWithdrawn && job.status !== 'open') router.replace('/applications');
   }
 
+  if (application === 'offered' && job.status === 'open' && job.contact)
+    return <OfferActions job={job} contact={job.contact} />;
+
   const { icon, tone } = APPLICATION_STATUS_PILLS[application];
   return (
-    <View className="grow flex-row items-center gap-3">
-      <IconTile icon={icon} tone={tone} />
-      <Text variant="subheading" aria-live="polite" className="flex-1">
+    <WrappingRow
+      className="grow justify-end"
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={
+        <>
+          {isUndecided(application) && (
+            <Button small variant="secondary" label="Withdraw" onPress={withdrawApplication} />
+          )}
+          {application === 'hired' && <Button small label="Go to Work" href="/work" />}
+        </>
+      }
+    >
+      <Text variant="subheading" aria-live="polite">
         {HEADLINES[application]}
       </Text>
-      {isUndecided(application) && (
-        <Button small variant="secondary" label="Withdraw" onPress={withdrawApplication} />
-      )}
-      {application === 'hired' && <Button small label="Go to Work" href="/work" />}
-    </View>
+    </WrappingRow>
   );
 }

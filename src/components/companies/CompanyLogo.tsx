@@ -8,11 +8,12 @@ interface Props {
   size?: number;
 }
 
-/** A company's logo or, without one, its initials. */
+/** A company's logo or, if it has none or the download fails, its initials. */
 export function CompanyLogo({ name, url, size = 40 }: Props): ReactElement {
+  const avatar = <Avatar name={name} size={size} />;
   return url ? (
-    <StoredFile url={url} label={`Logo of ${name}`} variant="logo" size={size} />
+    <StoredFile url={url} label={`Logo of ${name}`} variant="logo" size={size} errorFallback={avatar} />
   ) : (
-    <Avatar name={name} size={size} />
+    avatar
   );
 }

@@ -16,9 +16,9 @@ export function AddButtons({
 }): ReactElement | null {
   const date = days.filter(({ isLoggable }) => isLoggable).at(-1)?.date;
   if (!date) return null;
-  const buttonProps = { variant: 'secondary', small: true, className: 'flex-1 md:min-h-10' } as const;
+  const buttonProps = { variant: 'secondary', small: true, className: 'grow md:min-h-10' } as const;
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         {...buttonProps}
         label="Add hours"

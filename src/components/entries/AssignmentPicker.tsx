@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatDateRange } from '@/lib/format';
 
 interface Props {
@@ -28,12 +29,9 @@ export function AssignmentPicker({ assignments, selectedId, onSelect }: Props): 
           onPress={() => onSelect(assignment.id)}
           className="gap-1"
         >
-          <View className="flex-row items-start gap-2 pb-1">
-            <Text variant="subheading" className="flex-1">
-              {assignment.job_title}
-            </Text>
-            <Pill {...getStatusPill(assignment)} />
-          </View>
+          <WrappingRow className="items-start pb-1" trailing={<Pill {...getStatusPill(assignment)} />}>
+            <Text variant="subheading">{assignment.job_title}</Text>
+          </WrappingRow>
           <Fact icon={Building}>{assignment.company_name}</Fact>
           <Fact icon={Calendar}>{formatDateRange(assignment.start_date, assignment.end_date)}</Fact>
           <Fact icon={Banknote}>{`${formatCurrentRate(assignment)} an hour`}</Fact>

@@ -43,9 +43,11 @@ export function EntryFormSheet({
       dirty={dirty}
       onClose={onClose}
       footer={
-        <View className="flex-row gap-2">
-          {saver.deleteEntry && <Button variant="danger" label="Delete" icon={Trash} onPress={deleteEntry} />}
-          <Button label="Save" onPress={onSave} className="flex-1" />
+        <View className="flex-row flex-wrap gap-2">
+          {saver.deleteEntry && (
+            <Button variant="danger" label="Delete" icon={Trash} onPress={deleteEntry} className="grow" />
+          )}
+          <Button label="Save" onPress={onSave} className="grow-[20]" />
         </View>
       }
     >

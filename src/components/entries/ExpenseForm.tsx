@@ -11,6 +11,7 @@ import { DateField } from '@/components/ui/DateField';
 import { TextField } from '@/components/ui/TextField';
 import type { ReceiptChange } from '@/hooks/entries/savers';
 import { useCheckedForm } from '@/hooks/form';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
 import { formatMoney } from '@/lib/format';
 import type { LocalExpense } from '@/lib/queue/record';
 import { categories } from './categories';
@@ -32,6 +33,8 @@ function getReceiptChange(receipt: Receipt | null): ReceiptChange {
 
 export function ExpenseForm(props: EntryFormProps<LocalExpense>): ReactElement {
   const { assignment, date, entry, queuedReceipt, saver, onClose } = props;
+  const hasLargeText = useHasLargeText();
+  const columnClassName = hasLargeText ? undefined : 'flex-1';
   const { control, formState, submit } = useCheckedForm(schema, {
     spent_on: date,
     amount: entry?.amount ?? '',
@@ -46,7 +49,7 @@ export function ExpenseForm(props: EntryFormProps<LocalExpense>): ReactElement {
 
   return (
     <EntryFormSheet {...props} noun="expense" dirty={formState.isDirty} onSave={saveEntry}>
-      <View className="flex-row gap-2">
+      <View className={hasLargeText ? 'gap-4' : 'flex-row gap-2'}>
         <TextField
           control={control}
           name="amount"
@@ -55,9 +58,9 @@ export function ExpenseForm(props: EntryFormProps<LocalExpense>): ReactElement {
           inputMode="decimal"
           autoComplete="off"
           autoFocus={!entry}
-          className="flex-1"
+          className={columnClassName}
         />
-        <CurrencyField control={control} name="currency" className="flex-1" />
+        <CurrencyField control={control} name="currency" className={columnClassName} />
       </View>
       <ReceiptField
         control={control}

@@ -46,16 +46,16 @@ function FailedRecordCard({ record, onFix }: { record: QueueRecord; onFix?: () =
         <Text variant="small" tone="bad">
           {error?.message}
         </Text>
-        <View className="flex-row gap-2">
-          <Button variant="danger" small label="Discard" onPress={discardRecord} className="flex-1" />
+        <View className="flex-row flex-wrap gap-2">
+          <Button variant="danger" small label="Discard" onPress={discardRecord} className="grow" />
           <Button
             variant="secondary"
             small
             label="Retry"
             onPress={() => queue.retryFailedRecord(record)}
-            className="flex-1"
+            className="grow"
           />
-          {onFix && <Button small label="Fix" onPress={onFix} className="flex-1" />}
+          {onFix && <Button small label="Fix" onPress={onFix} className="grow" />}
         </View>
       </View>
     </Card>

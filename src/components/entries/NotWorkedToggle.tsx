@@ -24,7 +24,7 @@ export function NotWorkedToggle({ week }: { week: Week }): ReactElement | null {
   const setNotWorked = (not_worked: boolean): Promise<unknown> =>
     saveMark({ id: week.assignment.id, week_of: week.start, not_worked });
 
-  if (week.hasHours || week.assignment.is_frozen) return null;
+  if (week.hasHours || week.rejectedItems.length > 0 || week.assignment.is_frozen) return null;
   return isMarked ? (
     <Banner
       icon={CalendarOff}

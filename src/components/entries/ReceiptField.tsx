@@ -23,7 +23,7 @@ function ReceiptBox({ value, onChange, ...frame }: InputProps<Receipt | null>): 
   return (
     <FieldFrame {...frame}>
       {value ? (
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-3">
           <ReceiptPreview receipt={value} />
           <Button variant="secondary" small label="Remove receipt" icon={X} onPress={() => onChange(null)} />
         </View>
@@ -36,7 +36,7 @@ function ReceiptBox({ value, onChange, ...frame }: InputProps<Receipt | null>): 
               small
               {...action}
               onPress={() => pickFile().then((file) => file && onChange(file))}
-              className="grow"
+              className="grow px-2"
             />
           ))}
         </View>

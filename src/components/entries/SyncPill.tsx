@@ -6,7 +6,7 @@ import { useQueueState } from '@/hooks/entries/queue';
 import type { EntryItem } from '@/lib/queue/overlay';
 import { EntryStatusPill } from './EntryStatusPill';
 
-/** Shows `status`, or the sync state if any of `items` is failed or isDelayed. */
+/** Shows `status`, or the sync state if any of `items` is failed or delayed. */
 export function SyncPill({
   items,
   status,
@@ -15,7 +15,7 @@ export function SyncPill({
   status: EntryStatus;
 }): ReactElement {
   const { isDelayed } = useQueueState();
-  if (items.some(({ record }) => record?.error)) return <Pill label="Refused" tone="bad" />;
+  if (items.some(({ record }) => record?.error)) return <Pill label="Not synced" tone="bad" />;
   if (isDelayed && items.some(({ record }) => record)) {
     return <Pill label={status === 'submitted' ? 'Submitting' : 'On device'} tone="warn" icon={CloudOff} />;
   }

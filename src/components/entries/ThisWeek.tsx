@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { useOwnAssignments, useOwnEntries } from '@/hooks/entries/timesheet';
 import { cn } from '@/lib/cn';
 import { formatCount, formatWeekday } from '@/lib/format';
@@ -24,7 +25,12 @@ function DayTile({ day: { date, hours } }: { day: Day }): ReactElement {
       <Text variant="caption" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} numberOfLines={1}>
         {formatWeekday(date)}
       </Text>
-      <Text variant="label" tone={hours ? 'ink' : 'muted'} numberOfLines={1}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+        tone={hours ? 'ink' : 'muted'}
+        numberOfLines={1}
+      >
         {hours ? formatCount(Number(hours)) : '–'}
       </Text>
     </View>
@@ -34,14 +40,14 @@ function DayTile({ day: { date, hours } }: { day: Day }): ReactElement {
 /** Omits the totals until `isLoaded`, because a false "0 h" would prompt the user to log the week twice. */
 function WeekCard({ week, isLoaded }: { week: Week; isLoaded: boolean }): ReactElement {
   const { id, job_title } = week.assignment;
+  const actionLabel = week.rejectedItems.length > 0 ? 'Fix this week' : 'Log this week';
   return (
     <Card aria-label={`This week on ${job_title}`} className="gap-3">
-      <View className="flex-row items-center gap-2">
-        <Text variant="subheading" numberOfLines={2} className="flex-1">
+      <WrappingRow trailing={<Button small label={actionLabel} href={`/work?assignment=${id}`} />}>
+        <Text variant="subheading" numberOfLines={2}>
           {job_title}
         </Text>
-        <Button small label="Log this week" href={`/work?assignment=${id}`} />
-      </View>
+      </WrappingRow>
       {isLoaded && (
         <>
           <View className="flex-row gap-1">

@@ -19,7 +19,7 @@ export function TimeForm(props: EntryFormProps<LocalTimeEntry>): ReactElement {
   const { assignment, date, entry, saver, onClose } = props;
   const { control, formState, submit } = useCheckedForm(typedTime, {
     work_date: date,
-    hours: entry?.hours ?? '',
+    hours: entry ? String(Number(entry.hours)) : '',
     note: entry?.note ?? '',
   });
   const saveEntry = submit(({ note = '', ...values }) => saver.saveEntry({ ...values, note }).then(onClose));

@@ -51,6 +51,7 @@ export function Timesheet({ assignment, assignments }: Props): ReactElement {
   return (
     <Screen
       title="Work"
+      onRefresh={ownEntries.refetch}
       width={isWide ? 'wide' : 'readable'}
       actions={
         <>

@@ -2,7 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
 import { formatDate, formatHours, formatWeekday } from '@/lib/format';
@@ -15,6 +17,10 @@ import { SyncPill } from './SyncPill';
 interface Props {
   days: Day[];
   onOpen: (target: SheetTarget) => void;
+}
+
+interface DayProps extends Pick<Props, 'onOpen'> {
+  day: Day;
 }
 
 function DayLabel({ day: { date, isLoggable } }: { day: Day }): ReactElement {
@@ -36,18 +42,10 @@ function DayLabel({ day: { date, isLoggable } }: { day: Day }): ReactElement {
   );
 }
 
-function DayEntries({
-  day: { hours, items, isLoggable },
-  onOpen,
-}: { day: Day } & Pick<Props, 'onOpen'>): ReactElement {
+function DayEntries({ day: { hours, items }, onOpen }: DayProps): ReactElement {
   const timeEntryCount = items.filter(({ entry }) => 'hours' in entry).length;
   return (
     <View className="flex-1 justify-center self-stretch">
-      {items.length === 0 && isLoggable && (
-        <Text variant="small" className="px-2">
-          No hours
-        </Text>
-      )}
       {items.map((item) => (
         <EntryRow
           key={item.entry.client_id}
@@ -67,6 +65,38 @@ function DayEntries({
   );
 }
 
+function DayContent({ day, onOpen }: DayProps): ReactElement {
+  const addLabel = `Add hours on ${formatDate(day.date, 'weekday')}`;
+  const openTimeForm = (): void => onOpen({ kind: 'time', date: day.date });
+
+  if (day.isLoggable && day.items.length === 0) {
+    return (
+      <Tap
+        aria-label={addLabel}
+        onPress={openTimeForm}
+        className="flex-1 flex-row items-center justify-between self-stretch rounded-xl pl-2 pr-3 hover:bg-white/5 md:pr-2.5"
+      >
+        <Text variant="small">Add hours</Text>
+        <Icon icon={Plus} size={20} tone="accent" />
+      </Tap>
+    );
+  }
+  return (
+    <>
+      <DayEntries day={day} onOpen={onOpen} />
+      {day.isLoggable && (
+        <IconButton
+          label={addLabel}
+          icon={Plus}
+          tone="accent"
+          onPress={openTimeForm}
+          className="my-1.5 md:my-2"
+        />
+      )}
+    </>
+  );
+}
+
 export function WeekDays({ days, onOpen }: Props): ReactElement {
   return (
     <Card className="gap-0 px-1.5 py-0">
@@ -78,16 +108,7 @@ export function WeekDays({ days, onOpen }: Props): ReactElement {
           className={cn('flex-row items-start py-0.5', index > 0 && 'border-t border-line')}
         >
           <DayLabel day={day} />
-          <DayEntries day={day} onOpen={onOpen} />
-          {day.isLoggable && (
-            <IconButton
-              label={`Add hours on ${formatDate(day.date, 'weekday')}`}
-              icon={Plus}
-              tone="accent"
-              onPress={() => onOpen({ kind: 'time', date: day.date })}
-              className="my-1.5 md:my-2"
-            />
-          )}
+          <DayContent day={day} onOpen={onOpen} />
         </View>
       ))}
     </Card>

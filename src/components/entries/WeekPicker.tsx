@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatDateRange } from '@/lib/format';
 import { today } from '@/lib/today';
 
@@ -31,28 +32,34 @@ export function WeekPicker({ assignment, start, onChange }: Props): ReactElement
   const offset = daysBetween(weekStart(today(), assignment.week_starts_on), start) / 7;
   const isActiveToday = clampDate(today(), assignment) === today();
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1" aria-live="polite">
+    <WrappingRow
+      className="gap-x-2"
+      trailing={
+        <View className="flex-row items-center gap-2">
+          {offset !== 0 && isActiveToday && (
+            <Button variant="ghost" small label="Today" onPress={() => onChange(null)} />
+          )}
+          <IconButton
+            label="Previous week"
+            icon={ChevronLeft}
+            disabled={start <= assignment.start_date}
+            onPress={() => onChange(addDays(start, -7))}
+            className={ARROW_CLASSES}
+          />
+          <IconButton
+            label="Next week"
+            icon={ChevronRight}
+            disabled={end >= assignment.end_date}
+            onPress={() => onChange(addDays(start, 7))}
+            className={ARROW_CLASSES}
+          />
+        </View>
+      }
+    >
+      <View aria-live="polite">
         <Text variant="heading">{formatWeekOffset(offset)}</Text>
         <Text variant="small">{formatDateRange(start, end)}</Text>
       </View>
-      {offset !== 0 && isActiveToday && (
-        <Button variant="ghost" small label="Today" onPress={() => onChange(null)} />
-      )}
-      <IconButton
-        label="Previous week"
-        icon={ChevronLeft}
-        disabled={start <= assignment.start_date}
-        onPress={() => onChange(addDays(start, -7))}
-        className={ARROW_CLASSES}
-      />
-      <IconButton
-        label="Next week"
-        icon={ChevronRight}
-        disabled={end >= assignment.end_date}
-        onPress={() => onChange(addDays(start, 7))}
-        className={ARROW_CLASSES}
-      />
-    </View>
+    </WrappingRow>
   );
 }

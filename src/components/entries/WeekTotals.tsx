@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Fact } from '@/components/ui/Fact';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatCount, formatHours, formatMoney } from '@/lib/format';
 import type { Week } from '@/lib/week';
 import { SyncPill } from './SyncPill';
@@ -22,13 +23,15 @@ export function WeekTotals({ week }: { week: Week }): ReactElement {
   const { overtime, currency } = assignment;
   return (
     <>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 flex-row flex-wrap gap-x-6 gap-y-2">
+      <WrappingRow
+        className="items-start"
+        trailing={status && <SyncPill items={days.flatMap(({ items }) => items)} status={status} />}
+      >
+        <View className="flex-row flex-wrap gap-x-6 gap-y-2">
           <Total label="Logged" value={formatHours(pay.hours)} />
           <Total label="Expected pay" value={formatMoney(pay.pay, currency)} />
         </View>
-        {status && <SyncPill items={days.flatMap(({ items }) => items)} status={status} />}
-      </View>
+      </WrappingRow>
       {overtime && Number(pay.overtime_hours) > 0 && (
         <Fact icon={Timer} tone="soft">
           {`${formatHours(pay.regular_hours)} regular and ${formatHours(pay.overtime_hours)} overtime at ${formatCount(Number(overtime.multiplier))}×`}

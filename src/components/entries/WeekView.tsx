@@ -3,6 +3,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { OwnEntries } from '@/hooks/entries/timesheet';
+import { plural } from '@/lib/format';
 import type { Week } from '@/lib/week';
 import { AddButtons } from './AddButtons';
 import { NotWorkedToggle } from './NotWorkedToggle';
@@ -19,6 +20,7 @@ interface Props {
 
 export function WeekView({ week, ownEntries, onOpen }: Props): ReactElement {
   const { items, isComplete, isError, refetch } = ownEntries;
+  const [firstRejectedItem] = week.rejectedItems;
   if (!isComplete && !isError) return <Skeleton />;
   return (
     <>
@@ -37,6 +39,13 @@ export function WeekView({ week, ownEntries, onOpen }: Props): ReactElement {
         <Banner
           tone="neutral"
           message={`${week.assignment.company_name} has left Shoal, so these entries can no longer change.`}
+        />
+      )}
+      {firstRejectedItem && (
+        <Banner
+          tone="bad"
+          message={`${plural(week.rejectedItems.length, 'entry was', 'entries were')} rejected.`}
+          action={{ label: 'Fix', onPress: () => onOpen(firstRejectedItem) }}
         />
       )}
       <UnresolvedWeekBanner week={week} items={items} />

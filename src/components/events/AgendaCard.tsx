@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import type { CalendarFilters } from '@/hooks/events';
 import { getMonth } from '@/lib/events/months';
 import { formatEventTime, isActive } from '@/lib/events/time';
@@ -36,12 +37,11 @@ export function AgendaCard({
     >
       <DateTile day={event.starts_on} faded={!isActive(event)} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start gap-2">
-          <Text variant="subheading" numberOfLines={2} className="flex-1">
+        <WrappingRow className="items-start gap-x-2" trailing={status && <Pill {...status} />}>
+          <Text variant="subheading" numberOfLines={2}>
             {event.title}
           </Text>
-          {status && <Pill {...status} />}
-        </View>
+        </WrappingRow>
         <Fact icon={Clock}>{formatEventTime(event)}</Fact>
         <Fact icon={MapPin}>{`${event.venue}, ${event.city}`}</Fact>
       </View>

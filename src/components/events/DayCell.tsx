@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tap } from '@/components/ui/Tap';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { cn } from '@/lib/cn';
 import { formatDate, plural } from '@/lib/format';
 
@@ -31,7 +31,11 @@ export function DayCell({ day, eventCount, isToday, isSelected, onPress }: Props
         isSelected ? 'bg-accent' : 'hover:bg-white/10',
       )}
     >
-      <Text variant={hasEvents ? 'strong' : 'body'} tone={isSelected ? 'onAccent' : textTone}>
+      <Text
+        variant={hasEvents ? 'strong' : 'body'}
+        tone={isSelected ? 'onAccent' : textTone}
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+      >
         {Number(day.slice(8))}
       </Text>
       <View className="h-1.5 flex-row gap-0.5">

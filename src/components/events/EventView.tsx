@@ -60,6 +60,7 @@ export function EventView({ id }: { id: string }): ReactElement {
     <Screen
       title="Event"
       back="/events"
+      onRefresh={() => query.refetch()}
       actions={loadedEvent && isStaffUser && <EventActions event={loadedEvent} />}
       footer={loadedEvent && !isStaffUser && isActive(loadedEvent) && <RsvpChoice event={loadedEvent} />}
     >

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { CalendarFilters } from '@/hooks/events';
 import { useRead } from '@/hooks/reads';
 import {
@@ -30,7 +30,8 @@ export function MonthGrid({ month, day: selectedDay, everywhere }: CalendarFilte
   const weeks = buildMonthWeeks(month, getFirstWeekday());
   const currentDate = today();
   return (
-    <Card className="gap-0 p-2">
+    // Below 360 px the card spans the screen, so that each day is 44 px wide.
+    <Card className="-mx-4 gap-0 px-1 py-2 min-[360px]:mx-0 min-[360px]:px-2">
       <View className="flex-row items-center pl-2">
         <Text variant="subheading" level={2} aria-live="polite" className="flex-1">
           {formatDate(getMonthStart(month), 'month')}
@@ -47,7 +48,13 @@ export function MonthGrid({ month, day: selectedDay, everywhere }: CalendarFilte
       </View>
       <View aria-hidden className="flex-row py-1">
         {weeks[0]?.map((day) => (
-          <Text key={day} variant="caption" numberOfLines={1} className="flex-1 text-center">
+          <Text
+            key={day}
+            variant="caption"
+            maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+            numberOfLines={1}
+            className="flex-1 text-center"
+          >
             {formatWeekday(day)}
           </Text>
         ))}

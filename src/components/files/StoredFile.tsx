@@ -16,6 +16,8 @@ interface Props {
   variant?: 'thumbnail' | 'logo' | 'cover';
   /** The side of a thumbnail or a logo. A cover fills the width. */
   size?: number;
+  /** Rendered instead of the error icon when the download fails. */
+  errorFallback?: ReactElement;
 }
 
 export function StoredFile({
@@ -23,11 +25,13 @@ export function StoredFile({
   label = 'Attached file',
   variant = 'thumbnail',
   size = THUMBNAIL_SIZE,
+  errorFallback,
 }: Props): ReactElement {
   const { data: file, isError, isPending, refetch } = useStoredFile(url);
   const shape: ViewStyle =
     variant === 'cover' ? { width: '100%', aspectRatio: 2 } : { width: size, height: size };
 
+  if (isError && errorFallback) return errorFallback;
   if (variant === 'thumbnail' && file) return <FilePreview file={file} label={label} size={size} />;
   if (variant === 'thumbnail' && isError) {
     return (

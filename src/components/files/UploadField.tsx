@@ -46,7 +46,7 @@ function UploadBox({ kind = 'document', value, onChange, error, disabled, ...fra
 
   return (
     <FieldFrame {...frame} error={errorMessage ?? error}>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         {!!value && <StoredFile url={value} label={frame.label} />}
         <Button
           variant="secondary"

@@ -27,9 +27,9 @@ export function PoolInvitationPanel({ invitation, primaryAction, children }: Pro
         </View>
       </View>
       {children}
-      <View className="flex-row gap-2">
-        <Button variant="secondary" label="Decline" onPress={declineInvitation} />
-        {primaryAction && <Button {...primaryAction} className="flex-1" />}
+      <View className="flex-row flex-wrap gap-2">
+        <Button variant="secondary" label="Decline" onPress={declineInvitation} className="grow" />
+        {primaryAction && <Button {...primaryAction} className="grow-[20]" />}
       </View>
     </Card>
   );

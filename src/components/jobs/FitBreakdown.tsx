@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { useUser } from '@/stores/session';
 import { ABOUT_CANDIDATE, describeSkill, describeSkills, TO_TALENT, verdictOn } from './fit-words';
 import { FitScore } from './FitScore';
@@ -29,17 +30,19 @@ function Part({
 }): ReactElement {
   const { title, icon } = PARTS[part];
   return (
-    <View className="flex-row items-center gap-3 border-t border-line pt-3">
-      <IconTile icon={icon} size={36} tone={points[part] === FIT_POINTS[part] ? 'good' : 'warn'} />
-      <View className="flex-1">
-        <Text variant="strong">{title}</Text>
-        <Text variant="small">{reason}</Text>
-      </View>
-      <Text variant="small">
-        <Text variant="subheading">{points[part]}</Text>
-        {` of ${FIT_POINTS[part]}`}
-      </Text>
-    </View>
+    <WrappingRow
+      className="justify-end border-t border-line pt-3"
+      leading={<IconTile icon={icon} size={36} tone={points[part] === FIT_POINTS[part] ? 'good' : 'warn'} />}
+      trailing={
+        <Text variant="small">
+          <Text variant="subheading">{points[part]}</Text>
+          {` of ${FIT_POINTS[part]}`}
+        </Text>
+      }
+    >
+      <Text variant="strong">{title}</Text>
+      <Text variant="small">{reason}</Text>
+    </WrappingRow>
   );
 }
 

@@ -29,7 +29,7 @@ export function JobCard({ job, href = `/jobs/${job.id}`, selected }: Props): Rea
           <Text variant="subheading" numberOfLines={2}>
             {job.title}
           </Text>
-          <View className="min-h-6 flex-row items-center gap-2">
+          <View className="min-h-6 flex-row flex-wrap content-center items-center gap-x-2">
             <Text variant="small" tone="soft" numberOfLines={1} className="shrink">
               {funnel ? formatFilledOpenings(job) : job.company_name}
             </Text>

@@ -35,13 +35,14 @@ export function JobFilterSheet({ value, onChange, onClose }: Props): ReactElemen
       title="Filters"
       onClose={onClose}
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             variant="secondary"
             label="Clear"
+            className="grow"
             onPress={() => applyFilters({ pool_id: '', city: '', remote: '' })}
           />
-          <Button label="Show jobs" onPress={() => applyFilters(draftFilters)} className="grow" />
+          <Button label="Show jobs" onPress={() => applyFilters(draftFilters)} className="grow-[20]" />
         </View>
       }
     >

@@ -9,6 +9,8 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
+import { cn } from '@/lib/cn';
 import { formatCount, formatDateRange } from '@/lib/format';
 import { describePlace } from './labels';
 
@@ -21,8 +23,9 @@ function OverviewItem({
   label: string;
   value: string;
 }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <View className="w-1/2 gap-0.5 pr-2 md:w-1/4">
+    <View className={cn('gap-0.5 pr-2', hasLargeText ? 'w-full md:w-1/2' : 'w-1/2 md:w-1/4')}>
       <View className="flex-row items-center gap-1.5">
         <Icon icon={icon} size={14} tone="accent" />
         <Text variant="overline">{label}</Text>

@@ -1,7 +1,7 @@
 import type { JobDetail } from '@shoal/core/contract/jobs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { OfferBanner } from '@/components/applications/OfferBanner';
+import { APPLICATION_STATUS_PILLS } from '@/components/applications/labels';
 import { MessageButton } from '@/components/messages/MessageButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
@@ -26,7 +26,10 @@ function JobStatusSummary({ job }: { job: JobDetail }): ReactElement {
       />
     );
   }
-  if (job.application === 'offered' && job.contact) return <OfferBanner contact={job.contact} />;
+  if (job.application === 'offered') {
+    const { tone, icon } = APPLICATION_STATUS_PILLS.offered;
+    return <Banner tone={tone} icon={icon} message={`${job.company_name} offers you this job.`} />;
+  }
   return (
     <View className="flex-row items-center gap-2">
       <Pill {...JOB_STATUS_PILLS[job.status]} />

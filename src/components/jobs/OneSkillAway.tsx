@@ -19,7 +19,7 @@ export function OneSkillAway(): ReactElement {
         {({ items }) =>
           items.length === 0 ? (
             <Card>
-              <Fact icon={TrendingUp}>When one skill is all that you lack for a job, it shows here.</Fact>
+              <Fact icon={TrendingUp}>When you are one skill short of a job, that skill shows here.</Fact>
             </Card>
           ) : (
             <Card className="gap-0 p-2">
@@ -28,7 +28,7 @@ export function OneSkillAway(): ReactElement {
                   key={`${gap.name} ${gap.min_level}`}
                   leading={<IconTile icon={TrendingUp} />}
                   title={`${gap.name}, level ${gap.min_level}`}
-                  subtitle={`All that you lack for ${plural(gap.jobs, 'open job')}`}
+                  subtitle={`The only skill you lack for ${plural(gap.jobs, 'open job')}`}
                   href={{ pathname: '/jobs', params: buildGapFilter(gap) }}
                 />
               ))}

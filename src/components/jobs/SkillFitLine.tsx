@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { LEVELS } from '@/components/profiles/labels';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { cn } from '@/lib/cn';
 
 interface Props {
@@ -22,23 +23,26 @@ export function SkillFitLine({ skill, met, description }: Props): ReactElement {
   }
 
   return (
-    <View role="listitem" className="flex-row items-center gap-3">
-      <View aria-hidden className="w-9 flex-row items-end justify-between">
-        {LEVELS.map((level) => (
-          <View
-            key={level}
-            className={cn('w-[5px] rounded-sm', getBarClassName(level))}
-            style={{ height: 6 + level * 3 }}
-          />
-        ))}
-      </View>
-      <View className="flex-1">
-        <Text variant="label" tone="ink">
-          {skill.name}
-        </Text>
-        <Text variant="small">{description}</Text>
-      </View>
-      <Pill label={met ? 'Matched' : 'Missing'} tone={met ? 'good' : 'warn'} />
-    </View>
+    <WrappingRow
+      role="listitem"
+      className="justify-end"
+      leading={
+        <View aria-hidden className="w-9 flex-row items-end justify-between">
+          {LEVELS.map((level) => (
+            <View
+              key={level}
+              className={cn('w-[5px] rounded-sm', getBarClassName(level))}
+              style={{ height: 6 + level * 3 }}
+            />
+          ))}
+        </View>
+      }
+      trailing={<Pill label={met ? 'Matched' : 'Missing'} tone={met ? 'good' : 'warn'} />}
+    >
+      <Text variant="label" tone="ink">
+        {skill.name}
+      </Text>
+      <Text variant="small">{description}</Text>
+    </WrappingRow>
   );
 }

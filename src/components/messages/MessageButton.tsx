@@ -7,10 +7,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useWrite } from '@/hooks/writes';
 import { useUser } from '@/stores/session';
 
-/** A function that goes to the user's one thread with a person. For menus, where a button does not fit. */
-export function useOpenThread(): (userId: string) => Promise<void> {
+/** Returns a function that navigates to the user's thread with `userId`, and resolves to the thread's id. */
+export function useOpenThread(): (userId: string) => Promise<string> {
   const open = useWrite(threadRoutes.open, { refresh: [threadRoutes.list] });
-  return async (userId) => router.push(`/messages/${(await open({ user_id: userId })).id}`);
+  return async (userId) => {
+    const thread = await open({ user_id: userId });
+    router.push(`/messages/${thread.id}`);
+    return thread.id;
+  };
 }
 
 interface Props {
@@ -26,7 +30,7 @@ export function MessageButton({ userId, name, iconOnly, small, className }: Prop
   const openThread = useOpenThread();
   if (useUser().id === userId) return null;
   const fullLabel = name ? `Message ${name}` : 'Message';
-  const shared = { icon: MessageCircle, className, onPress: (): Promise<void> => openThread(userId) };
+  const shared = { icon: MessageCircle, className, onPress: (): Promise<string> => openThread(userId) };
   return iconOnly ? (
     <IconButton label={fullLabel} {...shared} />
   ) : (

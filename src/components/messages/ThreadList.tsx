@@ -3,13 +3,13 @@ import { usePathname } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { useFilters } from '@/hooks/filters';
 import { usePages } from '@/hooks/reads';
 import { useUser } from '@/stores/session';
@@ -37,19 +37,18 @@ export function ThreadList(): ReactElement {
         )}
         header={
           !hasNoThreads && (
-            <View className="flex-row items-center gap-2">
-              <SearchBox
-                label="Search by name"
-                value={filters.q ?? ''}
-                onChange={(q) => setFilters({ q })}
-                className="flex-1"
-              />
-              <Chip
-                label="Unread"
-                selected={!!filters.unread}
-                onPress={() => setFilters({ unread: filters.unread ? null : 'true' })}
-              />
-            </View>
+            <WrappingRow
+              className="gap-2"
+              trailing={
+                <Chip
+                  label="Unread"
+                  selected={!!filters.unread}
+                  onPress={() => setFilters({ unread: filters.unread ? null : 'true' })}
+                />
+              }
+            >
+              <SearchBox label="Search by name" value={filters.q ?? ''} onChange={(q) => setFilters({ q })} />
+            </WrappingRow>
           )
         }
         empty={

@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import type { Filters } from '@/hooks/filters';
 import { useUnsentMessages } from '@/hooks/messages/outbox';
 import { cn } from '@/lib/cn';
@@ -42,19 +43,23 @@ export function ThreadRow({ thread, selected, filters }: Props): ReactElement {
     >
       <Avatar name={other.display_name} size={44} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="strong" numberOfLines={1} className="flex-1">
+        <WrappingRow
+          className="gap-x-2 gap-y-0"
+          trailing={
+            !!last_message_at && (
+              <Text variant="caption" tone={isUnread ? 'accent' : 'muted'}>
+                {dayjs().isSame(last_message_at, 'day')
+                  ? formatTime(last_message_at)
+                  : formatDayOf(last_message_at)}
+              </Text>
+            )
+          }
+        >
+          <Text variant="strong" numberOfLines={1}>
             {other.display_name}
             {!!other.company_name && <Text variant="small"> · {other.company_name}</Text>}
           </Text>
-          {!!last_message_at && (
-            <Text variant="caption" tone={isUnread ? 'accent' : 'muted'}>
-              {dayjs().isSame(last_message_at, 'day')
-                ? formatTime(last_message_at)
-                : formatDayOf(last_message_at)}
-            </Text>
-          )}
-        </View>
+        </WrappingRow>
         <View className="flex-row items-center gap-2">
           <Text
             variant={isUnread ? 'label' : 'small'}

@@ -6,6 +6,7 @@ import { StoredFile } from '@/components/files/StoredFile';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatRelative } from '@/lib/format';
 import { buildPostHref } from './post-href';
 
@@ -21,28 +22,29 @@ const EXCERPT_LENGTH = 300;
 export function PostCard({ post, selected, poolId }: Props): ReactElement {
   return (
     <Card href={buildPostHref(post, poolId)} selected={selected} className="gap-1">
-      <View className="flex-row items-center gap-2">
-        <Text variant="small" numberOfLines={1} className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Text variant="small" numberOfLines={1} className="shrink grow">
           {`${post.company_name} · ${post.published_at ? formatRelative(post.published_at) : 'Draft'}`}
         </Text>
         {post.pinned && <Pill label="Pinned" icon={Pin} />}
         {post.unread && <Pill label="New" tone="accent" />}
       </View>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-1">
-          <Text variant="subheading" numberOfLines={2}>
-            {post.title}
-          </Text>
-          <Text variant="small" tone="soft" numberOfLines={2}>
-            {post.body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')}
-          </Text>
-        </View>
-        {!!post.image_url && (
-          <View aria-hidden className="w-28">
-            <StoredFile url={post.image_url} variant="cover" />
-          </View>
-        )}
-      </View>
+      <WrappingRow
+        trailing={
+          !!post.image_url && (
+            <View aria-hidden className="w-24 min-[380px]:w-28">
+              <StoredFile url={post.image_url} variant="cover" />
+            </View>
+          )
+        }
+      >
+        <Text variant="subheading" numberOfLines={3}>
+          {post.title}
+        </Text>
+        <Text variant="small" tone="soft" numberOfLines={2} className="mt-1">
+          {post.body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')}
+        </Text>
+      </WrappingRow>
     </Card>
   );
 }

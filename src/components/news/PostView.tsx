@@ -54,6 +54,7 @@ export function PostView({ id }: { id: string }): ReactElement {
     <Screen
       title="Post"
       back="/news"
+      onRefresh={() => query.refetch()}
       actions={editablePost && <PostActions post={editablePost} />}
       footer={editablePost && !editablePost.published_at && <PublishButton post={editablePost} />}
     >

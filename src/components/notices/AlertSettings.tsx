@@ -16,12 +16,18 @@ import { Section } from '@/components/ui/Section';
 import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { keys, useRead } from '@/hooks/reads';
 import { showRefusal } from '@/hooks/ui/busy-press';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
 import { useWrite } from '@/hooks/writes';
+import { cn } from '@/lib/cn';
 import { TOPIC_TILES } from './topics';
 
 const CHANNEL_NAMES: Record<Channel, string> = { alert: 'Alerts', email: 'E-mail' };
 
+/** The largest scale at which "Assignments" fits beside the checkboxes on a 320 px screen. */
+const MAX_TOPIC_FONT_SCALE = 1.7;
+
 function ToggleGrid({ choices }: { choices: AlertChoices }): ReactElement {
+  const hasLargeText = useHasLargeText();
   const set = useWrite(alertRoutes.set, {
     refresh: [alertRoutes.read],
     optimistic: (cache, { topic, channel, enabled }) =>
@@ -46,8 +52,13 @@ function ToggleGrid({ choices }: { choices: AlertChoices }): ReactElement {
       </View>
       {NOTICE_TOPICS.map((topic) => (
         <View key={topic} className="min-h-11 flex-row items-center border-t border-line">
-          <Icon icon={TOPIC_TILES[topic].icon} />
-          <Text className="flex-1 pl-3">{TOPIC_NAMES[topic]}</Text>
+          {!hasLargeText && <Icon icon={TOPIC_TILES[topic].icon} />}
+          <Text
+            maxFontSizeMultiplier={MAX_TOPIC_FONT_SCALE}
+            className={cn('flex-1', !hasLargeText && 'pl-3')}
+          >
+            {TOPIC_NAMES[topic]}
+          </Text>
           {CHANNELS.map((channel) => (
             <View key={channel} className="w-14 items-center">
               <Checkbox

@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useMarkRead, useOpenNotice } from '@/hooks/notices';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
 import { cn } from '@/lib/cn';
 import { formatTime } from '@/lib/format';
 import { TOPIC_TILES } from './topics';
@@ -15,17 +16,18 @@ import { TOPIC_TILES } from './topics';
 export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
   const open = useOpenNotice();
   const markRead = useMarkRead();
+  const hasLargeText = useHasLargeText();
   const unread = notice.read_at === null;
   return (
     <Card className={cn('flex-row items-center gap-0 p-0', unread && 'border-accent/40 bg-accent/10 pr-1.5')}>
       <Tap onPress={() => open(notice)} className="flex-1 flex-row gap-3 rounded-2xl p-3">
-        <IconTile {...TOPIC_TILES[notice.topic]} />
+        {!hasLargeText && <IconTile {...TOPIC_TILES[notice.topic]} />}
         <View className="flex-1 gap-0.5">
           <Text variant="strong" tone={unread ? 'ink' : 'soft'}>
             {notice.title}
           </Text>
           {!!notice.body && (
-            <Text variant="small" numberOfLines={3}>
+            <Text variant="small" numberOfLines={4}>
               {notice.body}
             </Text>
           )}

@@ -9,6 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { plural } from '@/lib/format';
 import { useUser } from '@/stores/session';
 import { MEMBER_PILLS } from './labels';
@@ -25,25 +26,30 @@ export function PoolCard({ pool, action }: { pool: Pool; action?: ReactNode }): 
         aria-current={selected}
         className="gap-3 rounded-2xl p-4 hover:bg-white/5"
       >
-        <View className="flex-row items-center gap-3">
-          {isTalent ? (
-            <CompanyLogo name={pool.company_name} url={pool.logo_url} />
-          ) : (
-            <IconTile icon={Users} />
-          )}
-          <View className="flex-1">
-            <Text variant="subheading" numberOfLines={2}>
-              {pool.name}
+        <WrappingRow
+          leading={
+            isTalent ? (
+              <CompanyLogo name={pool.company_name} url={pool.logo_url} />
+            ) : (
+              <IconTile icon={Users} />
+            )
+          }
+          trailing={
+            <>
+              {pool.status && !action && <Pill {...MEMBER_PILLS[pool.status]} />}
+              {!!pool.request_count && <Pill label={plural(pool.request_count, 'request')} tone="warn" />}
+            </>
+          }
+        >
+          <Text variant="subheading" numberOfLines={2}>
+            {pool.name}
+          </Text>
+          {isTalent && (
+            <Text variant="small" numberOfLines={1}>
+              {pool.company_name}
             </Text>
-            {isTalent && (
-              <Text variant="small" numberOfLines={1}>
-                {pool.company_name}
-              </Text>
-            )}
-          </View>
-          {pool.status && !action && <Pill {...MEMBER_PILLS[pool.status]} />}
-          {!!pool.request_count && <Pill label={plural(pool.request_count, 'request')} tone="warn" />}
-        </View>
+          )}
+        </WrappingRow>
         <PoolFacts pool={pool} />
       </Tap>
       {!!action && <View className="px-4 pb-4">{action}</View>}

@@ -43,11 +43,11 @@ export function AvailabilityOffer(): ReactElement | null {
           </Text>
         </View>
       </View>
-      <View className="grow flex-row gap-2">
+      <View className="max-w-full grow flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           small
-          label="Keep mine"
+          label="Keep my date"
           onPress={() => declineOffer({})}
           className="grow"
         />

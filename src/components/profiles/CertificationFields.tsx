@@ -35,17 +35,19 @@ function CertificationCard({
   return (
     <Card aria-label={`Certification ${index + 1}`} className="gap-3 pt-2">
       <View className="flex-row items-center gap-2">
-        <Text variant="subheading" numberOfLines={1} className="shrink">
-          {title}
-        </Text>
-        {isExpired({ expires_on }, today()) && <Pill tone="bad" label="Expired" />}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="subheading" numberOfLines={1} className="shrink">
+            {title}
+          </Text>
+          {isExpired({ expires_on }, today()) && <Pill tone="bad" label="Expired" />}
+        </View>
         <IconButton
           label={`Remove ${title}`}
           icon={Trash}
           tone="muted"
           disabled={isUploading}
           onPress={onRemove}
-          className="-mr-2 ml-auto"
+          className="-mr-2"
         />
       </View>
       <View className="gap-3 md:flex-row">

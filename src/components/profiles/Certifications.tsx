@@ -9,6 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatDate } from '@/lib/format';
 import { today } from '@/lib/today';
 
@@ -23,23 +24,25 @@ export function Certifications({ certifications }: Pick<Profile, 'certifications
       <Card className="gap-4">
         {certifications.length === 0 && <Text tone="muted">No certifications listed yet.</Text>}
         {certifications.map((certification) => (
-          <View key={certification.id} className="flex-row items-center gap-3">
-            <IconTile icon={Award} tone={certification.expired ? 'neutral' : 'good'} />
-            <View className="flex-1">
-              <View className="flex-row flex-wrap items-center gap-x-2">
-                <Text variant="strong" className="shrink">
-                  {certification.name}
-                </Text>
-                {certification.expired && <Pill tone="bad" label="Expired" />}
-                {isExpiringSoon(certification, today()) && <Pill tone="warn" label="Expires soon" />}
-              </View>
-              <Text variant="small">{certification.issuer}</Text>
-              <Text variant="small">{formatValidity(certification)}</Text>
+          <WrappingRow
+            key={certification.id}
+            leading={<IconTile icon={Award} tone={certification.expired ? 'neutral' : 'good'} />}
+            trailing={
+              !!certification.file_url && (
+                <StoredFile url={certification.file_url} label={certification.name} size={48} />
+              )
+            }
+          >
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text variant="strong" className="shrink">
+                {certification.name}
+              </Text>
+              {certification.expired && <Pill tone="bad" label="Expired" />}
+              {isExpiringSoon(certification, today()) && <Pill tone="warn" label="Expires soon" />}
             </View>
-            {!!certification.file_url && (
-              <StoredFile url={certification.file_url} label={certification.name} size={48} />
-            )}
-          </View>
+            <Text variant="small">{certification.issuer}</Text>
+            <Text variant="small">{formatValidity(certification)}</Text>
+          </WrappingRow>
         ))}
       </Card>
     </Section>

@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatHours } from '@/lib/format';
 import type { Tone } from '@/lib/theme';
 import { today } from '@/lib/today';
@@ -43,14 +44,13 @@ export function Identity({
 }): ReactElement {
   return (
     <Card className="gap-4 md:p-6">
-      <View className="flex-row items-center gap-4">
-        <Avatar name={person.display_name} size={64} />
-        <View className="flex-1 gap-0.5">
+      <WrappingRow className="gap-4" leading={<Avatar name={person.display_name} size={64} />}>
+        <View className="gap-0.5">
           <Text variant="heading">{person.display_name}</Text>
           {!!person.headline && <Text tone="soft">{person.headline}</Text>}
           {!!person.city && <Fact icon={MapPin}>{person.city}</Fact>}
         </View>
-      </View>
+      </WrappingRow>
       {'skills' in person && (
         <View className="flex-row flex-wrap gap-2">
           <Pill

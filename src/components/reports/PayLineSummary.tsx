@@ -2,6 +2,7 @@ import type { PayLine } from '@shoal/core/contract/reports';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatMoney } from '@/lib/format';
 import { formatAmounts, formatBands } from '@/lib/pay-format';
 
@@ -17,15 +18,17 @@ export function PayLineSummary({ line, title, subtitle, pill }: Props): ReactEle
   const hasPay = line.bands.length > 0;
   return (
     <View className="gap-1">
-      <View>
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="strong" className="shrink">
-            {title}
-          </Text>
-          {hasPay && <Text variant="subheading">{formatMoney(line.pay, line.currency)}</Text>}
-        </View>
-        <Text variant="small">{subtitle}</Text>
-      </View>
+      <WrappingRow
+        className="items-start"
+        trailing={hasPay && <Text variant="subheading">{formatMoney(line.pay, line.currency)}</Text>}
+      >
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="small" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      </WrappingRow>
       <View className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-1">
         <View className="shrink">
           {hasPay && (

@@ -47,7 +47,11 @@ export function AuthFrame({ title, subtitle, footer, children }: Props): ReactEl
         {children}
         {!!footer && !isPhone && <View className="mt-2 gap-2">{footer}</View>}
       </ScrollView>
-      {!!footer && isPhone && <View className="gap-2 border-t border-line px-6 py-3">{footer}</View>}
+      {!!footer && isPhone && (
+        <View className="border-t border-line">
+          <View className="w-full max-w-md gap-2 self-center px-6 py-3">{footer}</View>
+        </View>
+      )}
     </Main>
   );
 }

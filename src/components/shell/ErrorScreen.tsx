@@ -19,7 +19,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
           Something went wrong
         </Text>
         <Text tone="muted" className="text-center">
-          Shoal could not show this screen. Everything that you have saved is safe.
+          Shoal could not show this screen. Check your connection. Everything that you have saved is safe.
         </Text>
         <Button label="Restart Shoal" onPress={restartApp} />
       </Main>

@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from 'react-native';
 import { AccentProvider } from '@/components/ui/AccentProvider';
 import { Hosts } from '@/components/ui/Hosts';
 import { useAreFontsReady } from '@/hooks/fonts';
+import { FontScaleProvider } from '@/hooks/ui/font-scale';
 import { colors, type Side } from '@/lib/theme';
 
 const navigationTheme = {
@@ -30,13 +31,15 @@ export function RootFrame({ side, children }: { side: Side; children: ReactNode 
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="light" />
-      <AccentProvider side={side} className="flex-1 bg-page">
-        {/* Once, at the root, where it needs no offset for the bars around a screen. */}
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          {children}
-        </KeyboardAvoidingView>
-        <Hosts />
-      </AccentProvider>
+      <FontScaleProvider>
+        <AccentProvider side={side} className="flex-1 bg-page">
+          {/* Once, at the root, where it needs no offset for the bars around a screen. */}
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            {children}
+          </KeyboardAvoidingView>
+          <Hosts />
+        </AccentProvider>
+      </FontScaleProvider>
     </ThemeProvider>
   );
 }

@@ -30,9 +30,11 @@ const roleNames: Record<Role, string> = {
 };
 
 export function TopBar({ role, name, badges, onSignOut }: TopBarProps): ReactElement {
-  const { isPhone } = useLayout();
+  const { hasBottomTabs } = useLayout();
   const { top } = useSafeAreaInsets();
-  const menuDestinations = isPhone ? listDestinations(role, 'link', 'menu') : listDestinations(role, 'menu');
+  const menuDestinations = hasBottomTabs
+    ? listDestinations(role, 'link', 'menu')
+    : listDestinations(role, 'menu');
   return (
     <View role="banner" className="border-b border-line" style={{ paddingTop: top }}>
       <View className="h-14 flex-row items-center gap-1 pl-4 pr-2 md:h-16 md:pl-6 md:pr-4">
@@ -46,7 +48,7 @@ export function TopBar({ role, name, badges, onSignOut }: TopBarProps): ReactEle
             Shoal
           </Text>
         </Tap>
-        <View className="flex-1">{!isPhone && <TopLinks role={role} badges={badges} />}</View>
+        <View className="flex-1">{!hasBottomTabs && <TopLinks role={role} badges={badges} />}</View>
         <IconButton label="Inbox" icon={Bell} href="/inbox" badge={badges.notices} />
         <Menu
           label={`Account menu, ${initials(name)}`}

@@ -12,18 +12,21 @@ import { type Badges, listDestinations, isCurrent } from './destinations';
 
 /** What the mark, the bell, the avatar and "More" take of the bar. */
 const RESERVED_WIDTH = 360;
-const LINK_WIDTH = 81;
+const LINK_WIDTH = 86;
+const MIN_MENU_ITEM_COUNT = 2;
 
 export function TopLinks({ role, badges }: { role: Role; badges: Badges }): ReactElement {
   const pathname = usePathname();
   const { width, fontScale } = useWindowDimensions();
   const links = listDestinations(role, 'tab', 'link');
-  const room = Math.floor((width - RESERVED_WIDTH) / (LINK_WIDTH * fontScale));
-  const more = links.slice(room);
+  const fittingCount = Math.floor(Math.max(0, width - RESERVED_WIDTH) / (LINK_WIDTH * fontScale));
+  const visibleCount =
+    fittingCount >= links.length ? links.length : Math.min(fittingCount, links.length - MIN_MENU_ITEM_COUNT);
+  const more = links.slice(visibleCount);
   const moreTone = more.some((link) => isCurrent(link, pathname)) ? 'accent' : 'muted';
   return (
     <View role="navigation" aria-label="Main" className="flex-row items-center">
-      {links.slice(0, room).map((link) => {
+      {links.slice(0, visibleCount).map((link) => {
         const current = isCurrent(link, pathname);
         const unread = link.badge && badges[link.badge];
         return (
@@ -39,7 +42,7 @@ export function TopLinks({ role, badges }: { role: Role; badges: Badges }): Reac
             </Text>
             <Badge count={unread} />
             {current && (
-              <View className="absolute -bottom-2.5 left-3 right-3 h-[3px] rounded-t-full bg-accent-text" />
+              <View className="absolute -bottom-1.5 left-3 right-3 h-[3px] rounded-t-full bg-accent-text md:-bottom-2.5" />
             )}
           </Tap>
         );

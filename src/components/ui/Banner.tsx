@@ -5,13 +5,13 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { cn } from '@/lib/cn';
 import { tints, type Tone } from '@/lib/theme';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { WrappingRow } from './WrappingRow';
 
 const icons: Partial<Record<Tone, LucideIcon>> = { good: CircleCheck, warn: TriangleAlert, bad: CircleAlert };
 
@@ -27,21 +27,23 @@ interface Props {
 export function Banner({ message, tone = 'info', icon, action, onDismiss, className }: Props): ReactElement {
   const { surface, ink } = tints[tone];
   return (
-    <View
+    <WrappingRow
       role={tone === 'bad' ? 'alert' : 'status'}
       aria-live="polite"
-      className={cn(
-        'min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-3 rounded-xl border py-1.5 pl-3 pr-1.5',
-        surface,
-        className,
-      )}
+      className={cn('min-h-11 justify-end rounded-xl border py-1.5 pl-3 pr-1.5', surface, className)}
+      leading={<Icon icon={icon ?? icons[tone] ?? Info} tone={ink} />}
+      trailing={
+        <>
+          {action && <Button variant="secondary" small {...action} />}
+          {onDismiss && (
+            <IconButton label="Hide alert" icon={X} onPress={onDismiss} className="-ml-3 -mr-1" />
+          )}
+        </>
+      }
     >
-      <Icon icon={icon ?? icons[tone] ?? Info} tone={ink} />
-      <Text variant="small" tone="ink" className="min-w-[40%] flex-1 py-1">
+      <Text variant="small" tone="ink" className="py-1">
         {message}
       </Text>
-      {action && <Button variant="secondary" small {...action} />}
-      {onDismiss && <IconButton label="Hide alert" icon={X} onPress={onDismiss} className="-ml-3 -mr-1" />}
-    </View>
+    </WrappingRow>
   );
 }

@@ -51,7 +51,7 @@ export function BarChart({ label, bars, format = formatCount, horizontal }: Prop
       <View role="list" aria-label={label} className="gap-3">
         {drawn.map(({ name, text, share }, index) => (
           <View key={index} accessible role="listitem" className="gap-1">
-            <View className="flex-row justify-between gap-3">
+            <View className="flex-row flex-wrap justify-between gap-x-3">
               <Text variant="small" tone="soft" numberOfLines={1} className="shrink">
                 {name}
               </Text>

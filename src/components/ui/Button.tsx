@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAccent, useInk } from '@/hooks/ui/accent';
 import { useBusyPress } from '@/hooks/ui/busy-press';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
 import { cn } from '@/lib/cn';
 import { glow } from '@/lib/theme';
 import { Icon } from './Icon';
@@ -40,6 +41,7 @@ export function Button({
 }: Props): ReactElement {
   const { surface, ink } = variants[variant];
   const accent = useAccent();
+  const hasLargeText = useHasLargeText();
   const color = useInk(ink);
   const [running, press] = useBusyPress(onPress);
   const waiting = busy || running;
@@ -51,8 +53,8 @@ export function Button({
       onPress={waiting ? undefined : press}
       style={primary && !small ? glow(accent.fill) : undefined}
       className={cn(
-        'flex-row items-center justify-center gap-2 rounded-xl py-1',
-        small ? 'min-h-11 min-w-11 px-3 md:min-h-9' : 'min-h-12 px-5 md:min-h-11 md:min-w-28',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-xl py-1',
+        small ? 'min-h-11 min-w-11 px-3 md:min-h-9' : 'min-h-12 px-4 md:min-h-11 md:min-w-28 md:px-5',
         surface,
         className,
       )}
@@ -69,7 +71,7 @@ export function Button({
       {waiting ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon icon={icon} size={small ? 16 : 18} tone={ink} />
+        icon && !hasLargeText && <Icon icon={icon} size={small ? 16 : 18} tone={ink} />
       )}
       <Text tone={ink} className={cn('shrink text-center font-heading', small && 'text-sm')}>
         {label}

@@ -4,13 +4,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import DateTimePicker from 'react-native-ui-datepicker';
 import { useAccent } from '@/hooks/ui/accent';
-import { DEVICE_LOCALE, getFirstWeekday } from '@/lib/locale';
+import { getFirstWeekday } from '@/lib/locale';
 import { colors, fonts } from '@/lib/theme';
 import { DAY_FORMAT, type DateProps } from './date-props';
 import { Icon } from './Icon';
 
 const text = { color: colors.ink, fontFamily: fonts.body, fontSize: 16 };
 const heading = { ...text, fontFamily: fonts.heading, fontSize: 17 };
+const selectorButton = { paddingHorizontal: 4, paddingVertical: 12 };
 
 export function DayPicker({
   value,
@@ -27,7 +28,7 @@ export function DayPicker({
       date={value ?? undefined}
       minDate={min}
       maxDate={max}
-      locale={DEVICE_LOCALE}
+
       firstDayOfWeek={getFirstWeekday()}
       onChange={({ date }) => onChange(dayjs(date).format(DAY_FORMAT))}
       components={{
@@ -38,6 +39,8 @@ export function DayPicker({
         day_label: text,
         month_label: text,
         year_label: text,
+        month_selector: selectorButton,
+        year_selector: selectorButton,
         month_selector_label: heading,
         year_selector_label: heading,
         weekday_label: { ...text, color: colors.muted, fontSize: 14 },

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type RefObject, use, useRef } from 'react';
+import { createContext, type ReactElement, type RefObject, use, useEffect, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { scrolling } from './scrolling';
 
@@ -6,7 +6,7 @@ const BOTTOM_MARGIN = 12;
 
 const ScrollViewContext = createContext<RefObject<ScrollView | null>>({ current: null });
 
-/** A `ScrollView` whose descendants can call `useScrollIntoView`. */
+/** A `ScrollView` whose descendants can call `useScrollIntoView` and `useScrollToTopOnChange`. */
 export function FormScrollView(props: ScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   return (
@@ -14,6 +14,13 @@ export function FormScrollView(props: ScrollViewProps): ReactElement {
       <ScrollView ref={scrollViewRef} {...scrolling} {...props} />
     </ScrollViewContext>
   );
+}
+
+export function useScrollToTopOnChange(value: unknown): void {
+  const scrollViewRef = use(ScrollViewContext);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollViewRef, value]);
 }
 
 /** Returns a function that scrolls `view` up when the keyboard or a pinned footer hides its bottom edge. */

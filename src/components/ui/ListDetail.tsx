@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useLayout } from '@/hooks/ui/layout';
 import { cn } from '@/lib/cn';
 import { NavigatorContent } from './NavigatorContent';
+import { RouteContainer } from './RouteContainer';
 
 /** True for a detail whose list is on show, which then needs no way back. */
 export const BesideListContext = createContext(false);
@@ -38,11 +39,11 @@ function ListDetailPanes({ path, list }: Props): ReactElement {
       >
         {list}
       </View>
-      <View className={cn('flex-1 justify-center bg-page', !isWide && !detailOpen && 'hidden')}>
+      <RouteContainer className={cn('justify-center bg-page', !isWide && !detailOpen && 'hidden')}>
         <BesideListContext value={isWide}>
           <Slot />
         </BesideListContext>
-      </View>
+      </RouteContainer>
     </View>
   );
 }

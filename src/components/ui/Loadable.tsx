@@ -1,8 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { useRetryFailedQueries } from '@/hooks/ui/retry';
 import { Banner } from './Banner';
 import { ErrorState, isUnavailable } from './ErrorState';
 import { Skeleton } from './Skeleton';
+import { StaleDataBanner } from './StaleDataBanner';
 
 /** What plain and infinite React Query results have in common. */
 export interface Read<T> {
@@ -23,7 +25,9 @@ interface Props<T> {
 export function Loadable<T>({ query, skeleton = <Skeleton />, children }: Props<T>): ReactElement {
   const isGrouped = use(LoadableGroupContext);
   const failure = query.error;
-  const retry = (): Promise<unknown> => query.refetch();
+  const retryFailedQueries = useRetryFailedQueries();
+  // `query` is refetched directly, because `refetchQueries` skips a query with `staleTime: 'static'`.
+  const retry = (): Promise<unknown> => Promise.all([query.refetch(), retryFailedQueries()]);
   if (query.data === undefined || isUnavailable(failure)) {
     if (!failure) return skeleton;
     if (isGrouped) return <Banner tone="neutral" icon={CloudOff} message="This did not load." />;
@@ -31,13 +35,7 @@ export function Loadable<T>({ query, skeleton = <Skeleton />, children }: Props<
   }
   return (
     <>
-      {failure && !isGrouped && (
-        <Banner
-          tone="warn"
-          message={`${failure.message} This is what was last loaded.`}
-          action={{ label: 'Try again', onPress: retry }}
-        />
-      )}
+      {failure && !isGrouped && <StaleDataBanner error={failure} />}
       {children(query.data)}
     </>
   );

@@ -1,29 +1,29 @@
-import { notifyManager, type QueryFilters, useQueryClient } from '@tanstack/react-query';
+import { notifyManager, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useCallback, useSyncExternalStore } from 'react';
+import { FAILED_QUERIES, useRetryFailedQueries } from '@/hooks/ui/retry';
 import { Banner } from './Banner';
 import { isUnavailable } from './ErrorState';
 import { Loadable, LoadableGroupContext, type Read } from './Loadable';
-
-const FAILED_QUERIES: QueryFilters = { type: 'active', predicate: ({ state }) => state.status === 'error' };
+import { StaleDataBanner } from './StaleDataBanner';
 
 /** For a screen with many queries: one error banner, whose button refetches every active query that failed. */
 export function LoadableGroup({ children }: { children: ReactNode }): ReactElement {
-  const queryClient = useQueryClient();
-  const queryCache = queryClient.getQueryCache();
+  const retry = useRetryFailedQueries();
+  const queryCache = useQueryClient().getQueryCache();
   // The cache also emits events during render, so `batchCalls` defers the listener.
   const subscribe = useCallback(
     (listener: () => void) => queryCache.subscribe(notifyManager.batchCalls(listener)),
     [queryCache],
   );
   const error = useSyncExternalStore(subscribe, () => queryCache.findAll(FAILED_QUERIES)[0]?.state.error);
+  const hasCachedData = useSyncExternalStore(subscribe, () =>
+    queryCache.findAll(FAILED_QUERIES).some(({ state }) => state.data !== undefined),
+  );
   return (
     <>
-      {error && (
-        <Banner
-          tone="warn"
-          message={`${error.message} This is what was last loaded.`}
-          action={{ label: 'Try again', onPress: () => queryClient.refetchQueries(FAILED_QUERIES) }}
-        />
+      {error && hasCachedData && <StaleDataBanner error={error} />}
+      {error && !hasCachedData && (
+        <Banner tone="warn" message={error.message} action={{ label: 'Try again', onPress: retry }} />
       )}
       <LoadableGroupContext value>{children}</LoadableGroupContext>
     </>

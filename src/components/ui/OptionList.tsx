@@ -20,9 +20,18 @@ interface Props<V> {
 const SEARCH_FROM = 10;
 const MOST_SHOWN = 60;
 
+function moveToFront<V>(options: readonly Option<V>[], value: V | null | undefined): Option<V>[] {
+  return [
+    ...options.filter((option) => option.value === value),
+    ...options.filter((option) => option.value !== value),
+  ];
+}
+
 export function OptionList<V>({ options, value, onChoose }: Props<V>): ReactElement {
   const [search, setSearch] = useState('');
-  const matches = options.filter(({ label }) => matchKey(label).includes(matchKey(search)));
+  // Otherwise the current choice could be among the options that `MOST_SHOWN` cuts off.
+  const sortedOptions = options.length > MOST_SHOWN ? moveToFront(options, value) : options;
+  const matches = sortedOptions.filter(({ label }) => matchKey(label).includes(matchKey(search)));
   return (
     <>
       {options.length >= SEARCH_FROM && (

@@ -71,6 +71,9 @@ export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }:
     return <ActivityIndicator aria-label="Loading more" color={colors.muted} className="p-4" />;
   }
 
+  const hasData = query.data !== undefined && !isUnavailable(query.error);
+  const queryStatus = <Loadable query={query}>{() => null}</Loadable>;
+
   return (
     <FlatList
       {...scrolling}
@@ -89,8 +92,10 @@ export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }:
       refreshControl={refreshControl}
       ListHeaderComponent={
         <View className={cn('gap-3', (!!header || failure) && 'pb-3')}>
+          {/* The warning about cached data comes first, because `header` can fill the screen. */}
+          {hasData && queryStatus}
           {header}
-          <Loadable query={query}>{(loaded) => loaded.length === 0 && empty}</Loadable>
+          {hasData ? items.length === 0 && empty : queryStatus}
         </View>
       }
       ListFooterComponent={footer()}

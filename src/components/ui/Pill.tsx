@@ -18,7 +18,9 @@ export function Pill({ label, tone = 'neutral', icon, className }: Props): React
   // The outer row keeps the pill from stretching, whichever way its parent runs.
   return (
     <View className={cn('max-w-full flex-row items-center', className)}>
-      <View className={cn('shrink flex-row items-center gap-1 rounded-full border px-2.5 py-[3px]', surface)}>
+      <View
+        className={cn('shrink flex-row items-center gap-1 rounded-[20px] border px-2.5 py-[3px]', surface)}
+      >
         {icon && <Icon icon={icon} size={12} tone={ink} />}
         <Text variant="caption" tone={ink} numberOfLines={1} className="shrink font-heading">
           {label}

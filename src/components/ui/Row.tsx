@@ -5,6 +5,7 @@ import { cn } from '@/lib/cn';
 import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
+import { WrappingRow } from './WrappingRow';
 
 interface Props extends Pick<TapProps, 'href' | 'onPress' | 'className'> {
   title: string;
@@ -28,25 +29,24 @@ export function Row({
   onPress,
   className,
 }: Props): ReactElement {
-  const look = 'min-h-14 flex-1 flex-row items-center gap-3 rounded-xl p-2';
+  const look = 'min-h-14 flex-row items-center gap-3 rounded-xl p-2';
   const content = (
-    <>
-      {leading}
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
-          {title}
+    <WrappingRow leading={leading} trailing={trailing} className="flex-1">
+      <Text variant="strong" numberOfLines={2}>
+        {title}
+      </Text>
+      {!!subtitle && (
+        <Text variant="small" numberOfLines={2}>
+          {subtitle}
         </Text>
-        {!!subtitle && (
-          <Text variant="small" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      {trailing}
-    </>
+      )}
+    </WrappingRow>
   );
   return (
-    <View className={cn('flex-row items-center gap-2 rounded-xl', selected && 'bg-accent/15', className)}>
+    <WrappingRow
+      trailing={actions}
+      className={cn('justify-end gap-x-2 gap-y-0 rounded-xl', selected && 'bg-accent/15', className)}
+    >
       {href || onPress ? (
         <Tap href={href} onPress={onPress} aria-current={selected} className={cn(look, 'hover:bg-white/5')}>
           {content}
@@ -55,7 +55,6 @@ export function Row({
       ) : (
         <View className={look}>{content}</View>
       )}
-      {actions}
-    </View>
+    </WrappingRow>
   );
 }

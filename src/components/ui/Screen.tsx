@@ -4,6 +4,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEdgeSwipe } from '@/hooks/ui/edge-swipe';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
 import { usePageTitle } from '@/hooks/ui/page-title';
 import { useRefreshControl } from '@/hooks/ui/refresh-control';
 import { cn } from '@/lib/cn';
@@ -13,8 +14,9 @@ import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { BesideListContext } from './ListDetail';
 import { Main } from './Main';
-import { Text } from './Text';
+import { MAX_TILE_FONT_SCALE, Text } from './Text';
 import { Wash } from './Wash';
+import { WrappingRow } from './WrappingRow';
 
 const widths = { readable: 'max-w-3xl', wide: 'max-w-7xl', full: '' };
 
@@ -24,7 +26,7 @@ interface Props {
   subtitle?: string;
   /** Shows a back button. This is where it leads when there is no history. */
   back?: Href;
-  /** Rendered before the title, such as an avatar. */
+  /** Rendered before the title, such as an avatar. Omitted with large text. */
   leading?: ReactNode;
   actions?: ReactNode;
   width?: keyof typeof widths;
@@ -54,6 +56,7 @@ export function Screen({
 }: Props): ReactElement {
   usePageTitle(title);
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const besideList = useContext(BesideListContext);
   const refreshControl = useRefreshControl(onRefresh);
   const leaveScreen = back && !besideList ? (): void => goBack(back) : undefined;
@@ -71,21 +74,27 @@ export function Screen({
       }}
     >
       {wash && <Wash />}
-      <View className={cn('min-h-[60px] flex-row items-center gap-2 py-2 md:min-h-[76px]', column)}>
-        {leaveScreen && <IconButton label="Back" icon={ArrowLeft} onPress={leaveScreen} className="-ml-2" />}
-        {leading}
-        <View className="flex-1">
-          <Text variant="title" numberOfLines={maxTitleLines}>
-            {title}
+      <WrappingRow
+        className={cn('min-h-[60px] gap-x-2 py-2 md:min-h-[76px]', column)}
+        leading={
+          <>
+            {leaveScreen && (
+              <IconButton label="Back" icon={ArrowLeft} onPress={leaveScreen} className="-ml-2" />
+            )}
+            {!hasLargeText && leading}
+          </>
+        }
+        trailing={actions}
+      >
+        <Text variant="title" numberOfLines={maxTitleLines}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+            {subtitle}
           </Text>
-          {!!subtitle && (
-            <Text variant="small" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        {actions}
-      </View>
+        )}
+      </WrappingRow>
       {body === 'scroll' && (
         <FormScrollView
           refreshControl={refreshControl}

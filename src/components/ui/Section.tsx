@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { cn } from '@/lib/cn';
 import { Button, type Action } from './Button';
 import { Text } from './Text';
+import { WrappingRow } from './WrappingRow';
 
 interface Props {
   title: string;
@@ -14,12 +15,14 @@ interface Props {
 export function Section({ title, action, className, children }: Props): ReactElement {
   return (
     <View className={cn('gap-2', className)}>
-      <View className="min-h-9 flex-row items-center justify-between gap-2">
-        <Text variant="overline" level={2} className="shrink">
+      <WrappingRow
+        className="min-h-9 gap-y-0"
+        trailing={action && <Button variant="ghost" small {...action} className="-ml-3" />}
+      >
+        <Text variant="overline" level={2}>
           {title}
         </Text>
-        {action && <Button variant="ghost" small {...action} />}
-      </View>
+      </WrappingRow>
       {children}
     </View>
   );

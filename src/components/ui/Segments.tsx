@@ -47,7 +47,7 @@ export function Segments<V extends string>({
                 aria-selected={selected}
                 onPress={() => onChange(option.value)}
                 className={cn(
-                  'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-xl px-3 md:min-h-9 md:px-4',
+                  'min-h-11 min-w-11 grow flex-row items-center justify-center gap-1.5 rounded-xl px-3 md:min-h-9 md:px-4',
                   selected ? 'bg-accent/15 hover:bg-accent/20' : 'hover:bg-white/5',
                 )}
               >

@@ -17,9 +17,15 @@ export function StepButtons({ stepper, submitAction, disabled }: Props): ReactEl
   return (
     <View className="flex-row flex-wrap gap-2">
       {stepIndex > 0 && (
-        <Button variant="secondary" label="Previous" disabled={disabled} onPress={goToPreviousStep} />
+        <Button
+          variant="secondary"
+          label="Previous"
+          disabled={disabled}
+          onPress={goToPreviousStep}
+          className="grow"
+        />
       )}
-      <Button {...primaryAction} disabled={disabled} className="grow" />
+      <Button {...primaryAction} disabled={disabled} className="grow-[20]" />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useScrollToTopOnChange } from './FormScrollView';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 
@@ -10,6 +11,7 @@ interface Props {
 }
 
 export function Steps({ steps, current }: Props): ReactElement {
+  useScrollToTopOnChange(current);
   return (
     <View aria-live="polite" className="gap-1">
       <ProgressBar label="Progress" value={current + 1} max={steps.length} className="mb-3 h-1" />

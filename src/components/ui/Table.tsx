@@ -1,7 +1,9 @@
 import type { Href } from 'expo-router';
 import { type ReactElement, type ReactNode, useId } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from '@/hooks/ui/font-scale';
 import { useLayout } from '@/hooks/ui/layout';
+import { breakpoints } from '@/lib/theme';
 import { PagedList, type PagedRead } from './PagedList';
 import { TableHead, TableRow, type Column } from './TableRow';
 
@@ -31,7 +33,8 @@ export function Table<T>({
   empty,
   ...listProps
 }: Props<T>): ReactElement {
-  const hasCards = useLayout().isPhone || compact;
+  const fontScale = useFontScale();
+  const hasCards = useLayout().width / fontScale < breakpoints.desktop || compact;
   const tableId = useId();
   const rowIds = (listProps.query.data ?? []).map((_, index) => `${tableId}-${index}`);
   // A windowed list has no element around its rows alone, so the table element references them by id.

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { useFontScale } from '@/hooks/ui/font-scale';
 import { cn } from '@/lib/cn';
 import type { InkTone } from '@/lib/theme';
 
@@ -35,7 +36,13 @@ type Variant = keyof typeof variants;
 const levels: Partial<Record<Variant, number>> = { display: 1, title: 1, heading: 2 };
 
 /** Large type scales less than body text, as it does in the system apps of iOS and Android. */
-const MAX_FONT_SCALES: Partial<Record<Variant, number>> = { display: 1.3, title: 1.4, figure: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  figure: 1.5,
+  heading: 1.6,
+  subheading: 1.8,
+};
 
 /** The `maxFontSizeMultiplier` of a label in a fixed-width tile or column, where larger text would break mid-word. */
 export const MAX_TILE_FONT_SCALE = 1.3;
@@ -51,15 +58,20 @@ export function Text({
   variant = 'body',
   tone,
   level = levels[variant],
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant],
+  numberOfLines,
   className,
   ...rest
 }: Props): ReactElement {
+  const fontScale = Math.min(useFontScale(), maxFontSizeMultiplier ?? Infinity);
   const heading = level ? ({ role: 'heading', 'aria-level': level } as const) : undefined;
   // Unlike Yoga, CSS does not shrink a flex item below its longest word unless `min-width` is 0.
   return (
     <NativeText
       {...heading}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // Enlarged text gets proportionally more lines, so that it is truncated at about the same word.
+      numberOfLines={numberOfLines && Math.max(numberOfLines, Math.round(numberOfLines * fontScale))}
       className={cn('web:min-w-0', variants[variant], tone && tones[tone], className)}
       {...rest}
     />
