@@ -7,9 +7,8 @@ CREATE TABLE "search_supply" (
 	"company_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"name_key" text collate "C" NOT NULL,
-	"level" smallint NOT NULL,
-	"delta" integer NOT NULL,
-	CONSTRAINT "search_supply_company_id_date_name_key_level_pk" PRIMARY KEY("company_id","date","name_key","level")
+	"deltas" integer[] NOT NULL,
+	CONSTRAINT "search_supply_company_id_date_name_key_pk" PRIMARY KEY("company_id","date","name_key")
 );
 --> statement-breakpoint
 DROP INDEX "search_postings_term_people_index";--> statement-breakpoint

@@ -134,8 +134,8 @@ test("the daily job merges past days' supply changes without changing a count", 
   await shoal.runDailyJob();
 
   expect(
-    await shoal.query(`select delta from search_supply where company_id = $1 and name_key = 'welding'`, [
+    await shoal.query(`select deltas from search_supply where company_id = $1 and name_key = 'welding'`, [
       pool.company_id,
     ]),
-  ).toEqual([{ delta: 2 }]);
+  ).toEqual([{ deltas: [2, 2, 2, 2, 0] }]);
 });

@@ -1,21 +1,31 @@
 import { dateIn } from '@shoal/core/rules/dates';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../platform/db/connect';
+import { definePreparedQuery } from '../platform/db/prepared';
 import { assignments } from './schema';
+
+/** A loose index scan, because `distinct` would read every row. */
+const DISTINCT_ZONES = sql`
+  with recursive zones(name) as (
+    select min(time_zone) from assignments
+    union all
+    select (select min(time_zone) from assignments where time_zone > name) from zones where name is not null
+  )
+  select name from zones where name is not null`;
+
+const getZonesQuery = definePreparedQuery((db) =>
+  db
+    .select({ name: sql<string>`name` })
+    .from(sql`(${DISTINCT_ZONES}) zones`)
+    .prepare('list_assignment_zones'),
+);
 
 /**
  * Today's date in each zone that an assignment has. It is worked out here and not with `at time zone`, because
  * PostgreSQL may lack a name that devices send, such as Asia/Calcutta, and one such row would fail the whole query.
  */
 export async function todayByZone(db: Db, now: Date): Promise<Record<string, string>> {
-  // Hops along the index from one zone to the next, where `distinct` would read every row.
-  const { rows } = await db.execute<{ name: string }>(sql`
-    with recursive zones(name) as (
-      select min(time_zone) from assignments
-      union all
-      select (select min(time_zone) from assignments where time_zone > name) from zones where name is not null
-    )
-    select name from zones where name is not null`);
+  const rows = await getZonesQuery(db).execute();
   return Object.fromEntries(rows.map(({ name }) => [name, dateIn(name, now)]));
 }
 

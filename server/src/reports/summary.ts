@@ -15,15 +15,21 @@ import { only } from '../platform/db/sql';
 import { approvedIn, assignmentsIn, buildEntryScope, selectApprovedWork } from './scope';
 import { HAS_FLAT_RATE, type PackedWork, unpackWork } from './sums';
 
-/** Most assignments have a flat rate. Grouping them leaves at most 100 rows per rate. */
+/**
+ * Most assignments have a flat rate. Grouping them leaves at most 100 rows per rate. `order by id` makes the
+ * lookups follow the order of the entries' index.
+ */
 async function sumFlatRatePay(db: Db, caller: Staff, filter: ReportFilter): Promise<Totals> {
   const { rows } = await db.execute<FlatRateGroup & Record<string, unknown>>(sql`
     select hourly_rate, currency, hours % 1 as fractional_hours, sum(hours) as hours, count(*)::int as assignment_count
-    from assignments, lateral (
+    from (
+      select id, hourly_rate, currency from assignments
+      where ${assignmentsIn(caller, filter)} and ${HAS_FLAT_RATE} order by id
+    ) assignments, lateral (
       select sum(hours) as hours from time_entries
       where assignment_id = assignments.id and ${approvedIn(timeEntries, filter)}
     ) approved
-    where ${assignmentsIn(caller, filter)} and ${HAS_FLAT_RATE} and hours > 0
+    where hours > 0
     group by 1, 2, 3`);
   return totalsOf(
     rows.map((group) => {

@@ -51,7 +51,7 @@ const indexBatch = sql`
   ), updated_supply as (${buildSupplyUpdate(sql`
     select company_ids, supply, 1 as sign from changed union all select old_company_ids, old_supply, -1 from changed`)})
   select array(select term from flipped where people = 0) as empty_terms,
-    array(select ctid::text from updated_supply where delta = 0) as empty_supply_rows`;
+    array(select ctid::text from updated_supply where 0 = all(deltas)) as empty_supply_rows`;
 
 async function applyBatch(tx: Db): Promise<void> {
   await tx.execute(lockIndex);
@@ -88,12 +88,12 @@ export async function addToBacklog(db: Db, userIds: string[]): Promise<void> {
   );
 }
 
-/** Bounds the rows that pool health reads to one for each skill and level, plus the last two days' changes. */
+/** Bounds the rows that pool health reads to one for each skill, plus the last two days' changes. */
 export const compactSupply: DailyStep = ({ db }) =>
   db.transaction(async (tx) => {
     await tx.execute(lockIndex);
     const { rowCount } = await tx.execute(mergePastChanges);
-    if (rowCount) await tx.execute(sql`delete from search_supply where delta = 0`);
+    if (rowCount) await tx.execute(sql`delete from search_supply where 0 = all(deltas)`);
   });
 
 /** Keeps the backlog short, so that a search seldom finds any. */

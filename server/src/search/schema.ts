@@ -9,7 +9,6 @@ import {
   json,
   pgTable,
   primaryKey,
-  smallint,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -39,17 +38,16 @@ export const indexBlocks = pgTable('search_blocks', {
 });
 export type IndexBlock = typeof indexBlocks.$inferSelect;
 
-/** On `date`, the company's number of available members with the skill `name_key` at `level` changes by `delta`. */
+/** On `date`, the number of the company's available members with `name_key` at level n or higher changes by `deltas[n]`. */
 export const supplyChanges = pgTable(
   'search_supply',
   {
     company_id: uuid().notNull(),
     date: date().notNull(),
     name_key: term().notNull(),
-    level: smallint().notNull(),
-    delta: integer().notNull(),
+    deltas: integer().array().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.company_id, table.date, table.name_key, table.level] })],
+  (table) => [primaryKey({ columns: [table.company_id, table.date, table.name_key] })],
 );
 
 /** What `postings` and `supplyChanges` hold for each person, so that a change writes only the difference. */

@@ -1,6 +1,6 @@
 import type { Page } from '@shoal/core/contract/fields';
 import { invalid } from '@shoal/core/errors';
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { Column, is, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 
 /** Paging by the last row's sort key, so that page 100 costs what page 1 does. */
@@ -23,6 +23,11 @@ export function decodeCursor<S extends z.ZodType>(cursor: string, position: S): 
   }
 }
 
+/** The subquery hides `value` from the planner, which otherwise plans some lists again for every cursor. */
+function buildBound(column: SQLWrapper, value: string | undefined): SQL {
+  return is(column, Column) ? sql`(select ${value}::${sql.raw(column.getSQLType())})` : sql`${value}`;
+}
+
 /** The columns must not be null, and must be unique together. */
 export function keyset(direction: 'asc' | 'desc', ...columns: SQLWrapper[]): Keyset {
   const asText = columns.map((column) => sql`(${column})::text`);
@@ -31,7 +36,11 @@ export function keyset(direction: 'asc' | 'desc', ...columns: SQLWrapper[]): Key
   return {
     position: sql<string[]>`json_build_array(${sql.join(asText, sql`, `)})`,
     order: columns.map((column) => sql`${column} ${sql.raw(direction)}`),
-    after: (cursor) => (cursor ? sql`${columns} ${beyond} ${decodeCursor(cursor, position)}` : undefined),
+    after: (cursor) => {
+      if (!cursor) return undefined;
+      const values = decodeCursor(cursor, position);
+      return sql`${columns} ${beyond} ${columns.map((column, index) => buildBound(column, values[index]))}`;
+    },
   };
 }
 
