@@ -6,7 +6,6 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { AccentProvider } from '@/components/ui/AccentProvider';
 import { Hosts } from '@/components/ui/Hosts';
-import { useAreFontsReady } from '@/hooks/fonts';
 import { FontScaleProvider } from '@/hooks/ui/font-scale';
 import { colors, type Side } from '@/lib/theme';
 
@@ -21,13 +20,8 @@ const navigationTheme = {
   },
 };
 
-export function RootFrame({ side, children }: { side: Side; children: ReactNode }): ReactElement | null {
-  const ready = useAreFontsReady();
-  useEffect(() => {
-    if (ready) void hideAsync();
-  }, [ready]);
-
-  if (!ready) return null;
+export function RootFrame({ side, children }: { side: Side; children: ReactNode }): ReactElement {
+  useEffect(() => void hideAsync(), []);
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="light" />

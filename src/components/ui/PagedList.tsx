@@ -1,5 +1,13 @@
 import { useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, FlatList, Platform, ScrollView, type ScrollViewProps, View } from 'react-native';
+import {
+  ActivityIndicator,
+  Dimensions,
+  FlatList,
+  Platform,
+  ScrollView,
+  type ScrollViewProps,
+  View,
+} from 'react-native';
 import { useRefreshControl } from '@/hooks/ui/refresh-control';
 import { cn } from '@/lib/cn';
 import { colors } from '@/lib/theme';
@@ -26,8 +34,9 @@ interface Props<T> {
   flush?: boolean;
 }
 
-const ROWS_PER_SCREEN = 20;
-const CARDS_PER_SCREEN = 10;
+/** The first render has about one window of items of this height. `FlatList` renders the rest in later batches. */
+const TYPICAL_ROW_HEIGHT = 64;
+const TYPICAL_CARD_HEIGHT = 128;
 
 type ItemProps<T> = Pick<Props<T>, 'renderItem' | 'flush'> & { item: T; index: number };
 
@@ -49,6 +58,8 @@ function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps>
 
 export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }: Props<T>): ReactElement {
   const column = useContext(ColumnContext);
+  // Not `useWindowDimensions`, because only the first render uses it.
+  const windowHeight = Dimensions.get('window').height;
   const refreshControl = useRefreshControl(() => query.refetch());
   const items = isUnavailable(query.error) ? [] : (query.data ?? []);
   const failure = query.error;
@@ -85,7 +96,7 @@ export function PagedList<T>({ query, keyOf, renderItem, header, empty, flush }:
       renderItem={({ item, index }) => (
         <ListItem item={item} index={index} renderItem={renderItem} flush={flush} />
       )}
-      initialNumToRender={flush ? ROWS_PER_SCREEN : CARDS_PER_SCREEN}
+      initialNumToRender={Math.ceil(windowHeight / (flush ? TYPICAL_ROW_HEIGHT : TYPICAL_CARD_HEIGHT))}
       windowSize={5}
       onEndReachedThreshold={1}
       onEndReached={failure ? undefined : () => void loadMore()}
