@@ -1,3 +1,6 @@
+// The fixtures' dates are in UTC, and the app reads the device's zone. The workers inherit this value.
+process.env.TZ = 'UTC';
+
 const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,

@@ -14,6 +14,8 @@ export function createProject(
     resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
     test: {
       setupFiles: ['test/support/setup.ts'],
+      // The fixtures' dates are in UTC, and the app's own client reads the device's zone.
+      env: { TZ: 'UTC' },
       // Each file has its own database and server, and PostgreSQL's default `max_connections` is 100.
       maxWorkers: 3,
       testTimeout: 120_000,

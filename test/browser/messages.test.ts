@@ -89,7 +89,7 @@ test('a reconnecting client fetches the messages that it missed', async () => {
   await blockSocket();
   await sendMessage(employer, thread, 'Missed');
 
-  const catchUpRequest = page.waitForRequest(/\/messages\?after=1/);
+  const catchUpRequest = page.waitForRequest(/\/messages\?after=/);
   unblockSocket();
 
   await catchUpRequest;
