@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
-export type ReceivedMail = ParsedMail & { recipient?: string };
+type ReceivedMail = ParsedMail & { recipient?: string };
 
 export interface Mailbox {
   url: string;

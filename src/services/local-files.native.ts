@@ -3,8 +3,8 @@ import { shareAsync } from 'expo-sharing';
 import type { LocalFile } from './api-client';
 
 /** React Native's FormData reads the file itself, from an object of this shape. */
-export function formPart({ uri, name, type }: LocalFile): Promise<Blob> {
-  return Promise.resolve({ uri, name, type } as unknown as Blob);
+export function formPart({ uri, name, type }: LocalFile): Promise<LocalFile> {
+  return Promise.resolve({ uri, name, type });
 }
 
 export function keepBytes(bytes: ArrayBuffer, name: string, type: string): LocalFile {

@@ -2,7 +2,7 @@ import { expect, vi } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { newAddress } from './cast';
 
-export const CLEAN_HEADER = 'Email,Name,City,Skills,Available from';
+const CLEAN_HEADER = 'Email,Name,City,Skills,Available from';
 
 export const buildCsv = (...rows) => [CLEAN_HEADER, ...rows].join('\n');
 

@@ -27,7 +27,7 @@ const inQueue = {
   since: instant.describe('When it was submitted or, if it is approved, when that was'),
 };
 
-export const queuedEntry = z.discriminatedUnion('kind', [
+const queuedEntry = z.discriminatedUnion('kind', [
   timeEntry.extend({
     ...inQueue,
     kind: z.literal('time'),
@@ -43,7 +43,7 @@ export const queuedEntry = z.discriminatedUnion('kind', [
 ]);
 export type QueuedEntry = z.output<typeof queuedEntry>;
 
-export const substitute = z.object({
+const substitute = z.object({
   id,
   approver_id: id,
   approver_name: z.string(),

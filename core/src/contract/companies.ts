@@ -19,7 +19,7 @@ import type { Routes } from './route';
 
 export const INVITATION_DAYS = 14;
 
-export const company = z.object({
+const company = z.object({
   id,
   name: z.string(),
   logo_url: z.string().nullable(),

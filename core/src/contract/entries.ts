@@ -88,7 +88,7 @@ const entryFilter = z.object({
 export const oneWeek = byId.extend({ week_of: date.describe('Any date in the week') });
 const movedEntries = z.object({ time_entries: z.array(timeEntry), expenses: z.array(expense) });
 
-export const historyStep = z.object({
+const historyStep = z.object({
   action: z.enum(ENTRY_ACTIONS),
   actor_name: z.string(),
   at: instant,

@@ -23,7 +23,7 @@ import { csv, type Routes } from './route';
 
 const answer = z.enum(ANSWERS);
 
-export const poolEvent = z.object({
+const poolEvent = z.object({
   id,
   company_id: id,
   company_name: z.string(),

@@ -30,7 +30,7 @@ export const message = z.object({
 });
 export type Message = z.output<typeof message>;
 
-export const thread = z.object({
+const thread = z.object({
   id,
   member_ids: z.array(id),
   other: z.object({
@@ -45,7 +45,7 @@ export const thread = z.object({
 });
 export type Thread = z.output<typeof thread>;
 
-export const threadDetail = thread.extend({
+const threadDetail = thread.extend({
   closed_reason: z.enum(CLOSED_REASONS).nullable().describe('Why you cannot write in it, if you cannot'),
   other_read_seq: z.int().describe('The other person has read up to this message'),
 });
@@ -134,7 +134,7 @@ export const blockRoutes = {
 
 export const REPORT_OUTCOMES = ['dismissed', 'removed'] as const;
 
-export const messageReport = z.object({
+const messageReport = z.object({
   id,
   body: z.string().describe('The message as it was reported'),
   sent_at: instant,

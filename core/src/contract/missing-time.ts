@@ -5,7 +5,7 @@ import type { Routes } from './route';
 
 const assignmentWeek = z.object({ assignment_id: id, week_start: z.string() });
 
-export const missingWeek = assignmentWeek.extend({
+const missingWeek = assignmentWeek.extend({
   talent_id: id,
   talent_name: z.string(),
   job_title: z.string(),

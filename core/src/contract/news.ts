@@ -6,7 +6,7 @@ import type { Routes } from './route';
 
 export const LONGEST_POST = 10_000;
 
-export const newsPost = z.object({
+const newsPost = z.object({
   id,
   company_id: id,
   company_name: z.string(),

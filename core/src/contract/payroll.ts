@@ -7,7 +7,7 @@ import { byId, byRule, date, id, instant, nothing, page, paging, typedNumber } f
 import { namedPayLine, payLine, totals } from './reports';
 import { csv, type Routes } from './route';
 
-export const payRun = z.object({
+const payRun = z.object({
   id,
   number: z.number(),
   through: z.string(),
@@ -18,7 +18,7 @@ export const payRun = z.object({
 });
 export type PayRun = z.output<typeof payRun>;
 
-export const runLine = namedPayLine.extend({ kind: z.enum(LINE_KINDS) });
+const runLine = namedPayLine.extend({ kind: z.enum(LINE_KINDS) });
 export type RunLine = z.output<typeof runLine>;
 
 const excludedAssignment = z.object({
@@ -34,7 +34,7 @@ const runExclusions = z.object({
 });
 export type RunExclusions = z.output<typeof runExclusions>;
 
-export const runPreview = payRun.pick({ through: true, people: true, totals: true }).extend({
+const runPreview = payRun.pick({ through: true, people: true, totals: true }).extend({
   digest: z.string().describe('Changes whenever a figure of the run would'),
   undecided: runExclusions.describe('Entries through that date that wait for a decision'),
   missing: runExclusions.describe('Recent weeks through that date with no time submitted'),
@@ -42,7 +42,7 @@ export const runPreview = payRun.pick({ through: true, people: true, totals: tru
 export type RunPreview = z.output<typeof runPreview>;
 
 const earning = payLine.extend({ company_name: z.string(), stage: z.enum(EARNING_STAGES) });
-export const earningsPeriod = z.object({ from: z.string(), to: z.string(), lines: z.array(earning) });
+const earningsPeriod = z.object({ from: z.string(), to: z.string(), lines: z.array(earning) });
 export type EarningsPeriod = z.output<typeof earningsPeriod>;
 
 const byPeriod = z.object({ by: z.enum(EARNING_PERIODS).default('week') });

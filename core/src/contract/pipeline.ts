@@ -10,7 +10,7 @@ import { fit } from './skills';
 
 const stage = z.enum(STAGES);
 
-export const pipelineEntry = z.object({
+const pipelineEntry = z.object({
   id,
   job_id: id,
   talent_id: id,

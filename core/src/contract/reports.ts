@@ -32,10 +32,10 @@ export const totals = z.object({
   expenses: z.array(money),
 });
 
-export const reportLine = namedPayLine.extend({ submitted_hours: decimal });
+const reportLine = namedPayLine.extend({ submitted_hours: decimal });
 export type ReportLine = z.output<typeof reportLine>;
 
-export const reportSummary = totals.extend({
+const reportSummary = totals.extend({
   submitted_hours: decimal,
   weeks: z.array(z.object({ week_start: z.string(), hours: decimal })),
   categories: z.array(money.extend({ category: z.enum(EXPENSE_CATEGORIES) })),

@@ -11,7 +11,7 @@ type ClientEvent = Pick<JsonRoute, 'summary' | 'access' | 'input' | 'output'>;
 
 /** `user_id` has read the thread up to `seq`. */
 const readMark = z.object({ thread_id: id, user_id: id, seq: z.int() });
-export type ReadMark = z.output<typeof readMark>;
+type ReadMark = z.output<typeof readMark>;
 
 export const clientEvents = {
   'message:send': {

@@ -24,7 +24,7 @@ export function weekStart(date: string, firstDay: number): string {
   return addDays(date, -((dayjs.utc(date).day() - firstDay + 7) % 7));
 }
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 /** 1 January 1970 was a Thursday. */
 const EPOCH_WEEKDAY = 4;
 

@@ -1,7 +1,5 @@
-import { dateIn } from './dates';
+import { dateIn, MILLISECONDS_PER_DAY } from './dates';
 import { createDateTimeFormat } from './time-zones';
-
-const DAY_MS = 86_400_000;
 
 /** The `HH:mm` that a clock in that zone shows at that instant. */
 export function timeIn(timeZone: string, instant: Date): string {
@@ -21,10 +19,10 @@ function shownAt(timeZone: string, ms: number): number {
 
 /** When clocks in that zone show that date and time: the first time if they do so twice, null if they skip it. */
 export function instantAt(timeZone: string, date: string, time: string): Date | null {
-  const wanted = asUtc(date, time);
+  const target = asUtc(date, time);
   // The offset is either the day before's or the day after's.
-  const match = [wanted - DAY_MS, wanted + DAY_MS]
-    .map((nearby) => wanted - (shownAt(timeZone, nearby) - nearby))
-    .find((candidate) => shownAt(timeZone, candidate) === wanted);
+  const match = [target - MILLISECONDS_PER_DAY, target + MILLISECONDS_PER_DAY]
+    .map((nearby) => target - (shownAt(timeZone, nearby) - nearby))
+    .find((candidate) => shownAt(timeZone, candidate) === target);
   return match === undefined ? null : new Date(match);
 }

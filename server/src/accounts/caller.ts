@@ -17,7 +17,7 @@ interface Person {
   display_name: string;
 }
 
-export type Newcomer = Person & { role: null };
+type Newcomer = Person & { role: null };
 export type Talent = Person & { role: 'talent' };
 export type Staff = Person & { role: 'recruiter' | 'admin'; company_id: string; company_zone: string };
 export type Caller = Newcomer | Talent | Staff;

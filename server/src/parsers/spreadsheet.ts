@@ -3,7 +3,7 @@ import { LIMITS } from '@shoal/core/limits';
 import type { SheetRow } from '@shoal/core/rules/imports/table';
 import { serveRequest } from './supervisor';
 
-export interface SpreadsheetFailure {
+interface SpreadsheetFailure {
   error:
     | 'unsupported_type'
     | 'malformed'

@@ -15,7 +15,7 @@ interface Props extends InputProps<number> {
   format?: (value: number) => string;
 }
 
-export function SliderBox({
+function SliderBox({
   min = 0,
   max,
   step = 1,

@@ -8,7 +8,7 @@ import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 
 /** The value is a time of day, `HH:mm`. */
-export function TimeBox(props: InputProps<string | null>): ReactElement {
+function TimeBox(props: InputProps<string | null>): ReactElement {
   return (
     <FieldFrame {...props}>
       <View className={fieldBox(props)}>

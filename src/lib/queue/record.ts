@@ -3,7 +3,7 @@ import type { FieldMessages } from '@shoal/core/errors';
 import type { EntryField } from '@shoal/core/rules/entries';
 
 /** Increment this when `QueueRecord` changes shape, and convert the older versions in `parseRecord`. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 type WithNullableId<E> = Omit<E, 'id'> & { id: string | null };
 export type LocalTimeEntry = WithNullableId<TimeEntry>;

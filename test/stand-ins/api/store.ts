@@ -22,7 +22,7 @@ import type { LocalFile } from '@/services/api-client';
 type Identified<Fields> = Fields & { id: string };
 
 /** Rows by id, in insertion order. A caller updates a row by mutating it. */
-export class Table<Fields> {
+class Table<Fields> {
   private readonly rowsById = new Map<string, Identified<Fields>>();
 
   /** `recordName` appears in the 404 message. */
