@@ -119,9 +119,10 @@ export function formatEntryCount(entryCount: number): string {
   return plural(entryCount, 'entry', 'entries');
 }
 
-export function formatNameOrCount(people: readonly { talent_name: string }[]): string {
-  const [first] = people;
-  return first && people.length === 1 ? first.talent_name : formatPersonCount(people.length);
+export function formatNameOrCount(records: readonly { talent_id: string; talent_name: string }[]): string {
+  const [first] = records;
+  const personCount = new Set(records.map(({ talent_id }) => talent_id)).size;
+  return first && personCount === 1 ? first.talent_name : formatPersonCount(personCount);
 }
 
 /** A select-all checkbox covers only the loaded rows, so it says "all" only when there are no others. */

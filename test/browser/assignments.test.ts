@@ -30,11 +30,17 @@ test('an assignment is extended from its end notice', async () => {
   expect(await employer.get(`/assignments/${assignment.id}`)).toMatchObject({ end_date: day(17) });
 });
 
-test('selected assignments are ended together from the list', async () => {
+/** Opens the list of a company with two assignments, and selects both. */
+async function openSelectedCrew() {
   const { employer, pool } = await shoal.working();
   await shoal.hire(employer, await shoal.openJob(employer, pool), await shoal.member(pool));
   const page = await shoal.open(employer, '/assignments');
   await page.getByRole('checkbox', { name: 'Select all' }).click();
+  return page;
+}
+
+test('selected assignments are ended together from the list', async () => {
+  const page = await openSelectedCrew();
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Change' }).click();
@@ -43,6 +49,17 @@ test('selected assignments are ended together from the list', async () => {
   await page.getByRole('button', { name: 'End 2 assignments' }).click();
 
   await expect(page.getByRole('cell', { name: 'Ended' })).toHaveCount(2);
+});
+
+test('overtime is set for all selected assignments', async () => {
+  const page = await openSelectedCrew();
+
+  await page.getByRole('button', { name: 'Change' }).click();
+  await page.getByRole('menuitem', { name: 'Set overtime' }).click();
+  await page.getByRole('textbox', { name: 'Regular hours a day' }).fill('8');
+  await page.getByRole('button', { name: 'Save overtime' }).click();
+
+  await expect(page.getByRole('cell', { name: '1.5×' })).toHaveCount(2);
 });
 
 test('the approver is changed from the assignment detail', async () => {

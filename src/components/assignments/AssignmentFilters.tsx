@@ -9,6 +9,7 @@ import { Segments } from '@/components/ui/Segments';
 import { SelectBox } from '@/components/ui/SelectField';
 import type { Filters } from '@/hooks/filters';
 import { useWholeList } from '@/hooks/reads';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
 import { ASSIGNMENT_STATUS_PILLS } from './labels';
 
 type FilterName = 'status' | 'job_id' | 'approver_id' | 'q';
@@ -25,6 +26,7 @@ interface Props {
 }
 
 export function AssignmentFilters({ filters, onChange }: Props): ReactElement {
+  const hasLargeText = useHasLargeText();
   const staff = useWholeList(companyRoutes.staff, {});
   return (
     <View className="gap-2 lg:flex-row lg:items-center">
@@ -55,7 +57,7 @@ export function AssignmentFilters({ filters, onChange }: Props): ReactElement {
           hideLabel
           icon={UserCheck}
           placeholder="All approvers"
-          className="min-w-44 flex-1"
+          className={hasLargeText ? 'w-full' : 'min-w-44 flex-1'}
           options={[
             { value: '', label: 'All approvers' },
             ...staff.map(({ id, display_name }) => ({ value: id, label: display_name })),

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Table } from '@/components/ui/Table';
 import { useFilters } from '@/hooks/filters';
 import { usePages } from '@/hooks/reads';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
 import { useLayout } from '@/hooks/ui/layout';
 import { useSelection } from '@/hooks/ui/selection';
 import { formatSelectAllLabel } from '@/lib/format';
@@ -16,6 +17,7 @@ import { AssignmentCard, buildAssignmentColumns } from './AssignmentRow';
 import { CrewActions } from './CrewActions';
 
 export function AssignmentList(): ReactElement {
+  const hasLargeText = useHasLargeText();
   const [filters, changeFilters] = useFilters('status', 'job_id', 'approver_id', 'q');
   const status = ASSIGNMENT_STATUSES.find((name) => name === filters.status);
   const query = usePages(assignmentRoutes.list, { ...filters, status }, { keepPrevious: true });
@@ -72,7 +74,7 @@ export function AssignmentList(): ReactElement {
         label="Assignments"
         query={query}
         header={<AssignmentFilters filters={filters} onChange={applyFilters} />}
-        compact={!isWide}
+        compact={!isWide || hasLargeText}
         columns={buildAssignmentColumns(selection)}
         renderCard={(assignment) => <AssignmentCard assignment={assignment} selection={selection} />}
         keyOf={({ id }) => id}

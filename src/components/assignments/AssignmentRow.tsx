@@ -9,7 +9,7 @@ import type { Column } from '@/components/ui/Table';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { Selection } from '@/hooks/ui/selection';
-import { formatDateRange } from '@/lib/format';
+import { formatCount, formatDateRange } from '@/lib/format';
 import { formatCurrentRate, getStatusPill } from './labels';
 
 interface Props {
@@ -47,6 +47,12 @@ export function buildAssignmentColumns(selection: Selection<Assignment>): Column
     { title: 'Dates', flex: 2.5, cell: (row) => formatDateRange(row.start_date, row.end_date) },
     { title: 'Approver', flex: 2, cell: ({ approver_name }) => approver_name },
     { title: 'Rate', width: 72, align: 'right', cell: formatCurrentRate },
+    {
+      title: 'Overtime',
+      width: 76,
+      align: 'right',
+      cell: ({ overtime }) => (overtime ? `${formatCount(Number(overtime.multiplier))}×` : '–'),
+    },
     { title: 'Status', width: 120, align: 'right', cell: (row) => <Pill {...getStatusPill(row)} /> },
   ];
 }

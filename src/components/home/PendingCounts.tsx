@@ -9,10 +9,13 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Section } from '@/components/ui/Section';
-import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
+import { cn } from '@/lib/cn';
 
-/** Three columns at every width, so that the job list starts inside a phone's viewport. */
+/** Three columns unless the text is large, so that the job list starts inside a phone's viewport. */
 export function PendingCounts({ home }: { home: Home }): ReactElement {
+  const hasLargeText = useHasLargeText();
   const { applicants, approvals, requests, requests_pool_id } = home;
   const figures = [
     {
@@ -39,17 +42,22 @@ export function PendingCounts({ home }: { home: Home }): ReactElement {
   ] as const;
   return (
     <Section title="Waiting for you">
-      <View className="flex-row gap-2 md:gap-4">
+      <View className={cn('gap-2 md:gap-4', !hasLargeText && 'flex-row')}>
         {figures.map(({ label, count, icon, tone, href }) => (
-          <Card key={label} href={href} className="flex-1 p-3 md:flex-row md:items-center md:gap-4 md:p-4">
+          <Card
+            key={label}
+            href={href}
+            className={cn(
+              'p-3 md:flex-row md:items-center md:gap-4 md:p-4',
+              hasLargeText ? 'flex-row items-center gap-4' : 'flex-1',
+            )}
+          >
             <IconTile icon={icon} tone={count > 0 ? tone : 'neutral'} />
-            <View className="md:flex-1">
+            <View className="shrink md:flex-1">
               <Text variant="figure" tone={count > 0 ? 'ink' : 'muted'}>
                 {count < MAX_PENDING_COUNT ? count : `${MAX_PENDING_COUNT - 1}+`}
               </Text>
-              <Text variant="small" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
-                {label}
-              </Text>
+              <Text variant="small">{label}</Text>
             </View>
             <View className="hidden md:flex">
               <Icon icon={ChevronRight} />

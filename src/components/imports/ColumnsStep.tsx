@@ -77,7 +77,7 @@ export function ColumnsStep({ preview }: { preview: PoolImport }): ReactElement 
         <>
           {errors && <Banner tone="bad" message={Object.values(errors).join(' ')} className="md:flex-1" />}
           <View className="flex-row flex-wrap gap-2">
-            <Button variant="secondary" label="Change file" onPress={changeFile} />
+            <Button variant="secondary" label="Change file" onPress={changeFile} className="grow" />
             <Button label="Continue" busy={isPending} onPress={goToReview} className="grow" />
           </View>
         </>

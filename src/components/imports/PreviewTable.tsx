@@ -10,6 +10,7 @@ import { Fact } from '@/components/ui/Fact';
 import type { PagedRead } from '@/components/ui/PagedList';
 import { type Column, Table } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
 import { useLayout } from '@/hooks/ui/layout';
 import { cn } from '@/lib/cn';
 import { formatDate, formatHours } from '@/lib/format';
@@ -72,10 +73,11 @@ const COLUMNS: Column<PreviewRow>[] = [
 
 export function PreviewTable(props: { query: PagedRead<PreviewRow>; header: ReactNode }): ReactElement {
   const { isWide } = useLayout();
+  const hasLargeText = useHasLargeText();
   return (
     <Table
       {...props}
-      compact={!isWide}
+      compact={!isWide || hasLargeText}
       label="Rows of the file"
       columns={COLUMNS}
       keyOf={({ line }) => String(line)}

@@ -40,7 +40,7 @@ export function ReviewStep({
       body="list"
       footer={
         <View className="flex-row flex-wrap gap-2">
-          <Button variant="secondary" label="Previous" onPress={goToColumnsStep} />
+          <Button variant="secondary" label="Previous" onPress={goToColumnsStep} className="grow" />
           <Button
             label={`Import ${formatPersonCount(validCount)}`}
             disabled={validCount === 0}

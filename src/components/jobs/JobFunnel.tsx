@@ -9,12 +9,15 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tap } from '@/components/ui/Tap';
 import { MAX_TILE_FONT_SCALE, Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
+import { cn } from '@/lib/cn';
 import { formatCount } from '@/lib/format';
 import { tints } from '@/lib/theme';
 import { formatFilledOpenings } from './labels';
 
 /** The entry count of each stage, linked to that column of the board. */
 export function JobFunnel({ job, funnel }: { job: JobDetail; funnel: Funnel }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Card aria-label="Candidates" className="p-2">
       <View className="flex-row flex-wrap">
@@ -24,7 +27,10 @@ export function JobFunnel({ job, funnel }: { job: JobDetail; funnel: Funnel }): 
             <Tap
               key={stage}
               href={`/board/${job.id}?stage=${stage}`}
-              className="w-1/3 rounded-xl p-2 hover:bg-white/5 md:w-1/6"
+              className={cn(
+                'rounded-xl p-2 hover:bg-white/5',
+                hasLargeText ? 'w-1/2 md:w-1/3' : 'w-1/3 md:w-1/6',
+              )}
             >
               <View className="flex-row items-center gap-2">
                 <Icon icon={icon} size={16} tone={tints[tone].ink} />

@@ -1,13 +1,11 @@
 import { type PayRun, payRunRoutes } from '@shoal/core/contract/payroll';
 import { usePathname } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
-import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { PagedList } from '@/components/ui/PagedList';
 import { Row } from '@/components/ui/Row';
@@ -47,12 +45,12 @@ export function PayRunList(): ReactElement {
         keyOf={({ id }) => id}
         header={
           <>
-            <Card href={NEXT_RUN_PATH} selected={pathname === NEXT_RUN_PATH} className="p-2">
+            <Card selected={pathname === NEXT_RUN_PATH} className="p-2">
               <Row
                 title="Next pay run"
                 subtitle="All that is approved and unpaid"
                 leading={<IconTile icon={Banknote} />}
-                trailing={<Icon icon={ChevronRight} />}
+                href={NEXT_RUN_PATH}
               />
             </Card>
             <Section title="Closed runs" className="-mb-2" />

@@ -5,6 +5,7 @@ import { PayLineTable } from '@/components/reports/PayLineTable';
 import type { PagedRead } from '@/components/ui/PagedList';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
 import { useLayout } from '@/hooks/ui/layout';
 
 /** The window width from which the table's columns fit beside the list of runs. */
@@ -23,6 +24,7 @@ interface Props {
 }
 
 export function RunLineTable({ query, header, empty }: Props): ReactElement {
+  const hasLargeText = useHasLargeText();
   const { isWide, width } = useLayout();
   const hasAdjustment = query.data?.some(({ kind }) => kind === 'adjustment');
   return (
@@ -32,7 +34,7 @@ export function RunLineTable({ query, header, empty }: Props): ReactElement {
       getKey={(line) => `${line.assignment_id}:${line.kind}`}
       renderPill={(line) => KIND_PILLS[line.kind]}
       empty={empty}
-      compact={isWide && width < MIN_WIDTH_BESIDE_LIST}
+      compact={hasLargeText || (isWide && width < MIN_WIDTH_BESIDE_LIST)}
       header={
         <>
           {header}

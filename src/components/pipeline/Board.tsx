@@ -16,6 +16,7 @@ import { useFilters } from '@/hooks/filters';
 import { useMoveCards, useUndoHire } from '@/hooks/pipeline';
 import { useRead } from '@/hooks/reads';
 import { showRefusal } from '@/hooks/ui/busy-press';
+import { useFontScale } from '@/hooks/ui/font-scale';
 import { useLayout } from '@/hooks/ui/layout';
 import { useSelection } from '@/hooks/ui/selection';
 import type { CardActions } from './board-context';
@@ -27,8 +28,11 @@ import { SelectionActions } from './SelectionActions';
 import { StageColumns } from './StageColumns';
 import { StageTabs } from './StageTabs';
 
+const MIN_WIDTH_FOR_HEADER_SEARCH = 640;
+
 export function Board({ job }: { job: Job }): ReactElement {
-  const { isPhone, isWide } = useLayout();
+  const { width, isWide } = useLayout();
+  const isHeaderNarrow = width / useFontScale() < MIN_WIDTH_FOR_HEADER_SEARCH;
   const cache = useQueryClient();
   const [{ q = '', card: openCardId }, setFilters] = useFilters('q', 'card');
   const boardQuery = useMemo(() => ({ id: job.id, q }), [job.id, q]);
@@ -57,7 +61,12 @@ export function Board({ job }: { job: Job }): ReactElement {
   }
 
   const searchBox = (
-    <SearchBox label="Search by name" value={q} onChange={filterByName} className="md:w-64" />
+    <SearchBox
+      label="Search by name"
+      value={q}
+      onChange={filterByName}
+      className={isHeaderNarrow ? undefined : 'w-52 lg:w-64'}
+    />
   );
   const findPeopleAction = { label: 'Find people', icon: UserSearch, href: `/talent?job_id=${job.id}` };
   const hireSheet = crew.length > 0 && (
@@ -68,12 +77,13 @@ export function Board({ job }: { job: Job }): ReactElement {
       <DragLayer>
         <Screen
           title={job.title}
+          maxTitleLines={1}
           subtitle={`${JOB_STATUS_PILLS[job.status].label} · ${formatFilledOpenings(job)}`}
           back={`/jobs/${job.id}`}
           width="full"
           body="fixed"
           actions={
-            isPhone ? (
+            isHeaderNarrow ? (
               <IconButton {...findPeopleAction} tone="accent" />
             ) : (
               <>
@@ -84,7 +94,7 @@ export function Board({ job }: { job: Job }): ReactElement {
           }
           footer={selection.items.length > 0 && <SelectionActions />}
         >
-          {isPhone && searchBox}
+          {isHeaderNarrow && searchBox}
           <Loadable
             query={{ data: counts.data, error: counts.error, refetch: () => cache.invalidateQueries() }}
           >

@@ -41,7 +41,7 @@ export function CandidateSummary({
           {card.talent_name}
         </Text>
         {!!card.headline && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
             {card.headline}
           </Text>
         )}

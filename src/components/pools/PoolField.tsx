@@ -8,6 +8,7 @@ import { Choices } from '@/components/ui/ChoiceField';
 import { FailedField } from '@/components/ui/FailedField';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SelectBox } from '@/components/ui/SelectField';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useAllPages, useWholeList } from '@/hooks/reads';
 import { PoolEditor } from './PoolEditor';
 
@@ -42,7 +43,7 @@ function FirstPoolField({ label, error, onCreated }: FirstPoolFieldProps): React
   );
 }
 
-/** Renders `children` unless the company has no pools, or they failed to load. */
+/** Renders `children` once the company's pools have loaded, if it has any. */
 function PoolFieldFallback({
   children,
   ...field
@@ -50,7 +51,13 @@ function PoolFieldFallback({
   const poolsQuery = useAllPages(poolRoutes.list, { own: true });
   if (poolsQuery.isLoadingError)
     return <FailedField label={field.label} onRetry={() => poolsQuery.refetch()} />;
-  return poolsQuery.data?.length === 0 ? <FirstPoolField {...field} /> : children;
+  if (!poolsQuery.data)
+    return (
+      <FieldFrame label={field.label}>
+        <Skeleton rows={1} />
+      </FieldFrame>
+    );
+  return poolsQuery.data.length === 0 ? <FirstPoolField {...field} /> : children;
 }
 
 export function PoolBox({ label = 'Pool', ...input }: PresetInputProps<string>): ReactElement {

@@ -6,6 +6,7 @@ import { DateBox } from '@/components/ui/DateField';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { SelectBox } from '@/components/ui/SelectField';
 import type { ReportFilterState } from '@/hooks/reports';
+import { useHasLargeText } from '@/hooks/ui/font-scale';
 import { CUSTOM_PERIOD } from '@/lib/report-periods';
 import { AssignmentFilterChip } from './AssignmentFilterChip';
 
@@ -16,6 +17,7 @@ export function ReportFilters({
   dateErrors,
   setParams,
 }: ReportFilterState): ReactElement {
+  const hasLargeText = useHasLargeText();
   function selectPeriod(selected: string): void {
     if (selected === CUSTOM_PERIOD) setParams({ period: selected, from: filter.from, to: filter.to });
     else setParams({ period: selected, from: null, to: null });
@@ -32,7 +34,7 @@ export function ReportFilters({
             options={[...presets, { value: CUSTOM_PERIOD, label: 'Other dates' }]}
             value={period}
             onChange={selectPeriod}
-            className="min-w-44 flex-1"
+            className={hasLargeText ? 'w-full' : 'min-w-44 flex-1'}
           />
           <JobBox
             label="Job"

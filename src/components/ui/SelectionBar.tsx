@@ -1,6 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useFontScale } from '@/hooks/ui/font-scale';
+import { useLayout } from '@/hooks/ui/layout';
 import { formatCount } from '@/lib/format';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -16,8 +18,7 @@ interface Props {
 
 /** A screen's footer while rows are selected. `children` are the bulk actions. */
 export function SelectionBar({ selectedCount, onClear, children }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_WIDTH_FOR_LABEL;
+  const isCompact = useLayout().width / useFontScale() < MIN_WIDTH_FOR_LABEL;
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2 md:flex-1">
       <View className="-ml-3 flex-row items-center">
