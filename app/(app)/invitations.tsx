@@ -9,6 +9,7 @@ import { SkillLevels } from '@/components/profiles/SkillLevels';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loadable } from '@/components/ui/Loadable';
+import { LoadableRecord } from '@/components/ui/LoadableGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useAllPages, useRead } from '@/hooks/reads';
@@ -50,7 +51,7 @@ export default function Invitations(): ReactElement {
   const InvitationList = role === 'talent' ? TalentInvitations : StaffInvitations;
   return (
     <Screen title="Invitations" back="/" onRefresh={query.refetch}>
-      <Loadable query={query}>
+      <LoadableRecord query={query}>
         {(invitations) =>
           invitations.length > 0 ? (
             <InvitationList invitations={invitations} />
@@ -63,7 +64,7 @@ export default function Invitations(): ReactElement {
             />
           )
         }
-      </Loadable>
+      </LoadableRecord>
     </Screen>
   );
 }

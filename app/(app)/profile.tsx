@@ -9,7 +9,7 @@ import { Identity } from '@/components/profiles/Identity';
 import { OwnWorkRecord } from '@/components/profiles/OwnWorkRecord';
 import { SkillLevels } from '@/components/profiles/SkillLevels';
 import { Button } from '@/components/ui/Button';
-import { Loadable } from '@/components/ui/Loadable';
+import { LoadableRecord } from '@/components/ui/LoadableGroup';
 import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/hooks/reads';
 
@@ -24,7 +24,7 @@ export default function OwnProfile(): ReactElement {
       onRefresh={() => queryClient.invalidateQueries()}
       actions={<Button small label="Edit profile" icon={Pencil} href="/edit-profile" />}
     >
-      <Loadable query={query}>
+      <LoadableRecord query={query}>
         {(profile) => (
           <>
             <Identity person={profile} />
@@ -43,7 +43,7 @@ export default function OwnProfile(): ReactElement {
             </View>
           </>
         )}
-      </Loadable>
+      </LoadableRecord>
     </Screen>
   );
 }

@@ -6,6 +6,6 @@ import { useRead } from '@/hooks/reads';
 
 export default function EditProfile(): ReactElement {
   const query = useRead(profileRoutes.mine, {});
-  if (query.data) return <ProfileEditor profile={query.data} />;
+  if (query.data) return <ProfileEditor profile={query.data} refetchError={query.error} />;
   return <PendingScreen {...EDITOR_SCREEN_PROPS} query={query} />;
 }

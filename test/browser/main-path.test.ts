@@ -107,7 +107,7 @@ async function logLastWeek(talent, hoursByWeekday) {
   await talent.followLink('Work');
   await talent.pressButton('Previous week');
   for (const [weekday, hours] of Object.entries(hoursByWeekday)) {
-    await talent.pressButton(new RegExp(`^Add hours on ${weekday}`));
+    await talent.pressButton(new RegExp(`Add hours on ${weekday}`));
     await saveHours(talent, hours);
   }
   await submitWeek(talent);

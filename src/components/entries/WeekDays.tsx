@@ -72,11 +72,11 @@ function DayContent({ day, onOpen }: DayProps): ReactElement {
   if (day.isLoggable && day.items.length === 0) {
     return (
       <Tap
-        aria-label={addLabel}
+        aria-label={`No hours. ${addLabel}`}
         onPress={openTimeForm}
         className="flex-1 flex-row items-center justify-between self-stretch rounded-xl pl-2 pr-3 hover:bg-white/5 md:pr-2.5"
       >
-        <Text variant="small">Add hours</Text>
+        <Text variant="small">No hours</Text>
         <Icon icon={Plus} size={20} tone="accent" />
       </Tap>
     );

@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import type { Filters } from '@/hooks/filters';
 import { useRead } from '@/hooks/reads';
+import { useLayout } from '@/hooks/ui/layout';
 
 type GapFilter = Filters<'gap_skill' | 'gap_level'>;
 
@@ -27,6 +28,7 @@ export function SkillGapChips({
   onChange: (filter: GapFilter) => void;
 }): ReactElement | null {
   const gaps = useRead(jobRoutes.skillGaps, { limit: 10 }).data?.items ?? [];
+  const { isPhone } = useLayout();
   const selectedLabel = formatGapLabel(value);
   if (gaps.length === 0 && !selectedLabel) return null;
   const unselectedGaps = gaps.map(buildGapFilter).filter((gap) => formatGapLabel(gap) !== selectedLabel);
@@ -35,7 +37,7 @@ export function SkillGapChips({
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={!isPhone}
         contentContainerClassName="items-center gap-2"
       >
         <Text variant="overline">One skill away</Text>

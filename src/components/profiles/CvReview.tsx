@@ -7,6 +7,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import { formatDate } from '@/lib/format';
 import { levelName } from './labels';
 import { LevelPicker } from './LevelPicker';
@@ -81,16 +82,13 @@ export function CvReview({ suggestions, hasHeadline, onAdd, onClose }: Props): R
         <Section title="Skills" className="gap-0">
           {skills.map((skill) => (
             <View key={skill.name} className="border-b border-line py-1">
-              <View className="flex-row items-center gap-2">
-                <View className="flex-1">
-                  <Checkbox
-                    label={skill.name}
-                    value={skill.checked}
-                    onChange={(checked) => setSkills(updateItem(skills, skill, { checked }))}
-                  />
-                </View>
-                {skill.checked && <Text variant="small">{levelName(skill.level)}</Text>}
-              </View>
+              <WrappingRow trailing={skill.checked && <Text variant="small">{levelName(skill.level)}</Text>}>
+                <Checkbox
+                  label={skill.name}
+                  value={skill.checked}
+                  onChange={(checked) => setSkills(updateItem(skills, skill, { checked }))}
+                />
+              </WrappingRow>
               {skill.checked && (
                 <LevelPicker
                   skill={skill.name}

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { StaleDataBanner } from '@/components/ui/StaleDataBanner';
 import { useIsUploading } from '@/hooks/files';
 import { useProfileForm } from '@/hooks/profiles';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
@@ -17,7 +18,13 @@ import { SkillsField } from './SkillsField';
 
 export const EDITOR_SCREEN_PROPS = { title: 'Edit profile', back: '/profile' };
 
-export function ProfileEditor({ profile }: { profile: Profile }): ReactElement {
+interface Props {
+  profile: Profile;
+  /** Set when `profile` is a cached copy that could not be refreshed. */
+  refetchError: Error | null;
+}
+
+export function ProfileEditor({ profile, refetchError }: Props): ReactElement {
   const saveProfile = useWrite(profileRoutes.save);
   const uploading = useIsUploading();
   const form = useProfileForm(profile);
@@ -42,6 +49,7 @@ export function ProfileEditor({ profile }: { profile: Profile }): ReactElement {
       {...EDITOR_SCREEN_PROPS}
       footer={<Button label="Save" onPress={submitProfile} disabled={uploading} />}
     >
+      {refetchError && <StaleDataBanner error={refetchError} />}
       <Section title="About you" className="gap-4">
         <AboutFields control={control} />
       </Section>

@@ -12,7 +12,7 @@ import { type Badges, listDestinations, isCurrent } from './destinations';
 
 /** What the mark, the bell, the avatar and "More" take of the bar. */
 const RESERVED_WIDTH = 360;
-const LINK_WIDTH = 86;
+const LINK_WIDTH = 81;
 const MIN_MENU_ITEM_COUNT = 2;
 
 export function TopLinks({ role, badges }: { role: Role; badges: Badges }): ReactElement {
@@ -23,6 +23,7 @@ export function TopLinks({ role, badges }: { role: Role; badges: Badges }): Reac
   const visibleCount =
     fittingCount >= links.length ? links.length : Math.min(fittingCount, links.length - MIN_MENU_ITEM_COUNT);
   const more = links.slice(visibleCount);
+  const moreUnreadCount = more.reduce((total, { badge }) => total + (badge ? badges[badge] : 0), 0);
   const moreTone = more.some((link) => isCurrent(link, pathname)) ? 'accent' : 'muted';
   return (
     <View role="navigation" aria-label="Main" className="flex-row items-center">
@@ -48,10 +49,11 @@ export function TopLinks({ role, badges }: { role: Role; badges: Badges }): Reac
         );
       })}
       {more.length > 0 && (
-        <Menu label="More" items={more} className="px-3">
+        <Menu label={withUnread('More', moreUnreadCount)} items={more} className="px-3">
           <Text variant="label" tone={moreTone} className="font-heading">
             More
           </Text>
+          <Badge count={moreUnreadCount} />
           <Icon icon={ChevronDown} size={14} tone={moreTone} />
         </Menu>
       )}

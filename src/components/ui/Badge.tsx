@@ -12,11 +12,11 @@ export function Badge({ count = 0, className }: { count?: number; className?: st
   return (
     <View
       className={cn(
-        'min-h-[18px] min-w-[18px] items-center justify-center rounded-full bg-accent px-1',
+        'min-h-[18px] min-w-[18px] items-center justify-center rounded-full bg-pink px-1',
         className,
       )}
     >
-      <Text variant="caption" tone="onAccent" className="font-heading" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" className="font-heading text-page" maxFontSizeMultiplier={1.3}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

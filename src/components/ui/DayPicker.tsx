@@ -25,6 +25,8 @@ export function DayPicker({
   return (
     <DateTimePicker
       mode="single"
+      // Extends into the sheet's padding, so that a day is 44 px wide on a 320 px screen.
+      style={{ marginHorizontal: -12 }}
       date={value ?? undefined}
       minDate={min}
       maxDate={max}
