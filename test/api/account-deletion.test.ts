@@ -44,6 +44,7 @@ async function createActiveTalent(display_name) {
   const pool = await shoal.pool(employer);
   const talent = await shoal.member(pool, { display_name });
   const signature = `${display_name.toUpperCase()} <${talent.user.email}>`;
+  const byline = `${display_name} <${talent.user.email}>`;
   const certifications = [{ name: 'First aid', issuer: signature, file_url: await uploadPhoto(talent) }];
   await talent.put('/me/profile', { ...PROFILE, display_name, headline: signature, certifications });
   await talent.patch('/me', { lat: 41.15, lng: -8.61 });
@@ -56,12 +57,12 @@ async function createActiveTalent(display_name) {
     ...EVENT,
     pool_id: pool.id,
     title: `Farewell to ${display_name}`,
-    description: signature,
+    description: byline,
   });
   await talent.put(`/events/${event.id}/rsvp`, { answer: 'going' });
   const post = await employer.post('/news', {
     title: `Welcome, ${display_name}`,
-    body: signature,
+    body: byline,
     pool_ids: [pool.id],
   });
   await employer.post(`/news/${post.id}/publish`);
@@ -69,7 +70,7 @@ async function createActiveTalent(display_name) {
 
   const jobs = [
     await shoal.openJob(employer, pool),
-    await shoal.openJob(employer, pool, { description: signature }),
+    await shoal.openJob(employer, pool, { description: byline }),
   ];
   for (const job of jobs) {
     await talent.post(`/jobs/${job.id}/interest`);
@@ -159,6 +160,18 @@ describe('deleting a talent account', () => {
     await member.delete('/me');
     expect(await employer.get(`/jobs/${job.id}`)).toMatchObject({ description: 'Night shift only.' });
   });
+
+  test.each(['of the', 'Of The'])(
+    "cannot change an employer's text through the name %j",
+    async (display_name) => {
+      const { employer, pool, worker } = await shoal.working();
+      const description = 'Repair of the hull.';
+      const job = await shoal.openJob(employer, pool, { description });
+      await worker.put('/me/profile', { ...PROFILE, display_name });
+      await worker.delete('/me');
+      expect(await employer.get(`/jobs/${job.id}`)).toMatchObject({ description });
+    },
+  );
 
   test('keeps a published name that another hired person shares', async () => {
     const { employer, pool, worker } = await shoal.working();

@@ -7,7 +7,7 @@ import { notices } from '../../notices/schema';
 import type { Db } from '../../platform/db/connect';
 import { isAnyOf } from '../../platform/db/sql';
 import type { users } from '../schema';
-import { buildPhrasePattern, redactColumn } from './redaction';
+import { buildExactPattern, buildPhrasePattern, redactColumn } from './redaction';
 
 type Account = typeof users.$inferSelect;
 
@@ -17,6 +17,13 @@ const PUBLICATIONS = [
   { table: events, columns: [events.title, events.description], linkPrefix: '/events/' },
   { table: newsPosts, columns: [newsPosts.title, newsPosts.body], linkPrefix: '/news/' },
 ];
+
+/** False for one word, which identifies nobody, and for a common phrase such as "of the". */
+function isFullName(displayName: string): boolean {
+  const [firstWord = '', ...otherWords] = displayName.split(' ');
+  const lastWord = otherWords.at(-1);
+  return lastWord !== undefined && ![firstWord, lastWord].some((word) => /^\p{Ll}/u.test(word));
+}
 
 function selectEmployerIds({ id, company_id }: Account): SQL {
   return sql`select company_id from assignments where talent_id = ${id} union select ${company_id}::uuid`;
@@ -38,8 +45,7 @@ async function refreshJobSearchColumns(tx: Db, jobIds: string[]): Promise<void> 
     await tx.update(jobs).set(buildSearchColumns(job)).where(eq(jobs.id, job.id));
 }
 
-async function redactPhrase(tx: Db, phrase: string, companyIds: SQL): Promise<void> {
-  const pattern = buildPhrasePattern(phrase);
+async function redactPattern(tx: Db, pattern: string, companyIds: SQL): Promise<void> {
   for (const { table, columns, linkPrefix } of PUBLICATIONS) {
     // The new `revision` stops an editor that is already open from saving the old text again.
     const rows = await tx
@@ -67,8 +73,12 @@ async function redactPhrase(tx: Db, phrase: string, companyIds: SQL): Promise<vo
 export async function redactPublications(tx: Db, account: Account): Promise<void> {
   const { id, email, display_name } = account;
   const poolCompanyIds = sql`select company_id from pools join pool_members on pool_id = id where user_id = ${id}`;
-  if (email) await redactPhrase(tx, email, sql`${selectEmployerIds(account)} union ${poolCompanyIds}`);
-  // A one-word name does not identify a person in a published text.
-  if (display_name.includes(' '))
-    await redactPhrase(tx, display_name, selectEmployerIdsWithoutNamesake(account));
+  if (email)
+    await redactPattern(
+      tx,
+      buildPhrasePattern(email),
+      sql`${selectEmployerIds(account)} union ${poolCompanyIds}`,
+    );
+  if (isFullName(display_name))
+    await redactPattern(tx, buildExactPattern(display_name), selectEmployerIdsWithoutNamesake(account));
 }

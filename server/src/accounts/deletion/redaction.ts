@@ -3,12 +3,16 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../platform/db/connect';
 
-/** Builds a PostgreSQL regular expression that matches `phrase` at word boundaries. */
-export function buildPhrasePattern(phrase: string): string {
+/** Builds a case-sensitive PostgreSQL regular expression that matches `phrase` at word boundaries. */
+export function buildExactPattern(phrase: string): string {
   const escapedPhrase = phrase.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-  // A one-word name such as "Will" may also be a common word, so it is matched case-sensitively.
+  return `(?<!\\w)${escapedPhrase}(?!\\w)`;
+}
+
+/** Ignores case, except for a one-word name such as "Will", which may also be a common word. */
+export function buildPhrasePattern(phrase: string): string {
   const flags = /[ @]/.test(phrase) ? '(?i)' : '';
-  return `${flags}(?<!\\w)${escapedPhrase}(?!\\w)`;
+  return flags + buildExactPattern(phrase);
 }
 
 export async function redactColumn(tx: Db, column: PgColumn, rowFilter: SQL, pattern: string): Promise<void> {
