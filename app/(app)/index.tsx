@@ -6,11 +6,13 @@ import { NEW_JOB_ACTION } from '@/components/jobs/labels';
 import { Button } from '@/components/ui/Button';
 import { LoadableGroup } from '@/components/ui/LoadableGroup';
 import { Screen } from '@/components/ui/Screen';
+import { useRenderOnForeground } from '@/hooks/foreground';
 import { formatDate } from '@/lib/format';
 import { today } from '@/lib/today';
 import { useUser } from '@/stores/session';
 
 export default function Home(): ReactElement {
+  useRenderOnForeground();
   const { display_name, role } = useUser();
   const queryClient = useQueryClient();
   const [firstName] = display_name.split(/\s/);

@@ -13,6 +13,7 @@ import {
 import { useEffect } from 'react';
 import type { z } from 'zod';
 import { useApi } from './api';
+import { useRenderOnForeground } from './foreground';
 import { useStableCallback } from './ui/stable-callback';
 
 export type ListRoute = Route & { output: z.ZodType<Page<unknown>> };
@@ -44,6 +45,7 @@ export function useRead<R extends JsonRoute>(
   input: Sent<R>,
   options: ReadOptions = {},
 ): UseQueryResult<Reply<R>> {
+  useRenderOnForeground();
   const api = useApi();
   return useQuery({
     queryKey: keys.read(route, input),
@@ -87,6 +89,7 @@ export function usePages<R extends ListRoute>(
   input: Sent<R>,
   options: PagesOptions<ItemOf<R>> = {},
 ): PagesResult<ItemOf<R>> {
+  useRenderOnForeground();
   const api = useApi();
   const cache = useQueryClient();
   const queryKey = keys.pages(route, input);

@@ -1,12 +1,13 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { pipelineRoutes } from '@shoal/core/contract/pipeline';
 import { ApiError } from '@shoal/core/errors';
-import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, notifyManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { useMoveCards } from '@/hooks/pipeline';
 import { useAllPages, usePages } from '@/hooks/reads';
 import { PartsProvider } from '@/lib/parts';
 import { createQueryClient } from '@/lib/query-cache';
+import { today } from '@/lib/today';
 
 const boardQuery = { id: 'job-id', q: '' };
 const client = createQueryClient();
@@ -78,6 +79,17 @@ test('a refetch that returns the same items renders nothing', async () => {
   useList.mockClear();
   await act(() => list.current.refetch());
   expect(useList).not.toHaveBeenCalled();
+});
+
+test('a component with unchanged data renders the new date on return from the background', async () => {
+  const renderedDate = await renderLoadedHook(() => {
+    useColumn('sourced');
+    return today();
+  });
+  await act(async () => focusManager.setFocused(false));
+  jest.setSystemTime(new Date('2040-03-05T12:00:00'));
+  await act(async () => focusManager.setFocused(true));
+  expect(renderedDate.current).toBe('2040-03-05');
 });
 
 test('a page that is requested during a refetch is loaded after it', async () => {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager, useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { EntryQueue, type QueueState } from '@/lib/queue/queue';
 import { receiptStore } from '@/lib/queue/receipt-store';
 import { RecordStore } from '@/lib/queue/store';
@@ -70,5 +71,8 @@ export function useQueue(): EntryQueue {
 }
 
 export function useQueueState(): QueueState {
-  return useStore(useQueue().state);
+  return useStore(
+    useQueue().state,
+    useShallow((state) => state),
+  );
 }

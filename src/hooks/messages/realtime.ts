@@ -1,10 +1,11 @@
 import { type ThreadDetail, threadRoutes } from '@shoal/core/contract/messages';
-import { focusManager, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useUser } from '@/stores/session';
 import { toast } from '@/stores/toast';
 import { useApi } from '../api';
+import { useIsForeground } from '../foreground';
 import { INBOX_READS, useAlertChoices } from '../notices';
 import { keys, useRead } from '../reads';
 import { useRealtimeConnection, useRealtimeEvent, useRefreshSoon } from '../realtime';
@@ -59,12 +60,10 @@ export function useLiveMessages(): void {
   });
 }
 
-const subscribeToFocus = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
-
 /** Marks the thread read up to `seq` while it is on screen. A failed mark is sent again on reconnection. */
 export function useReadMark(threadId: string, seq: number): void {
   const connection = useRealtimeConnection();
-  const isForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   // A screen stays mounted under a modal route, so being mounted does not imply being visible.
   const isVisible = usePathname() === `/messages/${threadId}` && isForeground;
 

@@ -171,9 +171,11 @@ export class EntryQueue {
 
   /** Serialized, so that a slow read cannot overwrite the result of a later one. */
   private loadRecords(): Promise<void> {
-    return this.runExclusive('load', async () =>
-      this.state.setState({ records: await this.store.listRecords() }),
-    );
+    return this.runExclusive('load', async () => {
+      const records = await this.store.listRecords();
+      const hasChanged = JSON.stringify(records) !== JSON.stringify(this.state.getState().records);
+      if (hasChanged) this.state.setState({ records });
+    });
   }
 
   private async sendRecords(): Promise<SyncResult> {
