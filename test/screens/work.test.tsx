@@ -26,7 +26,8 @@ const listExpenses = async () => (await talent.call(entryRoutes.listExpenses, {}
 
 describe('hours', () => {
   async function fillHoursForm(hours) {
-    await pressButton('Add hours');
+    // By label, because each empty day's button also contains the text "Add hours".
+    await runAndFlush(() => fireEvent.press(screen.getByLabelText('Add hours')));
     await enterText('Hours', hours);
   }
 
