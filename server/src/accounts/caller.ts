@@ -56,6 +56,13 @@ const getCallerQuery = definePreparedQuery((db) =>
     .prepare('find_caller'),
 );
 
+/** Does not wait for the disk: if a crash loses this update, the next request repeats it. */
+async function recordSessionUse(db: Db, sessionId: string, now: Date): Promise<void> {
+  await db.execute(sql`
+    update sessions set last_used_at = ${now} where id = ${sessionId}
+    returning set_config('synchronous_commit', 'off', true)`);
+}
+
 /** Queries on every request, so that a sign-out or a role change takes effect immediately. */
 export async function findCaller(db: Db, token: string, now: Date): Promise<Caller | null> {
   if (!token) return null;
@@ -64,7 +71,7 @@ export async function findCaller(db: Db, token: string, now: Date): Promise<Call
   const { last_used_at, ...caller } = row;
   if (now.getTime() - last_used_at.getTime() > LAST_USED_RESOLUTION_MS) {
     if (last_used_at <= sessionCutoff(now)) return null;
-    await db.update(sessions).set({ last_used_at: now }).where(eq(sessions.id, caller.session_id));
+    await recordSessionUse(db, caller.session_id, now);
   }
   return caller as Caller;
 }
