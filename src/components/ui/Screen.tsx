@@ -84,7 +84,9 @@ export function Screen({
             {!hasLargeText && leading}
           </>
         }
-        trailing={actions}
+        trailing={
+          !!actions && <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>
+        }
       >
         <Text variant="title" numberOfLines={maxTitleLines}>
           {title}
