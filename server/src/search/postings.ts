@@ -6,8 +6,8 @@ import { type Bitmap, NOBODY } from './bitmaps';
 import type { IndexBlock } from './schema';
 import { type Criterion, rangesOf } from './terms';
 
-/** 16 MB. A key includes its block's version, so an outdated bitmap is never read again. */
-const bitmapCache = new LRUCache<string, Bitmap>({ max: 4096 });
+/** 8 MB. A key includes its block's version, so an outdated bitmap is never read again. */
+const bitmapCache = new LRUCache<string, Bitmap>({ max: 2048 });
 
 /** Who meets one criterion in one block. `bitmap` is undefined until it is loaded. */
 interface BitmapLookup {
