@@ -17,7 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { formatCount, plural } from '@/lib/format';
 import { FailedRowsBanner } from './FailedRowsBanner';
 import { PreviewTable } from './PreviewTable';
-import { StepHeading, StepScreen } from './StepScreen';
+import { StepScreen } from './StepScreen';
 
 function ImportProgress({ result }: { result: PoolImport }): ReactElement {
   const isDone = result.status === 'done';
@@ -80,7 +80,6 @@ export function ResultStep({ result, query }: { result: PoolImport; query: Read<
         query={{ ...query, data: result.problem_rows }}
         header={
           <>
-            <StepHeading step="result" />
             <ImportProgress result={result} />
             <View className="flex-row flex-wrap gap-2">
               <Figure icon={UserPlus} tone="good" label="Added" value={formatCount(result.added_count)} />

@@ -9,7 +9,6 @@ const STEP_TITLES = {
   file: 'Choose a file',
   columns: 'Match the columns',
   review: 'Check the people',
-  result: 'Import',
 };
 
 export function StepHeading({ step }: { step: keyof typeof STEP_TITLES }): ReactElement {
