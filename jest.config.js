@@ -22,7 +22,7 @@ const createProject = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|standard-navigation|nativewind|lucide-react-native))',
+    '/node_modules/(?!(@?react-native|@?expo|standard-navigation|nativewind|lucide-react-native|country-to-currency))',
     '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
   ],
 });

@@ -1,7 +1,5 @@
 import { companyRoutes } from '@shoal/core/contract/companies';
 import { isTimeZone } from '@shoal/core/rules/dates';
-import { isCurrency } from '@shoal/core/rules/money';
-import { getLocales } from 'expo-localization';
 import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
 import { CurrencyField } from '@/components/companies/CurrencyField';
@@ -13,15 +11,10 @@ import { useRefreshUser } from '@/hooks/accounts';
 import { useCheckedForm } from '@/hooks/form';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { useWrite } from '@/hooks/writes';
+import { getDeviceCurrency } from '@/lib/device-currency';
 import { goBack } from '@/lib/go-back';
 import { deviceZone } from '@/lib/today';
 import { NameField } from './NameField';
-
-/** `currencyCode` is always null on the web. */
-function getDeviceCurrency(): string {
-  const code = getLocales()[0].currencyCode;
-  return code && isCurrency(code) ? code : 'USD';
-}
 
 export function NewCompany(): ReactElement {
   const createCompany = useWrite(companyRoutes.create);
@@ -30,7 +23,7 @@ export function NewCompany(): ReactElement {
     name: '',
     display_name: '',
     time_zone: isTimeZone(deviceZone()) ? deviceZone() : 'UTC',
-    currency: getDeviceCurrency(),
+    currency: getDeviceCurrency(deviceZone()),
   });
   const releaseGuard = useLeaveGuard(formState.isDirty);
   const submitCompany = submit(async (values) => {
