@@ -13,15 +13,26 @@ interface QueueFilter {
   status: QueueStatus;
   own: boolean;
   assignment_id?: string;
+  job_id?: string;
+  name?: string;
 }
 
-type QueueParams = Partial<Record<'status' | 'own' | 'assignment', string | null>>;
+type QueueParams = Partial<Record<'status' | 'own' | 'assignment' | 'job' | 'name', string | null>>;
 
 /** The queue's filter, read from the URL, and a setter for its query parameters. */
 export function useQueueFilter(): [filter: QueueFilter, setParams: (params: QueueParams) => void] {
-  const [params, setParams] = useFilters('status', 'own', 'assignment');
+  const [params, setParams] = useFilters('status', 'own', 'assignment', 'job', 'name');
   const status = params.status === 'approved' ? 'approved' : 'submitted';
-  return [{ status, own: params.own === 'true', assignment_id: params.assignment }, setParams];
+  return [
+    {
+      status,
+      own: params.own === 'true',
+      assignment_id: params.assignment,
+      job_id: params.job,
+      name: params.name,
+    },
+    setParams,
+  ];
 }
 
 /** An approved card is replaced by the next one, so the second press of a double press would approve that one too. */

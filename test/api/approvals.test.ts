@@ -81,6 +81,22 @@ describe('deciding', () => {
 });
 
 describe('the queue', () => {
+  test('filters by the start of a name, ignoring accents', async () => {
+    const { employer, submitTime, submitExpense } = await timesheet(shoal);
+    await submitTime(march(9), '8');
+    await submitExpense(march(9), '12');
+    expect(await employer.all('/approvals', { name: 'arau' })).toHaveLength(2);
+    expect(await employer.all('/approvals', { name: 'bruno' })).toEqual([]);
+  });
+
+  test.each([true, false])('filters by job when own is %s', async (own) => {
+    const { employer, assignment, submitTime } = await timesheet(shoal);
+    const otherJob = await shoal.openJob(employer, await shoal.pool(employer));
+    await submitTime(march(9), '8');
+    expect(await employer.all('/approvals', { own, job_id: assignment.job_id })).toHaveLength(1);
+    expect(await employer.all('/approvals', { own, job_id: otherJob.id })).toEqual([]);
+  });
+
   test('pages through hours and expenses, the longest wait first', async () => {
     const { employer, submitTime, submitExpense } = await timesheet(shoal);
     const sent = [

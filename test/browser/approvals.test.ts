@@ -14,7 +14,8 @@ async function trackClicks(page) {
   return () => page.evaluate(() => window.clickCount);
 }
 
-test("a team's week is approved in 3 clicks from Home", async () => {
+/** Three people each submit one time entry and one expense. Returns their employer. */
+async function submitTeamWeek() {
   const employer = await shoal.admin();
   const pool = await shoal.pool(employer);
   const job = await shoal.openJob(employer, pool, { openings: 3 });
@@ -25,6 +26,11 @@ test("a team's week is approved in 3 clicks from Home", async () => {
     await shoal.logExpense(worker, assignment, { spent_on: march(10) });
     await worker.post(`/assignments/${assignment.id}/submit`, { week_of: march(9) });
   }
+  return employer;
+}
+
+test("a team's week is approved in 3 clicks from Home", async () => {
+  const employer = await submitTeamWeek();
   const page = await shoal.open(employer, '/');
   const getClickCount = await trackClicks(page);
 
@@ -35,6 +41,24 @@ test("a team's week is approved in 3 clicks from Home", async () => {
   await expect(page.getByText('6 entries approved')).toBeVisible();
   expect(await getClickCount()).toBe(3);
   expect(await employer.all('/approvals', { status: 'approved' })).toHaveLength(6);
+});
+
+test('"Approve all" covers only the filtered entries, also after a reload', async () => {
+  const employer = await submitTeamWeek();
+  const page = await shoal.open(employer, '/approvals', PHONE);
+  const searchBox = page.getByRole('searchbox', { name: 'Search by name' });
+  const approveAllButton = page.getByRole('button', { name: 'Approve all (2)' });
+  await searchBox.fill('zoe');
+  await expect(approveAllButton).toBeVisible();
+  await expect(searchBox).toBeFocused();
+
+  await page.reload();
+  await approveAllButton.click();
+  await page.getByRole('button', { name: 'Approve', exact: true }).click();
+
+  await expect(page.getByText('2 entries approved')).toBeVisible();
+  const approvedEntries = await employer.all('/approvals', { status: 'approved' });
+  expect(approvedEntries.map(({ talent_name }) => talent_name)).toEqual(['Zoë Müller', 'Zoë Müller']);
 });
 
 test('"Approve all" includes the pages that are not loaded yet', async () => {

@@ -73,6 +73,8 @@ export const approvalRoutes = {
       status: z.enum(['submitted', 'approved']).default('submitted'),
       own: flag.default(false).describe('For an admin: only where they are the approver or the substitute'),
       assignment_id: id.optional(),
+      job_id: id.optional(),
+      name: optionalText(100).optional().describe("How the words of the person's name begin"),
       ...paging,
     }),
     output: page(queuedEntry),

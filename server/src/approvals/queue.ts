@@ -2,6 +2,8 @@ import type { approvalRoutes, QueuedEntry } from '@shoal/core/contract/approvals
 import type { Parsed } from '@shoal/core/contract/route';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
+import { isNamed } from '../accounts/queries';
+import { assignments } from '../assignments/schema';
 import type { EntryTable } from '../entries/access';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
@@ -11,6 +13,21 @@ import { selectApproverIds } from './deciders';
 import { isUnpaid, isWaiting } from './states';
 
 type Filter = Omit<Parsed<typeof approvalRoutes.list>, 'limit'>;
+
+/** Matches the entries of `job_id` and `name`. Undefined if the filter has neither. */
+function buildJobAndNameCondition(
+  table: EntryTable,
+  caller: Staff,
+  { job_id, name }: Filter,
+): SQL | undefined {
+  if (!job_id && !name) return undefined;
+  const isMatch = and(
+    eq(assignments.company_id, caller.company_id),
+    job_id ? eq(assignments.job_id, job_id) : undefined,
+    isNamed(assignments.talent_id, name),
+  );
+  return sql`${table.assignment_id} in (select id from assignments where ${isMatch})`;
+}
 
 /**
  * A `from` list that yields the caller's queue as `entry`. `selectEntries` runs for each table and approver, so that
@@ -34,6 +51,7 @@ function buildQueueSource(
         eq(table.company_id, caller.company_id),
         isSubmitted ? isWaiting(table) : isUnpaid(table),
         filter.assignment_id ? eq(table.assignment_id, filter.assignment_id) : undefined,
+        buildJobAndNameCondition(table, caller, filter),
         hasApprover.if(isOwnQueue),
       ),
     ),

@@ -34,7 +34,7 @@ const EMPTY_STATES = {
 };
 
 export function ApprovalQueue(): ReactElement {
-  const [filter] = useQueueFilter();
+  const [filter, setParams] = useQueueFilter();
   const queue = usePages(approvalRoutes.list, { ...filter, limit: LIMITS.largestPage });
   const { approveEntries } = useDecisions();
   const [reasonEntries, setReasonEntries] = useState<QueuedEntry[] | null>(null);
@@ -44,6 +44,12 @@ export function ApprovalQueue(): ReactElement {
   const weeks = groupByWeek(queue.data ?? [], queue.hasNextPage);
   const isShortQueue = weeks.length <= MAX_EXPANDED_WEEKS && !queue.hasNextPage;
   const actions: QueueActions = { status, onApprove: approveEntries, onRequestReason: setReasonEntries };
+  const noMatchState = {
+    title: 'No entries match',
+    message: 'Try another name or job.',
+    action: { label: 'Clear filters', onPress: () => setParams({ name: null, job: null }) },
+  };
+  const emptyState = filter.name || filter.job_id ? noMatchState : EMPTY_STATES[status];
 
   return (
     <Screen
@@ -68,7 +74,7 @@ export function ApprovalQueue(): ReactElement {
         renderItem={(week) => (
           <ApprovalWeekCard week={week} actions={actions} defaultExpanded={isShortQueue} />
         )}
-        empty={<EmptyState icon={ClipboardCheck} {...EMPTY_STATES[status]} />}
+        empty={<EmptyState icon={ClipboardCheck} {...emptyState} />}
       />
       {reasonEntries && (
         <ReasonSheet status={status} entries={reasonEntries} onClose={() => setReasonEntries(null)} />

@@ -3,7 +3,7 @@ import { found } from '@shoal/core/errors';
 import { checkDecidable, OUTCOMES } from '@shoal/core/rules/approvals';
 import { getDayTotal } from '@shoal/core/rules/timesheets';
 import { getAssignment } from './assignments';
-import { buildPage, defineEndpoint, matchesFilter, type RequestContext } from './endpoint';
+import { buildPage, defineEndpoint, matchesFilter, matchesSearch, type RequestContext } from './endpoint';
 import { isTimeEntry, listEntries } from './entries';
 import type { Row } from './store';
 
@@ -35,7 +35,11 @@ export const approvalEndpoints = [
     const entries = listDecidableEntries(context)
       .filter(({ status, pay_run_id }) => status === input.status && pay_run_id === null)
       .filter(({ assignment_id }) => matchesFilter(assignment_id, input.assignment_id))
-      .map((entry) => buildQueuedEntry(context, entry));
+      .filter(({ assignment_id }) =>
+        matchesFilter(getAssignment(context, assignment_id).job_id, input.job_id),
+      )
+      .map((entry) => buildQueuedEntry(context, entry))
+      .filter(({ talent_name }) => matchesSearch(talent_name, input.name));
     return buildPage(entries.reverse(), input);
   }),
 
