@@ -95,6 +95,7 @@ export const ROUTE_POLICIES = {
   'GET /imports/:id/failed-rows.csv': COMPANY_STAFF,
   'GET /me/pool-invitations': SIGNED_IN,
   'POST /pool-invitations/:id/accept': OWNER,
+  'POST /pool-invitations/:id/resend': COMPANY_STAFF,
   'GET /decline-links/:token': PUBLIC,
   'POST /decline': PUBLIC,
 

@@ -12,6 +12,13 @@ async function countMails(addresses) {
   return shoal.mailbox.unread.filter(({ recipient }) => addresses.includes(recipient)).length;
 }
 
+function setDailyMailLimit(mailCount) {
+  const { settings } = shoal.parts;
+  const defaultLimit = settings.IMPORT_INVITATIONS_DAILY;
+  settings.IMPORT_INVITATIONS_DAILY = mailCount;
+  onTestFinished(() => void (settings.IMPORT_INVITATIONS_DAILY = defaultLimit));
+}
+
 /** A company that imported the address of an existing talent into a closed pool. */
 async function inviteTalent() {
   const [importer, talent] = await Promise.all([createImporter(shoal, { is_open: false }), shoal.talent()]);
@@ -35,10 +42,7 @@ test('a person gets one mail, however often and into however many pools they are
 });
 
 test('mails over the daily limit are sent the next day', async () => {
-  const { settings } = shoal.parts;
-  const defaultLimit = settings.IMPORT_INVITATIONS_DAILY;
-  settings.IMPORT_INVITATIONS_DAILY = 2;
-  onTestFinished(() => void (settings.IMPORT_INVITATIONS_DAILY = defaultLimit));
+  setDailyMailLimit(2);
   const { importFile } = await createImporter(shoal);
   const addresses = [newAddress(), newAddress(), newAddress()];
   await importFile(buildCsv(...addresses.map((email) => `${email},Ana,,,`)));
@@ -48,6 +52,43 @@ test('mails over the daily limit are sent the next day', async () => {
   shoal.advanceClock(1, 'day');
   await shoal.runDailyJob();
   expect(await countMails(addresses)).toBe(3);
+});
+
+describe('resending an invitation', () => {
+  async function importInvitee() {
+    const { admin, importPerson } = await createImporter(shoal);
+    const { id, email } = await importPerson();
+    await shoal.settle();
+    return { email, resendInvitation: () => admin.post(`/pool-invitations/${id}/resend`) };
+  }
+
+  test('sends a second mail', async () => {
+    const { email, resendInvitation } = await importInvitee();
+    await resendInvitation();
+    expect(await countMails([email])).toBe(2);
+  });
+
+  test('is rate-limited', async () => {
+    const { email, resendInvitation } = await importInvitee();
+    await resendInvitation();
+    await shoal.settle();
+    expect(await refusal(resendInvitation())).toMatchObject({ status: 429 });
+    expect(await countMails([email])).toBe(2);
+  });
+
+  test("counts towards the company's daily limit", async () => {
+    setDailyMailLimit(1);
+    const { email, resendInvitation } = await importInvitee();
+    await resendInvitation();
+    expect(await countMails([email])).toBe(1);
+  });
+
+  test('is refused after a decline', async () => {
+    const { email, resendInvitation } = await importInvitee();
+    await declineByMail(email);
+    expect(await refusal(resendInvitation())).toMatchObject({ status: 404 });
+    expect(await countMails([email])).toBe(0);
+  });
 });
 
 test('a new account sees who invited it, with the prefilled profile', async () => {

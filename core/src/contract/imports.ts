@@ -231,6 +231,14 @@ export const poolInvitationRoutes = {
     }),
     output: nothing,
   },
+  resend: {
+    method: 'POST',
+    path: '/pool-invitations/:id/resend',
+    summary: "Queue the invitation mail of an invited member again, by the member's `user_id`",
+    access: 'staff',
+    input: byId,
+    output: nothing,
+  },
   getSender: {
     method: 'GET',
     path: '/decline-links/:token',

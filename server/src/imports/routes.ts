@@ -13,6 +13,7 @@ import {
   readImport,
   updateImport,
 } from './previews';
+import { resendInvitation } from './resending';
 import { deleteExpiredImports, deleteOrphanedInvitees } from './retention';
 
 export const importsArea: Area = {
@@ -31,6 +32,7 @@ export const importsArea: Area = {
     ...implement(poolInvitationRoutes, {
       list: listInvitations,
       accept: acceptInvitation,
+      resend: resendInvitation,
       getSender: readInvitationSender,
       decline: declineInvitation,
     }),

@@ -17,6 +17,7 @@ import { useUser } from '@/stores/session';
 import { MemberDecisions } from './MemberDecisions';
 import { MemberRow } from './MemberRow';
 import { NoMembers } from './NoMembers';
+import { ResendInvitationButton } from './ResendInvitationButton';
 
 /** Lists the memberships of `pool` that have `status`, with bulk actions for staff. */
 export function MemberList({ pool, status }: { pool: Pool; status: MemberStatus }): ReactElement {
@@ -30,6 +31,7 @@ export function MemberList({ pool, status }: { pool: Pool; status: MemberStatus 
   const decide = useMemberDecision(pool, status);
   const canDecide = useUser().role !== 'talent' && status !== 'removed';
   const openedMembers = members.filter(({ user_id }) => user_id === person);
+  const openedInvitee = openedMembers.find((member) => member.status === 'invited');
   const setSearchText = (next: string): void => change({ name: next });
   const closeProfile = (): void => change({ person: null });
 
@@ -77,10 +79,13 @@ export function MemberList({ pool, status }: { pool: Pool; status: MemberStatus 
             id={person}
             actions={
               canDecide && (
-                <MemberDecisions
-                  members={openedMembers}
-                  decide={(...args) => decide(...args).then(closeProfile)}
-                />
+                <>
+                  {openedInvitee && <ResendInvitationButton member={openedInvitee} />}
+                  <MemberDecisions
+                    members={openedMembers}
+                    decide={(...args) => decide(...args).then(closeProfile)}
+                  />
+                </>
               )
             }
           />

@@ -37,6 +37,10 @@ export const IMPORT_SAMPLES = [
     const { poolInvitation } = await importUser(scenario.admin, await createPool(scenario), scenario.owner);
     return [scenario.owner, { id: poolInvitation.id }];
   }),
+  defineSample(poolInvitationRoutes.resend, async (scenario) => {
+    const { poolInvitation } = await importUser(scenario.admin, scenario.poolId, await signIn(scenario));
+    return [scenario.admin, { id: poolInvitation.id }];
+  }),
   defineSample(poolInvitationRoutes.decline, async (scenario) => {
     const { poolInvitation } = await importUser(scenario.admin, scenario.poolId, await signIn(scenario));
     return [scenario.anonymous, { token: poolInvitation.decline_token }];
