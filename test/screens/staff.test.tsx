@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { assignmentRoutes } from '@shoal/core/contract/assignments';
 import { pipelineRoutes } from '@shoal/core/contract/pipeline';
 import { reportRoutes } from '@shoal/core/contract/reports';
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import axios from 'axios';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -24,6 +24,7 @@ import {
   pressAndroidBack,
   pressButton,
   pressControl,
+  setWindowDimensions,
   swipeFromLeftEdge,
 } from './support/interactions';
 
@@ -47,6 +48,22 @@ describe('the pipeline board', () => {
     await pressControl('menuitem', 'Move to Shortlisted');
 
     expect(screen.getByRole('tab', { name: /Shortlisted/ })).toHaveTextContent(/^1/);
+  });
+
+  test('keeps the stage tabs during a selection', async () => {
+    await pressControl('checkbox', 'Select Inês Araújo');
+
+    expect(screen.getByRole('tab', { name: /Shortlisted/ })).toBeOnTheScreen();
+  });
+
+  test('hides the search box and the stage tabs during a selection on a small phone with large text', async () => {
+    act(() => setWindowDimensions({ width: 320, height: 568, fontScale: 2 }));
+    expect(screen.getByLabelText('Search by name')).toBeOnTheScreen();
+
+    await pressControl('checkbox', 'Select Inês Araújo');
+
+    expect(screen.queryByLabelText('Search by name')).toBeNull();
+    expect(screen.queryByRole('tab', { name: /Shortlisted/ })).toBeNull();
   });
 
   test("hires from a card's menu", async () => {

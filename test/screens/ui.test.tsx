@@ -6,7 +6,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { useForm } from 'react-hook-form';
-import { Dimensions, RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 import { z } from 'zod';
 import { AppShell } from '@/components/shell/AppShell';
 import { RootFrame } from '@/components/shell/RootFrame';
@@ -25,7 +25,7 @@ import { FontScaleProvider } from '@/hooks/ui/font-scale';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { useRefreshControl } from '@/hooks/ui/refresh-control';
 import { useToasts } from '@/stores/toast';
-import { flushUpdates, pressButton, pressControl } from './support/interactions';
+import { flushUpdates, pressButton, pressControl, setWindowDimensions } from './support/interactions';
 
 test('a button ignores presses until its work is done', async () => {
   let finish = () => {};
@@ -183,10 +183,6 @@ test('pressing a button dismisses the error toast of the previous attempt', asyn
 
   expect(useToasts.getState().shown).toEqual([]);
 });
-
-function setWindowDimensions(changes) {
-  Dimensions.set({ window: { ...Dimensions.get('window'), ...changes } });
-}
 
 test.each([
   { fontScale: 1, lineCount: 2 },

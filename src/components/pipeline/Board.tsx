@@ -5,6 +5,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactElement, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { formatFilledOpenings, JOB_STATUS_PILLS } from '@/components/jobs/labels';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -16,7 +17,7 @@ import { useFilters } from '@/hooks/filters';
 import { useMoveCards, useUndoHire } from '@/hooks/pipeline';
 import { useRead } from '@/hooks/reads';
 import { showRefusal } from '@/hooks/ui/busy-press';
-import { useFontScale } from '@/hooks/ui/font-scale';
+import { useFontScale, useHasLargeText } from '@/hooks/ui/font-scale';
 import { useLayout } from '@/hooks/ui/layout';
 import { useSelection } from '@/hooks/ui/selection';
 import type { CardActions } from './board-context';
@@ -29,15 +30,22 @@ import { StageColumns } from './StageColumns';
 import { StageTabs } from './StageTabs';
 
 const MIN_WIDTH_FOR_HEADER_SEARCH = 640;
+/** The window height, per unit of font scale, that fits the search box and the stage tabs above a selection's bar. */
+const MIN_HEIGHT_FOR_FILTERS = 400;
 
 export function Board({ job }: { job: Job }): ReactElement {
   const { width, isWide } = useLayout();
-  const isHeaderNarrow = width / useFontScale() < MIN_WIDTH_FOR_HEADER_SEARCH;
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isHeaderNarrow = width / fontScale < MIN_WIDTH_FOR_HEADER_SEARCH;
+  const isWindowShort = useHasLargeText() && height / fontScale < MIN_HEIGHT_FOR_FILTERS;
   const cache = useQueryClient();
   const [{ q = '', card: openCardId }, setFilters] = useFilters('q', 'card');
   const boardQuery = useMemo(() => ({ id: job.id, q }), [job.id, q]);
   const counts = useRead(pipelineRoutes.counts, boardQuery, { keepPrevious: true });
   const selection = useSelection<PipelineEntry>();
+  const hasSelection = selection.items.length > 0;
+  const showFilters = !(hasSelection && isWindowShort);
   const sendMove = useMoveCards(boardQuery, selection.remove);
   const [crew, setCrew] = useState<PipelineEntry[]>([]);
 
@@ -92,15 +100,15 @@ export function Board({ job }: { job: Job }): ReactElement {
               </>
             )
           }
-          footer={selection.items.length > 0 && <SelectionActions />}
+          footer={hasSelection && <SelectionActions />}
         >
-          {isHeaderNarrow && searchBox}
+          {isHeaderNarrow && showFilters && searchBox}
           <Loadable
             query={{ data: counts.data, error: counts.error, refetch: () => cache.invalidateQueries() }}
           >
             {(funnel) => {
               if (q || counts.isPlaceholderData || STAGES.some((stage) => funnel[stage] > 0)) {
-                return isWide ? <StageColumns /> : <StageTabs />;
+                return isWide ? <StageColumns /> : <StageTabs showTabs={showFilters} />;
               }
               return (
                 <EmptyState

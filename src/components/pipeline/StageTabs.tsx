@@ -52,23 +52,25 @@ function StageTab({ stage, selected, onPress }: TabProps): ReactElement {
 }
 
 /** The narrow layout: one stage at a time, under tabs that are also the drop targets. */
-export const StageTabs = memo(function StageTabs(): ReactElement {
+export const StageTabs = memo(function StageTabs({ showTabs }: { showTabs: boolean }): ReactElement {
   const stageCounts = use(StageCountsContext);
   const [filters, setFilters] = useFilters('stage');
   const [initialStage] = useState(STAGES.find((stage) => stageCounts?.[stage]) ?? 'sourced');
   const activeStage = STAGES.find((stage) => stage === filters.stage) ?? initialStage;
   return (
     <View className="flex-1">
-      <View role="tablist" aria-label="Stages" className="-m-[3px] flex-row flex-wrap">
-        {STAGES.map((stage) => (
-          <StageTab
-            key={stage}
-            stage={stage}
-            selected={stage === activeStage}
-            onPress={() => setFilters({ stage })}
-          />
-        ))}
-      </View>
+      {showTabs && (
+        <View role="tablist" aria-label="Stages" className="-m-[3px] flex-row flex-wrap">
+          {STAGES.map((stage) => (
+            <StageTab
+              key={stage}
+              stage={stage}
+              selected={stage === activeStage}
+              onPress={() => setFilters({ stage })}
+            />
+          ))}
+        </View>
+      )}
       <CardList
         key={activeStage}
         stage={activeStage}

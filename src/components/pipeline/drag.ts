@@ -38,6 +38,10 @@ export function createRegionRef(region: Region): RefCallback<View> {
 }
 
 function measureRegions(): void {
+  // An unmounted region must not remain a drop target.
+  for (const region of regionBounds.keys()) {
+    if (!regionViews.has(region)) regionBounds.delete(region);
+  }
   for (const [region, view] of regionViews) {
     view.measure((_left, _top, width, height, x, y) => regionBounds.set(region, { x, y, width, height }));
   }

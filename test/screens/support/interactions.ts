@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Modal } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Modal } from 'react-native';
 import { device } from './device';
 
 /** React renders only when `act` returns, so each dependent request or redirect needs a round of its own. */
@@ -54,3 +54,7 @@ export function setOnline(isOnline) {
 export const setAppState = (state) => runAndFlush(() => device.events.emit('change', state));
 
 export const openLink = (url) => runAndFlush(() => device.events.emit('url', { url }));
+
+export function setWindowDimensions(changes) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), ...changes } });
+}
