@@ -48,6 +48,15 @@ export default defineConfig(
       '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
     },
   },
+  {
+    files: ['{app,src,core}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'formatToParts', message: 'It is incorrect or missing in Hermes on iOS.' },
+      ],
+    },
+  },
   { files: ['{app,src,dev/client}/**'], extends: [reactHooks.configs.flat.recommended] },
   forbidImports(['core/**'], [TOOLING, APP, SERVER]),
   forbidImports(['server/**'], [TOOLING, APP]),

@@ -8,17 +8,20 @@ interface DateConventions {
   hourCycle?: 'h12' | 'h23';
 }
 
+/** Formatted and searched, because `formatToParts` is incorrect or missing in Hermes on iOS. */
+const SAMPLE_DATE = { month: 11, day: 23, hour: 15 };
+
 function getDateConventions(): DateConventions {
   if (DEVICE_LOCALE.split('-')[0] === 'en') return { locale: DEVICE_LOCALE };
-  const deviceFormat = new Intl.DateTimeFormat(DEVICE_LOCALE, {
+  const sampleText = new Intl.DateTimeFormat(DEVICE_LOCALE, {
     day: 'numeric',
     month: 'numeric',
     hour: 'numeric',
-  });
-  const partTypes = deviceFormat.formatToParts(0).map(({ type }) => type);
+  }).format(new Date(2020, SAMPLE_DATE.month - 1, SAMPLE_DATE.day, SAMPLE_DATE.hour));
+  const findIndex = (value: number): number => sampleText.indexOf(value.toLocaleString(DEVICE_LOCALE));
   return {
-    locale: partTypes.indexOf('month') < partTypes.indexOf('day') ? 'en-US' : 'en-GB',
-    hourCycle: partTypes.includes('dayPeriod') ? 'h12' : 'h23',
+    locale: findIndex(SAMPLE_DATE.month) < findIndex(SAMPLE_DATE.day) ? 'en-US' : 'en-GB',
+    hourCycle: findIndex(SAMPLE_DATE.hour) >= 0 ? 'h23' : 'h12',
   };
 }
 

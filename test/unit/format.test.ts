@@ -12,6 +12,8 @@ test.each([
   ['de-DE', '9 Mar 2026'],
   ['ja-JP', 'Mar 9, 2026'],
   ['ar-EG', '9 Mar 2026'],
+  ['zh-CN', 'Mar 9, 2026'],
+  ['ar-EG', '9 Mar 2026'],
   ['th-TH', '9 Mar 2026'],
 ])('in %s, a date has English words in the local order: %s', async (languageTag, expected) => {
   const { formatDate } = await importFormatModule(languageTag);
