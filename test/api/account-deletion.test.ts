@@ -173,6 +173,16 @@ describe('deleting a talent account', () => {
     },
   );
 
+  test('keeps the published addresses that only contain the deleted one', async () => {
+    const { employer, pool, worker } = await shoal.sourcing();
+    const { email } = worker.user;
+    const otherAddresses = `maria.${email}, ${email}.br`;
+    const job = await shoal.openJob(employer, pool, { description: `${otherAddresses} or ${email}.` });
+    await worker.delete('/me');
+    const { description } = await employer.get(`/jobs/${job.id}`);
+    expect(description).toBe(`${otherAddresses} or Deleted user.`);
+  });
+
   test('keeps a published name that another hired person shares', async () => {
     const { employer, pool, worker } = await shoal.working();
     const description = `Ask ${PROFILE.display_name}.`;

@@ -106,6 +106,34 @@ test('an approval that is undone during a change of approver waits for the new a
   expect(await newApprover.all('/approvals')).toMatchObject([{ id: entry.id }]);
 });
 
+test.each([
+  [
+    'a change of approver',
+    ({ employer, assignment }) =>
+      employer.patch(`/assignments/${assignment.id}`, { approver_id: employer.id }),
+  ],
+  [
+    "the approver's removal",
+    ({ employer, approver }) => employer.delete(`/company/staff/${approver.id}?successor_id=${employer.id}`),
+  ],
+])('a decision on several entries does not deadlock with %s', async (_, reassign) => {
+  const { employer, assignment } = await shoal.working();
+  const approver = await shoal.recruiter(employer);
+  await employer.patch(`/assignments/${assignment.id}`, { approver_id: approver.id });
+  const entries = await Promise.all(
+    Array.from({ length: 10 }, () => shoal.logTime(employer, assignment, { hours: '1' })),
+  );
+  const [firstLockedEntry] = entries.toSorted((first, second) => first.id.localeCompare(second.id));
+  expect(
+    await raceOnRow(
+      'time_entries',
+      firstLockedEntry,
+      () => approve(employer, ...entries),
+      () => reassign({ employer, assignment, approver }),
+    ),
+  ).toEqual([200, 200]);
+});
+
 test('of two edits of one job revision, the second is stale', async () => {
   const { employer, job } = await createCandidateFixture();
   const saveTitle = (title) =>

@@ -13,6 +13,7 @@ import { isAnyOf, only } from '../platform/db/sql';
 import { entrySpans } from './entry-spans';
 import { buildApproverNotices, newDatesNotice } from './notices';
 import { assignmentVisibleTo, findAssignment, lockAssignments } from './queries';
+import { lockForApproverChange } from './reassigning';
 import { assignments } from './schema';
 
 type Changes = Partial<Pick<Assignment, 'start_date' | 'end_date' | 'approver_id'>>;
@@ -60,6 +61,7 @@ async function applyChanges(
     }
     if (after.approver_id !== before.approver_id) reassignedGroup.push(after);
   }
+  if (reassignedGroup.length > 0) await lockForApproverChange(tx, isAnyOf(assignments.id, ids));
   await tx.update(assignments).set(changes).where(isAnyOf(assignments.id, ids));
   await notify(tx, [...notices, ...buildApproverNotices(reassignedGroup, caller)]);
 }

@@ -72,20 +72,29 @@ export async function findAssignments(db: Db, ids: string[], now: Date): Promise
   return (await findAssignmentPage(db, isAnyOf(assignments.id, ids), { limit: ids.length }, now)).items;
 }
 
-/** Locks `ids` in id order, to avoid a deadlock. Throws 404 unless `caller` may see all of them. */
+/** Locks the assignments that match `filter` in id order, to avoid a deadlock, and returns their ids. */
+export async function lockAssignmentIds(tx: Db, filter: SQL | undefined): Promise<string[]> {
+  const rows = await tx
+    .select({ id: assignments.id })
+    .from(assignments)
+    .where(filter)
+    .orderBy(assignments.id)
+    .for('no key update');
+  return rows.map(({ id }) => id);
+}
+
+/** Throws 404 unless `caller` may see all of `ids`. */
 export async function lockAssignments(
   tx: Db,
   caller: Staff,
   ids: string[],
   now: Date,
 ): Promise<Assignment[]> {
-  const lockedRows = await tx
-    .select({ id: assignments.id })
-    .from(assignments)
-    .where(and(isAnyOf(assignments.id, ids), assignmentVisibleTo(caller)))
-    .orderBy(assignments.id)
-    .for('no key update');
-  if (lockedRows.length < ids.length) throw notFound('assignment');
+  const lockedIds = await lockAssignmentIds(
+    tx,
+    and(isAnyOf(assignments.id, ids), assignmentVisibleTo(caller)),
+  );
+  if (lockedIds.length < ids.length) throw notFound('assignment');
   return findAssignments(tx, ids, now);
 }
 

@@ -6,6 +6,7 @@ import { and, eq, ne, or } from 'drizzle-orm';
 import { sessions, users } from '../accounts/schema';
 import { disconnectUser } from '../accounts/sessions';
 import { substitutes } from '../approvals/schema';
+import { lockForApproverChange } from '../assignments/reassigning';
 import { assignments } from '../assignments/schema';
 import { notify } from '../notices/notify';
 import { notices } from '../notices/schema';
@@ -41,10 +42,9 @@ async function transferDuties(
   const successorId = await findSuccessor(tx, company, departure);
   if (duties.is_only_admin) await assignRole(tx, company, successorId, 'admin');
   // Ended assignments are reassigned too, because they still accept entries.
-  await tx
-    .update(assignments)
-    .set({ approver_id: successorId })
-    .where(and(eq(assignments.approver_id, departure.id), eq(assignments.company_id, company.id)));
+  const isReassigned = and(eq(assignments.approver_id, departure.id), eq(assignments.company_id, company.id));
+  await lockForApproverChange(tx, isReassigned);
+  await tx.update(assignments).set({ approver_id: successorId }).where(isReassigned);
   if (duties.running_assignments === 0 && duties.waiting_entries === 0) return;
   await notify(tx, [
     {

@@ -7,7 +7,7 @@ import { pipelineNotes } from '../../pipeline/schema';
 import type { Db } from '../../platform/db/connect';
 import { isAnyOf } from '../../platform/db/sql';
 import type { users } from '../schema';
-import { buildPhrasePattern, redactColumn } from './redaction';
+import { buildAddressPattern, buildPhrasePattern, redactColumn } from './redaction';
 
 /** The assignments on which `userId` worked, entered an entry, or gave a reason for a decision. */
 async function findRelatedAssignmentIds(tx: Db, userId: string): Promise<string[]> {
@@ -46,7 +46,9 @@ export async function redactMentions(
   ];
 
   // `email` is first, because it may contain `display_name`.
-  for (const pattern of [email ?? '', display_name].filter(Boolean).map(buildPhrasePattern)) {
+  const patterns = email ? [buildAddressPattern(email)] : [];
+  if (display_name) patterns.push(buildPhrasePattern(display_name));
+  for (const pattern of patterns) {
     for (const [column, rowFilter] of textColumns) await redactColumn(tx, column, rowFilter, pattern);
     // `changes` stores previous values of the note.
     const hasMention = sql`exists (select from jsonb_path_query(changes, '$[*].*') value where value #>> '{}' ~ ${pattern})`;

@@ -7,7 +7,7 @@ import { notices } from '../../notices/schema';
 import type { Db } from '../../platform/db/connect';
 import { isAnyOf } from '../../platform/db/sql';
 import type { users } from '../schema';
-import { buildExactPattern, buildPhrasePattern, redactColumn } from './redaction';
+import { buildAddressPattern, buildExactPattern, redactColumn } from './redaction';
 
 type Account = typeof users.$inferSelect;
 
@@ -76,7 +76,7 @@ export async function redactPublications(tx: Db, account: Account): Promise<void
   if (email)
     await redactPattern(
       tx,
-      buildPhrasePattern(email),
+      buildAddressPattern(email),
       sql`${selectEmployerIds(account)} union ${poolCompanyIds}`,
     );
   if (isFullName(display_name))

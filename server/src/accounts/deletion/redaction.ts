@@ -15,6 +15,11 @@ export function buildPhrasePattern(phrase: string): string {
   return flags + buildExactPattern(phrase);
 }
 
+/** Ignores case, and does not match inside a longer address: "silva@example.com" in "ana.silva@example.com.br". */
+export function buildAddressPattern(email: string): string {
+  return `(?i)(?<!\\w[.+'-])${buildExactPattern(email)}(?![.-]\\w)`;
+}
+
 export async function redactColumn(tx: Db, column: PgColumn, rowFilter: SQL, pattern: string): Promise<void> {
   await tx.execute(sql`
     update ${column.table} set ${sql.identifier(column.name)} = regexp_replace(${column}, ${pattern}, ${DELETED_NAME}, 'g')
