@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { expect, jest, test } from '@jest/globals';
 import { ApiError } from '@shoal/core/errors';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { useForm } from 'react-hook-form';
@@ -21,7 +21,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { WrappingRow } from '@/components/ui/WrappingRow';
-import { FontScaleProvider } from '@/hooks/ui/font-scale';
+import { FontScaleProvider, useHasLargeText } from '@/hooks/ui/font-scale';
 import { useLeaveGuard } from '@/hooks/ui/leave-guard';
 import { useRefreshControl } from '@/hooks/ui/refresh-control';
 import { useToasts } from '@/stores/toast';
@@ -201,6 +201,23 @@ test('a row wraps when text is enlarged', () => {
   render(<WrappingRow testID="row" />, { wrapper: FontScaleProvider });
 
   expect(screen.getByTestId('row')).toHaveStyle({ flexWrap: 'wrap' });
+});
+
+test("a row's text column has a flex basis and does not shrink, so that Yoga wraps the row", () => {
+  setWindowDimensions({ fontScale: 2 });
+
+  render(<WrappingRow />, { wrapper: FontScaleProvider });
+
+  const [textColumn] = screen.toJSON().children;
+  expect(textColumn.props.style).toEqual({ flexBasis: 176, flexGrow: 1, maxWidth: '100%' });
+});
+
+test("Android's 32-bit font scale of 1.3 counts as large text", () => {
+  setWindowDimensions({ fontScale: Math.fround(1.3) });
+
+  const { result } = renderHook(useHasLargeText, { wrapper: FontScaleProvider });
+
+  expect(result.current).toBe(true);
 });
 
 test('in a short window, the tabs are in a menu of the top bar', async () => {

@@ -74,10 +74,15 @@ export function BulkDecisions({
         {hasMore ? `Over ${describeEntries(entries)}` : describeEntries(entries)}
       </Text>
       <View className="flex-row flex-wrap gap-2">
-        <Button variant="secondary" label="Reject all" className="grow px-3 md:px-5" onPress={rejectAll} />
+        <Button
+          variant="secondary"
+          label="Reject all"
+          className="grow px-3 md:grow-0 md:px-5"
+          onPress={rejectAll}
+        />
         <Button
           label={`Approve all (${formatCount(entries.length)}${hasMore ? '+' : ''})`}
-          className="max-w-full grow-[3] px-3 md:px-5"
+          className="grow-[3] px-3 md:grow-0 md:px-5"
           onPress={approveAll}
         />
       </View>

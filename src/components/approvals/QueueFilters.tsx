@@ -7,6 +7,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { Segments } from '@/components/ui/Segments';
 import { useQueueFilter } from '@/hooks/approvals';
 import { useHasLargeText } from '@/hooks/ui/font-scale';
+import { useLayout } from '@/hooks/ui/layout';
 import { useUser } from '@/stores/session';
 import { AssignmentFilterChip } from '@/components/reports/AssignmentFilterChip';
 
@@ -18,6 +19,7 @@ const STATUS_OPTIONS = [
 export function QueueFilters(): ReactElement {
   const { role } = useUser();
   const [filter, setParams] = useQueueFilter();
+  const { isPhone } = useLayout();
   const hasLargeText = useHasLargeText();
   return (
     <View className="flex-row flex-wrap items-center gap-2">
@@ -26,7 +28,7 @@ export function QueueFilters(): ReactElement {
         options={STATUS_OPTIONS}
         value={filter.status}
         onChange={(status) => setParams({ status })}
-        className="w-full md:mr-auto md:w-auto"
+        className={isPhone ? 'w-full' : 'mr-auto'}
       />
       <View className="w-full flex-row flex-wrap gap-2 md:w-[480px]">
         <SearchBox

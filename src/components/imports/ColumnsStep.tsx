@@ -77,8 +77,8 @@ export function ColumnsStep({ preview }: { preview: PoolImport }): ReactElement 
         <>
           {errors && <Banner tone="bad" message={Object.values(errors).join(' ')} className="md:flex-1" />}
           <View className="flex-row flex-wrap gap-2">
-            <Button variant="secondary" label="Change file" onPress={changeFile} className="grow" />
-            <Button label="Continue" busy={isPending} onPress={goToReview} className="grow" />
+            <Button variant="secondary" label="Change file" onPress={changeFile} className="grow md:grow-0" />
+            <Button label="Continue" busy={isPending} onPress={goToReview} className="grow md:grow-0" />
           </View>
         </>
       }

@@ -45,7 +45,7 @@ export function ReviewStep({
             label={`Import ${formatPersonCount(validCount)}`}
             disabled={validCount === 0}
             onPress={() => confirmImport({ id }).then(cacheImport)}
-            className="max-w-full grow"
+            className="grow"
           />
         </View>
       }

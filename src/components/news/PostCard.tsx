@@ -23,7 +23,7 @@ export function PostCard({ post, selected, poolId }: Props): ReactElement {
   return (
     <Card href={buildPostHref(post, poolId)} selected={selected} className="gap-1">
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text variant="small" numberOfLines={1} className="shrink grow">
+        <Text variant="small" numberOfLines={1} className="max-w-full grow">
           {`${post.company_name} · ${post.published_at ? formatRelative(post.published_at) : 'Draft'}`}
         </Text>
         {post.pinned && <Pill label="Pinned" icon={Pin} />}

@@ -30,7 +30,6 @@ export function DayPicker({
       date={value ?? undefined}
       minDate={min}
       maxDate={max}
-
       firstDayOfWeek={getFirstWeekday()}
       onChange={({ date }) => onChange(dayjs(date).format(DAY_FORMAT))}
       components={{

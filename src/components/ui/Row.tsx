@@ -29,7 +29,7 @@ export function Row({
   onPress,
   className,
 }: Props): ReactElement {
-  const look = 'min-h-14 flex-row items-center gap-3 rounded-xl p-2';
+  const contentClassName = 'min-h-14 flex-row items-center gap-3 rounded-xl p-2';
   const content = (
     <WrappingRow leading={leading} trailing={trailing} className="flex-1">
       <Text variant="strong" numberOfLines={2}>
@@ -48,12 +48,17 @@ export function Row({
       className={cn('justify-end gap-x-2 gap-y-0 rounded-xl', selected && 'bg-accent/15', className)}
     >
       {href || onPress ? (
-        <Tap href={href} onPress={onPress} aria-current={selected} className={cn(look, 'hover:bg-white/5')}>
+        <Tap
+          href={href}
+          onPress={onPress}
+          aria-current={selected}
+          className={cn(contentClassName, 'hover:bg-white/5')}
+        >
           {content}
           {!trailing && !actions && <Icon icon={ChevronRight} />}
         </Tap>
       ) : (
-        <View className={look}>{content}</View>
+        <View className={contentClassName}>{content}</View>
       )}
     </WrappingRow>
   );

@@ -15,6 +15,7 @@ interface Props extends ViewProps {
 export function WrappingRow({ leading, trailing, className, children, ...viewProps }: Props): ReactElement {
   const fontScale = useFontScale();
   const canWrap = fontScale > 1;
+  const flexBasis = canWrap ? Math.round(MIN_TEXT_WIDTH * fontScale) : 0;
   return (
     <View
       {...viewProps}
@@ -25,7 +26,8 @@ export function WrappingRow({ leading, trailing, className, children, ...viewPro
       )}
     >
       {leading}
-      <View className="shrink grow" style={{ flexBasis: canWrap ? MIN_TEXT_WIDTH * fontScale : 0 }}>
+      {/* Not `shrink`: Yoga ignores the `flexBasis` of a row's only flexible child if it both grows and shrinks. */}
+      <View className="max-w-full grow" style={{ flexBasis }}>
         {children}
       </View>
       {trailing}

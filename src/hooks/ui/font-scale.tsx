@@ -8,7 +8,9 @@ const FontScaleContext = createContext(1);
 /** Subscribes to the window dimensions once, so that a resize does not render every `Text` again. */
 export function FontScaleProvider({ children }: { children: ReactNode }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  return <FontScaleContext value={fontScale}>{children}</FontScaleContext>;
+  // Android reports a 32-bit float, so its 1.3 setting arrives as 1.2999999523.
+  const roundedFontScale = Math.round(fontScale * 100) / 100;
+  return <FontScaleContext value={roundedFontScale}>{children}</FontScaleContext>;
 }
 
 /** The text size multiplier from the phone's settings. It is always 1 on the web, where zoom scales the whole layout. */

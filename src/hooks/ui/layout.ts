@@ -3,7 +3,7 @@ import { breakpoints } from '@/lib/theme';
 
 interface Layout {
   width: number;
-  /** Sheets instead of drawers, and cards instead of tables. */
+  /** True below the `md:` breakpoint. */
   isPhone: boolean;
   /** False when the top bar holds the navigation. */
   hasBottomTabs: boolean;

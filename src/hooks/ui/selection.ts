@@ -1,24 +1,24 @@
 import { useCallback, useMemo, useState } from 'react';
 
 export interface Selection<Item> {
-  /** As they were when they were ticked. */
+  /** As they were when they were selected. */
   items: Item[];
   /** The `value` and `onChange` of a checkbox that stands for these items: one row's, or all that are shown. */
-  checkbox: (items: readonly Item[]) => { value: boolean | 'mixed'; onChange: (ticked: boolean) => void };
+  checkbox: (items: readonly Item[]) => { value: boolean | 'mixed'; onChange: (isSelected: boolean) => void };
   remove: (items: readonly Item[]) => void;
   clear: () => void;
 }
 
-/** The rows that are ticked, for acting on many at once. The result keeps its identity until they change. */
+/** The selected rows, for bulk actions. The result keeps its identity until they change. */
 export function useSelection<Item extends { id: string }>(): Selection<Item> {
-  const [ticked, setTicked] = useState<ReadonlyMap<string, Item>>(new Map());
+  const [itemsById, setItemsById] = useState<ReadonlyMap<string, Item>>(new Map());
 
-  const tick = useCallback((items: readonly Item[], on: boolean): void => {
-    setTicked((before) => {
-      if (!on && !items.some(({ id }) => before.has(id))) return before;
+  const setSelected = useCallback((items: readonly Item[], isSelected: boolean): void => {
+    setItemsById((before) => {
+      if (!isSelected && !items.some(({ id }) => before.has(id))) return before;
       const after = new Map(before);
       for (const item of items) {
-        if (on) after.set(item.id, item);
+        if (isSelected) after.set(item.id, item);
         else after.delete(item.id);
       }
       return after;
@@ -27,14 +27,17 @@ export function useSelection<Item extends { id: string }>(): Selection<Item> {
 
   return useMemo(
     () => ({
-      items: [...ticked.values()],
+      items: [...itemsById.values()],
       checkbox(items) {
-        const count = items.filter(({ id }) => ticked.has(id)).length;
-        return { value: count > 0 && (count === items.length || 'mixed'), onChange: (on) => tick(items, on) };
+        const count = items.filter(({ id }) => itemsById.has(id)).length;
+        return {
+          value: count > 0 && (count === items.length || 'mixed'),
+          onChange: (isSelected) => setSelected(items, isSelected),
+        };
       },
-      remove: (items) => tick(items, false),
-      clear: () => setTicked(new Map()),
+      remove: (items) => setSelected(items, false),
+      clear: () => setItemsById(new Map()),
     }),
-    [ticked, tick],
+    [itemsById, setSelected],
   );
 }
