@@ -22,11 +22,16 @@ export const resendInvitation: Handler<typeof poolInvitationRoutes.resend> = asy
   const { email, is_mail_pending } = found(invitee, 'invitation');
   if (is_mail_pending) return {};
 
-  await spend(context, RESEND_LIMIT, `${caller.company_id} ${email}`);
-  await db.transaction(async (tx) => {
-    found(await lockInvitee(tx, isTarget), 'invitation');
-    await tx.update(invitees).set({ is_mail_pending: true }).where(eq(invitees.user_id, id));
-    await scheduleInvitationMails(tx, caller.company_id);
-  });
+  const refundUse = await spend(context, RESEND_LIMIT, `${caller.company_id} ${email}`);
+  try {
+    await db.transaction(async (tx) => {
+      found(await lockInvitee(tx, isTarget), 'invitation');
+      await tx.update(invitees).set({ is_mail_pending: true }).where(eq(invitees.user_id, id));
+      await scheduleInvitationMails(tx, caller.company_id);
+    });
+  } catch (error) {
+    await refundUse();
+    throw error;
+  }
   return {};
 };

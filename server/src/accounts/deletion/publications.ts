@@ -14,7 +14,7 @@ type Account = typeof users.$inferSelect;
 // `jobs.title` is excluded, because closed pay runs show it and never change.
 const PUBLICATIONS = [
   { table: jobs, columns: [jobs.description], linkPrefix: '/jobs/' },
-  { table: events, columns: [events.title, events.description], linkPrefix: '/events/' },
+  { table: events, columns: [events.title, events.description, events.venue], linkPrefix: '/events/' },
   { table: newsPosts, columns: [newsPosts.title, newsPosts.body], linkPrefix: '/news/' },
 ];
 
