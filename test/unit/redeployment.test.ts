@@ -29,7 +29,7 @@ test('suggestJobs returns the same jobs as scoring and sorting all of them', () 
     fc.property(jobs, person, fc.subarray(['0', '1', '2']), (open, candidate, except) => {
       const sorted = open
         .filter(({ id }) => !except.includes(id))
-        .map((job) => ({ ...job, fit: assessFit(job, candidate, TODAY) }))
+        .map((job) => ({ job, fit: assessFit(job, candidate, TODAY) }))
         .sort((a, b) => b.fit.score - a.fit.score);
       expect(suggestJobs(new JobIndex(open), candidate, TODAY, except)).toEqual(
         sorted.slice(0, SUGGESTED_JOBS),

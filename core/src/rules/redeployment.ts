@@ -12,9 +12,9 @@ export function suggestJobs<Job extends IndexableJob & { id: string }>(
   person: Candidate,
   today: string,
   excludedJobIds: readonly string[],
-): (Job & { fit: Fit })[] {
+): { job: Job; fit: Fit }[] {
   const skillIndex = indexSkills(person, today);
   return openJobs
     .findBestJobs(person, skillIndex, SUGGESTED_JOBS, ({ id }) => !excludedJobIds.includes(id))
-    .map(({ job }) => ({ fit: assessIndexedFit(job, person, skillIndex), ...job }));
+    .map(({ job }) => ({ job, fit: assessIndexedFit(job, person, skillIndex) }));
 }

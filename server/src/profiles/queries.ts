@@ -1,7 +1,7 @@
 import type { Profile } from '@shoal/core/contract/profiles';
 import { isExpired, type RequiredSkill } from '@shoal/core/rules/fit';
 import { matchKey } from '@shoal/core/rules/text';
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import type { Db } from '../platform/db/connect';
 import { rowsOf } from '../platform/db/sql';
@@ -20,14 +20,11 @@ export const candidateColumns = {
   ),
 };
 
-/**
- * A cheaper `candidateColumns` for a page of people: skills and certifications are unsorted, and limited to those that
- * can meet `requiredSkills` if it is given.
- */
-export function selectFitColumns(requiredSkills?: readonly RequiredSkill[]): typeof candidateColumns {
-  const keys = sql.param(requiredSkills?.map(({ name }) => matchKey(name)));
+/** `candidateColumns` with only the skills and certifications that can meet `requiredSkills`: far less to read for a page of people. */
+export function selectFitColumns(requiredSkills: readonly RequiredSkill[]): typeof candidateColumns {
+  const keys = sql.param(requiredSkills.map(({ name }) => matchKey(name)));
   // `is true` makes this a filter on one index scan, instead of one index scan per key.
-  const condition = and(sql`user_id = users.id`, sql`(name_key = any(${keys})) is true`.if(requiredSkills));
+  const condition = sql`user_id = users.id and (name_key = any(${keys})) is true`;
   return {
     ...candidateColumns,
     skills: rowsOf(sql`select name, level from skills where ${condition}`),

@@ -21,8 +21,9 @@ function listRollOffs(context: RequestContext): RollOff[] {
     .map((assignment) => {
       const { id, job_id, talent_id, end_date } = assignment;
       const candidate = { ...getProfile(context, talent_id), available_from: addDays(end_date, 1) };
-      const jobs = suggestJobs(openJobs, candidate, today, [job_id]).map((job) => ({
+      const jobs = suggestJobs(openJobs, candidate, today, [job_id]).map(({ job, fit }) => ({
         ...job,
+        fit,
         stage: findPipelineEntry(store, job.id, talent_id)?.stage ?? null,
       }));
       return { ...assignment, assignment_id: id, days_left: daysBetween(today, end_date), jobs };
