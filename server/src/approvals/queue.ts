@@ -2,8 +2,8 @@ import type { approvalRoutes, QueuedEntry } from '@shoal/core/contract/approvals
 import type { Parsed } from '@shoal/core/contract/route';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
-import { isNamed } from '../accounts/queries';
-import { assignments } from '../assignments/schema';
+import { buildAssignmentFilter } from '../assignments/filter';
+import { assignmentVisibleTo } from '../assignments/queries';
 import type { EntryTable } from '../entries/access';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
@@ -20,13 +20,9 @@ function buildJobAndNameCondition(
   caller: Staff,
   { job_id, name }: Filter,
 ): SQL | undefined {
-  if (!job_id && !name) return undefined;
-  const isMatch = and(
-    eq(assignments.company_id, caller.company_id),
-    job_id ? eq(assignments.job_id, job_id) : undefined,
-    isNamed(assignments.talent_id, name),
-  );
-  return sql`${table.assignment_id} in (select id from assignments where ${isMatch})`;
+  const isMatch = buildAssignmentFilter({ job_id, name });
+  if (!isMatch) return undefined;
+  return sql`${table.assignment_id} in (select id from assignments where ${assignmentVisibleTo(caller)} and ${isMatch})`;
 }
 
 /**

@@ -1,11 +1,11 @@
 import type { assignmentRoutes } from '@shoal/core/contract/assignments';
 import type { AssignmentStatus } from '@shoal/core/rules/assignments';
 import { addDays, dateIn } from '@shoal/core/rules/dates';
-import { and, eq, gt, gte, lt, lte, type SQL } from 'drizzle-orm';
-import { isNamed } from '../accounts/queries';
+import { and, gt, gte, lt, lte, type SQL } from 'drizzle-orm';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { isAnyOf } from '../platform/db/sql';
+import { buildAssignmentFilter } from './filter';
 import { assignmentVisibleTo, findAssignment, nextEndFirst, findAssignmentPage } from './queries';
 import { assignments } from './schema';
 import { selectLocalToday } from './zones';
@@ -28,10 +28,7 @@ export const listAssignments: Handler<typeof assignmentRoutes.list> = async ({ d
   const where = and(
     assignmentVisibleTo(caller),
     status && (await hasStatus(db, status, now)),
-    job_id ? eq(assignments.job_id, job_id) : undefined,
-    approver_id ? eq(assignments.approver_id, approver_id) : undefined,
-    talent_id ? eq(assignments.talent_id, talent_id) : undefined,
-    isNamed(assignments.talent_id, q),
+    buildAssignmentFilter({ job_id, approver_id, talent_id, name: q }),
   );
   return findAssignmentPage(db, where, input, now, status && status !== 'ended' ? nextEndFirst : undefined);
 };

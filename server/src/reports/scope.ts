@@ -3,8 +3,8 @@ import type { Work } from '@shoal/core/rules/pay';
 import type { DateRange } from '@shoal/core/rules/periods';
 import { and, between, eq, gte, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
-import { nameMatches } from '../accounts/queries';
 import { isApproved, isClaimed } from '../approvals/states';
+import { buildAssignmentFilter } from '../assignments/filter';
 import { assignments } from '../assignments/schema';
 import type { EntryTable } from '../entries/access';
 import { dateColumn } from '../entries/queries';
@@ -12,28 +12,18 @@ import { expenses, timeEntries } from '../entries/schema';
 import type { PayeeFilter } from './payees';
 import { selectWork } from './sums';
 
-/** The assignments that the filter picks out, or undefined if it takes them all. */
-function narrowedBy({ job_id, talent_id, assignment_id, name }: ReportFilter): SQL | undefined {
-  return and(
-    job_id ? eq(assignments.job_id, job_id) : undefined,
-    talent_id ? eq(assignments.talent_id, talent_id) : undefined,
-    assignment_id ? eq(assignments.id, assignment_id) : undefined,
-    name ? sql`${assignments.talent_id} in (select id from users where ${nameMatches(name)})` : undefined,
-  );
-}
-
 export function assignmentsIn(caller: Staff, filter: ReportFilter): SQL | undefined {
   return and(
     eq(assignments.company_id, caller.company_id),
     lte(assignments.start_date, filter.to),
     gte(assignments.end_date, filter.from),
-    narrowedBy(filter),
+    buildAssignmentFilter(filter),
   );
 }
 
 /** Matches the entries of the filter's assignments. As an array, their ids are selected once per statement. */
 export function buildEntryScope(table: EntryTable, caller: Staff, filter: ReportFilter): SQL {
-  if (!narrowedBy(filter)) return eq(table.company_id, caller.company_id);
+  if (!buildAssignmentFilter(filter)) return eq(table.company_id, caller.company_id);
   return sql`${table.assignment_id} = any(array(select id from assignments where ${assignmentsIn(caller, filter)}))`;
 }
 
