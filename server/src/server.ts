@@ -1,12 +1,12 @@
 import { EventEmitter } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import { areas } from './areas';
 import { startMetricsServer } from './operations/metrics';
 import { connectDatabase, type Database } from './platform/db/connect';
 import { migrateDatabase } from './platform/db/migrate';
 import { closePool, releaseClosedClients } from './platform/db/pool-lifecycle';
 import { createApp } from './platform/http/app';
-import { bindServer, disableKeepAlive } from './platform/http/listener';
+import { bindServer, createHttpServer, disableKeepAlive } from './platform/http/listener';
 import type { Parts, Runtime } from './platform/parts';
 import { type AdapterEvents, createObservedAdapter } from './platform/realtime/adapter';
 import { serveClientEvents } from './platform/realtime/events';
@@ -62,7 +62,7 @@ export async function startServer(parts: Parts): Promise<RunningServer> {
   const runtime = { ...background, ...openPool(parts, DATABASE_CONNECTIONS, REQUEST_STATEMENT_TIMEOUT_MS) };
   const pools = { requests: runtime.connections, background: background.connections };
 
-  const http = createServer(createApp(runtime, areas));
+  const http = createHttpServer(createApp(runtime, areas));
   authenticateSockets(runtime);
   const drainClientEvents = serveClientEvents(runtime, areas);
   const stopSocketRecovery = startSocketRecovery(runtime, adapterEvents);

@@ -75,24 +75,9 @@ export function factsOf({ matched, missing, availability, location }: Omit<Fit, 
   };
 }
 
-interface FitTier {
-  score: number;
-  ways: FitFacts[];
-}
-
-/** Each score that a job with this many skills can give, best first, with the ways to earn it. */
-export function fitTiers(required: number): FitTier[] {
-  const tiers = new Map<number, FitFacts[]>();
-  for (let met = 0; met <= required; met++) {
-    for (const available of [true, false]) {
-      for (const located of [true, false]) {
-        const facts = { required, met, available, located };
-        const score = fitScore(facts);
-        tiers.set(score, [...(tiers.get(score) ?? []), facts]);
-      }
-    }
-  }
-  return [...tiers].map(([score, ways]) => ({ score, ways })).sort((a, b) => b.score - a.score);
+/** The highest score of a person who meets `met` of `required` skills. */
+export function getMaxScore(required: number, met: number): number {
+  return fitScore({ required, met, available: true, located: true });
 }
 
 /** A certification is valid through its expiry day. */

@@ -1,9 +1,11 @@
 import type { Access } from '@shoal/core/rules/access';
 import dayjs from 'dayjs';
 import { eq, sql } from 'drizzle-orm';
-import { companies } from '../companies/schema';
+import { defineBatchedQuery } from '../platform/db/batching';
 import type { Db } from '../platform/db/connect';
-import { definePreparedQuery } from '../platform/db/prepared';
+import type { Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery, select } from '../platform/db/prepared';
+import { hideFromPlanner, subquery } from '../platform/db/sql';
 import { tokenHash } from '../platform/secrets';
 import { sessions, users } from './schema';
 
@@ -38,40 +40,54 @@ export function sessionCutoff(now: Date): Date {
     .toDate();
 }
 
-const getCallerQuery = definePreparedQuery((db) =>
-  db
-    .select({
+const querySessions = definePreparedQuery(
+  ({ tokenHashes }: Placeholders<{ tokenHashes: readonly string[] }>) =>
+    select({
       id: users.id,
       role: users.role,
       display_name: users.display_name,
       company_id: users.company_id,
-      company_zone: companies.time_zone,
+      company_zone: subquery<string | null>(
+        sql`select time_zone from companies where id = ${users.company_id}`,
+      ),
       session_id: sessions.id,
+      token_hash: sessions.token_hash,
       last_used_at: sessions.last_used_at,
     })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.user_id))
-    .leftJoin(companies, eq(companies.id, users.company_id))
-    .where(eq(sessions.token_hash, sql.placeholder('tokenHash')))
-    .prepare('find_caller'),
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.user_id))
+      .where(sql`${sessions.token_hash} = any(${hideFromPlanner(tokenHashes, 'text[]')})`),
 );
 
-/** Does not wait for the disk: if a crash loses this update, the next request repeats it. */
-async function recordSessionUse(db: Db, sessionId: string, now: Date): Promise<void> {
-  await db.execute(sql`
-    update sessions set last_used_at = ${now} where id = ${sessionId}
-    returning set_config('synchronous_commit', 'off', true)`);
-}
+const findSession = defineBatchedQuery(async (db, tokenHashes: readonly string[]) => {
+  const rows = await querySessions(db, { tokenHashes });
+  const rowsByHash = new Map(rows.map((row) => [row.token_hash, row]));
+  return tokenHashes.map((hash) => rowsByHash.get(hash));
+});
+
+/** Waits for neither a row lock nor the disk: if an update is skipped or lost, the next request repeats it. */
+const updateLastUse = definePreparedQuery(
+  ({ ids, times }: Placeholders<{ ids: string[]; times: Date[] }>) => sql`
+    update sessions set last_used_at = (${times}::timestamptz[])[array_position(${ids}::uuid[], id)]
+    where id = any(array(
+      select id from sessions where id = any(${hideFromPlanner(ids, 'uuid[]')}) for no key update skip locked))
+    returning set_config('synchronous_commit', 'off', true)`,
+);
+
+const recordSessionUse = defineBatchedQuery(async (db, uses: readonly { id: string; time: Date }[]) => {
+  await updateLastUse(db, { ids: uses.map(({ id }) => id), times: uses.map(({ time }) => time) });
+  return uses.map(() => undefined);
+});
 
 /** Queries on every request, so that a sign-out or a role change takes effect immediately. */
 export async function findCaller(db: Db, token: string, now: Date): Promise<Caller | null> {
-  if (!token) return null;
-  const [row] = await getCallerQuery(db).execute({ tokenHash: tokenHash(token) });
-  if (!row) return null;
-  const { last_used_at, ...caller } = row;
-  if (now.getTime() - last_used_at.getTime() > LAST_USED_RESOLUTION_MS) {
-    if (last_used_at <= sessionCutoff(now)) return null;
-    await recordSessionUse(db, caller.session_id, now);
+  const session = token ? await findSession(db, tokenHash(token)) : undefined;
+  if (!session) return null;
+  const { id, role, display_name, company_id, company_zone, session_id } = session;
+  const lastUsedAt = new Date(session.last_used_at);
+  if (now.getTime() - lastUsedAt.getTime() > LAST_USED_RESOLUTION_MS) {
+    if (lastUsedAt <= sessionCutoff(now)) return null;
+    await recordSessionUse(db, { id: session_id, time: now });
   }
-  return caller as Caller;
+  return { id, role, display_name, company_id, company_zone, session_id } as Caller;
 }

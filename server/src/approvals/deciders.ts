@@ -4,24 +4,25 @@ import type { Staff } from '../accounts/caller';
 import { assignments } from '../assignments/schema';
 import { companies } from '../companies/schema';
 import type { Db } from '../platform/db/connect';
+import type { Bindable } from '../platform/db/placeholders';
 import { only } from '../platform/db/sql';
 
-function coversOn(date: string, companyId: string): SQL {
+function coversOn(date: Bindable, companyId: Bindable): SQL {
   return sql`cover.company_id = ${companyId} and ${date}::date between cover.start_date and cover.end_date`;
 }
 
 /** An array of the caller's id and the ids of the approvers for whom the caller substitutes today. */
-export function selectApproverIds(caller: Staff, now: Date): SQL {
+export function selectApproverIds(caller: Bindable<Staff>, today: Bindable): SQL {
   return sql`(${caller.id}::uuid || array(
     select cover.approver_id from substitutes cover
-    where cover.substitute_id = ${caller.id} and ${coversOn(dateIn(caller.company_zone, now), caller.company_id)}))`;
+    where cover.substitute_id = ${caller.id} and ${coversOn(today, caller.company_id)}))`;
 }
 
 /** Of their company's assignments, those whose entries the caller may decide. */
 export function decidableBy(caller: Staff, now: Date): SQL {
   return caller.role === 'admin'
     ? sql`true`
-    : sql`${assignments.approver_id} = any(${selectApproverIds(caller, now)})`;
+    : sql`${assignments.approver_id} = any(${selectApproverIds(caller, dateIn(caller.company_zone, now))})`;
 }
 
 /** Whom to tell that entries wait: the approver and today's substitute, so long as they are on the company's staff. */

@@ -9,10 +9,12 @@ import { companies } from '../companies/schema';
 import { jobs } from '../jobs/schema';
 import type { Db } from '../platform/db/connect';
 import { type Keyset, keyset, toPage } from '../platform/db/keyset';
+import type { Bindable, Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery, type RawRow, select } from '../platform/db/prepared';
 import { isAnyOf } from '../platform/db/sql';
 import { assignments } from './schema';
 
-export function assignmentVisibleTo(caller: Talent | Staff): SQL {
+export function assignmentVisibleTo(caller: Bindable<Talent | Staff>): SQL {
   return caller.role === 'talent'
     ? eq(assignments.talent_id, caller.id)
     : eq(assignments.company_id, caller.company_id);
@@ -98,18 +100,24 @@ export async function lockAssignments(
   return findAssignments(tx, ids, now);
 }
 
+export type LockedAssignment = RawRow<typeof assignments.$inferSelect>;
+
+const queryLockedAssignment = definePreparedQuery(
+  ({ caller, id }: Placeholders<{ caller: Talent | Staff; id: string }>) =>
+    select(getTableColumns(assignments))
+      .from(assignments)
+      .where(and(eq(assignments.id, id), assignmentVisibleTo(caller)))
+      .for('no key update'),
+);
+
 /** Whatever changes an assignment's entries or dates takes this lock first, so that rules over several rows hold. */
 export async function lockAssignment(
   tx: Db,
   caller: Talent | Staff,
   id: string,
   { allowFrozen = false } = {},
-): Promise<typeof assignments.$inferSelect> {
-  const [assignment] = await tx
-    .select()
-    .from(assignments)
-    .where(and(eq(assignments.id, id), assignmentVisibleTo(caller)))
-    .for('no key update');
+): Promise<LockedAssignment> {
+  const [assignment] = await queryLockedAssignment(tx, { caller, id });
   if (assignment?.frozen_at && !allowFrozen) {
     const cause =
       caller.role === 'talent' ? 'its company has closed' : 'its talent has deleted their account';

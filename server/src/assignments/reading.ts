@@ -2,6 +2,7 @@ import type { assignmentRoutes } from '@shoal/core/contract/assignments';
 import type { AssignmentStatus } from '@shoal/core/rules/assignments';
 import { addDays, dateIn } from '@shoal/core/rules/dates';
 import { and, gt, gte, lt, lte, type SQL } from 'drizzle-orm';
+import { toNameQuery } from '../accounts/queries';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { isAnyOf } from '../platform/db/sql';
@@ -28,7 +29,7 @@ export const listAssignments: Handler<typeof assignmentRoutes.list> = async ({ d
   const where = and(
     assignmentVisibleTo(caller),
     status && (await hasStatus(db, status, now)),
-    buildAssignmentFilter({ job_id, approver_id, talent_id, name: q }),
+    buildAssignmentFilter({ job_id, approver_id, talent_id, nameQuery: toNameQuery(q) }),
   );
   return findAssignmentPage(db, where, input, now, status && status !== 'ended' ? nextEndFirst : undefined);
 };

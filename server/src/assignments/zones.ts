@@ -5,19 +5,14 @@ import { definePreparedQuery } from '../platform/db/prepared';
 import { assignments } from './schema';
 
 /** A loose index scan, because `distinct` would read every row. */
-const DISTINCT_ZONES = sql`
+const queryZones = definePreparedQuery(
+  () => sql<{ name: string }>`
   with recursive zones(name) as (
     select min(time_zone) from assignments
     union all
     select (select min(time_zone) from assignments where time_zone > name) from zones where name is not null
   )
-  select name from zones where name is not null`;
-
-const getZonesQuery = definePreparedQuery((db) =>
-  db
-    .select({ name: sql<string>`name` })
-    .from(sql`(${DISTINCT_ZONES}) zones`)
-    .prepare('list_assignment_zones'),
+  select name from zones where name is not null`,
 );
 
 /**
@@ -25,7 +20,7 @@ const getZonesQuery = definePreparedQuery((db) =>
  * PostgreSQL may lack a name that devices send, such as Asia/Calcutta, and one such row would fail the whole query.
  */
 export async function todayByZone(db: Db, now: Date): Promise<Record<string, string>> {
-  const rows = await getZonesQuery(db).execute();
+  const rows = await queryZones(db, {});
   return Object.fromEntries(rows.map(({ name }) => [name, dateIn(name, now)]));
 }
 

@@ -1,10 +1,13 @@
 import type { Entry, entryRoutes, TimeEntry } from '@shoal/core/contract/entries';
+import type { Parsed } from '@shoal/core/contract/route';
 import { findDuplicateOfCopy } from '@shoal/core/rules/timesheets';
 import { and, eq } from 'drizzle-orm';
 import { lockAssignment } from '../assignments/queries';
 import { checkAttachable } from '../files/access';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
+import type { Placeholders } from '../platform/db/placeholders';
+import { aliasFields, definePreparedQuery } from '../platform/db/prepared';
 import { type EntryTable, entryVisibleTo } from './access';
 import { checkWritten, sameDay, savedStatus, type Saving } from './checks';
 import { notifyTalent } from './notices';
@@ -36,6 +39,22 @@ function addEntry<Added extends Entry>(
   });
 }
 
+type NewTimeEntry = Omit<Parsed<typeof entryRoutes.addTime>, 'only_if_day_empty'> & Origin;
+
+const insertTimeEntry = definePreparedQuery((entry: Placeholders<NewTimeEntry>, db) =>
+  db
+    .insert(timeEntries)
+    .values(entry)
+    .onConflictDoNothing()
+    .returning(
+      aliasFields({
+        ...timeEntryFields,
+        same_day: sameDay,
+        was_deleted: wasDeleted('time', entry.entered_by, entry.client_id),
+      }),
+    ),
+);
+
 export const addTime: Handler<typeof entryRoutes.addTime> = (context, { only_if_day_empty, ...input }) => {
   async function findDuplicate(tx: Db): Promise<TimeEntry | undefined> {
     const dayEntries = await tx
@@ -54,16 +73,7 @@ export const addTime: Handler<typeof entryRoutes.addTime> = (context, { only_if_
   return addEntry<TimeEntry>(
     context,
     input.assignment_id,
-    (tx, origin) =>
-      tx
-        .insert(timeEntries)
-        .values({ ...input, ...origin })
-        .onConflictDoNothing()
-        .returning({
-          ...timeEntryFields,
-          same_day: sameDay,
-          was_deleted: wasDeleted('time', context.caller, input.client_id),
-        }),
+    (tx, origin) => insertTimeEntry(tx, { ...input, ...origin }),
     only_if_day_empty ? findDuplicate : undefined,
   );
 };
@@ -75,5 +85,8 @@ export const addExpense: Handler<typeof entryRoutes.addExpense> = (context, inpu
       .insert(expenses)
       .values({ ...input, ...origin })
       .onConflictDoNothing()
-      .returning({ ...expenseFields, was_deleted: wasDeleted('expense', context.caller, input.client_id) });
+      .returning({
+        ...expenseFields,
+        was_deleted: wasDeleted('expense', context.caller.id, input.client_id),
+      });
   });

@@ -3,7 +3,7 @@ import { dateIn } from '@shoal/core/rules/dates';
 import { checkEntry, type EntryStatus, statusAfterSaving } from '@shoal/core/rules/entries';
 import { sql } from 'drizzle-orm';
 import type { Staff, Talent } from '../accounts/caller';
-import type { assignments } from '../assignments/schema';
+import type { LockedAssignment } from '../assignments/queries';
 import { rowsOf } from '../platform/db/sql';
 import { timeEntries } from './schema';
 
@@ -24,7 +24,7 @@ export const sameDay = rowsOf<DayMate>(sql`
 /** Checks an entry as it was written, under its assignment's lock. An error rolls the write back. */
 export function checkWritten(
   { caller, now, deviceZone }: Saving,
-  assignment: typeof assignments.$inferSelect,
+  assignment: LockedAssignment,
   entry: Entry & { same_day?: DayMate[] },
 ): void {
   checkEntry(entry, {

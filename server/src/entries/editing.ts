@@ -2,8 +2,7 @@ import type { Entry, entryRoutes, Expense, TimeEntry } from '@shoal/core/contrac
 import { found } from '@shoal/core/errors';
 import { changesBetween, checkAmount, checkMayEdit, type FieldChange } from '@shoal/core/rules/entries';
 import { and, eq } from 'drizzle-orm';
-import { lockAssignment } from '../assignments/queries';
-import type { assignments } from '../assignments/schema';
+import { lockAssignment, type LockedAssignment } from '../assignments/queries';
 import { checkAttachable } from '../files/access';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
@@ -25,12 +24,22 @@ interface Kind<E extends Entry> {
 
 const TIME: Kind<TimeEntry> = {
   table: timeEntries,
-  lock: (tx, id) => tx.select(timeEntryFields).from(timeEntries).where(eq(timeEntries.id, id)).for('update'),
+  lock: (tx, id) =>
+    tx
+      .select({ ...timeEntryFields, submitted_at: timeEntries.submitted_at })
+      .from(timeEntries)
+      .where(eq(timeEntries.id, id))
+      .for('update'),
 };
 
 const EXPENSE: Kind<Expense> = {
   table: expenses,
-  lock: (tx, id) => tx.select(expenseFields).from(expenses).where(eq(expenses.id, id)).for('update'),
+  lock: (tx, id) =>
+    tx
+      .select({ ...expenseFields, submitted_at: expenses.submitted_at })
+      .from(expenses)
+      .where(eq(expenses.id, id))
+      .for('update'),
 };
 
 /** Holds the assignment, for the rules over several rows, and the entry itself, so that no decision slips in. */
@@ -38,7 +47,7 @@ function withEditable<E extends Entry, Result>(
   { db, caller }: Saving & { db: Db },
   { table, lock }: Kind<E>,
   id: string,
-  edit: (tx: Db, entry: Stored<E>, assignment: typeof assignments.$inferSelect) => Promise<Result>,
+  edit: (tx: Db, entry: Stored<E>, assignment: LockedAssignment) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
     const visible = and(eq(table.id, id), entryVisibleTo(caller, table));

@@ -1,6 +1,7 @@
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { expense, timeEntry } from '@shoal/core/contract/entries';
+import { type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { subquery } from '../platform/db/sql';
+import { pickColumns, subquery } from '../platform/db/sql';
 import type { EntryTable } from './access';
 import { expenses, timeEntries } from './schema';
 
@@ -17,7 +18,10 @@ function selectEnteredByName(table: EntryTable): SQL<string | null> {
 }
 
 export const timeEntryFields = {
-  ...getTableColumns(timeEntries),
+  ...pickColumns(timeEntries, timeEntry),
   entered_by_name: selectEnteredByName(timeEntries),
 };
-export const expenseFields = { ...getTableColumns(expenses), entered_by_name: selectEnteredByName(expenses) };
+export const expenseFields = {
+  ...pickColumns(expenses, expense),
+  entered_by_name: selectEnteredByName(expenses),
+};

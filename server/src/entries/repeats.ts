@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Staff, Talent } from '../accounts/caller';
 import type { Replay } from '../platform/area';
 import type { Db } from '../platform/db/connect';
+import type { Bindable } from '../platform/db/placeholders';
 import { subquery } from '../platform/db/sql';
 import { type EntryTable, entryVisibleTo } from './access';
 import { expenseFields, timeEntryFields } from './queries';
@@ -14,9 +15,9 @@ import { deletedEntries, expenses, timeEntries } from './schema';
 type Kind = (typeof deletedEntries.$inferSelect)['kind'];
 type Author = Talent | Staff;
 
-function tombstone(kind: Kind, author: Author, clientId: string): SQL | undefined {
+function buildTombstoneFilter(kind: Kind, authorId: Bindable, clientId: Bindable): SQL | undefined {
   return and(
-    eq(deletedEntries.entered_by, author.id),
+    eq(deletedEntries.entered_by, authorId),
     eq(deletedEntries.client_id, clientId),
     eq(deletedEntries.kind, kind),
   );
@@ -35,8 +36,10 @@ export async function leaveTombstone(tx: Db, entry: Entry): Promise<void> {
 }
 
 /** A column for the insert of an entry to return. */
-export function wasDeleted(kind: Kind, author: Author, clientId: string): SQL<boolean> {
-  return subquery(sql`exists (select from ${deletedEntries} where ${tombstone(kind, author, clientId)})`);
+export function wasDeleted(kind: Kind, authorId: Bindable, clientId: Bindable): SQL<boolean> {
+  return subquery(
+    sql`exists (select from ${deletedEntries} where ${buildTombstoneFilter(kind, authorId, clientId)})`,
+  );
 }
 
 /** A repeat is rare, so an entry is inserted without asking first. The refusal rolls back, and a replay answers. */
@@ -62,7 +65,7 @@ async function findEarlier<Found extends Entry>(
   const [gone] = await db
     .select()
     .from(deletedEntries)
-    .where(tombstone(kind, caller, clientId));
+    .where(buildTombstoneFilter(kind, caller.id, clientId));
   return gone && { ...(gone.entry as Found), deleted: true };
 }
 

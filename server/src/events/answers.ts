@@ -2,10 +2,13 @@ import type { eventRoutes } from '@shoal/core/contract/events';
 import { invalid } from '@shoal/core/errors';
 import type { Answer } from '@shoal/core/rules/events';
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import type { Staff, Talent } from '../accounts/caller';
 import { users } from '../accounts/schema';
 import type { Handler } from '../platform/area';
 import { createCsvFile, fieldColumns } from '../platform/csv';
 import { everyPage, keyset, toPage } from '../platform/db/keyset';
+import type { Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery } from '../platform/db/prepared';
 import { only } from '../platform/db/sql';
 import { type EventRow, eventVisibleTo, findEvent } from './queries';
 import { rsvps } from './schema';
@@ -13,14 +16,26 @@ import { rsvps } from './schema';
 const latestFirst = keyset('desc', rsvps.answered_at, rsvps.user_id);
 const nameOrder = keyset('asc', users.name_key, users.id);
 
-export const answerEvent: Handler<typeof eventRoutes.rsvp> = async ({ db, caller, now }, { id, answer }) => {
-  // The lock makes a cancellation wait for this answer, so that its notice cannot miss the caller.
-  const { rowCount } = await db.execute(sql`
+interface NewAnswer {
+  caller: Talent | Staff;
+  eventId: string;
+  answer: Answer;
+  now: Date;
+}
+
+/** The lock makes a cancellation wait for this answer, so that its notice cannot miss the caller. */
+const upsertAnswer = definePreparedQuery(
+  ({ caller, eventId, answer, now }: Placeholders<NewAnswer>) => sql`
     insert into rsvps (event_id, user_id, answer, answered_at)
     select id, ${caller.id}::uuid, ${answer}::rsvp_answer, ${now}::timestamptz from events
-    where id = ${id} and cancelled_at is null and ${eventVisibleTo(caller)} for share of events
-    on conflict (user_id, event_id) do update set answer = excluded.answer, answered_at = excluded.answered_at`);
-  if (rowCount) return { event_id: id, user_id: caller.id, answer };
+    where id = ${eventId} and cancelled_at is null and ${eventVisibleTo(caller)} for share of events
+    on conflict (user_id, event_id) do update set answer = excluded.answer, answered_at = excluded.answered_at
+    returning event_id`,
+);
+
+export const answerEvent: Handler<typeof eventRoutes.rsvp> = async ({ db, caller, now }, { id, answer }) => {
+  const [saved] = await upsertAnswer(db, { caller, eventId: id, answer, now });
+  if (saved) return { event_id: id, user_id: caller.id, answer };
   await findEvent(db, caller, id);
   throw invalid('This event has been cancelled.');
 };

@@ -1,17 +1,20 @@
 import type { eventRoutes } from '@shoal/core/contract/events';
+import type { Parsed } from '@shoal/core/contract/route';
 import { addDays, dateIn } from '@shoal/core/rules/dates';
 import { and, eq, gt, gte, isNull, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import ical, { ICalEventStatus } from 'ical-generator';
 import type { Staff, Talent } from '../accounts/caller';
 import { users } from '../accounts/schema';
 import type { Handler } from '../platform/area';
-import { toPage } from '../platform/db/keyset';
-import { answerOf, eventVisibleTo, findEvent, selectEvents, soonestFirst } from './queries';
+import { keyset, toPage } from '../platform/db/keyset';
+import { type Bindable, deriveParameter, type Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery, select } from '../platform/db/prepared';
+import { answerOf, EVENT_COLUMNS, eventVisibleTo, findEvent } from './queries';
 import { buildRadiusFilter } from './radius';
 import { events } from './schema';
 
 /** An event that talent may go to stays on their calendar, wherever it is and even once it is cancelled. */
-function buildCalendarFilter(caller: Talent | Staff, everywhere: boolean): SQL | undefined {
+function buildCalendarFilter(caller: Bindable<Talent | Staff>, everywhere: boolean): SQL | undefined {
   if (caller.role !== 'talent') return undefined;
   // These subqueries do not refer to `events`, so each runs once instead of once per event.
   const selectOwn = (column: SQLWrapper): SQL => sql`(select ${column} from users where id = ${caller.id})`;
@@ -21,29 +24,37 @@ function buildCalendarFilter(caller: Talent | Staff, everywhere: boolean): SQL |
   return sql`((${events.cancelled_at} is null and ${isNear}) or ${mayAttend})`;
 }
 
-function stillToCome(now: Date): SQL | undefined {
-  // The first bound is for the index: no zone is more than a day behind UTC.
-  return and(
-    gte(events.ends_on, addDays(dateIn('UTC', now), -1)),
-    gt(events.ends_at, now),
-    isNull(events.cancelled_at),
-  );
+function buildUpcomingFilter(now: Bindable<Date>): SQL | undefined {
+  // This bound is for the index: no zone is more than a day behind UTC.
+  const earliestDate = deriveParameter(now, (instant: Date) => addDays(dateIn('UTC', instant), -1));
+  return and(gte(events.ends_on, earliestDate), gt(events.ends_at, now), isNull(events.cancelled_at));
 }
 
-export const listEvents: Handler<typeof eventRoutes.list> = async (
-  { db, caller, now },
-  { from, to, pool_id, everywhere, answer, cursor, limit },
-) => {
-  const where = and(
-    buildCalendarFilter(caller, everywhere),
-    from ? gte(events.ends_on, from) : stillToCome(now),
-    to ? lte(events.starts_on, to) : undefined,
-    pool_id ? eq(events.pool_id, pool_id) : undefined,
-    answer && eq(answerOf(caller), answer),
-    soonestFirst.after(cursor),
-  );
-  return toPage(await selectEvents(db, caller, where, { limit: limit + 1 }), limit);
-};
+const soonestFirst = keyset('asc', events.starts_at, events.id);
+
+type EventQuery = Parsed<typeof eventRoutes.list> & { caller: Talent | Staff; now: Date };
+
+const queryEvents = definePreparedQuery(
+  ({ caller, now, from, to, pool_id, everywhere, answer, cursor, limit }: Placeholders<EventQuery>) =>
+    select({ ...EVENT_COLUMNS, answer: answerOf(caller), position: soonestFirst.position })
+      .from(events)
+      .where(
+        and(
+          eventVisibleTo(caller),
+          buildCalendarFilter(caller, everywhere),
+          from ? gte(events.ends_on, from) : buildUpcomingFilter(now),
+          to && lte(events.starts_on, to),
+          pool_id && eq(events.pool_id, pool_id),
+          answer && eq(answerOf(caller), answer),
+          soonestFirst.after(cursor),
+        ),
+      )
+      .orderBy(...soonestFirst.order)
+      .limit(limit + 1),
+);
+
+export const listEvents: Handler<typeof eventRoutes.list> = async ({ db, caller, now }, input) =>
+  toPage(await queryEvents(db, { caller, now, ...input }), input.limit);
 
 export const countByDay: Handler<typeof eventRoutes.days> = async (
   { db, caller },

@@ -49,7 +49,7 @@ export const createEvent: Handler<typeof eventRoutes.create> = ({ db, caller }, 
         .returning(EVENT_COLUMNS),
     );
     await enqueue(tx, announceEvent, { id: event.id });
-    return { ...event, pool_name: pool.name, answer: null };
+    return { ...event, answer: null };
   });
 
 export const updateEvent: Handler<typeof eventRoutes.update> = (

@@ -3,52 +3,26 @@ import type { Answer } from '@shoal/core/rules/events';
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Staff, Talent } from '../accounts/caller';
 import type { Db } from '../platform/db/connect';
-import { keyset } from '../platform/db/keyset';
+import type { Bindable } from '../platform/db/placeholders';
 import { subquery } from '../platform/db/sql';
 import { poolsOf } from '../pools/access';
 import { events } from './schema';
 
 export type EventRow = typeof events.$inferSelect;
-export type SeenEvent = EventRow & {
-  company_name: string;
-  pool_name: string;
-  answer: Answer | null;
-  position: string[];
-};
+export type SeenEvent = EventRow & { company_name: string; pool_name: string; answer: Answer | null };
 
 export const EVENT_COLUMNS = {
   ...getTableColumns(events),
   company_name: subquery<string>(sql`select name from companies where id = ${events.company_id}`),
+  pool_name: subquery<string>(sql`select name from pools where id = ${events.pool_id}`),
 };
 
-export const soonestFirst = keyset('asc', events.starts_at, events.id);
-
-export function eventVisibleTo(caller: Talent | Staff): SQL {
+export function eventVisibleTo(caller: Bindable<Talent | Staff>): SQL {
   return sql`${events.pool_id} in ${poolsOf(caller)}`;
 }
 
-export function answerOf(caller: Talent | Staff): SQL<Answer | null> {
+export function answerOf(caller: Bindable<Talent | Staff>): SQL<Answer | null> {
   return subquery(sql`select answer from rsvps where user_id = ${caller.id} and event_id = ${events.id}`);
-}
-
-export function selectEvents(
-  db: Db,
-  caller: Talent | Staff,
-  where: SQL | undefined,
-  { limit = 1, lock = false },
-): Promise<SeenEvent[]> {
-  const query = db
-    .select({
-      ...EVENT_COLUMNS,
-      pool_name: subquery<string>(sql`select name from pools where id = ${events.pool_id}`),
-      answer: answerOf(caller),
-      position: soonestFirst.position,
-    })
-    .from(events)
-    .where(and(eventVisibleTo(caller), where))
-    .orderBy(...soonestFirst.order)
-    .limit(limit);
-  return lock ? query.for('no key update') : query;
 }
 
 export async function findEvent(
@@ -57,6 +31,10 @@ export async function findEvent(
   id: string,
   { lock = false } = {},
 ): Promise<SeenEvent> {
-  const [event] = await selectEvents(db, caller, eq(events.id, id), { lock });
+  const query = db
+    .select({ ...EVENT_COLUMNS, answer: answerOf(caller) })
+    .from(events)
+    .where(and(eq(events.id, id), eventVisibleTo(caller)));
+  const [event] = await (lock ? query.for('no key update') : query);
   return found(event, 'event');
 }

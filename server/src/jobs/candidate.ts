@@ -8,7 +8,8 @@ import { eq, sql } from 'drizzle-orm';
 import type { Talent } from '../accounts/caller';
 import { users } from '../accounts/schema';
 import type { Db } from '../platform/db/connect';
-import { definePreparedQuery } from '../platform/db/prepared';
+import type { Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery, select } from '../platform/db/prepared';
 import { rowsOf } from '../platform/db/sql';
 import { selectDataVersion } from '../platform/db/versioned-cache';
 import { candidateColumns } from '../profiles/queries';
@@ -37,7 +38,7 @@ export interface JobCandidate extends Candidate {
   applications: Application[];
 }
 
-const getCandidateQuery = definePreparedQuery((db) => {
+const queryCandidate = definePreparedQuery(({ userId }: Placeholders<{ userId: string }>) => {
   const employers = rowsOf<Employer>(sql`
     select company.id, company.name, time_zone, array_agg(pool.id) as pool_ids,
       ${selectDataVersion(jobs, sql`company.id`)} as jobs_version
@@ -45,16 +46,14 @@ const getCandidateQuery = definePreparedQuery((db) => {
     where pool_members.user_id = ${users.id} and status = 'member' group by company.id`);
   const applications = rowsOf<Application>(sql`
     select job_id, stage, known_to_talent from pipeline_entries where talent_id = ${users.id} and known_to_talent`);
-  return db
-    .select({ ...candidateColumns, employers, applications })
+  return select({ ...candidateColumns, employers, applications })
     .from(users)
     .innerJoin(profiles, eq(profiles.user_id, users.id))
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('find_job_candidate');
+    .where(eq(users.id, userId));
 });
 
 export async function findJobCandidate(db: Db, caller: Talent): Promise<JobCandidate> {
-  const [candidate] = await getCandidateQuery(db).execute({ userId: caller.id });
+  const [candidate] = await queryCandidate(db, { userId: caller.id });
   return found(candidate, 'profile');
 }
 

@@ -5,6 +5,8 @@ import { matchKey } from '@shoal/core/rules/text';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import type { Db } from '../platform/db/connect';
+import type { Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery, select } from '../platform/db/prepared';
 import { subquery } from '../platform/db/sql';
 import { jobs } from './schema';
 
@@ -64,12 +66,17 @@ export function matching({ q, city, remote }: JobFilters): SQL | undefined {
   );
 }
 
+const queryOwnJob = definePreparedQuery(
+  ({ id, companyId, lock }: Placeholders<{ id: string; companyId: string; lock: boolean }>) => {
+    const query = select(jobColumns)
+      .from(jobs)
+      .where(and(eq(jobs.id, id), eq(jobs.company_id, companyId)));
+    return lock ? query.for('no key update') : query;
+  },
+);
+
 /** With `lock`, nobody else can change the job or hire for it until the transaction ends. */
 export async function findOwnJob(db: Db, caller: Staff, id: string, { lock = false } = {}): Promise<Job> {
-  const query = db
-    .select(jobColumns)
-    .from(jobs)
-    .where(and(eq(jobs.id, id), eq(jobs.company_id, caller.company_id)));
-  const [job] = await (lock ? query.for('no key update') : query);
+  const [job] = await queryOwnJob(db, { id, companyId: caller.company_id, lock });
   return found(job, 'job');
 }

@@ -3,6 +3,7 @@ import { TOP_LEVEL } from '@shoal/core/contract/skills';
 import { groupBy } from '@shoal/core/rules/groups';
 import type { JobWithMissingSkill } from '@shoal/core/rules/job-index';
 import { matchKey } from '@shoal/core/rules/text';
+import { TopList } from '@shoal/core/rules/top-list';
 import { z } from 'zod';
 import type { Handler } from '../platform/area';
 import { decodeCursor, toPage } from '../platform/db/keyset';
@@ -23,7 +24,7 @@ export function findJobIdsCompletedBy(
   if (gap_skill === undefined) return undefined;
   const gapKey = matchKey(gap_skill);
   const completedJobs = findVisibleJobsMissingOneSkill(employers).filter(
-    ({ missingSkill }) => missingSkill.min_level <= gap_level && missingSkill.key === gapKey,
+    ({ missingSkill, key }) => missingSkill.min_level <= gap_level && key === gapKey,
   );
   return new Set(completedJobs.map(({ job }) => job.id));
 }
@@ -32,10 +33,9 @@ const positionSchema = z.object({ jobs: z.number(), key: z.string(), min_level: 
 type Position = z.output<typeof positionSchema>;
 
 /** Most jobs first, then by skill and level. */
-function comparePositions(first: Position, second: Position): number {
-  if (first.jobs !== second.jobs) return second.jobs - first.jobs;
-  if (first.key !== second.key) return first.key < second.key ? -1 : 1;
-  return first.min_level - second.min_level;
+function isListedBefore(first: Position, second: Position): boolean {
+  if (first.jobs !== second.jobs) return first.jobs > second.jobs;
+  return first.key === second.key ? first.min_level < second.min_level : first.key < second.key;
 }
 
 export const listSkillGaps: Handler<typeof jobRoutes.skillGaps> = async (
@@ -45,21 +45,19 @@ export const listSkillGaps: Handler<typeof jobRoutes.skillGaps> = async (
   const lastPosition = cursor ? decodeCursor(cursor, positionSchema) : undefined;
   const candidate = await findJobCandidate(db, caller);
   const employers = await loadEmployerJobs(db, candidate, now);
-  const missingSkills = findVisibleJobsMissingOneSkill(employers).map(({ missingSkill }) => missingSkill);
+  const jobsByKey = groupBy(findVisibleJobsMissingOneSkill(employers), ({ key }) => key);
 
-  const gaps: (SkillGap & { position: Position })[] = [];
-  for (const [key, skills] of groupBy(missingSkills, (skill) => skill.key)) {
-    for (const min_level of new Set(skills.map((skill) => skill.min_level))) {
+  const topGaps = new TopList<SkillGap & Position>(limit + 1, isListedBefore);
+  for (const [key, jobsOfKey] of jobsByKey) {
+    if (jobsOfKey.length < (topGaps.cutoff?.jobs ?? 0)) continue;
+    const levels = jobsOfKey.map(({ missingSkill }) => missingSkill.min_level);
+    for (const min_level of new Set(levels)) {
       // A level also completes the jobs that require a lower one.
-      const jobs = skills.filter((skill) => skill.min_level <= min_level).length;
-      gaps.push({ name: skills[0].name, min_level, jobs, position: { jobs, key, min_level } });
+      const jobs = levels.filter((level) => level <= min_level).length;
+      const gap = { name: jobsOfKey[0].missingSkill.name, key, min_level, jobs };
+      if (!lastPosition || isListedBefore(lastPosition, gap)) topGaps.add(gap);
     }
   }
-  const remainingGaps = gaps.filter(
-    ({ position }) => !lastPosition || comparePositions(lastPosition, position) < 0,
-  );
-  return toPage(
-    remainingGaps.sort((first, second) => comparePositions(first.position, second.position)),
-    limit,
-  );
+  const rows = topGaps.items.map(({ name, ...position }) => ({ name, position, ...position }));
+  return toPage(rows, limit);
 };

@@ -2,6 +2,7 @@ import { forbidden } from '@shoal/core/errors';
 import { CLOSED_MESSAGES, closedReason, type Contact } from '@shoal/core/rules/messaging';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Staff, Talent } from '../accounts/caller';
+import type { Bindable } from '../platform/db/placeholders';
 import { subquery } from '../platform/db/sql';
 import { poolsOf } from '../pools/access';
 import { threadMembers } from './schema';
@@ -40,6 +41,6 @@ export function checkRightToMessage(contact: Contact): void {
   if (reason) throw forbidden(CLOSED_MESSAGES[reason]);
 }
 
-export function sideOf(userId: string, threadId: string): SQL | undefined {
+export function sideOf(userId: Bindable, threadId: Bindable): SQL | undefined {
   return and(eq(threadMembers.thread_id, threadId), eq(threadMembers.user_id, userId));
 }

@@ -6,11 +6,13 @@ import dayjs from 'dayjs';
 import { and, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Staff, Talent } from '../accounts/caller';
 import { lockAccount } from '../accounts/me';
-import { nameMatches } from '../accounts/queries';
+import { nameMatches, toNameQuery } from '../accounts/queries';
 import { users } from '../accounts/schema';
 import type { Handler, Result } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { keyset, toPage } from '../platform/db/keyset';
+import { keyset, type Paging, toPage } from '../platform/db/keyset';
+import type { Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery, select } from '../platform/db/prepared';
 import { only, subquery } from '../platform/db/sql';
 import { checkRightToMessage, contactWith, sideOf } from './access';
 import { threadMembers, threads } from './schema';
@@ -18,15 +20,12 @@ import { hasUnread } from './unread';
 
 const threadColumns = {
   id: threads.id,
-  member_ids: threads.member_ids,
+  member_ids: sql<string[]>`to_json(${threads.member_ids})`,
   last_message_at: threads.last_message_at,
   unread_count: threadMembers.unread_count,
-  other: {
-    id: users.id,
-    display_name: users.display_name,
-    role: users.role,
-    company_name: subquery<string | null>(sql`select name from companies where id = ${users.company_id}`),
-  },
+  other: sql<Thread['other']>`json_build_object(
+    'id', ${users.id}, 'display_name', ${users.display_name}, 'role', ${users.role},
+    'company_name', (select name from companies where id = ${users.company_id}))`,
   last_message: subquery<Thread['last_message']>(sql`
     select json_build_object('sender_id', sender_id, 'excerpt', left(body, 140))
     from messages where thread_id = ${threads.id} order by seq desc limit 1`),
@@ -34,26 +33,42 @@ const threadColumns = {
 
 const recentFirst = keyset('desc', threadMembers.active_at, threadMembers.thread_id);
 
+interface ThreadQuery extends Paging {
+  userId: string;
+  nameQuery?: string;
+  unread?: boolean;
+}
+
+const queryThreads = definePreparedQuery(
+  ({ userId, nameQuery, unread, cursor, limit }: Placeholders<ThreadQuery>) =>
+    select({ ...threadColumns, position: recentFirst.position })
+      .from(threadMembers)
+      .innerJoin(threads, eq(threads.id, threadMembers.thread_id))
+      .innerJoin(users, eq(users.id, threadMembers.other_id))
+      .where(
+        and(
+          eq(threadMembers.user_id, userId),
+          isNotNull(threadMembers.active_at),
+          nameQuery && nameMatches(nameQuery),
+          unread ? hasUnread : undefined,
+          recentFirst.after(cursor),
+        ),
+      )
+      .orderBy(...recentFirst.order)
+      .limit(limit + 1),
+);
+
 export const listThreads: Handler<typeof threadRoutes.list> = async (
   { db, caller },
   { q, unread, cursor, limit },
 ) => {
-  const rows = await db
-    .select({ ...threadColumns, position: recentFirst.position })
-    .from(threadMembers)
-    .innerJoin(threads, eq(threads.id, threadMembers.thread_id))
-    .innerJoin(users, eq(users.id, threadMembers.other_id))
-    .where(
-      and(
-        eq(threadMembers.user_id, caller.id),
-        isNotNull(threadMembers.active_at),
-        q ? nameMatches(q) : undefined,
-        unread ? hasUnread : undefined,
-        recentFirst.after(cursor),
-      ),
-    )
-    .orderBy(...recentFirst.order)
-    .limit(limit + 1);
+  const rows = await queryThreads(db, {
+    userId: caller.id,
+    nameQuery: toNameQuery(q),
+    unread,
+    cursor,
+    limit,
+  });
   return toPage(rows, limit);
 };
 

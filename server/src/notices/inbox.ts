@@ -1,32 +1,41 @@
 import type { noticeRoutes } from '@shoal/core/contract/notices';
 import { found } from '@shoal/core/errors';
 import { LIMITS } from '@shoal/core/limits';
-import { and, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { keyset, toPage } from '../platform/db/keyset';
+import { keyset, type Paging, toPage } from '../platform/db/keyset';
+import type { Bindable, Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery, select } from '../platform/db/prepared';
+import { only } from '../platform/db/sql';
 import { notices } from './schema';
 
 const newestFirst = keyset('desc', notices.seq);
 
-export const listNotices: Handler<typeof noticeRoutes.list> = async ({ db, caller }, { cursor, limit }) => {
-  const rows = await db
-    .select({ ...getTableColumns(notices), position: newestFirst.position })
-    .from(notices)
-    .where(and(eq(notices.user_id, caller.id), newestFirst.after(cursor)))
-    .orderBy(...newestFirst.order)
-    .limit(limit + 1);
-  return toPage(rows, limit);
-};
+const { id, topic, title, body, link, created_at, read_at } = notices;
 
-const unreadBy = (userId: string): SQL | undefined =>
+const queryNotices = definePreparedQuery(
+  ({ userId, cursor, limit }: Placeholders<{ userId: string } & Paging>) =>
+    select({ id, topic, title, body, link, created_at, read_at, position: newestFirst.position })
+      .from(notices)
+      .where(and(eq(notices.user_id, userId), newestFirst.after(cursor)))
+      .orderBy(...newestFirst.order)
+      .limit(limit + 1),
+);
+
+export const listNotices: Handler<typeof noticeRoutes.list> = async ({ db, caller }, { cursor, limit }) =>
+  toPage(await queryNotices(db, { userId: caller.id, cursor, limit }), limit);
+
+const unreadBy = (userId: Bindable): SQL | undefined =>
   and(eq(notices.user_id, userId), isNull(notices.read_at));
 
-export const countUnreadNotices: Handler<typeof noticeRoutes.countUnread> = async ({ db, caller }) => ({
-  count: await db.$count(
-    sql`(select from notices where ${unreadBy(caller.id)} limit ${LIMITS.unreadCounted}) unread`,
-  ),
-});
+const queryUnreadCount = definePreparedQuery(
+  ({ userId }: Placeholders<{ userId: string }>) => sql<{ count: number }>`
+    select count(*)::int from (select from notices where ${unreadBy(userId)} limit ${LIMITS.unreadCounted}) unread`,
+);
+
+export const countUnreadNotices: Handler<typeof noticeRoutes.countUnread> = async ({ db, caller }) =>
+  only(await queryUnreadCount(db, { userId: caller.id }));
 
 export const markNoticeRead: Handler<typeof noticeRoutes.markRead> = async ({ db, caller, now }, { id }) => {
   const [notice] = await db

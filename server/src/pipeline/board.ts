@@ -1,12 +1,15 @@
+import type { Job } from '@shoal/core/contract/jobs';
 import type { pipelineRoutes } from '@shoal/core/contract/pipeline';
 import { dateIn } from '@shoal/core/rules/dates';
 import { type Stage, STAGES } from '@shoal/core/rules/stages';
 import { and, count, eq, type SQL } from 'drizzle-orm';
-import { isNamed } from '../accounts/queries';
+import { isNamed, toNameQuery } from '../accounts/queries';
 import { users } from '../accounts/schema';
 import { findOwnJob } from '../jobs/queries';
 import type { Handler } from '../platform/area';
-import { keyset, toPage } from '../platform/db/keyset';
+import { keyset, type Paging, toPage } from '../platform/db/keyset';
+import type { Bindable, Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery, select } from '../platform/db/prepared';
 import { selectFitColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
 import { workedWithUs } from '../profiles/work-record';
@@ -19,26 +22,40 @@ const { job_id, talent_id, stage, updated_at } = pipelineEntries;
 const inColumn = keyset('desc', updated_at, pipelineEntries.id);
 const acrossColumns = keyset('desc', stage, updated_at, pipelineEntries.id);
 
-function onBoard({ id, q }: { id: string; q?: string }): SQL | undefined {
-  return and(eq(job_id, id), isNamed(talent_id, q));
+function buildBoardFilter(jobId: Bindable, nameQuery: Bindable | undefined): SQL | undefined {
+  return and(eq(job_id, jobId), isNamed(talent_id, nameQuery));
 }
 
-export const listCards: Handler<typeof pipelineRoutes.list> = async ({ db, caller, now }, input) => {
-  const job = await findOwnJob(db, caller, input.id);
+interface CardQuery extends Paging {
+  job: Pick<Job, 'id' | 'company_id' | 'skills'>;
+  stage?: Stage;
+  nameQuery?: string;
+}
+
+const queryCards = definePreparedQuery((input: Placeholders<CardQuery>) => {
+  const { job, nameQuery, cursor, limit } = input;
   const { position, order, after } = input.stage ? inColumn : acrossColumns;
-  const rows = await db
-    .select({
-      ...cardColumns,
-      ...selectFitColumns(job.skills),
-      worked_with_us: workedWithUs(caller.company_id, users.id),
-      position,
-    })
+  return select({
+    ...cardColumns,
+    ...selectFitColumns(job.skills),
+    worked_with_us: workedWithUs(job.company_id, users.id),
+    position,
+  })
     .from(pipelineEntries)
     .innerJoin(users, eq(users.id, talent_id))
     .leftJoin(profiles, eq(profiles.user_id, talent_id))
-    .where(and(onBoard(input), input.stage && eq(stage, input.stage), after(input.cursor)))
+    .where(and(buildBoardFilter(job.id, nameQuery), input.stage && eq(stage, input.stage), after(cursor)))
     .orderBy(...order)
-    .limit(input.limit + 1);
+    .limit(limit + 1);
+});
+
+export const listCards: Handler<typeof pipelineRoutes.list> = async (
+  { db, caller, now },
+  { id, q, ...input },
+) => {
+  const job = await findOwnJob(db, caller, id);
+  const { company_id, skills } = job;
+  const rows = await queryCards(db, { job: { id, company_id, skills }, nameQuery: toNameQuery(q), ...input });
   const today = dateIn(caller.company_zone, now);
   const cards = rows.map((row) => addFit(row, job, today));
   return toPage(cards, input.limit);
@@ -49,7 +66,7 @@ export const countCards: Handler<typeof pipelineRoutes.counts> = async ({ db, ca
   const rows = await db
     .select({ stage, cards: count() })
     .from(pipelineEntries)
-    .where(onBoard(input))
+    .where(buildBoardFilter(input.id, toNameQuery(input.q)))
     .groupBy(stage);
   const counts = STAGES.map((name) => [name, rows.find((row) => row.stage === name)?.cards ?? 0]);
   return Object.fromEntries(counts) as Record<Stage, number>;

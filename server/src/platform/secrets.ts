@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
 import { CODE_DIGITS } from '@shoal/core/contract/accounts';
 import type { Settings } from '../settings';
 
@@ -12,7 +12,7 @@ export function randomCode(): string {
 
 /** A random token is too long to guess, so its hash needs no key and outlives a change of `APP_SECRET`. */
 export function tokenHash(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 /** For what could be guessed from its plain hash, such as a code or an address. */

@@ -4,7 +4,8 @@ import { matchKey } from '@shoal/core/rules/text';
 import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import type { Db } from '../platform/db/connect';
-import { rowsOf } from '../platform/db/sql';
+import { type Bindable, deriveParameter } from '../platform/db/placeholders';
+import { hideFromPlanner, rowsOf } from '../platform/db/sql';
 import { profiles } from './schema';
 
 /** All that `assessFit` needs to know of a person, for a select that joins `users` and `profiles`. */
@@ -21,10 +22,14 @@ export const candidateColumns = {
 };
 
 /** `candidateColumns` with only the skills and certifications that can meet `requiredSkills`: far less to read for a page of people. */
-export function selectFitColumns(requiredSkills: readonly RequiredSkill[]): typeof candidateColumns {
-  const keys = sql.param(requiredSkills.map(({ name }) => matchKey(name)));
+export function selectFitColumns(
+  requiredSkills: Bindable<readonly RequiredSkill[]>,
+): typeof candidateColumns {
+  const keys = deriveParameter(requiredSkills, (skills: readonly RequiredSkill[]) =>
+    skills.map(({ name }) => matchKey(name)),
+  );
   // `is true` makes this a filter on one index scan, instead of one index scan per key.
-  const condition = sql`user_id = users.id and (name_key = any(${keys})) is true`;
+  const condition = sql`user_id = users.id and (name_key = any(${hideFromPlanner(keys, 'text[]')})) is true`;
   return {
     ...candidateColumns,
     skills: rowsOf(sql`select name, level from skills where ${condition}`),

@@ -3,10 +3,11 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Staff, Talent } from '../accounts/caller';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
+import type { Bindable } from '../platform/db/placeholders';
 import { only, rowsOf, subquery } from '../platform/db/sql';
 
 /** Whether the company has approved any of the person's hours. For a select or a where. */
-export function workedWithUs(companyId: string, userId: SQLWrapper): SQL<boolean> {
+export function workedWithUs(companyId: Bindable, userId: SQLWrapper): SQL<boolean> {
   return subquery(sql`exists (
     select from assignments stint join time_entries worked on worked.assignment_id = stint.id
     where stint.talent_id = ${userId} and stint.company_id = ${companyId} and worked.status = 'approved')`);

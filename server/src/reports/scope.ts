@@ -3,6 +3,7 @@ import type { Work } from '@shoal/core/rules/pay';
 import type { DateRange } from '@shoal/core/rules/periods';
 import { and, between, eq, gte, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
+import { toNameQuery } from '../accounts/queries';
 import { isApproved, isClaimed } from '../approvals/states';
 import { buildAssignmentFilter } from '../assignments/filter';
 import { assignments } from '../assignments/schema';
@@ -12,18 +13,22 @@ import { expenses, timeEntries } from '../entries/schema';
 import type { PayeeFilter } from './payees';
 import { selectWork } from './sums';
 
+function buildOptionalFilter({ name, ...filter }: ReportFilter): SQL | undefined {
+  return buildAssignmentFilter({ nameQuery: toNameQuery(name), ...filter });
+}
+
 export function assignmentsIn(caller: Staff, filter: ReportFilter): SQL | undefined {
   return and(
     eq(assignments.company_id, caller.company_id),
     lte(assignments.start_date, filter.to),
     gte(assignments.end_date, filter.from),
-    buildAssignmentFilter(filter),
+    buildOptionalFilter(filter),
   );
 }
 
 /** Matches the entries of the filter's assignments. As an array, their ids are selected once per statement. */
 export function buildEntryScope(table: EntryTable, caller: Staff, filter: ReportFilter): SQL {
-  if (!buildAssignmentFilter(filter)) return eq(table.company_id, caller.company_id);
+  if (!buildOptionalFilter(filter)) return eq(table.company_id, caller.company_id);
   return sql`${table.assignment_id} = any(array(select id from assignments where ${assignmentsIn(caller, filter)}))`;
 }
 

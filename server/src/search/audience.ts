@@ -2,9 +2,7 @@ import { GOOD_FIT, type Requirements } from '@shoal/core/rules/fit';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../platform/db/connect';
 import type { Scope } from './blocks';
-import { rankTalent } from './ranking';
-
-const AUDIENCE_BATCH_SIZE = 20_000;
+import { readFitBlocks, scanByScore } from './ranking';
 
 /** Imported people have no `email`, and no inbox. */
 function selectRecipients(userSeqs: number[]): SQL {
@@ -17,13 +15,12 @@ export async function* generateJobAudiences(
   job: Scope & Requirements,
   today: string,
 ): AsyncGenerator<SQL> {
-  let userSeqs: number[] = [];
-  for (const { score, seq } of await rankTalent(db, job, job, today)) {
-    if (score < GOOD_FIT) break;
-    userSeqs.push(seq);
-    if (userSeqs.length < AUDIENCE_BATCH_SIZE) continue;
-    yield selectRecipients(userSeqs);
-    userSeqs = [];
+  for (const block of await readFitBlocks(db, job, job, today)) {
+    const userSeqs: number[] = [];
+    scanByScore(block, GOOD_FIT, ({ seq }) => {
+      userSeqs.push(seq);
+      return GOOD_FIT;
+    });
+    if (userSeqs.length > 0) yield selectRecipients(userSeqs);
   }
-  if (userSeqs.length > 0) yield selectRecipients(userSeqs);
 }

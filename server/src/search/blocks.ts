@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../platform/db/connect';
-import { definePreparedQuery } from '../platform/db/prepared';
+import type { Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery, select } from '../platform/db/prepared';
 import { only, rowsOf } from '../platform/db/sql';
-import { type Bitmap, NOBODY } from './bitmaps';
+import { EMPTY_BITMAP, type Selection } from './bitmaps';
 import { refreshIndex } from './indexing';
 import { readBitmaps } from './postings';
 import { backlog, type IndexBlock } from './schema';
@@ -15,36 +16,30 @@ export interface Scope {
 }
 
 export interface MemberBlock extends IndexBlock {
-  members: Bitmap;
+  members: Selection;
 }
 
-const getIndexStateQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      hasBacklog: sql<boolean>`min(${backlog.id}) is not null`,
-      blocks: rowsOf<IndexBlock>(sql`select block, version from search_blocks order by block`),
-      poolIds: sql<string[]>`to_json(array(
-        select id from pools where company_id = ${sql.placeholder('companyId')} order by id))`,
-    })
-    .from(backlog)
-    .prepare('read_index_state'),
+const queryIndexState = definePreparedQuery(({ companyId }: Placeholders<{ companyId: string }>) =>
+  select({
+    hasBacklog: sql<boolean>`min(${backlog.id}) is not null`,
+    blocks: rowsOf<IndexBlock>(sql`select block, version from search_blocks order by block`),
+    poolIds: sql<string[]>`to_json(array(
+        select id from pools where company_id = ${companyId} order by id))`,
+  }).from(backlog),
 );
 
 /** The blocks in which `scope` has members, in order. Applies the backlog first, so that no search is stale. */
 export async function readMemberBlocks(db: Db, { company_id, pool_ids }: Scope): Promise<MemberBlock[]> {
-  const stateQuery = getIndexStateQuery(db);
-  let state = only(await stateQuery.execute({ companyId: company_id }));
+  let state = only(await queryIndexState(db, { companyId: company_id }));
   if (state.hasBacklog) {
     await refreshIndex(db);
-    state = only(await stateQuery.execute({ companyId: company_id }));
+    state = only(await queryIndexState(db, { companyId: company_id }));
   }
   const poolIds = state.poolIds.filter((id) => pool_ids.length === 0 || pool_ids.includes(id));
   const blocks = await readBitmaps(db, state.blocks, [isInAnyPool(poolIds), duplicatesPoolMember(poolIds)]);
-  return blocks
-    .map(({ block, version, bitmaps: [members = NOBODY, duplicates = NOBODY] }) => ({
-      block,
-      version,
-      members: members & ~duplicates,
-    }))
-    .filter(({ members }) => members !== NOBODY);
+  return blocks.flatMap(({ block, version, bitmaps: [members = EMPTY_BITMAP, duplicates = EMPTY_BITMAP] }) =>
+    members === EMPTY_BITMAP
+      ? []
+      : { block, version, members: { included: [members], excluded: [duplicates] } },
+  );
 }

@@ -1,6 +1,14 @@
-import { type FitFacts, fitTiers, type Requirements } from '@shoal/core/rules/fit';
+import { fitScore, getMaxScore, type Requirements } from '@shoal/core/rules/fit';
+import { TopList } from '@shoal/core/rules/top-list';
 import type { Db } from '../platform/db/connect';
-import { type Bitmap, bitmapsOf, byCount, NOBODY, peopleIn } from './bitmaps';
+import {
+  type Bitmap,
+  EMPTY_BITMAP,
+  groupIntoBitmaps,
+  hasOffset,
+  scanByCount,
+  type Selection,
+} from './bitmaps';
 import { readMemberBlocks, type Scope } from './blocks';
 import { readBitmaps } from './postings';
 import { BLOCK_SIZE } from './schema';
@@ -12,77 +20,96 @@ interface Rank {
   seq: number;
 }
 
-interface GroupedBlock {
+function isRankedBefore(first: Rank, second: Rank): boolean {
+  return first.score === second.score ? first.seq < second.seq : first.score > second.score;
+}
+
+/** All that the scores of one block's `candidates` depend on. */
+interface FitBlock {
   block: number;
-  bySkillsMet: Bitmap[];
+  candidates: Selection;
+  /** One for each required skill. */
+  skilled: Bitmap[];
   available: Bitmap;
-  located: Bitmap;
+  /** Null if no city is required. */
+  located: Bitmap | null;
 }
 
-function selectPeople(block: GroupedBlock, { met, available, located }: FitFacts): Bitmap {
-  const skilled = block.bySkillsMet[met] ?? NOBODY;
-  if (skilled === NOBODY) return NOBODY;
-  return (
-    skilled & (available ? block.available : ~block.available) & (located ? block.located : ~block.located)
-  );
-}
-
-function* generateRanks(blocks: GroupedBlock[], skillCount: number, after: Rank): Generator<Rank> {
-  for (const { score, ways } of fitTiers(skillCount).filter((tier) => tier.score <= after.score)) {
-    const lastSeq = score === after.score ? after.seq : -1;
-    for (const block of blocks.filter(({ block }) => block >= Math.floor(lastSeq / BLOCK_SIZE))) {
-      const people = ways.reduce((union, facts) => union | selectPeople(block, facts), NOBODY);
-      for (const seq of peopleIn(people, block.block)) if (seq > lastSeq) yield { score, seq };
-    }
-  }
-}
-
-interface RankingOptions {
-  /** Restricts the ranking to these values of `users.seq`. */
+interface CandidateFilter {
+  /** Restricts the candidates to these values of `users.seq`. */
   allowedSeqs?: number[];
-  /** Restricts the ranking to people with approved hours at the scope's company. */
+  /** Restricts the candidates to people with approved hours at the scope's company. */
   workedWithUs?: boolean;
-  after?: Rank;
 }
 
-/**
- * Ranks everyone in `scope` by fit without scoring individuals: `core` orders the combinations of facts by score,
- * and the bitmaps give the people with each combination. The generator is lazy, so a page evaluates only its tiers.
- */
-export async function rankTalent(
+export async function readFitBlocks(
   db: Db,
   scope: Scope,
-  requirements: Requirements,
+  { skills, start_date, city, remote }: Requirements,
   today: string,
-  { allowedSeqs, workedWithUs, after = { score: Infinity, seq: 0 } }: RankingOptions = {},
-): Promise<Generator<Rank>> {
-  const { skills, start_date, city, remote } = requirements;
+  { allowedSeqs, workedWithUs }: CandidateFilter = {},
+): Promise<FitBlock[]> {
   const blocks = await readBitmaps(db, await readMemberBlocks(db, scope), [
     workedWithUs ? hasWorkedFor(scope.company_id) : [],
     isAvailableBy(start_date),
     city === null ? [] : canWorkIn(city, remote),
     ...skills.map((skill) => hasSkill(skill, today)),
   ]);
-  const allowedByBlock = allowedSeqs && bitmapsOf(allowedSeqs);
-  const groupedBlocks = blocks.map(({ block, members, bitmaps }) => {
-    const [formerHires = NOBODY, available = NOBODY, located = NOBODY, ...skilled] = bitmaps;
-    let candidates = workedWithUs ? members & formerHires : members;
-    if (allowedByBlock) candidates &= allowedByBlock.get(block) ?? NOBODY;
-    return {
-      block,
-      bySkillsMet: byCount(candidates, skilled),
-      available,
-      located: city === null ? members : located,
-    };
+  const allowedByBlock = allowedSeqs && groupIntoBitmaps(allowedSeqs);
+  return blocks.map(({ block, members, bitmaps }) => {
+    const [formerHires = EMPTY_BITMAP, available = EMPTY_BITMAP, located = EMPTY_BITMAP, ...skilled] =
+      bitmaps;
+    const included = [...members.included];
+    if (workedWithUs) included.push(formerHires);
+    if (allowedByBlock) included.push(allowedByBlock.get(block) ?? EMPTY_BITMAP);
+    const candidates = { included, excluded: members.excluded };
+    return { block, candidates, skilled, available, located: city === null ? null : located };
   });
-  return generateRanks(groupedBlocks, skills.length, after);
 }
 
-export function takeWhile(ranks: Iterable<Rank>, predicate: (rank: Rank, index: number) => boolean): Rank[] {
-  const prefix: Rank[] = [];
-  for (const rank of ranks) {
-    if (!predicate(rank, prefix.length)) break;
-    prefix.push(rank);
+/** The fewest of `required` skills with which `minScore` can be reached, or more than `required` if it cannot. */
+function getMinMetCount(required: number, minScore: number): number {
+  let met = 0;
+  while (met <= required && getMaxScore(required, met) < minScore) met++;
+  return met;
+}
+
+/**
+ * Calls `visit` for each candidate with at least `minScore`, in the order of `seq`. `visit` returns the new
+ * `minScore`. Only those who meet enough skills to reach it are scored.
+ */
+export function scanByScore(
+  { block, candidates, skilled, available, located }: FitBlock,
+  minScore: number,
+  visit: (rank: Rank) => number,
+): void {
+  const required = skilled.length;
+  let minMetCount = getMinMetCount(required, minScore);
+  scanByCount(candidates, skilled, minMetCount, (offset, met) => {
+    const score = fitScore({
+      required,
+      met,
+      available: hasOffset(available, offset),
+      located: located === null || hasOffset(located, offset),
+    });
+    if (score >= minScore) {
+      minScore = visit({ score, seq: block * BLOCK_SIZE + offset });
+      minMetCount = getMinMetCount(required, minScore);
+    }
+    return minMetCount;
+  });
+}
+
+/** The first `limit` ranks after `lastRank`. */
+export function selectTopRanks(blocks: FitBlock[], limit: number, lastRank?: Rank): Rank[] {
+  const topRanks = new TopList(limit, isRankedBefore);
+  // People come in the order of `seq`, so an equal score cannot displace the cutoff.
+  const getMinScore = (): number => (topRanks.cutoff?.score ?? -1) + 1;
+  for (const block of blocks) {
+    scanByScore(block, getMinScore(), (rank) => {
+      if (!lastRank || isRankedBefore(lastRank, rank)) topRanks.add(rank);
+      return getMinScore();
+    });
   }
-  return prefix;
+  return topRanks.items;
 }

@@ -6,21 +6,23 @@ import type { Stage } from '@shoal/core/rules/stages';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Staff } from '../accounts/caller';
-import { nameMatches } from '../accounts/queries';
+import { nameMatches, toNameQuery } from '../accounts/queries';
 import { users } from '../accounts/schema';
 import { findOwnJob } from '../jobs/queries';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { decodeCursor, toPage } from '../platform/db/keyset';
-import { isAnyOf, only, subquery } from '../platform/db/sql';
+import type { Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery, select } from '../platform/db/prepared';
+import { hideFromPlanner, only, subquery } from '../platform/db/sql';
 import { checkOwnPools, findOwnPool } from '../pools/access';
 import { candidateColumns, selectFitColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
 import { workedWithUs } from '../profiles/work-record';
-import { sizeOf } from './bitmaps';
+import { countPeople } from './bitmaps';
 import { readMemberBlocks } from './blocks';
 import { readBitmaps } from './postings';
-import { rankTalent, takeWhile } from './ranking';
+import { readFitBlocks, selectTopRanks } from './ranking';
 import { hasSkill } from './terms';
 
 type Search = Parsed<typeof searchRoutes.search>;
@@ -41,43 +43,62 @@ async function getRequirements(db: Db, caller: Staff, search: Search, today: str
 }
 
 /** Names are not in the bitmap index. */
-async function findSeqsByName(db: Db, name: string): Promise<number[]> {
+async function findSeqsByName(db: Db, nameQuery: string): Promise<number[]> {
   const seqs = sql<number[]>`coalesce(json_agg(${users.seq}), '[]')`;
-  return only(await db.select({ seqs }).from(users).where(nameMatches(name))).seqs;
+  return only(await db.select({ seqs }).from(users).where(nameMatches(nameQuery))).seqs;
 }
+
+interface PeopleQuery {
+  seqs: number[];
+  companyId: string;
+  jobId?: string | null;
+  /** Undefined selects all of a person's skills. */
+  requiredSkills?: Requirements['skills'];
+}
+
+const queryPeople = definePreparedQuery(
+  ({ seqs, companyId, jobId, requiredSkills }: Placeholders<PeopleQuery>) =>
+    select({
+      ...(requiredSkills ? selectFitColumns(requiredSkills) : candidateColumns),
+      seq: users.seq,
+      talent_id: users.id,
+      display_name: users.display_name,
+      headline: profiles.headline,
+      invited: sql<boolean>`${users.email} is null`,
+      worked_with_us: workedWithUs(companyId, users.id),
+      stage: subquery<Stage | null>(
+        jobId
+          ? sql`select stage from pipeline_entries where talent_id = ${users.id} and job_id = ${jobId}`
+          : sql`null`,
+      ),
+    })
+      .from(users)
+      .innerJoin(profiles, eq(profiles.user_id, users.id))
+      .where(sql`${users.seq} = any(${hideFromPlanner(seqs, 'int[]')})`),
+);
 
 export const searchTalent: Handler<typeof searchRoutes.search> = async ({ db, caller, now }, search) => {
   const pool = search.pool_id ? await findOwnPool(db, caller, search.pool_id) : undefined;
   const scope = { company_id: caller.company_id, pool_ids: pool ? [pool.id] : [] };
   const today = dateIn(caller.company_zone, now);
   const requirements = await getRequirements(db, caller, search, today);
-  const ranks = await rankTalent(db, scope, requirements, today, {
-    allowedSeqs: search.name ? await findSeqsByName(db, search.name) : undefined,
+  const nameQuery = toNameQuery(search.name);
+  const lastRank = search.cursor ? decodeCursor(search.cursor, cursorRank) : undefined;
+  const blocks = await readFitBlocks(db, scope, requirements, today, {
+    allowedSeqs: nameQuery ? await findSeqsByName(db, nameQuery) : undefined,
     workedWithUs: search.worked_with_us,
-    after: search.cursor ? decodeCursor(search.cursor, cursorRank) : undefined,
   });
-  const rows = takeWhile(ranks, (_, index) => index <= search.limit).map((position) => ({ position }));
+  const rows = selectTopRanks(blocks, search.limit + 1, lastRank).map((position) => ({ position }));
   const page = toPage(rows, search.limit);
 
-  const hasRequiredSkills = requirements.skills.length > 0;
-  const order = page.items.map(({ position }) => position.seq);
-  const people = await db
-    .select({
-      ...(hasRequiredSkills ? selectFitColumns(requirements.skills) : candidateColumns),
-      seq: users.seq,
-      talent_id: users.id,
-      display_name: users.display_name,
-      headline: profiles.headline,
-      invited: sql<boolean>`${users.email} is null`,
-      worked_with_us: workedWithUs(caller.company_id, users.id),
-      stage: subquery<Stage | null>(
-        sql`select stage from pipeline_entries where talent_id = ${users.id} and job_id = ${search.job_id ?? null}`,
-      ),
-    })
-    .from(users)
-    .innerJoin(profiles, eq(profiles.user_id, users.id))
-    .where(isAnyOf(users.seq, order));
-  people.sort((a, b) => order.indexOf(a.seq) - order.indexOf(b.seq));
+  const seqs = page.items.map(({ position }) => position.seq);
+  const people = await queryPeople(db, {
+    seqs,
+    companyId: caller.company_id,
+    jobId: search.job_id,
+    requiredSkills: requirements.skills.length > 0 ? requirements.skills : undefined,
+  });
+  people.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq));
   const items = people.map((person) => ({
     top_skills: person.skills.slice(0, TOP_SKILL_COUNT).map(({ name }) => name),
     fit: assessFit(requirements, person, today),
@@ -96,8 +117,8 @@ export const countQualified: Handler<typeof searchRoutes.count> = async (
   const counts = { qualified: 0, members: 0 };
   const blocks = await readMemberBlocks(db, { company_id: caller.company_id, pool_ids });
   for (const { members, bitmaps } of await readBitmaps(db, blocks, criteria)) {
-    counts.members += sizeOf(members);
-    counts.qualified += sizeOf(bitmaps.reduce((all, skilled) => all & skilled, members));
+    counts.members += countPeople(members);
+    counts.qualified += countPeople(members, bitmaps);
   }
   return counts;
 };

@@ -93,13 +93,3 @@ export function isAvailableBy(date: string): Criterion {
 export function canWorkIn(city: string, remote: boolean): Criterion {
   return [range('city', matchKey(city)), ...(remote ? [range('remote', '')] : [])];
 }
-
-/** The criteria as a table of `(criterion, first, beyond)`, where `criterion` is the index in the list. */
-export function rangesOf(criteria: Criterion[]): SQL {
-  const ranges = criteria.flat();
-  const indexes = criteria.flatMap((criterion, index) => criterion.map(() => index));
-  return sql`unnest(
-    ${sql.param(indexes)}::int[],
-    ${sql.param(ranges.map(([from]) => from))}::text[],
-    ${sql.param(ranges.map(([, until]) => until))}::text[]) ranges(criterion, first, beyond)`;
-}

@@ -2,13 +2,15 @@ import type { Page } from '@shoal/core/contract/fields';
 import { invalid } from '@shoal/core/errors';
 import { Column, is, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
+import { type Bindable, deriveParameter } from './placeholders';
+import { hideFromPlanner } from './sql';
 
 /** Paging by the last row's sort key, so that page 100 costs what page 1 does. */
 export interface Keyset {
   /** Select this as `position`. */
   position: SQL<string[]>;
   order: SQL[];
-  after: (cursor: string | null | undefined) => SQL | undefined;
+  after: (cursor: Bindable | null | undefined) => SQL | undefined;
 }
 
 export function encodeCursor(position: unknown): string {
@@ -23,9 +25,8 @@ export function decodeCursor<S extends z.ZodType>(cursor: string, position: S): 
   }
 }
 
-/** The subquery hides `value` from the planner, which otherwise plans some lists again for every cursor. */
-function buildBound(column: SQLWrapper, value: string | undefined): SQL {
-  return is(column, Column) ? sql`(select ${value}::${sql.raw(column.getSQLType())})` : sql`${value}`;
+function buildBound(column: SQLWrapper, value: SQLWrapper): SQL {
+  return is(column, Column) ? hideFromPlanner(value, column.getSQLType()) : sql`${value}`;
 }
 
 /** The columns must not be null, and must be unique together. */
@@ -38,8 +39,13 @@ export function keyset(direction: 'asc' | 'desc', ...columns: SQLWrapper[]): Key
     order: columns.map((column) => sql`${column} ${sql.raw(direction)}`),
     after: (cursor) => {
       if (!cursor) return undefined;
-      const values = decodeCursor(cursor, position);
-      return sql`${columns} ${beyond} ${columns.map((column, index) => buildBound(column, values[index]))}`;
+      const bounds = columns.map((column, index) =>
+        buildBound(
+          column,
+          deriveParameter(cursor, (encoded: string) => decodeCursor(encoded, position)[index]),
+        ),
+      );
+      return sql`${columns} ${beyond} ${bounds}`;
     },
   };
 }

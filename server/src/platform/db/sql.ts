@@ -1,4 +1,16 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql, type SQLWrapper, type Table } from 'drizzle-orm';
+import type { z } from 'zod';
+
+type PickedColumns<T extends Table, Shape> = Pick<T['_']['columns'], keyof T['_']['columns'] & keyof Shape>;
+
+/** The columns of `table` that `schema` has a field for. */
+export function pickColumns<T extends Table, Shape extends z.ZodRawShape>(
+  table: T,
+  schema: z.ZodObject<Shape>,
+): PickedColumns<T, Shape> {
+  const entries = Object.entries(getTableColumns(table)).filter(([name]) => name in schema.shape);
+  return Object.fromEntries(entries) as PickedColumns<T, Shape>;
+}
 
 /** The row of a statement that always gives one. */
 export function only<Row>([row]: Row[]): Row {
@@ -14,6 +26,11 @@ export function isAnyOf(column: SQLWrapper, values: readonly unknown[]): SQL {
 /** Inlines `value`. With a parameter as its limit, PostgreSQL may plan a query again at every execution. */
 export function toLiteral(value: number): SQL {
   return sql.raw(String(value));
+}
+
+/** Wraps `value` in a subquery. If the planner sees a short array or a cursor, it may plan again at every execution. */
+export function hideFromPlanner(value: SQLWrapper, type: string): SQL {
+  return sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
 }
 
 /**

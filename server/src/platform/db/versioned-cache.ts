@@ -2,7 +2,8 @@ import { eq, getTableName, type SQL, sql, type SQLWrapper, type Table } from 'dr
 import { LRUCache } from 'lru-cache';
 import { dataVersions } from '../schema';
 import type { Db } from './connect';
-import { definePreparedQuery } from './prepared';
+import type { Placeholders } from './placeholders';
+import { definePreparedQuery, select } from './prepared';
 import { subquery } from './sql';
 
 /** A value that changes with every committed write to the company's rows of `table`, which needs a trigger that calls `set_data_version`. */
@@ -11,17 +12,15 @@ export function selectDataVersion(table: Table, companyId: SQLWrapper | string):
     select coalesce(max(version), '') from data_versions where company_id = ${companyId} and table_name = ${getTableName(table)}`);
 }
 
-const getVersionsQuery = definePreparedQuery((db) =>
-  db
-    .select()
+const queryVersions = definePreparedQuery(({ companyId }: Placeholders<{ companyId: string }>) =>
+  select({ table_name: dataVersions.table_name, version: dataVersions.version })
     .from(dataVersions)
-    .where(eq(dataVersions.company_id, sql.placeholder('companyId')))
-    .prepare('read_data_versions'),
+    .where(eq(dataVersions.company_id, companyId)),
 );
 
 /** The combined version of `tables`. For one table it equals `selectDataVersion`. */
 export async function readDataVersion(db: Db, tables: Table[], companyId: string): Promise<string> {
-  const rows = await getVersionsQuery(db).execute({ companyId });
+  const rows = await queryVersions(db, { companyId });
   return tables.map((table) => rows.find((row) => row.table_name === getTableName(table))?.version).join();
 }
 

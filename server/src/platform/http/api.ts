@@ -58,9 +58,11 @@ function createRequestHandler(runtime: Runtime, endpoint: Endpoint): RequestHand
     };
     const result = await run(endpoint, context, { ...fields, ...request.params });
 
-    response.set('Cache-Control', 'no-store');
+    response.setHeader('Cache-Control', 'no-store');
     if (isDownload(route.output)) return sendFile(response, result as FileReply, route.output.contentType);
-    response.json(route.output.parse(result));
+    // `response.json` would parse and format the content type twice.
+    const body = JSON.stringify(route.output.parse(result));
+    response.setHeader('Content-Type', 'application/json; charset=utf-8').end(Buffer.from(body));
   };
 }
 

@@ -5,7 +5,7 @@ import express, { type Express } from 'express';
 import type { Area } from '../area';
 import type { Runtime } from '../parts';
 import { createApiRouter } from './api';
-import { sendError } from './errors';
+import { createErrorHandler } from './errors';
 import { createRequestLogger } from './request-log';
 import { securityHeaders } from './security-headers';
 
@@ -21,5 +21,5 @@ export function createApp(runtime: Runtime, areas: Area[]): Express {
   });
   app.use(API_PREFIX, securityHeaders(runtime.settings.PUBLIC_URL), createApiRouter(runtime, endpoints));
   if (runtime.site) app.use(runtime.site);
-  return app.use(sendError);
+  return app.use(createErrorHandler(runtime.log));
 }

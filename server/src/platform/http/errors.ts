@@ -3,6 +3,7 @@ import { KB, LIMITS } from '@shoal/core/limits';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { isDataException, isForeignKeyViolation, isOutage, unwrapError } from '../failures';
+import { REQUEST_ID_HEADER } from './request-log';
 
 export const createUnavailableError = (): ApiError =>
   new ApiError(503, 'Shoal is unavailable just now. Try again in a moment.');
@@ -32,10 +33,12 @@ export function toApiError(thrown: unknown, log: Logger): ApiError {
     : new ApiError(500, 'Something went wrong on our side. Try again.');
 }
 
-export const sendError: ErrorRequestHandler = (error, request, response, _next) => {
-  const { status, body } = toApiError(error, request.log);
-  // After the headers are sent, only an aborted connection can signal an incomplete download.
-  if (response.headersSent) return void response.destroy();
-  response.removeHeader('Content-Disposition');
-  response.status(status).type('json').json(body);
-};
+export function createErrorHandler(log: Logger): ErrorRequestHandler {
+  return (error, _request, response, _next) => {
+    const { status, body } = toApiError(error, log.child({ reqId: response.get(REQUEST_ID_HEADER) }));
+    // After the headers are sent, only an aborted connection can signal an incomplete download.
+    if (response.headersSent) return void response.destroy();
+    response.removeHeader('Content-Disposition');
+    response.status(status).type('json').json(body);
+  };
+}

@@ -1,0 +1,24 @@
+/** Keeps the first `limit` of the items added, in the order of `isBefore`, without sorting all of them. */
+export class TopList<Item> {
+  readonly items: Item[] = [];
+  /** The last item of a full list. Only an item before it can still enter. */
+  cutoff: Item | undefined;
+
+  constructor(
+    private readonly limit: number,
+    private readonly isBefore: (first: Item, second: Item) => boolean,
+  ) {}
+
+  accepts(item: Item): boolean {
+    return this.cutoff === undefined || this.isBefore(item, this.cutoff);
+  }
+
+  add(item: Item): void {
+    if (!this.accepts(item)) return;
+    const { items, limit } = this;
+    const insertIndex = items.findIndex((other) => this.isBefore(item, other));
+    items.splice(insertIndex < 0 ? items.length : insertIndex, 0, item);
+    if (items.length > limit) items.pop();
+    this.cutoff = items[limit - 1];
+  }
+}
