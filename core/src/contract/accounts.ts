@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../rules/access';
-import { byId, city, email, id, instant, nothing, page, paging, personName } from './fields';
+import { byId, city, email, id, instant, nothing, page, paging, personName, storedId } from './fields';
 import type { Routes } from './route';
 
 export const CODE_DIGITS = 6;
@@ -15,10 +15,10 @@ export const longitude = z.number().min(-180).max(180);
 
 /** A user as only they see themselves. */
 export const user = z.object({
-  id,
+  id: storedId,
   email: z.string().nullable(),
   role: z.enum(ROLES).nullable(),
-  company_id: id.nullable(),
+  company_id: storedId.nullable(),
   display_name: z.string(),
   city: z.string(),
   lat: z.number().nullable(),
@@ -31,7 +31,7 @@ export const session = z.object({ access_token: z.string(), user });
 export type Session = z.output<typeof session>;
 
 const device = z.object({
-  id,
+  id: storedId,
   name: z.string(),
   is_phone: z.boolean(),
   is_current: z.boolean(),

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { STAGE_SHOWN } from '../rules/applications';
 import { APPLICATION_STATUSES } from '../rules/stages';
-import { byId, flag, id, instant, nothing, page, paging } from './fields';
+import { byId, flag, instant, nothing, page, paging, storedId } from './fields';
 import { job } from './jobs';
 import type { Routes } from './route';
 
 /** A pipeline entry as its talent may see it. */
 const application = z.object({
-  id,
-  job_id: id,
-  talent_id: id,
+  id: storedId,
+  job_id: storedId,
+  talent_id: storedId,
   stage: z.enum(STAGE_SHOWN),
   status: z.enum(APPLICATION_STATUSES),
   fit_score: z.number(),

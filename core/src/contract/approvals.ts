@@ -16,11 +16,12 @@ import {
   page,
   paging,
   sentInstant,
+  storedId,
 } from './fields';
 import type { Routes } from './route';
 
 const inQueue = {
-  talent_id: id,
+  talent_id: storedId,
   talent_name: z.string(),
   job_title: z.string(),
   week_starts_on: z.number(),
@@ -44,10 +45,10 @@ const queuedEntry = z.discriminatedUnion('kind', [
 export type QueuedEntry = z.output<typeof queuedEntry>;
 
 const substitute = z.object({
-  id,
-  approver_id: id,
+  id: storedId,
+  approver_id: storedId,
   approver_name: z.string(),
-  substitute_id: id,
+  substitute_id: storedId,
   substitute_name: z.string(),
   start_date: z.string(),
   end_date: z.string(),

@@ -1,19 +1,31 @@
 import { z } from 'zod';
 import { ASSIGNMENT_STATUSES, END_CHANGES } from '../rules/assignments';
-import { byId, date, decimal, id, ids, optionalText, page, paging, timeZone, typedNumber } from './fields';
+import {
+  byId,
+  date,
+  decimal,
+  id,
+  ids,
+  optionalText,
+  page,
+  paging,
+  storedId,
+  timeZone,
+  typedNumber,
+} from './fields';
 import { currency } from './money';
 import { datedRate, overtime } from './pay-terms';
 import type { Routes } from './route';
 
 export const assignment = z.object({
-  id,
-  job_id: id,
+  id: storedId,
+  job_id: storedId,
   job_title: z.string(),
-  company_id: id,
+  company_id: storedId,
   company_name: z.string(),
-  talent_id: id,
+  talent_id: storedId,
   talent_name: z.string(),
-  approver_id: id,
+  approver_id: storedId,
   approver_name: z.string(),
   start_date: z.string(),
   end_date: z.string(),

@@ -9,6 +9,7 @@ import {
   page,
   paging,
   personName,
+  storedId,
   text,
   timeZone,
   wholeNumber,
@@ -20,25 +21,25 @@ import type { Routes } from './route';
 export const INVITATION_DAYS = 14;
 
 const company = z.object({
-  id,
+  id: storedId,
   name: z.string(),
   logo_url: z.string().nullable(),
   time_zone: z.string(),
   currency: z.string(),
   week_starts_on: z.number().describe('0 is Sunday'),
-  created_by: id,
+  created_by: storedId,
 });
 export type Company = z.output<typeof company>;
 
 const colleague = z.object({
-  id,
+  id: storedId,
   display_name: z.string(),
   email: z.string().nullable(),
   role: user.shape.role,
 });
 export type Colleague = z.output<typeof colleague>;
 
-const invitation = z.object({ id, company_id: id, email: z.string(), expires_at: instant });
+const invitation = z.object({ id: storedId, company_id: storedId, email: z.string(), expires_at: instant });
 export type StaffInvitation = z.output<typeof invitation>;
 
 export const companyRoutes = {

@@ -18,6 +18,7 @@ import {
   optionalText,
   page,
   paging,
+  storedId,
   typedNumber,
 } from './fields';
 import { fileUrl } from './files';
@@ -25,10 +26,10 @@ import { currency, hours } from './money';
 import type { Routes } from './route';
 
 const entry = z.object({
-  id,
-  assignment_id: id,
-  client_id: id,
-  entered_by: id,
+  id: storedId,
+  assignment_id: storedId,
+  client_id: storedId,
+  entered_by: storedId,
   entered_by_name: z
     .string()
     .nullable()

@@ -15,6 +15,7 @@ import {
   page,
   paging,
   sentInstant,
+  storedId,
   text,
   timeZone,
   wholeNumber,
@@ -24,10 +25,10 @@ import { csv, type Routes } from './route';
 const answer = z.enum(ANSWERS);
 
 const poolEvent = z.object({
-  id,
-  company_id: id,
+  id: storedId,
+  company_id: storedId,
   company_name: z.string(),
-  pool_id: id,
+  pool_id: storedId,
   pool_name: z.string(),
   title: z.string(),
   description: z.string(),
@@ -138,7 +139,7 @@ export const eventRoutes = {
     summary: 'Say whether you are going',
     access: 'talent',
     input: z.object({ id, answer }),
-    output: z.object({ event_id: id, user_id: id, answer }),
+    output: z.object({ event_id: storedId, user_id: storedId, answer }),
   },
   turnout: {
     method: 'GET',
@@ -154,7 +155,9 @@ export const eventRoutes = {
     summary: 'List the members who gave an answer, the latest first',
     access: 'staff',
     input: z.object({ id, answer: answer.default('going'), ...paging }),
-    output: page(z.object({ user_id: id, display_name: z.string(), city: z.string(), answered_at: instant })),
+    output: page(
+      z.object({ user_id: storedId, display_name: z.string(), city: z.string(), answered_at: instant }),
+    ),
   },
   attendeesCsv: {
     method: 'GET',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, nothing } from './fields';
+import { nothing, storedId } from './fields';
 import type { Routes } from './route';
 
 /** The upper bound of each count, which keeps the cost of `GET /home` independent of the backlog size. */
@@ -9,7 +9,7 @@ const pendingCount = z.number().describe(`${MAX_PENDING_COUNT} stands for that m
 
 const home = z.object({
   requests: pendingCount,
-  requests_pool_id: id.nullable().describe('The pool whose request to join has waited longest'),
+  requests_pool_id: storedId.nullable().describe('The pool whose request to join has waited longest'),
   applicants: pendingCount,
   approvals: pendingCount,
   first_steps: z

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { byId, id, nothing, page, paging } from './fields';
+import { byId, id, nothing, page, paging, storedId } from './fields';
 import { profile } from './profiles';
 import { csv, type Routes } from './route';
 
@@ -89,8 +89,8 @@ const previewRow = importedPerson.extend({
 export type PreviewRow = z.output<typeof previewRow>;
 
 const importSummary = z.object({
-  id,
-  pool_id: id,
+  id: storedId,
+  pool_id: storedId,
   file_name: z.string(),
   status: z.enum(IMPORT_STATUSES),
   row_count: z.number(),
@@ -202,11 +202,11 @@ export const importRoutes = {
 } satisfies Routes;
 
 const poolInvitation = z.object({
-  id,
+  id: storedId,
   company_name: z.string(),
-  pools: z.array(z.object({ id, name: z.string() })),
+  pools: z.array(z.object({ id: storedId, name: z.string() })),
   profile: importedProfile.describe("The company's record of you"),
-  decline_token: id,
+  decline_token: storedId,
 });
 export type PoolInvitation = z.output<typeof poolInvitation>;
 

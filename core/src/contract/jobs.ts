@@ -15,6 +15,7 @@ import {
   optionalText,
   page,
   paging,
+  storedId,
   text,
   wholeNumber,
 } from './fields';
@@ -22,8 +23,8 @@ import type { Routes } from './route';
 import { fit, requiredSkill, requiredSkills, skillLevel, skillName } from './skills';
 
 export const job = z.object({
-  id,
-  company_id: id,
+  id: storedId,
+  company_id: storedId,
   title: z.string(),
   description: z.string(),
   city: z.string(),
@@ -34,7 +35,7 @@ export const job = z.object({
   filled: z.number(),
   status: z.enum(JOB_STATUSES),
   skills: z.array(requiredSkill),
-  pool_ids: z.array(id),
+  pool_ids: z.array(storedId),
   revision: z.number().describe('Goes up with each edit'),
 });
 export type Job = z.output<typeof job>;
@@ -57,7 +58,7 @@ const listedJob = job
   .extend(forItsReader);
 export type ListedJob = z.output<typeof listedJob>;
 
-const named = z.object({ id, name: z.string() });
+const named = z.object({ id: storedId, name: z.string() });
 
 const jobDetail = job.extend({
   ...forItsReader,

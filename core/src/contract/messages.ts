@@ -10,6 +10,7 @@ import {
   optionalText,
   page,
   paging,
+  storedId,
   unreadCount,
   wholeNumber,
 } from './fields';
@@ -19,10 +20,10 @@ import type { Routes } from './route';
 export const seq = wholeNumber(0, 2_000_000_000);
 
 export const message = z.object({
-  id,
-  thread_id: id,
+  id: storedId,
+  thread_id: storedId,
   seq: z.int(),
-  sender_id: id,
+  sender_id: storedId,
   client_id: z.string().nullable(),
   body: z.string().describe('Empty once an admin has removed it'),
   sent_at: instant,
@@ -31,16 +32,16 @@ export const message = z.object({
 export type Message = z.output<typeof message>;
 
 const thread = z.object({
-  id,
-  member_ids: z.array(id),
+  id: storedId,
+  member_ids: z.array(storedId),
   other: z.object({
-    id,
+    id: storedId,
     display_name: z.string(),
     role: z.enum(ROLES).nullable(),
     company_name: z.string().nullable(),
   }),
   last_message_at: instant.nullable(),
-  last_message: z.object({ sender_id: id, excerpt: z.string() }).nullable(),
+  last_message: z.object({ sender_id: storedId, excerpt: z.string() }).nullable(),
   unread_count: z.int(),
 });
 export type Thread = z.output<typeof thread>;
@@ -112,7 +113,7 @@ export const blockRoutes = {
     summary: 'List the people whom you blocked',
     access: 'any-role',
     input: z.object(paging),
-    output: page(z.object({ user_id: id, display_name: z.string() })),
+    output: page(z.object({ user_id: storedId, display_name: z.string() })),
   },
   add: {
     method: 'PUT',
@@ -135,12 +136,12 @@ export const blockRoutes = {
 export const REPORT_OUTCOMES = ['dismissed', 'removed'] as const;
 
 const messageReport = z.object({
-  id,
+  id: storedId,
   body: z.string().describe('The message as it was reported'),
   sent_at: instant,
-  sender_id: id,
+  sender_id: storedId,
   sender_name: z.string(),
-  reporter_id: id,
+  reporter_id: storedId,
   reporter_name: z.string(),
   reason: z.string(),
   created_at: instant,

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { oneWeek } from './entries';
-import { id, ids, page, paging } from './fields';
+import { ids, page, paging, storedId } from './fields';
 import type { Routes } from './route';
 
-const assignmentWeek = z.object({ assignment_id: id, week_start: z.string() });
+const assignmentWeek = z.object({ assignment_id: storedId, week_start: z.string() });
 
 const missingWeek = assignmentWeek.extend({
-  talent_id: id,
+  talent_id: storedId,
   talent_name: z.string(),
   job_title: z.string(),
   nudged_today: z.boolean(),

@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { byId, id, ids, instant, nothing, page, paging, text } from './fields';
+import { byId, id, ids, instant, nothing, page, paging, storedId, text } from './fields';
 import { fileUrl } from './files';
 import type { Routes } from './route';
 
 export const LONGEST_POST = 10_000;
 
 const newsPost = z.object({
-  id,
-  company_id: id,
+  id: storedId,
+  company_id: storedId,
   company_name: z.string(),
   title: z.string(),
   body: z.string(),
   image_url: z.string().nullable(),
-  pool_ids: z.array(id).describe('Talent get only the pools that they are in'),
+  pool_ids: z.array(storedId).describe('Talent get only the pools that they are in'),
   pool_names: z.array(z.string()),
   pinned: z.boolean(),
   unread: z.boolean().describe('Always false for staff'),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, id, instant, nothing, page, paging, text, unreadCount } from './fields';
+import { byId, id, instant, nothing, page, paging, storedId, text, unreadCount } from './fields';
 import type { Routes } from './route';
 
 /** What a notice is about. People turn alerts and e-mail on and off by topic. */
@@ -29,7 +29,7 @@ export const TOPIC_NAMES: Record<NoticeTopic, string> = {
 const topic = z.enum(NOTICE_TOPICS);
 
 export const notice = z.object({
-  id,
+  id: storedId,
   topic,
   title: z.string(),
   body: z.string(),

@@ -3,7 +3,7 @@ import { EARNING_PERIODS, EARNING_STAGES } from '../rules/earnings';
 import { checkOvertime } from '../rules/pay-terms';
 import { LINE_KINDS } from '../rules/settlement';
 import { assignment, byAssignmentIds, changedCount } from './assignments';
-import { byId, byRule, date, id, instant, nothing, page, paging, typedNumber } from './fields';
+import { byId, byRule, date, id, instant, nothing, page, paging, storedId, typedNumber } from './fields';
 import { namedPayLine, payLine, totals } from './reports';
 import { csv, type Routes } from './route';
 
@@ -22,7 +22,7 @@ const runLine = namedPayLine.extend({ kind: z.enum(LINE_KINDS) });
 export type RunLine = z.output<typeof runLine>;
 
 const excludedAssignment = z.object({
-  assignment_id: id,
+  assignment_id: storedId,
   talent_name: z.string(),
   job_title: z.string(),
   count: z.number().describe('The number of undecided entries, or of missing weeks'),

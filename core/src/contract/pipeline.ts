@@ -3,7 +3,19 @@ import { LIMITS } from '../limits';
 import { checkTerms } from '../rules/assignments';
 import { STAGES } from '../rules/stages';
 import { assignment, assignmentTerms } from './assignments';
-import { byId, byRule, id, ids, instant, nothing, optionalText, page, paging, text } from './fields';
+import {
+  byId,
+  byRule,
+  id,
+  ids,
+  instant,
+  nothing,
+  optionalText,
+  page,
+  paging,
+  storedId,
+  text,
+} from './fields';
 import { funnel } from './jobs';
 import type { Routes } from './route';
 import { fit } from './skills';
@@ -11,9 +23,9 @@ import { fit } from './skills';
 const stage = z.enum(STAGES);
 
 const pipelineEntry = z.object({
-  id,
-  job_id: id,
-  talent_id: id,
+  id: storedId,
+  job_id: storedId,
+  talent_id: storedId,
   talent_name: z.string(),
   headline: z.string(),
   stage,
@@ -31,7 +43,7 @@ export type PipelineEntry = z.output<typeof pipelineEntry>;
 
 const candidacy = pipelineEntry.extend({
   fit: fit.nullable().describe('Always current; null once the account is deleted'),
-  assignment_id: id.nullable(),
+  assignment_id: storedId.nullable(),
 });
 export type Candidacy = z.output<typeof candidacy>;
 
@@ -39,15 +51,15 @@ const stageChange = z.object({
   seq: z.number(),
   from_stage: stage.nullable().describe('Null for the change that made the entry'),
   stage,
-  moved_by: id,
+  moved_by: storedId,
   moved_by_name: z.string(),
   moved_at: instant,
 });
 export type StageChange = z.output<typeof stageChange>;
 
 const pipelineNote = z.object({
-  id,
-  author_id: id,
+  id: storedId,
+  author_id: storedId,
   author_name: z.string(),
   body: z.string(),
   created_at: instant,
@@ -137,7 +149,7 @@ export const pipelineRoutes = {
     summary: 'Hire a crew on the same terms; if one cannot be hired, none is',
     access: 'staff',
     input: assignmentTerms.extend({ id, entry_ids: ids().min(1) }).transform(byRule(checkTerms)),
-    output: z.object({ assignment_ids: z.array(id) }),
+    output: z.object({ assignment_ids: z.array(storedId) }),
   },
   undoHire: {
     method: 'DELETE',

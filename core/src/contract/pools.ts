@@ -1,12 +1,25 @@
 import { z } from 'zod';
 import { MEMBER_DECISIONS, MEMBER_STATUSES } from '../rules/membership';
-import { byId, city, flag, id, ids, instant, nothing, optionalText, page, paging, text } from './fields';
+import {
+  byId,
+  city,
+  flag,
+  id,
+  ids,
+  instant,
+  nothing,
+  optionalText,
+  page,
+  paging,
+  storedId,
+  text,
+} from './fields';
 import type { Routes } from './route';
 
 const memberStatus = z.enum(MEMBER_STATUSES);
 
 const publicPool = z.object({
-  id,
+  id: storedId,
   name: z.string(),
   city: z.string(),
   is_open: z.boolean(),
@@ -15,7 +28,7 @@ const publicPool = z.object({
 export type PublicPool = z.output<typeof publicPool>;
 
 const pool = publicPool.extend({
-  company_id: id,
+  company_id: storedId,
   logo_url: z.string().nullable(),
   status: memberStatus.nullable().describe("The caller's own membership"),
   member_count: z.number(),
@@ -26,7 +39,12 @@ export type Pool = z.output<typeof pool>;
 
 const poolFields = z.object({ name: text(100), city, is_open: z.boolean() });
 
-const membership = z.object({ pool_id: id, user_id: id, status: memberStatus, joined_at: instant });
+const membership = z.object({
+  pool_id: storedId,
+  user_id: storedId,
+  status: memberStatus,
+  joined_at: instant,
+});
 
 const member = membership.extend({
   display_name: z.string(),

@@ -12,6 +12,7 @@ import {
   page,
   paging,
   personName,
+  storedId,
   text,
   wholeNumber,
 } from './fields';
@@ -25,7 +26,7 @@ export const MAX_HOURS_PER_WEEK = 80;
 export const headline = optionalText(LIMITS.headlineCharacters);
 
 export const profile = z.object({
-  user_id: id,
+  user_id: storedId,
   display_name: z.string(),
   city: z.string(),
   employment_status: z.enum(EMPLOYMENT_STATUSES),
@@ -36,7 +37,7 @@ export const profile = z.object({
   skills: z.array(z.object({ name: z.string(), level: z.number() })),
   certifications: z.array(
     z.object({
-      id,
+      id: storedId,
       name: z.string(),
       issuer: z.string(),
       expires_on: z.string().nullable(),
@@ -57,7 +58,7 @@ const workRecord = z.object({
   assignments: z
     .array(
       z.object({
-        id,
+        id: storedId,
         job_title: z.string(),
         company_name: z.string(),
         start_date: z.string(),
@@ -79,8 +80,8 @@ const availabilityOffer = z.object({
 });
 
 const expiringCertification = z.object({
-  id,
-  talent_id: id,
+  id: storedId,
+  talent_id: storedId,
   talent_name: z.string(),
   name: z.string(),
   expires_on: z.string(),

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { PLACED_AGAIN_DAYS, ROLL_OFF_DAYS } from '../rules/redeployment';
 import { STAGES } from '../rules/stages';
-import { id, nothing, page, paging } from './fields';
+import { nothing, page, paging, storedId } from './fields';
 import type { Routes } from './route';
 import { fit } from './skills';
 
 const suggestedJob = z.object({
-  id,
+  id: storedId,
   title: z.string(),
   start_date: z.string(),
   fit: fit.describe('Counts the person as available on the day after their end'),
@@ -15,9 +15,9 @@ const suggestedJob = z.object({
 export type SuggestedJob = z.output<typeof suggestedJob>;
 
 const rollOff = z.object({
-  assignment_id: id,
+  assignment_id: storedId,
   job_title: z.string(),
-  talent_id: id,
+  talent_id: storedId,
   talent_name: z.string(),
   end_date: z.string(),
   days_left: z.number().describe("From today in the assignment's own zone"),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { EXPENSE_CATEGORIES } from '../rules/entries';
 import { checkRange } from '../rules/periods';
-import { byRule, date, decimal, id, optionalText, page, paging } from './fields';
+import { byRule, date, decimal, id, optionalText, page, paging, storedId } from './fields';
 import { money } from './money';
 import { csv, type Routes } from './route';
 
@@ -9,7 +9,7 @@ const split = { regular_hours: decimal, overtime_hours: decimal };
 
 /** What one assignment earned. Reports, pay runs and earnings are lists of these. */
 export const payLine = z.object({
-  assignment_id: id,
+  assignment_id: storedId,
   job_title: z.string(),
   hours: decimal,
   ...split,
@@ -22,7 +22,7 @@ export const payLine = z.object({
 });
 export type PayLine = z.output<typeof payLine>;
 
-export const namedPayLine = payLine.extend({ talent_id: id, talent_name: z.string() });
+export const namedPayLine = payLine.extend({ talent_id: storedId, talent_name: z.string() });
 export type NamedPayLine = z.output<typeof namedPayLine>;
 
 export const totals = z.object({

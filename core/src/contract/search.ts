@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { date, id, ids, nothing, optionalText, page, paging } from './fields';
+import { date, id, ids, nothing, optionalText, page, paging, storedId } from './fields';
 import type { Routes } from './route';
 import { fit, requiredSkill, requiredSkills } from './skills';
 import { STAGES } from '../rules/stages';
 
 const match = z.object({
-  talent_id: id,
+  talent_id: storedId,
   display_name: z.string(),
   headline: z.string(),
   city: z.string(),

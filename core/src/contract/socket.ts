@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ApiError, type ErrorBody } from '../errors';
 import { LIMITS } from '../limits';
-import { id, text } from './fields';
+import { id, storedId, text } from './fields';
 import { type Message, message, seq } from './messages';
 import type { Notice } from './notices';
 import type { JsonRoute } from './route';
@@ -10,7 +10,7 @@ import type { JsonRoute } from './route';
 type ClientEvent = Pick<JsonRoute, 'summary' | 'access' | 'input' | 'output'>;
 
 /** `user_id` has read the thread up to `seq`. */
-const readMark = z.object({ thread_id: id, user_id: id, seq: z.int() });
+const readMark = z.object({ thread_id: storedId, user_id: storedId, seq: z.int() });
 type ReadMark = z.output<typeof readMark>;
 
 export const clientEvents = {

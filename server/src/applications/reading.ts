@@ -12,7 +12,7 @@ import { pipelineEntries } from '../pipeline/schema';
 import type { Context, Handler, Result } from '../platform/area';
 import { keyset, toPage } from '../platform/db/keyset';
 
-type Application = Result<typeof applicationRoutes.expressInterest> & { position: string[] };
+type Application = Result<typeof applicationRoutes.expressInterest> & { position: string };
 
 // The entry's own date would give away a move to "shortlisted".
 const lastKnownChange = sql<string>`coalesce((

@@ -114,7 +114,7 @@ const queryQueue = definePreparedQuery(({ cursor, limit, ...filter }: Placeholde
       order by ${sql.join(order, sql`, `)} limit ${rowLimit})`;
   }
 
-  return sql<QueuedEntry & { position: string[] }>`
+  return sql<QueuedEntry & { position: string }>`
     select entry.*, assignments.talent_id, talent.display_name as talent_name, jobs.title as job_title,
       (select week_starts_on from companies where id = ${caller.company_id}),
       (select display_name from users where id = entry.entered_by and entry.entered_by <> talent.id) as entered_by_name,

@@ -1,6 +1,7 @@
 import { dateIn } from '@shoal/core/rules/dates';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../platform/db/connect';
+import type { Bindable } from '../platform/db/placeholders';
 import { definePreparedQuery } from '../platform/db/prepared';
 import { assignments } from './schema';
 
@@ -24,12 +25,12 @@ export async function todayByZone(db: Db, now: Date): Promise<Record<string, str
   return Object.fromEntries(rows.map(({ name }) => [name, dateIn(name, now)]));
 }
 
-/** For a query on `assignments`: the value of `datesByZone` for each row's `time_zone`. */
-export function selectLocalDate(datesByZone: Record<string, string>): SQL<string> {
-  return sql`(${JSON.stringify(datesByZone)}::jsonb ->> ${assignments.time_zone})::date`;
+/** For a query on `assignments`: the value for each row's `time_zone` in the JSON object `datesByZone`. */
+export function selectLocalDate(datesByZone: Bindable): SQL<string> {
+  return sql`(${datesByZone}::jsonb ->> ${assignments.time_zone})::date`;
 }
 
 /** For a query on `assignments`: today's date in each row's own zone. */
 export async function selectLocalToday(db: Db, now: Date): Promise<SQL<string>> {
-  return selectLocalDate(await todayByZone(db, now));
+  return selectLocalDate(JSON.stringify(await todayByZone(db, now)));
 }

@@ -64,6 +64,6 @@ export function historyOf(table: EntryTable, subject: PgColumn): Handler<typeof 
       .where(and(eq(subject, id), latestStepFirst.after(cursor)))
       .orderBy(...latestStepFirst.order)
       .limit(limit + 1);
-    return toPage([...rows, { ...creation, position: [] }], limit);
+    return toPage([...rows, { ...creation, position: '[]' }], limit);
   };
 }

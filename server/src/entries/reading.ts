@@ -47,7 +47,7 @@ const queryExpenses = definePreparedQuery((input: Placeholders<EntryQuery>) =>
     .limit(input.limit + 1),
 );
 
-async function listEntries<Row extends { position: unknown }>(
+async function listEntries<Row extends { position: string }>(
   queryEntries: (db: Db, input: EntryQuery) => Promise<Row[]>,
   { db, caller, now }: Context<ListRoute>,
   input: Parsed<ListRoute>,

@@ -7,7 +7,7 @@ import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Talent } from '../accounts/caller';
 import type { Db } from '../platform/db/connect';
-import { decodeCursor, toPage } from '../platform/db/keyset';
+import { decodeCursor, toPageBy } from '../platform/db/keyset';
 import { isAnyOf } from '../platform/db/sql';
 import { type EmployerJobs, findJobCandidate, type JobCandidate, loadEmployerJobs } from './candidate';
 import { matching, publishedTo } from './queries';
@@ -82,7 +82,7 @@ export async function listJobsByFit(
     )
     .sort((first, second) => (isRankedBefore(first.position, second.position) ? -1 : 1));
 
-  const page = toPage(rankedJobs, limit);
+  const page = toPageBy(rankedJobs, limit, ({ position }) => position);
   const items = page.items.map(({ job, employer }) => {
     const application = candidate.applications.find(({ job_id }) => job_id === job.id);
     return {

@@ -6,7 +6,7 @@ import { matchKey } from '@shoal/core/rules/text';
 import { TopList } from '@shoal/core/rules/top-list';
 import { z } from 'zod';
 import type { Handler } from '../platform/area';
-import { decodeCursor, toPage } from '../platform/db/keyset';
+import { decodeCursor, toPageBy } from '../platform/db/keyset';
 import { type EmployerJobs, findJobCandidate, loadEmployerJobs } from './candidate';
 import type { OpenJob } from './open-jobs';
 
@@ -58,6 +58,5 @@ export const listSkillGaps: Handler<typeof jobRoutes.skillGaps> = async (
       if (!lastPosition || isListedBefore(lastPosition, gap)) topGaps.add(gap);
     }
   }
-  const rows = topGaps.items.map(({ name, ...position }) => ({ name, position, ...position }));
-  return toPage(rows, limit);
+  return toPageBy(topGaps.items, limit, ({ jobs, key, min_level }) => ({ jobs, key, min_level }));
 };

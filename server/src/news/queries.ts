@@ -8,7 +8,7 @@ import { subquery } from '../platform/db/sql';
 import { poolsOf } from '../pools/access';
 import { newsPosts } from './schema';
 
-type SeenPost = typeof newsPosts.$inferSelect & Omit<NewsPost, 'published_at'> & { position: string[] };
+type SeenPost = typeof newsPosts.$inferSelect & Omit<NewsPost, 'published_at'> & { position: string };
 
 export const feedOrder = keyset('desc', newsPosts.pinned, newsPosts.listed_at, newsPosts.id);
 

@@ -20,7 +20,7 @@ import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
 import { createCsvFile, fieldColumns } from '../platform/csv';
 import type { Db } from '../platform/db/connect';
-import { decodeCursor, toPage } from '../platform/db/keyset';
+import { decodeCursor, toPageBy } from '../platform/db/keyset';
 import { rowsOf, subquery } from '../platform/db/sql';
 import { listPayeeIds, type Payee, readPayees } from '../reports/payees';
 import { type AtOneRate, figureColumns, rowsByRate } from './rows';
@@ -70,9 +70,8 @@ export const listEarnings: Handler<typeof earningRoutes.list> = async (
     from,
     to: lines[0].to,
     lines,
-    position: from,
   }));
-  return toPage(periods, limit);
+  return toPageBy(periods, limit, ({ from }) => from);
 };
 
 export const getEarningTotals: Handler<typeof earningRoutes.totals> = async ({ db, caller }) => {

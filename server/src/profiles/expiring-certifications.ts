@@ -8,7 +8,7 @@ import { users } from '../accounts/schema';
 import { assignments } from '../assignments/schema';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { decodeCursor, toPage } from '../platform/db/keyset';
+import { decodeCursor, toPageBy } from '../platform/db/keyset';
 import { isAnyOf } from '../platform/db/sql';
 import { readDataVersion, VersionedCache } from '../platform/db/versioned-cache';
 import { isNotRenewed } from './expiry';
@@ -78,9 +78,10 @@ export const listExpiringCertifications: Handler<typeof profileRoutes.expiringCe
   const rows = assignment_id
     ? await findExpiring(db, caller.company_id, today, assignment_id)
     : await getCompanyExpiring(db, caller.company_id, today);
-  const page = toPage(
+  const page = toPageBy(
     rows.filter(({ position }) => position > lastPosition),
     limit,
+    ({ position }) => position,
   );
 
   const talentIds = page.items.map(({ talent_id }) => talent_id);

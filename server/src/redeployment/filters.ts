@@ -4,6 +4,8 @@ import { and, between, isNull, not, type SQL, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { assignmentVisibleTo } from '../assignments/queries';
 import { assignments } from '../assignments/schema';
+import { type Bindable, deriveParameter } from '../platform/db/placeholders';
+import { hideFromPlanner } from '../platform/db/sql';
 
 const { id, company_id, talent_id, end_date } = assignments;
 
@@ -15,22 +17,30 @@ const isFollowed = sql`exists (
 
 /** Matches the assignments that end from `minOffset` to `maxOffset` days after `today`. Excludes deleted talent. */
 export function buildEndDateFilter(
-  caller: Staff,
+  caller: Bindable<Staff>,
   [minOffset, maxOffset]: [number, number],
   today: SQL,
-  now: Date,
+  now: Bindable<Date>,
 ): SQL | undefined {
-  // A local date is within one day of `utcDate`, so these constant bounds can use the index.
-  const utcDate = dateIn('UTC', now);
+  // A local date is within one day of the UTC date, so these constant bounds can use the index.
+  const buildBound = (dayOffset: number): SQL =>
+    hideFromPlanner(
+      deriveParameter(now, (instant: Date) => addDays(dateIn('UTC', instant), dayOffset)),
+      'date',
+    );
   return and(
     assignmentVisibleTo(caller),
     isNull(assignments.frozen_at),
-    between(end_date, addDays(utcDate, minOffset - 1), addDays(utcDate, maxOffset + 1)),
+    between(end_date, buildBound(minOffset - 1), buildBound(maxOffset + 1)),
     // Without `coalesce` the planner expects 0.5% of the rows to match, and sorts them instead of using the index order.
     sql`coalesce(${end_date} - ${today} between ${minOffset} and ${maxOffset}, false)`,
   );
 }
 
-export function buildRollOffFilter(caller: Staff, today: SQL, now: Date): SQL | undefined {
+export function buildRollOffFilter(
+  caller: Bindable<Staff>,
+  today: SQL,
+  now: Bindable<Date>,
+): SQL | undefined {
   return and(buildEndDateFilter(caller, [0, ROLL_OFF_DAYS], today, now), not(isFollowed));
 }

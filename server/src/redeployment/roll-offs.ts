@@ -6,12 +6,13 @@ import type { Stage } from '@shoal/core/rules/stages';
 import { and, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { nextEndFirst } from '../assignments/queries';
-import { selectLocalToday } from '../assignments/zones';
+import { selectLocalDate, todayByZone } from '../assignments/zones';
 import { getOpenJobIndex } from '../jobs/open-jobs';
 import { jobs } from '../jobs/schema';
 import type { Handler } from '../platform/area';
-import type { Db } from '../platform/db/connect';
 import { type Paging, toPage } from '../platform/db/keyset';
+import type { Placeholders } from '../platform/db/placeholders';
+import { definePreparedQuery } from '../platform/db/prepared';
 import { rowsOf } from '../platform/db/sql';
 import { readDataVersion } from '../platform/db/versioned-cache';
 import { buildRollOffFilter } from './filters';
@@ -21,17 +22,20 @@ type RollOffRow = Omit<RollOff, 'jobs'> &
     /** Parallel arrays, which PostgreSQL serializes several times faster than an array of objects. */
     packed_skills: [names: string[] | null, levels: number[]];
     pipelines: { job_id: string; stage: Stage }[];
-    position: string[];
+    position: string;
   };
 
-async function readRollOffs(
-  db: Db,
-  caller: Staff,
-  { cursor, limit }: Paging,
-  now: Date,
-): Promise<RollOffRow[]> {
-  const today = await selectLocalToday(db, now);
-  const { rows } = await db.execute<RollOffRow>(sql`
+interface RollOffQuery extends Paging {
+  caller: Staff;
+  now: Date;
+  /** The result of `todayByZone`, as JSON. */
+  datesByZone: string;
+}
+
+const queryRollOffs = definePreparedQuery(
+  ({ caller, now, datesByZone, cursor, limit }: Placeholders<RollOffQuery>) => {
+    const today = selectLocalDate(datesByZone);
+    return sql<RollOffRow>`
     select assignments.id as assignment_id, talent_id, display_name as talent_name, city, remote_ok,
       end_date, end_date - ${today} as days_left, end_date + 1 as available_from,
       (select title from jobs where jobs.id = job_id) as job_title,
@@ -41,9 +45,9 @@ async function readRollOffs(
       ${nextEndFirst.position} as position
     from assignments join users on users.id = talent_id join profiles on profiles.user_id = talent_id
     where ${and(buildRollOffFilter(caller, today, now), nextEndFirst.after(cursor))}
-    order by ${sql.join(nextEndFirst.order, sql`, `)} limit ${limit + 1}`);
-  return rows;
-}
+    order by ${sql.join(nextEndFirst.order, sql`, `)} limit ${limit + 1}`;
+  },
+);
 
 function toCandidate({
   packed_skills,
@@ -58,8 +62,9 @@ function toCandidate({
 }
 
 export const listRollOffs: Handler<typeof redeploymentRoutes.list> = async ({ db, caller, now }, paging) => {
+  const datesByZone = JSON.stringify(await todayByZone(db, now));
   const [rows, jobsVersion] = await Promise.all([
-    readRollOffs(db, caller, paging, now),
+    queryRollOffs(db, { caller, now, datesByZone, ...paging }),
     readDataVersion(db, [jobs], caller.company_id),
   ]);
   const openJobs = await getOpenJobIndex(db, caller.company_id, jobsVersion);

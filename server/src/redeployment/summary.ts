@@ -24,8 +24,8 @@ export const getRedeploymentSummary: Handler<typeof redeploymentRoutes.summary> 
   now,
 }) => {
   const dataVersion = await readDataVersion(db, [assignments], caller.company_id);
-  const datesByZone = await todayByZone(db, now);
-  return summaryCache.getOrLoad(caller.company_id, JSON.stringify([dataVersion, datesByZone]), async () => {
+  const datesByZone = JSON.stringify(await todayByZone(db, now));
+  return summaryCache.getOrLoad(caller.company_id, dataVersion + datesByZone, async () => {
     const today = selectLocalDate(datesByZone);
     const rolling_off = await db.$count(assignments, buildRollOffFilter(caller, today, now));
     const recentCounts = await db

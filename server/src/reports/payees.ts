@@ -63,7 +63,7 @@ export async function readPayeeIdPage(
   filter: PayeeFilter,
   { cursor, limit }: Paging,
 ): Promise<Page<string>> {
-  const { rows } = await db.execute<{ id: string; position: string[] }>(
+  const { rows } = await db.execute<{ id: string; position: string }>(
     sql`select id, ${byName.position} as position from (${selectSortedIds(filter, cursor)} limit ${limit + 1}) assignments`,
   );
   const { items, next_cursor } = toPage(rows, limit);

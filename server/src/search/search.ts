@@ -11,7 +11,7 @@ import { users } from '../accounts/schema';
 import { findOwnJob } from '../jobs/queries';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
-import { decodeCursor, toPage } from '../platform/db/keyset';
+import { decodeCursor, toPageBy } from '../platform/db/keyset';
 import type { Placeholders } from '../platform/db/placeholders';
 import { definePreparedQuery, select } from '../platform/db/prepared';
 import { hideFromPlanner, only, subquery } from '../platform/db/sql';
@@ -88,10 +88,9 @@ export const searchTalent: Handler<typeof searchRoutes.search> = async ({ db, ca
     allowedSeqs: nameQuery ? await findSeqsByName(db, nameQuery) : undefined,
     workedWithUs: search.worked_with_us,
   });
-  const rows = selectTopRanks(blocks, search.limit + 1, lastRank).map((position) => ({ position }));
-  const page = toPage(rows, search.limit);
+  const page = toPageBy(selectTopRanks(blocks, search.limit + 1, lastRank), search.limit, (rank) => rank);
 
-  const seqs = page.items.map(({ position }) => position.seq);
+  const seqs = page.items.map(({ seq }) => seq);
   const people = await queryPeople(db, {
     seqs,
     companyId: caller.company_id,

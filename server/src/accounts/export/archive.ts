@@ -31,7 +31,7 @@ async function* streamJsonArray(db: Db, section: ExportSection): AsyncGenerator<
     ...section.keyColumns.map((column) => sql.identifier(column)),
   );
   const pages = everyPage(async ({ cursor, limit }) => {
-    const { rows } = await db.execute<{ json: string; position: unknown }>(sql`
+    const { rows } = await db.execute<{ json: string; position: string }>(sql`
       select row_to_json(item)::text as json, ${position} as position from (${section.query}) item
       where ${after(cursor) ?? sql`true`} order by ${sql.join(order, sql`, `)} limit ${limit + 1}`);
     return toPage(rows, limit);

@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../db/connect';
+import type { Placeholders } from '../db/placeholders';
+import { definePreparedQuery } from '../db/prepared';
 import type { Runtime } from '../parts';
 
 /** How many jobs of each lane a process runs at once. A lane has workers of its own, so a slow one holds up no other. */
@@ -30,22 +32,38 @@ interface Schedule {
 
 const buildJobKey = (task: Task<never>, key: string): string => `${task.name}:${key}`;
 
+interface NewJob extends Schedule {
+  taskName: string;
+  payloadJson: string;
+  priority?: number;
+}
+
+const addJob = definePreparedQuery(
+  ({ taskName, payloadJson, runAt, delaySeconds, key, priority }: Placeholders<NewJob>) => sql`
+    select from graphile_worker.add_job(
+      ${taskName}::text,
+      ${payloadJson}::json,
+      run_at => coalesce(${runAt ?? null}::timestamptz, now() + make_interval(secs => ${delaySeconds ?? 0})),
+      job_key => ${key ?? null}::text,
+      priority => ${priority ?? 0}::int
+    )`,
+);
+
 /** Give it the transaction of the cause, so that the two commit together. */
 export async function enqueue<Payload>(
   db: Db,
   task: Task<Payload>,
   payload: Payload,
-  schedule: Schedule = {},
+  { runAt, delaySeconds, key }: Schedule = {},
 ): Promise<void> {
-  await db.execute(sql`
-    select from graphile_worker.add_job(
-      ${task.name}::text,
-      ${JSON.stringify(payload)}::json,
-      run_at => coalesce(
-        ${schedule.runAt ?? null}::timestamptz, now() + make_interval(secs => ${schedule.delaySeconds ?? 0})),
-      job_key => ${schedule.key === undefined ? null : buildJobKey(task, schedule.key)}::text,
-      priority => ${task.priority ?? 0}::int
-    )`);
+  await addJob(db, {
+    taskName: task.name,
+    payloadJson: JSON.stringify(payload),
+    runAt,
+    delaySeconds,
+    key: key === undefined ? undefined : buildJobKey(task, key),
+    priority: task.priority,
+  });
 }
 
 /** Removes the pending job that was enqueued with `key`, if any. */
