@@ -20,6 +20,8 @@ const JOB_STATEMENT_TIMEOUT_MS = 600_000;
 /** Releases the row locks of a process whose machine has failed without closing its connections. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 180_000;
 const TCP_KEEPALIVE_DELAY_MS = 10_000;
+/** A new connection has to prepare and plan every statement again. */
+const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
 /** Socket.IO and each lane hold one connection for LISTEN, and need another for queries. */
 const BACKGROUND_POOL_SIZE = LANES.work + 2 * (1 + Object.keys(LANES).length);
 
@@ -36,6 +38,7 @@ function openPool({ settings, log }: Parts, poolSize: number, statementTimeoutMs
     {
       connectionString: settings.DATABASE_URL,
       max: poolSize,
+      idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
       statement_timeout: statementTimeoutMs,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
       keepAlive: true,

@@ -19,7 +19,7 @@ function nearDays([time_zone, today]: [string, string]): object[] {
 }
 
 export const announceStartsAndEnds: DailyStep = async ({ db, clock }) => {
-  const days = Object.entries(await todayByZone(db, clock())).flatMap(nearDays);
+  const days = (await todayByZone(db, clock())).flatMap(nearDays);
   const notices = sql`
     with near as (
       select * from json_to_recordset(${JSON.stringify(days)}::json)

@@ -1,7 +1,7 @@
 import { dateIn } from '@shoal/core/rules/dates';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../platform/db/connect';
-import type { Bindable } from '../platform/db/placeholders';
+import { type Bindable, deriveParameter } from '../platform/db/placeholders';
 import { definePreparedQuery } from '../platform/db/prepared';
 import { assignments } from './schema';
 
@@ -16,21 +16,24 @@ const queryZones = definePreparedQuery(
   select name from zones where name is not null`,
 );
 
+export type ZoneDate = [timeZone: string, date: string];
+
 /**
  * Today's date in each zone that an assignment has. It is worked out here and not with `at time zone`, because
  * PostgreSQL may lack a name that devices send, such as Asia/Calcutta, and one such row would fail the whole query.
  */
-export async function todayByZone(db: Db, now: Date): Promise<Record<string, string>> {
+export async function todayByZone(db: Db, now: Date): Promise<ZoneDate[]> {
   const rows = await queryZones(db, {});
-  return Object.fromEntries(rows.map(({ name }) => [name, dateIn(name, now)]));
+  return rows.map(({ name }) => [name, dateIn(name, now)]);
 }
 
-/** For a query on `assignments`: the value for each row's `time_zone` in the JSON object `datesByZone`. */
-export function selectLocalDate(datesByZone: Bindable): SQL<string> {
+/** For a query on `assignments`: the date that `zoneDates` has for each row's `time_zone`. */
+export function selectLocalDate(zoneDates: Bindable<ZoneDate[]>): SQL<string> {
+  const datesByZone = deriveParameter(zoneDates, (entries: ZoneDate[]) => JSON.stringify(Object.fromEntries(entries)));
   return sql`(${datesByZone}::jsonb ->> ${assignments.time_zone})::date`;
 }
 
 /** For a query on `assignments`: today's date in each row's own zone. */
 export async function selectLocalToday(db: Db, now: Date): Promise<SQL<string>> {
-  return selectLocalDate(JSON.stringify(await todayByZone(db, now)));
+  return selectLocalDate(await todayByZone(db, now));
 }

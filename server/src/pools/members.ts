@@ -9,7 +9,7 @@ import type { Handler } from '../platform/area';
 import { keyset, type Paging, toPage } from '../platform/db/keyset';
 import type { Bindable, Placeholders } from '../platform/db/placeholders';
 import { definePreparedQuery, select } from '../platform/db/prepared';
-import { subquery } from '../platform/db/sql';
+import { hideFromPlanner, subquery } from '../platform/db/sql';
 import { poolsOf } from './access';
 import { poolMembers, pools } from './schema';
 
@@ -65,7 +65,8 @@ const queryMembers = definePreparedQuery((input: Placeholders<MemberQuery>) => {
     .where(
       and(
         buildAccessFilter(caller, poolId),
-        eq(poolMembers.pool_id, poolId),
+        // The best plan for a name depends on the size of the pool.
+        eq(poolMembers.pool_id, input.nameQuery ? poolId : hideFromPlanner(poolId, 'uuid')),
         status && eq(poolMembers.status, status),
         buildNameFilter(input),
         after(cursor),

@@ -6,7 +6,7 @@ import type { Stage } from '@shoal/core/rules/stages';
 import { and, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
 import { nextEndFirst } from '../assignments/queries';
-import { selectLocalDate, todayByZone } from '../assignments/zones';
+import { selectLocalDate, todayByZone, type ZoneDate } from '../assignments/zones';
 import { getOpenJobIndex } from '../jobs/open-jobs';
 import { jobs } from '../jobs/schema';
 import type { Handler } from '../platform/area';
@@ -27,14 +27,12 @@ type RollOffRow = Omit<RollOff, 'jobs'> &
 
 interface RollOffQuery extends Paging {
   caller: Staff;
-  now: Date;
-  /** The result of `todayByZone`, as JSON. */
-  datesByZone: string;
+  zoneDates: ZoneDate[];
 }
 
 const queryRollOffs = definePreparedQuery(
-  ({ caller, now, datesByZone, cursor, limit }: Placeholders<RollOffQuery>) => {
-    const today = selectLocalDate(datesByZone);
+  ({ caller, zoneDates, cursor, limit }: Placeholders<RollOffQuery>) => {
+    const today = selectLocalDate(zoneDates);
     return sql<RollOffRow>`
     select assignments.id as assignment_id, talent_id, display_name as talent_name, city, remote_ok,
       end_date, end_date - ${today} as days_left, end_date + 1 as available_from,
@@ -44,7 +42,7 @@ const queryRollOffs = definePreparedQuery(
       ${rowsOf(sql`select job_id, stage from pipeline_entries where talent_id = users.id`)} as pipelines,
       ${nextEndFirst.position} as position
     from assignments join users on users.id = talent_id join profiles on profiles.user_id = talent_id
-    where ${and(buildRollOffFilter(caller, today, now), nextEndFirst.after(cursor))}
+    where ${and(buildRollOffFilter(caller, zoneDates), nextEndFirst.after(cursor))}
     order by ${sql.join(nextEndFirst.order, sql`, `)} limit ${limit + 1}`;
   },
 );
@@ -62,11 +60,11 @@ function toCandidate({
 }
 
 export const listRollOffs: Handler<typeof redeploymentRoutes.list> = async ({ db, caller, now }, paging) => {
-  const datesByZone = JSON.stringify(await todayByZone(db, now));
-  const [rows, jobsVersion] = await Promise.all([
-    queryRollOffs(db, { caller, now, datesByZone, ...paging }),
+  const [zoneDates, jobsVersion] = await Promise.all([
+    todayByZone(db, now),
     readDataVersion(db, [jobs], caller.company_id),
   ]);
+  const rows = await queryRollOffs(db, { caller, zoneDates, ...paging });
   const openJobs = await getOpenJobIndex(db, caller.company_id, jobsVersion);
 
   const today = dateIn(caller.company_zone, now);

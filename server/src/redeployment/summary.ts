@@ -2,7 +2,7 @@ import type { redeploymentRoutes } from '@shoal/core/contract/redeployment';
 import { PLACED_AGAIN_DAYS } from '@shoal/core/rules/redeployment';
 import { countDistinct, sql } from 'drizzle-orm';
 import { assignments } from '../assignments/schema';
-import { selectLocalDate, todayByZone } from '../assignments/zones';
+import { todayByZone } from '../assignments/zones';
 import type { Handler, Result } from '../platform/area';
 import { only } from '../platform/db/sql';
 import { readDataVersion, VersionedCache } from '../platform/db/versioned-cache';
@@ -24,17 +24,16 @@ export const getRedeploymentSummary: Handler<typeof redeploymentRoutes.summary> 
   now,
 }) => {
   const dataVersion = await readDataVersion(db, [assignments], caller.company_id);
-  const datesByZone = JSON.stringify(await todayByZone(db, now));
-  return summaryCache.getOrLoad(caller.company_id, dataVersion + datesByZone, async () => {
-    const today = selectLocalDate(datesByZone);
-    const rolling_off = await db.$count(assignments, buildRollOffFilter(caller, today, now));
+  const zoneDates = await todayByZone(db, now);
+  return summaryCache.getOrLoad(caller.company_id, JSON.stringify([dataVersion, zoneDates]), async () => {
+    const rolling_off = await db.$count(assignments, buildRollOffFilter(caller, zoneDates));
     const recentCounts = await db
       .select({
         finished: countDistinct(talent_id),
         placed_again: sql<number>`(count(distinct ${talent_id}) filter (where ${isOutlasted}))::int`,
       })
       .from(assignments)
-      .where(buildEndDateFilter(caller, [-PLACED_AGAIN_DAYS, -1], today, now));
+      .where(buildEndDateFilter(caller, [-PLACED_AGAIN_DAYS, -1], zoneDates));
     return { rolling_off, ...only(recentCounts) };
   });
 };
