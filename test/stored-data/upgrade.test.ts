@@ -14,7 +14,12 @@ import { FIXTURES_DIRECTORY, syncPhone } from './fixture';
 
 const MIGRATION_TAGS = journal.entries.map(({ tag }) => tag);
 /** Columns that held no user data, and that a migration drops deliberately. */
-const DROPPED_COLUMNS = ['jobs.needs', 'thread_members.reminded'];
+const DROPPED_COLUMNS = [
+  'jobs.needs',
+  'search_postings.bits',
+  'search_postings.people',
+  'thread_members.reminded',
+];
 const log = pino({ level: 'warn' });
 
 /** Applies the migrations up to and including `lastTag`. */

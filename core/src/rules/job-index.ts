@@ -12,71 +12,94 @@ import {
 import { matchKey } from './text';
 import { TopList } from './top-list';
 
-export type IndexableJob = Requirements & { city: string };
-
-interface ScoredJob<Job> {
-  job: Job;
-  score: number;
+export interface IndexableJob extends Requirements {
+  id: string;
+  city: string;
+  /** Unique, and greater for a newer job. Of two jobs with one score, the newer comes first. */
+  sortKey: string;
 }
 
-export interface JobWithMissingSkill<Job> {
-  job: Job;
-  missingSkill: RequiredSkill;
-  /** The match key of `missingSkill`. */
-  key: string;
-}
-
-interface Rank {
-  score: number;
-  jobIndex: number;
-}
-
-function compareRanks(first: Rank, second: Rank): number {
-  return second.score - first.score || first.jobIndex - second.jobIndex;
-}
-
-/** One skill at one minimum level. */
-interface Requirement {
-  id: number;
+/** One skill, by its match key, at one minimum level. */
+interface KeyedSkill {
   key: string;
   minLevel: number;
+}
+
+export type JobWithMissingSkill<Job> = KeyedSkill & { job: Job };
+export type SkillWithJobs<Job> = KeyedSkill & { jobs: Job[] };
+
+interface Entry<Job> {
+  job: Job;
+  cityKey: string;
+  requirements: Requirement<Job>[];
+  /** The number of newer jobs. */
+  age: number;
+  lastVisitedInQuery: number;
+}
+
+interface Rank<Job> {
+  score: number;
+  entry: Entry<Job>;
+}
+
+interface Requirement<Job> extends KeyedSkill {
   jobCount: number;
   /** Its jobs, best first. Each has the highest rank that a person can reach who meets none of its rarer requirements. */
-  bestRanks: Rank[];
+  bestRanks: Rank<Job>[];
+  lastMetInQuery: number;
 }
+
+function compareRanks<Job>(first: Rank<Job>, second: Rank<Job>): number {
+  return second.score - first.score || first.entry.age - second.entry.age;
+}
+
+const isRankedBefore = <Job>(first: Rank<Job>, second: Rank<Job>): boolean => compareRanks(first, second) < 0;
 
 /**
  * An inverted index from skills to jobs, for scoring one candidate against thousands of jobs. A job is reached through
  * the rarest requirement that the candidate meets, so only the start of a common skill's long list has to be read.
  */
 export class JobIndex<Job extends IndexableJob> {
-  private readonly requirements: Requirement[] = [];
-  private readonly requirementsByKey = new Map<string, Requirement[]>();
+  private entries: Entry<Job>[] = [];
+  private singleSkillEntries: Entry<Job>[] = [];
   /** Like `Requirement.bestRanks`, for a person who meets none of a job's requirements. */
-  private readonly unskilledRanks: Rank[];
-  // These two are indexed like `jobs`.
-  private readonly requirementIds: number[][];
-  private readonly cityKeys: string[];
+  private unskilledRanks: Rank<Job>[] = [];
+  private readonly requirementsByKey = new Map<string, Requirement<Job>[]>();
+  /** A query marks requirements and entries with its number, which is several times faster than keeping them in sets. */
+  private queryNumber = 0;
 
-  /** The order of `jobs` breaks ties between equal scores. */
-  constructor(readonly jobs: readonly Job[]) {
-    const requirementsByJob = jobs.map(({ skills }) => skills.map((skill) => this.addRequirement(skill)));
-    this.requirementIds = requirementsByJob.map((requirements) => requirements.map(({ id }) => id));
-    this.cityKeys = jobs.map(({ city }) => matchKey(city));
-    this.unskilledRanks = jobs
-      .map(({ skills }, jobIndex) => ({ score: getMaxScore(skills.length, 0), jobIndex }))
-      .sort(compareRanks);
+  constructor(jobs: readonly Job[]) {
+    this.replaceJobs([], jobs);
+  }
 
-    for (const [jobIndex, requirements] of requirementsByJob.entries()) {
-      requirements.sort((first, second) => first.jobCount - second.jobCount);
-      for (const [rarerCount, { bestRanks }] of requirements.entries()) {
-        bestRanks.push({
-          score: getMaxScore(requirements.length, requirements.length - rarerCount),
-          jobIndex,
-        });
-      }
+  get jobCount(): number {
+    return this.entries.length;
+  }
+
+  /** Removes the jobs with `removedIds`, then adds `addedJobs`. */
+  replaceJobs(removedIds: readonly string[], addedJobs: readonly Job[]): void {
+    const removedIdSet = new Set(removedIds);
+    const removedEntries = new Set(this.entries.filter(({ job }) => removedIdSet.has(job.id)));
+    const addedEntries = addedJobs.map((job) => this.createEntry(job));
+    this.entries = [...this.entries.filter((entry) => !removedEntries.has(entry)), ...addedEntries];
+    this.entries.sort((first, second) => (first.job.sortKey > second.job.sortKey ? -1 : 1));
+    this.entries.forEach((entry, index) => (entry.age = index));
+    this.singleSkillEntries = this.entries.filter(({ requirements }) => requirements.length === 1);
+    for (const entry of addedEntries) this.addRanks(entry);
+
+    const updateRanks = (ranks: Rank<Job>[]): Rank<Job>[] =>
+      ranks.filter(({ entry }) => !removedEntries.has(entry)).sort(compareRanks);
+    this.unskilledRanks = updateRanks(this.unskilledRanks);
+    for (const requirement of new Set(
+      [...removedEntries, ...addedEntries].flatMap((entry) => entry.requirements),
+    )) {
+      requirement.bestRanks = updateRanks(requirement.bestRanks);
+      requirement.jobCount = requirement.bestRanks.length;
+      const isKeyUnused = this.requirementsByKey
+        .get(requirement.key)
+        ?.every(({ jobCount }) => jobCount === 0);
+      if (isKeyUnused) this.requirementsByKey.delete(requirement.key);
     }
-    for (const { bestRanks } of this.requirements) bestRanks.sort(compareRanks);
   }
 
   /** The `limit` highest-scoring jobs that satisfy `isEligible`, best first. */
@@ -85,86 +108,111 @@ export class JobIndex<Job extends IndexableJob> {
     skillIndex: SkillIndex,
     limit: number,
     isEligible: (job: Job, score: number) => boolean,
-  ): ScoredJob<Job>[] {
-    const metRequirements = this.findMetRequirements(skillIndex);
-    const scoreJob = this.createScorer(person, metRequirements);
-    const topRanks = new TopList<Rank>(limit, (first, second) => compareRanks(first, second) < 0);
-    const isScored = new Uint8Array(this.jobs.length);
-    for (const bestRanks of [...metRequirements.map(({ bestRanks }) => bestRanks), this.unskilledRanks]) {
+  ): { job: Job; score: number }[] {
+    const personCityKey = matchKey(person.city);
+    const topRanks = new TopList<Rank<Job>>(limit, isRankedBefore);
+    for (const bestRanks of [...this.startQuery(skillIndex), this.unskilledRanks]) {
       for (const bestRank of bestRanks) {
         if (!topRanks.accepts(bestRank)) break;
-        const { jobIndex } = bestRank;
-        if (isScored[jobIndex]) continue;
-        isScored[jobIndex] = 1;
-        const rank = { score: scoreJob(jobIndex), jobIndex };
-        if (topRanks.accepts(rank) && isEligible(this.jobs[jobIndex] as Job, rank.score)) topRanks.add(rank);
+        const { entry } = bestRank;
+        if (!this.visitOnce(entry)) continue;
+        const score = fitScore({
+          required: entry.requirements.length,
+          met: this.countMetRequirements(entry),
+          available: availabilityFit(entry.job, person) === 'in_time',
+          located: locationFit(entry.job, person, entry.cityKey === personCityKey) !== 'elsewhere',
+        });
+        const rank = { score, entry };
+        if (topRanks.accepts(rank) && isEligible(entry.job, score)) topRanks.add(rank);
       }
     }
-    return topRanks.items.map(({ score, jobIndex }) => ({ job: this.jobs[jobIndex] as Job, score }));
+    return topRanks.items.map(({ score, entry }) => ({ job: entry.job, score }));
   }
 
-  /** The jobs with exactly one required skill that `skillIndex` does not meet. */
+  /** The jobs with exactly one required skill that `skillIndex` does not meet, in no order. */
   findJobsMissingOneSkill(skillIndex: SkillIndex): JobWithMissingSkill<Job>[] {
-    const metRequirements = this.findMetRequirements(skillIndex);
-    const isMet = this.markRequirements(metRequirements);
-    const metCounts = new Uint8Array(this.jobs.length);
-    for (const { bestRanks } of metRequirements) {
-      for (const { jobIndex } of bestRanks) metCounts[jobIndex] = (metCounts[jobIndex] ?? 0) + 1;
-    }
-
     const results: JobWithMissingSkill<Job>[] = [];
-    this.requirementIds.forEach((ids, jobIndex) => {
-      if (metCounts[jobIndex] !== ids.length - 1) return;
-      const job = this.jobs[jobIndex] as Job;
-      const missingIndex = ids.findIndex((id) => !isMet[id]);
-      const { key } = this.requirements[ids[missingIndex] as number] as Requirement;
-      results.push({ job, missingSkill: job.skills[missingIndex] as RequiredSkill, key });
-    });
+    const checkEntry = (entry: Entry<Job>): void => {
+      if (!this.visitOnce(entry) || this.countMetRequirements(entry) !== entry.requirements.length - 1)
+        return;
+      for (const { key, minLevel, lastMetInQuery } of entry.requirements) {
+        if (lastMetInQuery !== this.queryNumber) results.push({ job: entry.job, key, minLevel });
+      }
+    };
+    // With two or more skills, such a job allows at least the score for one of two.
+    const minScore = getMaxScore(2, 1);
+    for (const bestRanks of this.startQuery(skillIndex)) {
+      for (const { score, entry } of bestRanks) {
+        if (score < minScore) break;
+        checkEntry(entry);
+      }
+    }
+    this.singleSkillEntries.forEach(checkEntry);
     return results;
   }
 
-  private addRequirement({ name, min_level: minLevel }: RequiredSkill): Requirement {
+  listRequiredSkills(): SkillWithJobs<Job>[] {
+    const skills: SkillWithJobs<Job>[] = [];
+    for (const requirements of this.requirementsByKey.values()) {
+      for (const { key, minLevel, bestRanks } of requirements) {
+        if (bestRanks.length > 0)
+          skills.push({ key, minLevel, jobs: bestRanks.map(({ entry }) => entry.job) });
+      }
+    }
+    return skills;
+  }
+
+  private createEntry(job: Job): Entry<Job> {
+    const requirements = job.skills.map((skill) => this.addRequirement(skill));
+    return { job, cityKey: matchKey(job.city), requirements, age: 0, lastVisitedInQuery: 0 };
+  }
+
+  private addRequirement({ name, min_level: minLevel }: RequiredSkill): Requirement<Job> {
     const key = matchKey(name);
     const requirementsOfKey = this.requirementsByKey.get(key) ?? [];
     let requirement = requirementsOfKey.find((existing) => existing.minLevel === minLevel);
     if (!requirement) {
-      requirement = { id: this.requirements.length, key, minLevel, jobCount: 0, bestRanks: [] };
-      this.requirements.push(requirement);
+      requirement = { key, minLevel, jobCount: 0, bestRanks: [], lastMetInQuery: 0 };
       this.requirementsByKey.set(key, [...requirementsOfKey, requirement]);
     }
     requirement.jobCount += 1;
     return requirement;
   }
 
-  private findMetRequirements(skillIndex: SkillIndex): Requirement[] {
-    const metRequirements: Requirement[] = [];
-    for (const key of new Set([...skillIndex.levels.keys(), ...skillIndex.certifiedKeys])) {
+  /** Any order of a job's requirements gives the right results, so it is not revised when the counts change. */
+  private addRanks(entry: Entry<Job>): void {
+    const required = entry.requirements.length;
+    entry.requirements.sort((first, second) => first.jobCount - second.jobCount);
+    for (const [rarerCount, { bestRanks }] of entry.requirements.entries()) {
+      bestRanks.push({ score: getMaxScore(required, required - rarerCount), entry });
+    }
+    this.unskilledRanks.push({ score: getMaxScore(required, 0), entry });
+  }
+
+  /** Marks the requirements that `skillIndex` meets, and returns the `bestRanks` of each. */
+  private startQuery(skillIndex: SkillIndex): Rank<Job>[][] {
+    this.queryNumber += 1;
+    const rankLists: Rank<Job>[][] = [];
+    for (const key of [...skillIndex.levels.keys(), ...skillIndex.certifiedKeys]) {
       for (const requirement of this.requirementsByKey.get(key) ?? []) {
-        if (isSkillMet(skillIndex, key, requirement.minLevel)) metRequirements.push(requirement);
+        if (!isSkillMet(skillIndex, key, requirement.minLevel)) continue;
+        requirement.lastMetInQuery = this.queryNumber;
+        rankLists.push(requirement.bestRanks);
       }
     }
-    return metRequirements;
+    return rankLists;
   }
 
-  /** An array with 1 at the `id` of each of `requirements`. */
-  private markRequirements(requirements: Requirement[]): Uint8Array {
-    const marks = new Uint8Array(this.requirements.length);
-    for (const { id } of requirements) marks[id] = 1;
-    return marks;
+  /** False if the current query has already visited `entry`. */
+  private visitOnce(entry: Entry<Job>): boolean {
+    const isFirstVisit = entry.lastVisitedInQuery !== this.queryNumber;
+    entry.lastVisitedInQuery = this.queryNumber;
+    return isFirstVisit;
   }
 
-  private createScorer(person: Candidate, metRequirements: Requirement[]): (jobIndex: number) => number {
-    const isMet = this.markRequirements(metRequirements);
-    const personCityKey = matchKey(person.city);
-    return (jobIndex) => {
-      const job = this.jobs[jobIndex] as Job;
-      const ids = this.requirementIds[jobIndex] ?? [];
-      return fitScore({
-        required: ids.length,
-        met: ids.reduce((count, id) => count + (isMet[id] ?? 0), 0),
-        available: availabilityFit(job, person) === 'in_time',
-        located: locationFit(job, person, this.cityKeys[jobIndex] === personCityKey) !== 'elsewhere',
-      });
-    };
+  private countMetRequirements({ requirements }: Entry<Job>): number {
+    let metCount = 0;
+    for (const { lastMetInQuery } of requirements) if (lastMetInQuery === this.queryNumber) metCount++;
+    return metCount;
   }
 }

@@ -7,7 +7,7 @@ export const ROLL_OFF_DAYS = 30;
 export const PLACED_AGAIN_DAYS = 90;
 export const SUGGESTED_JOBS = 3;
 
-export function suggestJobs<Job extends IndexableJob & { id: string }>(
+export function suggestJobs<Job extends IndexableJob>(
   openJobs: JobIndex<Job>,
   person: Candidate,
   today: string,

@@ -16,9 +16,19 @@ export class TopList<Item> {
   add(item: Item): void {
     if (!this.accepts(item)) return;
     const { items, limit } = this;
-    const insertIndex = items.findIndex((other) => this.isBefore(item, other));
-    items.splice(insertIndex < 0 ? items.length : insertIndex, 0, item);
+    items.splice(this.findInsertIndex(item), 0, item);
     if (items.length > limit) items.pop();
     this.cutoff = items[limit - 1];
+  }
+
+  private findInsertIndex(item: Item): number {
+    let low = 0;
+    let high = this.items.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.isBefore(item, this.items[middle] as Item)) high = middle;
+      else low = middle + 1;
+    }
+    return low;
   }
 }

@@ -2,6 +2,7 @@ import { jobRoutes } from '@shoal/core/contract/jobs';
 import { type Area, implement } from '../platform/area';
 import { announceJob } from './announcing';
 import { createJob, deleteDraft, duplicateJob, updateJob } from './editing';
+import { pruneJobChanges } from './open-jobs';
 import { closeJob, publishJob } from './publishing';
 import { getJob, listJobs } from './reading';
 import { listSkillGaps } from './skill-gaps';
@@ -19,4 +20,5 @@ export const jobsArea: Area = {
     skillGaps: listSkillGaps,
   }),
   tasks: [announceJob],
+  daily: [pruneJobChanges],
 };

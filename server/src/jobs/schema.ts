@@ -2,6 +2,7 @@ import type { RequiredSkill } from '@shoal/core/rules/fit';
 import { JOB_STATUSES } from '@shoal/core/rules/stages';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   date,
@@ -65,6 +66,18 @@ export const jobSkills = pgTable(
     position: smallint().notNull(),
   },
   (table) => [primaryKey({ columns: [table.job_id, table.name_key] })],
+);
+
+/** A trigger adds a row for each write to `jobs`, in commit order. `version` is the data version that the write set. */
+export const jobChanges = pgTable(
+  'job_changes',
+  {
+    company_id: uuid().notNull(),
+    seq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    job_id: uuid().notNull(),
+    version: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.company_id, table.seq] })],
 );
 
 export const jobPools = pgTable(

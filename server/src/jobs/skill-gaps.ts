@@ -1,4 +1,4 @@
-import type { JobFilters, jobRoutes, SkillGap } from '@shoal/core/contract/jobs';
+import type { JobFilters, jobRoutes } from '@shoal/core/contract/jobs';
 import { TOP_LEVEL } from '@shoal/core/contract/skills';
 import { groupBy } from '@shoal/core/rules/groups';
 import type { JobWithMissingSkill } from '@shoal/core/rules/job-index';
@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { Handler } from '../platform/area';
 import { decodeCursor, toPageBy } from '../platform/db/keyset';
 import { type EmployerJobs, findJobCandidate, loadEmployerJobs } from './candidate';
-import type { OpenJob } from './open-jobs';
+import { findNewestSpelling, type OpenJob } from './open-jobs';
 
 function findVisibleJobsMissingOneSkill(employers: EmployerJobs[]): JobWithMissingSkill<OpenJob>[] {
   return employers.flatMap(({ openJobs, skillIndex, isVisible }) =>
@@ -24,7 +24,7 @@ export function findJobIdsCompletedBy(
   if (gap_skill === undefined) return undefined;
   const gapKey = matchKey(gap_skill);
   const completedJobs = findVisibleJobsMissingOneSkill(employers).filter(
-    ({ missingSkill, key }) => missingSkill.min_level <= gap_level && key === gapKey,
+    ({ minLevel, key }) => minLevel <= gap_level && key === gapKey,
   );
   return new Set(completedJobs.map(({ job }) => job.id));
 }
@@ -47,16 +47,21 @@ export const listSkillGaps: Handler<typeof jobRoutes.skillGaps> = async (
   const employers = await loadEmployerJobs(db, candidate, now);
   const jobsByKey = groupBy(findVisibleJobsMissingOneSkill(employers), ({ key }) => key);
 
-  const topGaps = new TopList<SkillGap & Position>(limit + 1, isListedBefore);
+  const topGaps = new TopList<Position>(limit + 1, isListedBefore);
   for (const [key, jobsOfKey] of jobsByKey) {
     if (jobsOfKey.length < (topGaps.cutoff?.jobs ?? 0)) continue;
-    const levels = jobsOfKey.map(({ missingSkill }) => missingSkill.min_level);
+    const levels = jobsOfKey.map(({ minLevel }) => minLevel);
     for (const min_level of new Set(levels)) {
       // A level also completes the jobs that require a lower one.
       const jobs = levels.filter((level) => level <= min_level).length;
-      const gap = { name: jobsOfKey[0].missingSkill.name, key, min_level, jobs };
+      const gap = { jobs, key, min_level };
       if (!lastPosition || isListedBefore(lastPosition, gap)) topGaps.add(gap);
     }
   }
-  return toPageBy(topGaps.items, limit, ({ jobs, key, min_level }) => ({ jobs, key, min_level }));
+  const page = toPageBy(topGaps.items, limit, (gap) => gap);
+  const items = page.items.map((gap) => {
+    const jobsWithSkill = jobsByKey.get(gap.key)?.map(({ job }) => job) ?? [];
+    return { name: findNewestSpelling(jobsWithSkill, gap.key), ...gap };
+  });
+  return { ...page, items };
 };

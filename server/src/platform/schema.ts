@@ -1,15 +1,5 @@
-import {
-  bigint,
-  bigserial,
-  customType,
-  integer,
-  pgTable,
-  primaryKey,
-  text,
-  uuid,
-  varchar,
-} from 'drizzle-orm/pg-core';
-import { instantOfInsert } from './db/columns';
+import { bigint, bigserial, integer, pgTable, primaryKey, text, uuid, varchar } from 'drizzle-orm/pg-core';
+import { bytea, instantOfInsert } from './db/columns';
 
 // Tables whose shape a library sets.
 
@@ -18,8 +8,6 @@ export const rateLimits = pgTable('rate_limits', {
   points: integer().notNull().default(0),
   expire: bigint({ mode: 'number' }),
 });
-
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const socketAttachments = pgTable('socket_io_attachments', {
   id: bigserial({ mode: 'number' }).primaryKey(),

@@ -3,9 +3,10 @@ import type { Db } from '../platform/db/connect';
 import type { Placeholders } from '../platform/db/placeholders';
 import { definePreparedQuery, select } from '../platform/db/prepared';
 import { only, rowsOf } from '../platform/db/sql';
-import { EMPTY_BITMAP, type Selection } from './bitmaps';
+import type { Selection } from './counting';
 import { refreshIndex } from './indexing';
-import { readBitmaps } from './postings';
+import { EMPTY_SET } from './person-sets';
+import { readSets } from './postings';
 import { backlog, type IndexBlock } from './schema';
 import { duplicatesPoolMember, isInAnyPool } from './terms';
 
@@ -36,10 +37,8 @@ export async function readMemberBlocks(db: Db, { company_id, pool_ids }: Scope):
     state = only(await queryIndexState(db, { companyId: company_id }));
   }
   const poolIds = state.poolIds.filter((id) => pool_ids.length === 0 || pool_ids.includes(id));
-  const blocks = await readBitmaps(db, state.blocks, [isInAnyPool(poolIds), duplicatesPoolMember(poolIds)]);
-  return blocks.flatMap(({ block, version, bitmaps: [members = EMPTY_BITMAP, duplicates = EMPTY_BITMAP] }) =>
-    members === EMPTY_BITMAP
-      ? []
-      : { block, version, members: { included: [members], excluded: [duplicates] } },
+  const blocks = await readSets(db, state.blocks, [isInAnyPool(poolIds), duplicatesPoolMember(poolIds)]);
+  return blocks.flatMap(({ block, version, sets: [members = EMPTY_SET, duplicates = EMPTY_SET] }) =>
+    members === EMPTY_SET ? [] : { block, version, members: { included: [members], excluded: duplicates } },
   );
 }

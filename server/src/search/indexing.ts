@@ -1,21 +1,23 @@
 import { sql } from 'drizzle-orm';
 import type { DailyStep } from '../platform/area';
 import type { Db } from '../platform/db/connect';
+import { definePreparedQuery } from '../platform/db/prepared';
 import { only, toLiteral } from '../platform/db/sql';
 import type { Task } from '../platform/tasks/task';
-import { backlog, BLOCK_SIZE } from './schema';
+import { buildPostingUpdate } from './posting-updates';
+import { backlog } from './schema';
 import { buildSupplyUpdate, mergePastChanges, supplyCompanyIds, supplyOfPerson } from './supply';
 import { termsOfPerson } from './terms';
 
 const BATCH = 20_000;
-const SIZE = toLiteral(BLOCK_SIZE);
 const lockIndex = sql`select pg_advisory_xact_lock(hashtext('shoal search index'))`;
 
 /**
  * One statement, so that it takes a change off the backlog exactly when it can see that change. An account is indexed
  * together with the imported records of its address, whose terms depend on its memberships.
  */
-const indexBatch = sql`
+const indexBatch = definePreparedQuery(
+  () => sql<{ empty_postings: string[]; empty_supply_rows: string[] }>`
   with taken as (
     delete from search_backlog where id = any(array(select id from search_backlog order by id limit ${toLiteral(BATCH)}))
     returning user_id
@@ -38,28 +40,24 @@ const indexBatch = sql`
     on conflict (user_id) do update set terms = excluded.terms, company_ids = excluded.company_ids, supply = excluded.supply
   ), forgotten as (
     delete from search_people where user_id = any(array(select user_id from changed where terms is null))
-  ), flipped as (
-    insert into search_postings (term, block, bits)
-    select term collate "C", seq / ${SIZE}, bit_or(set_bit(0::bit(${SIZE}), seq % ${SIZE}, 1))
-    from changed, lateral (select term from unnest(terms || old_terms) term group by term having count(*) = 1) differing
-    group by 1, 2
-    on conflict (term, block) do update set bits = search_postings.bits # excluded.bits
-    returning term, block, people
+  ), flipped as (${buildPostingUpdate(sql`
+    select term, seq from changed,
+      lateral (select term from unnest(terms || old_terms) term group by term having count(*) = 1) differing`)}
   ), versioned as (
     insert into search_blocks (block) select distinct block from flipped
     on conflict (block) do update set version = excluded.version
   ), updated_supply as (${buildSupplyUpdate(sql`
     select company_ids, supply, 1 as sign from changed union all select old_company_ids, old_supply, -1 from changed`)})
-  select array(select term from flipped where people = 0) as empty_terms,
-    array(select ctid::text from updated_supply where 0 = all(deltas)) as empty_supply_rows`;
+  select array(select ctid::text from flipped where is_empty) as empty_postings,
+    array(select ctid::text from updated_supply where 0 = all(deltas)) as empty_supply_rows`,
+);
 
 async function applyBatch(tx: Db): Promise<void> {
   await tx.execute(lockIndex);
-  const { rows } = await tx.execute<{ empty_terms: string[]; empty_supply_rows: string[] }>(indexBatch);
-  const { empty_terms, empty_supply_rows } = only(rows);
+  const { empty_postings, empty_supply_rows } = only(await indexBatch(tx, {}));
   await tx.execute(sql`
     with deleted_supply as (delete from search_supply where ctid = any(${sql.param(empty_supply_rows)}))
-    delete from search_postings where term = any(${sql.param(empty_terms)}) and people = 0`);
+    delete from search_postings where ctid = any(${sql.param(empty_postings)})`);
 }
 
 async function oldestAndNewest(

@@ -1,87 +1,101 @@
-import { hash } from 'node:crypto';
+import { MB } from '@shoal/core/limits';
+import { groupBy } from '@shoal/core/rules/groups';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../platform/db/connect';
 import type { Placeholders } from '../platform/db/placeholders';
 import { definePreparedQuery } from '../platform/db/prepared';
-import { hideFromPlanner } from '../platform/db/sql';
-import { type Bitmap, EMPTY_BITMAP, toBitmap } from './bitmaps';
+import { decodeSet, EMPTY_SET, type PersonSet } from './person-sets';
 import type { IndexBlock } from './schema';
 import type { Criterion } from './terms';
 
-/** 8 MB. A key includes its block's version, so an outdated bitmap is never read again. */
-const bitmapCache = new LRUCache<string, Bitmap>({ max: 2048 });
+/** Who meets one criterion, by the version of their block. A changed block has a new version, so its set is not found. */
+type SetsByVersion = Map<string, PersonSet>;
 
-/** Who meets one criterion in one block. `bitmap` is undefined until it is loaded. */
-interface BitmapLookup {
-  block: number;
+const MAX_CACHE_BYTES = 16 * MB;
+const SET_OVERHEAD_BYTES = 250;
+
+function measureBytes(sets: SetsByVersion, key: string): number {
+  let byteCount = key.length;
+  for (const set of sets.values()) byteCount += SET_OVERHEAD_BYTES + (set === EMPTY_SET ? 0 : set.byteLength);
+  return byteCount;
+}
+
+const cache = new LRUCache<string, SetsByVersion>({
+  maxSize: MAX_CACHE_BYTES,
+  sizeCalculation: measureBytes,
+});
+
+interface Lookup {
   criterion: Criterion;
   cacheKey: string;
-  bitmap: Bitmap | undefined;
+  sets: SetsByVersion;
+  missingBlocks: IndexBlock[];
 }
 
-/** Parallel arrays with an element for each term range of each lookup. */
-interface RangeColumns {
-  lookupIndexes: number[];
-  blocks: number[];
-  firstTerms: string[];
-  endTerms: string[];
+interface SetRow {
+  lookup_index: number;
+  block: number;
+  bitmap_hex: string | null;
+  offsets_hex: string | null;
 }
 
-/** A bit string's wire form is four bytes of length, then the bits. `offset 0` forces one index scan per range. */
-const queryBitmaps = definePreparedQuery(
-  ({ lookupIndexes, blocks, firstTerms, endTerms }: Placeholders<RangeColumns>) => sql<{
-    lookup_index: number;
-    bytes: Buffer;
-  }>`
-    select lookup_index, substr(varbit_send(bit_or(bits)), 5) as bytes
-    from unnest(
-      ${hideFromPlanner(lookupIndexes, 'int[]')}, ${hideFromPlanner(blocks, 'int[]')},
-      ${hideFromPlanner(firstTerms, 'text[]')}, ${hideFromPlanner(endTerms, 'text[]')}
-    ) range(lookup_index, block, first_term, end_term), lateral (
-      select bits from search_postings where block = range.block and term >= first_term and term < end_term offset 0
-    ) posting
-    group by lookup_index`,
+/** A bit string's wire form is four bytes of length, then the bits. `offset 0` keeps each range one index scan. */
+const querySets = definePreparedQuery(
+  ({ rangesJson }: Placeholders<{ rangesJson: string }>) => sql<SetRow>`
+    select lookup_index, block, encode(substr(varbit_send(bit_or(bitmap)), 5), 'hex') as bitmap_hex,
+      encode(string_agg(offsets, ''), 'hex') as offsets_hex
+    from json_to_recordset(${rangesJson}::json) as range(lookup_index int, blocks int[], first_term text, end_term text),
+      lateral (
+        select * from search_postings
+        where term >= first_term and term < end_term and block between blocks[1] and blocks[cardinality(blocks)] offset 0
+      ) posting
+    where block = any(blocks) group by lookup_index, block`,
 );
 
-async function loadBitmaps(db: Db, lookups: BitmapLookup[]): Promise<void> {
-  const ranges = lookups.flatMap(({ block, criterion }, lookupIndex) =>
-    criterion.map(([firstTerm, endTerm]) => ({ lookupIndex, block, firstTerm, endTerm })),
-  );
-  const rows = await queryBitmaps(db, {
-    lookupIndexes: ranges.map(({ lookupIndex }) => lookupIndex),
-    blocks: ranges.map(({ block }) => block),
-    firstTerms: ranges.map(({ firstTerm }) => firstTerm),
-    endTerms: ranges.map(({ endTerm }) => endTerm),
+async function loadMissingSets(db: Db, lookups: Lookup[]): Promise<void> {
+  const ranges = lookups.flatMap(({ criterion, missingBlocks }, lookup_index) => {
+    const blocks = missingBlocks.map(({ block }) => block);
+    return criterion.map(([first_term, end_term]) => ({ lookup_index, blocks, first_term, end_term }));
   });
-  const bitmapsByIndex = new Map(rows.map(({ lookup_index, bytes }) => [lookup_index, toBitmap(bytes)]));
-  for (const [index, lookup] of lookups.entries()) {
-    lookup.bitmap = bitmapsByIndex.get(index) ?? EMPTY_BITMAP;
-    bitmapCache.set(lookup.cacheKey, lookup.bitmap);
+  const rows = ranges.length > 0 ? await querySets(db, { rangesJson: JSON.stringify(ranges) }) : [];
+  const rowsByLookup = groupBy(rows, (row) => row.lookup_index);
+  for (const [lookupIndex, { cacheKey, sets, missingBlocks }] of lookups.entries()) {
+    const rowsByBlock = new Map(rowsByLookup.get(lookupIndex)?.map((row) => [row.block, row]));
+    for (const { block, version } of missingBlocks) {
+      const row = rowsByBlock.get(block);
+      sets.set(version, row ? decodeSet(row.bitmap_hex ?? '', row.offsets_hex ?? '') : EMPTY_SET);
+    }
+    cache.set(cacheKey, sets);
   }
 }
 
-/** Adds `bitmaps` to each of `blocks`: for each of `criteria`, the people in any company who meet it. */
-export async function readBitmaps<Block extends IndexBlock>(
+function lookUpCriterion(criterion: Criterion, blocks: IndexBlock[]): Lookup {
+  const cacheKey = JSON.stringify(criterion);
+  const cachedSets = cache.get(cacheKey);
+  // A new map, so that the sets of outdated versions are dropped when it replaces the cached one.
+  const lookup: Lookup = { criterion, cacheKey, sets: new Map(), missingBlocks: [] };
+  for (const block of blocks) {
+    const set = cachedSets?.get(block.version);
+    if (set) lookup.sets.set(block.version, set);
+    else lookup.missingBlocks.push(block);
+  }
+  return lookup;
+}
+
+/** Adds `sets` to each of the ascending `blocks`: for each of `criteria`, the people in any company who meet it. */
+export async function readSets<Block extends IndexBlock>(
   db: Db,
   blocks: Block[],
   criteria: Criterion[],
-): Promise<(Block & { bitmaps: Bitmap[] })[]> {
-  const hashedCriteria = criteria.map((criterion) => ({
-    criterion,
-    criterionHash: hash('sha256', JSON.stringify(criterion), 'base64'),
-  }));
-  const requests = blocks.map((block) => ({
-    block,
-    lookups: hashedCriteria.map(({ criterion, criterionHash }): BitmapLookup => {
-      const cacheKey = block.version + criterionHash;
-      return { block: block.block, criterion, cacheKey, bitmap: bitmapCache.get(cacheKey) };
-    }),
-  }));
-  const cacheMisses = requests.flatMap(({ lookups }) => lookups.filter(({ bitmap }) => bitmap === undefined));
-  if (cacheMisses.length > 0) await loadBitmaps(db, cacheMisses);
-  return requests.map(({ block, lookups }) => ({
-    bitmaps: lookups.map(({ bitmap }) => bitmap ?? EMPTY_BITMAP),
+): Promise<(Block & { sets: PersonSet[] })[]> {
+  const lookups = criteria.map((criterion) => lookUpCriterion(criterion, blocks));
+  await loadMissingSets(
+    db,
+    lookups.filter(({ missingBlocks }) => missingBlocks.length > 0),
+  );
+  return blocks.map((block) => ({
+    sets: lookups.map(({ sets }) => sets.get(block.version) ?? EMPTY_SET),
     ...block,
   }));
 }

@@ -1,18 +1,12 @@
 import { fitScore, getMaxScore, type Requirements } from '@shoal/core/rules/fit';
 import { TopList } from '@shoal/core/rules/top-list';
 import type { Db } from '../platform/db/connect';
-import {
-  type Bitmap,
-  EMPTY_BITMAP,
-  groupIntoBitmaps,
-  hasOffset,
-  scanByCount,
-  type Selection,
-} from './bitmaps';
 import { readMemberBlocks, type Scope } from './blocks';
-import { readBitmaps } from './postings';
+import { scanByCount, type Selection } from './counting';
+import { EMPTY_SET, groupIntoSets, hasOffset, type PersonSet, withBitmaps } from './person-sets';
+import { readSets } from './postings';
 import { BLOCK_SIZE } from './schema';
-import { canWorkIn, hasSkill, hasWorkedFor, isAvailableBy } from './terms';
+import { ACCEPTS_REMOTE_WORK, hasSkill, hasWorkedFor, isAvailableBy, livesIn } from './terms';
 
 /** The sort key of a ranking: `score` descending, then `seq` ascending. */
 interface Rank {
@@ -29,10 +23,10 @@ interface FitBlock {
   block: number;
   candidates: Selection;
   /** One for each required skill. */
-  skilled: Bitmap[];
-  available: Bitmap;
-  /** Null if no city is required. */
-  located: Bitmap | null;
+  skilled: PersonSet[];
+  available: PersonSet;
+  /** A person in any of these is in the right place. Null if no city is required. */
+  located: PersonSet[] | null;
 }
 
 interface CandidateFilter {
@@ -49,21 +43,33 @@ export async function readFitBlocks(
   today: string,
   { allowedSeqs, workedWithUs }: CandidateFilter = {},
 ): Promise<FitBlock[]> {
-  const blocks = await readBitmaps(db, await readMemberBlocks(db, scope), [
+  const blocks = await readSets(db, await readMemberBlocks(db, scope), [
     workedWithUs ? hasWorkedFor(scope.company_id) : [],
     isAvailableBy(start_date),
-    city === null ? [] : canWorkIn(city, remote),
+    city === null ? [] : livesIn(city),
+    remote ? ACCEPTS_REMOTE_WORK : [],
     ...skills.map((skill) => hasSkill(skill, today)),
   ]);
-  const allowedByBlock = allowedSeqs && groupIntoBitmaps(allowedSeqs);
-  return blocks.map(({ block, members, bitmaps }) => {
-    const [formerHires = EMPTY_BITMAP, available = EMPTY_BITMAP, located = EMPTY_BITMAP, ...skilled] =
-      bitmaps;
+  const allowedByBlock = allowedSeqs && groupIntoSets(allowedSeqs);
+  return blocks.map(({ block, members, sets }) => {
+    const [
+      formerHires = EMPTY_SET,
+      available = EMPTY_SET,
+      residents = EMPTY_SET,
+      remoteWorkers = EMPTY_SET,
+      ...skilled
+    ] = sets;
     const included = [...members.included];
     if (workedWithUs) included.push(formerHires);
-    if (allowedByBlock) included.push(allowedByBlock.get(block) ?? EMPTY_BITMAP);
+    if (allowedByBlock) included.push(allowedByBlock.get(block) ?? EMPTY_SET);
     const candidates = { included, excluded: members.excluded };
-    return { block, candidates, skilled, available, located: city === null ? null : located };
+    return {
+      block,
+      candidates,
+      skilled,
+      available,
+      located: city === null ? null : [residents, remoteWorkers],
+    };
   });
 }
 
@@ -85,18 +91,23 @@ export function scanByScore(
 ): void {
   const required = skilled.length;
   let minMetCount = getMinMetCount(required, minScore);
-  scanByCount(candidates, skilled, minMetCount, (offset, met) => {
-    const score = fitScore({
-      required,
-      met,
-      available: hasOffset(available, offset),
-      located: located === null || hasOffset(located, offset),
+  if (minMetCount > required) return;
+  withBitmaps((toBitmap) => {
+    const availableBitmap = toBitmap(available);
+    const locatedBitmaps = located?.map(toBitmap);
+    scanByCount(candidates, skilled, minMetCount, (offset, met) => {
+      const score = fitScore({
+        required,
+        met,
+        available: hasOffset(availableBitmap, offset),
+        located: locatedBitmaps?.some((bitmap) => hasOffset(bitmap, offset)) ?? true,
+      });
+      if (score >= minScore) {
+        minScore = visit({ score, seq: block * BLOCK_SIZE + offset });
+        minMetCount = getMinMetCount(required, minScore);
+      }
+      return minMetCount;
     });
-    if (score >= minScore) {
-      minScore = visit({ score, seq: block * BLOCK_SIZE + offset });
-      minMetCount = getMinMetCount(required, minScore);
-    }
-    return minMetCount;
   });
 }
 

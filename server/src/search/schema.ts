@@ -1,10 +1,8 @@
-import { sql } from 'drizzle-orm';
 import {
   bigint,
   bit,
   customType,
   date,
-  index,
   integer,
   json,
   pgTable,
@@ -12,6 +10,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { bytea } from '../platform/db/columns';
 
 /** People are indexed in blocks of this many, by their `seq`. */
 export const BLOCK_SIZE = 32_768;
@@ -19,16 +18,20 @@ export const BLOCK_SIZE = 32_768;
 /** Terms are looked up by range, so they sort by their bytes whatever the database's locale. */
 const term = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
 
-/** For one term and one block of people, a bit for each who has it. */
+/** A posting that grows beyond this many people becomes a bitmap, and stays one. */
+export const MAX_POSTING_OFFSETS = 500;
+
+/** The people of one block who have one term, as either `bitmap` or `offsets`. An offset is `seq % BLOCK_SIZE`. */
 export const postings = pgTable(
   'search_postings',
   {
     term: term().notNull(),
     block: integer().notNull(),
-    bits: bit({ dimensions: BLOCK_SIZE }).notNull(),
-    people: integer().generatedAlwaysAs(sql`bit_count(bits)`),
+    bitmap: bit({ dimensions: BLOCK_SIZE }),
+    /** Big-endian 16-bit integers, in no order. */
+    offsets: bytea(),
   },
-  (table) => [primaryKey({ columns: [table.term, table.block] }), index().on(table.block, table.term)],
+  (table) => [primaryKey({ columns: [table.term, table.block] })],
 );
 
 /** `version` changes whenever a posting of `block` does, which invalidates what a process has cached of that block. */

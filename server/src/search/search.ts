@@ -19,9 +19,9 @@ import { checkOwnPools, findOwnPool } from '../pools/access';
 import { candidateColumns, selectFitColumns } from '../profiles/queries';
 import { profiles } from '../profiles/schema';
 import { workedWithUs } from '../profiles/work-record';
-import { countPeople } from './bitmaps';
 import { readMemberBlocks } from './blocks';
-import { readBitmaps } from './postings';
+import { countPeople } from './counting';
+import { readSets } from './postings';
 import { readFitBlocks, selectTopRanks } from './ranking';
 import { hasSkill } from './terms';
 
@@ -115,9 +115,9 @@ export const countQualified: Handler<typeof searchRoutes.count> = async (
   const criteria = skills.map((skill) => hasSkill(skill, today));
   const counts = { qualified: 0, members: 0 };
   const blocks = await readMemberBlocks(db, { company_id: caller.company_id, pool_ids });
-  for (const { members, bitmaps } of await readBitmaps(db, blocks, criteria)) {
+  for (const { members, sets } of await readSets(db, blocks, criteria)) {
     counts.members += countPeople(members);
-    counts.qualified += countPeople(members, bitmaps);
+    counts.qualified += countPeople(members, sets);
   }
   return counts;
 };

@@ -8,7 +8,7 @@ import { type SQL, sql } from 'drizzle-orm';
 
 /** A date is indexed by its year, its month and its day, so that a comparison with any date reads a few dozen terms. */
 const DATE_PRECISIONS = ['YYYY', 'YYYY-MM', 'YYYY-MM-DD'].map(({ length }) => length);
-const DATE_PRECISION_ROWS = sql`unnest(${sql.param(DATE_PRECISIONS)}::int[]) digits`;
+const DATE_PRECISION_ROWS = sql.raw(`unnest(array[${DATE_PRECISIONS.join()}]) digits`);
 const AFTER_ANY_VALUE = '~';
 
 function term(kind: string, name: string, value = `''`): SQL {
@@ -90,6 +90,8 @@ export function isAvailableBy(date: string): Criterion {
   );
 }
 
-export function canWorkIn(city: string, remote: boolean): Criterion {
-  return [range('city', matchKey(city)), ...(remote ? [range('remote', '')] : [])];
+export function livesIn(city: string): Criterion {
+  return [range('city', matchKey(city))];
 }
+
+export const ACCEPTS_REMOTE_WORK: Criterion = [range('remote', '')];

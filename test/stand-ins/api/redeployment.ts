@@ -11,7 +11,10 @@ import { createCompanyFilter } from './relationships';
 function listRollOffs(context: RequestContext): RollOff[] {
   const { store, caller, today } = context;
   const openJobs = new JobIndex(
-    store.jobs.listRows(createCompanyFilter(caller)).filter(({ status }) => status === 'open'),
+    store.jobs
+      .listRows(createCompanyFilter(caller))
+      .filter(({ status }) => status === 'open')
+      .map((job) => ({ ...job, sortKey: job.id })),
   );
   return listAssignments(context)
     .filter(

@@ -1,6 +1,7 @@
 import type { HasDefault, IsPrimaryKey, NotNull } from 'drizzle-orm';
 import {
   type AnyPgColumn,
+  customType,
   type PgTimestampBuilderInitial,
   type PgUUIDBuilderInitial,
   timestamp,
@@ -15,6 +16,8 @@ export const primaryId = (): HasDefault<IsPrimaryKey<NotNull<Uuid>>> => uuid().p
 export const instant = (): Instant => timestamp({ withTimezone: true });
 
 export const instantOfInsert = (): NotNull<HasDefault<Instant>> => instant().defaultNow().notNull();
+
+export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const reference = (target: () => AnyPgColumn): NotNull<Uuid> => uuid().notNull().references(target);
 

@@ -14,7 +14,8 @@ export interface Database {
 const MAX_PREPARED_STATEMENTS = 1000;
 const statementNames = new Map<string, string>();
 
-function getStatementName(text: string): string | undefined {
+/** Undefined once the process has named `MAX_PREPARED_STATEMENTS`. An unnamed statement is parsed at every execution. */
+export function getStatementName(text: string): string | undefined {
   if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
     statementNames.set(text, `shoal_${statementNames.size}`);
   }

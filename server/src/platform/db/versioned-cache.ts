@@ -24,12 +24,17 @@ export async function readDataVersion(db: Db, tables: Table[], companyId: string
   return tables.map((table) => rows.find((row) => row.table_name === getTableName(table))?.version).join();
 }
 
+export interface CacheEntry<Value> {
+  version: string;
+  value: Promise<Value>;
+}
+
 /**
  * A per-process cache with one value per key, usually a company id. It is never stale, because each request reads the current version
  * from PostgreSQL first and a value is loaded only after its version was read.
  */
 export class VersionedCache<Value> {
-  private readonly entries: LRUCache<string, { version: string; value: Promise<Value> }>;
+  private readonly entries: LRUCache<string, CacheEntry<Value>>;
 
   /** `maxSize` bounds the sum of `getSize` over the cached values. */
   constructor(
@@ -39,16 +44,22 @@ export class VersionedCache<Value> {
     this.entries = new LRUCache({ maxSize });
   }
 
-  /** Concurrent calls with the same `version` share one `load`. */
-  async getOrLoad(key: string, version: string, load: () => Promise<Value>): Promise<Value> {
+  /** Concurrent calls with the same `version` share one `load`, which receives the entry that it replaces. */
+  async getOrLoad(
+    key: string,
+    version: string,
+    load: (previous?: CacheEntry<Value>) => Promise<Value>,
+  ): Promise<Value> {
     const cached = this.entries.get(key);
     if (cached?.version === version) return cached.value;
-    const value = load();
+    const value = load(cached);
+    const isCurrent = (): boolean => this.entries.peek(key)?.value === value;
     this.entries.set(key, { version, value }, { size: 1 });
     try {
-      this.entries.set(key, { version, value }, { size: this.getSize(await value) });
+      const size = this.getSize(await value);
+      if (isCurrent()) this.entries.set(key, { version, value }, { size });
     } catch (error) {
-      this.entries.delete(key);
+      if (isCurrent()) this.entries.delete(key);
       throw error;
     }
     return value;

@@ -1,0 +1,84 @@
+import {
+  type Bitmap,
+  EMPTY_SET,
+  getBitMask,
+  type PersonSet,
+  withBitmaps,
+  WORD_BITS,
+  WORD_COUNT,
+} from './person-sets';
+
+/** The people who are in all of `included`, and not in `excluded`. */
+export interface Selection {
+  included: PersonSet[];
+  excluded: PersonSet;
+}
+
+/**
+ * For one word of people, sets `wordsByCount[n]` to those who are in at least n of `bitmaps`. Returns the highest
+ * such n. Stops early, with a result below `minCount`, once nobody can reach `minCount`.
+ */
+function countInWord(
+  bitmaps: Bitmap[],
+  wordIndex: number,
+  minCount: number,
+  wordsByCount: Int32Array,
+): number {
+  let maxCount = 0;
+  for (let index = 0; index < bitmaps.length && maxCount + bitmaps.length - index >= minCount; index++) {
+    const word = bitmaps[index]?.[wordIndex] ?? 0;
+    if (word === 0) continue;
+    const promotedWord = (wordsByCount[maxCount] ?? 0) & word;
+    for (let count = maxCount; count > 0; count--) {
+      wordsByCount[count] = (wordsByCount[count] ?? 0) | ((wordsByCount[count - 1] ?? 0) & word);
+    }
+    if (promotedWord !== 0) wordsByCount[++maxCount] = promotedWord;
+  }
+  return maxCount;
+}
+
+/**
+ * Calls `visit` for each person of `selection` who is in at least `minCount` of `sets`, in ascending order. `visit`
+ * returns the new `minCount`, which applies from the next word of people.
+ */
+export function scanByCount(
+  selection: Selection,
+  sets: PersonSet[],
+  minCount: number,
+  visit: (offset: number, count: number) => number,
+): void {
+  // The smallest first, because they rule out the most words.
+  const sortedSets = sets
+    .filter((set) => set !== EMPTY_SET)
+    .sort((first, second) => first.byteLength - second.byteLength);
+  if (minCount > sortedSets.length) return;
+  withBitmaps((toBitmap) => {
+    const bitmaps = sortedSets.map(toBitmap);
+    const included = selection.included.map(toBitmap);
+    const excluded = toBitmap(selection.excluded);
+    const wordsByCount = new Int32Array(bitmaps.length + 1).fill(~0);
+    for (let wordIndex = 0; wordIndex < WORD_COUNT; wordIndex++) {
+      const maxCount = countInWord(bitmaps, wordIndex, minCount, wordsByCount);
+      if (maxCount < minCount) continue;
+      let remainingWord = (wordsByCount[minCount] ?? 0) & ~(excluded[wordIndex] ?? 0);
+      for (const bitmap of included) remainingWord &= bitmap[wordIndex] ?? 0;
+      while (remainingWord !== 0) {
+        const offset = wordIndex * WORD_BITS + Math.clz32(remainingWord);
+        let count = maxCount;
+        while (((wordsByCount[count] ?? 0) & getBitMask(offset)) === 0) count--;
+        minCount = visit(offset, count);
+        remainingWord ^= getBitMask(offset);
+      }
+    }
+  });
+}
+
+/** The number of people of `selection` who are in all of `sets`. */
+export function countPeople(selection: Selection, sets: PersonSet[] = []): number {
+  let peopleCount = 0;
+  scanByCount(selection, sets, sets.length, () => {
+    peopleCount += 1;
+    return sets.length;
+  });
+  return peopleCount;
+}
