@@ -25,12 +25,15 @@ interface KeyedSkill {
   minLevel: number;
 }
 
-export type JobWithMissingSkill<Job> = KeyedSkill & { job: Job };
+export type JobWithMissingSkill<Job> = { job: Job; skill: KeyedSkill };
 export type SkillWithJobs<Job> = KeyedSkill & { jobs: Job[] };
 
-interface Entry<Job> {
+/** Repeats some fields of `job`, with shared strings: a query's time is mostly the CPU's cache misses. */
+interface Entry<Job> extends Pick<IndexableJob, 'start_date' | 'remote'> {
   job: Job;
-  cityKey: string;
+  /** The match key. */
+  city: string;
+  requiredCount: number;
   requirements: Requirement<Job>[];
   /** The number of newer jobs. */
   age: number;
@@ -42,10 +45,15 @@ interface Rank<Job> {
   entry: Entry<Job>;
 }
 
+/** The highest rank that a person who meets `met` of the job's skills can give it. */
+interface BestRank<Job> extends Rank<Job> {
+  met: number;
+}
+
 interface Requirement<Job> extends KeyedSkill {
   jobCount: number;
-  /** Its jobs, best first. Each has the highest rank that a person can reach who meets none of its rarer requirements. */
-  bestRanks: Rank<Job>[];
+  /** Its jobs, best first, for a person who meets none of a job's rarer requirements. */
+  bestRanks: BestRank<Job>[];
   lastMetInQuery: number;
 }
 
@@ -61,9 +69,10 @@ const isRankedBefore = <Job>(first: Rank<Job>, second: Rank<Job>): boolean => co
  */
 export class JobIndex<Job extends IndexableJob> {
   private entries: Entry<Job>[] = [];
-  private singleSkillEntries: Entry<Job>[] = [];
+  private singleSkillJobs: { job: Job; skill: Requirement<Job> }[] = [];
   /** Like `Requirement.bestRanks`, for a person who meets none of a job's requirements. */
-  private unskilledRanks: Rank<Job>[] = [];
+  private unskilledRanks: BestRank<Job>[] = [];
+  private readonly sharedStrings = new Map<string, string>();
   private readonly requirementsByKey = new Map<string, Requirement<Job>[]>();
   /** A query marks requirements and entries with its number, which is several times faster than keeping them in sets. */
   private queryNumber = 0;
@@ -84,10 +93,12 @@ export class JobIndex<Job extends IndexableJob> {
     this.entries = [...this.entries.filter((entry) => !removedEntries.has(entry)), ...addedEntries];
     this.entries.sort((first, second) => (first.job.sortKey > second.job.sortKey ? -1 : 1));
     this.entries.forEach((entry, index) => (entry.age = index));
-    this.singleSkillEntries = this.entries.filter(({ requirements }) => requirements.length === 1);
+    this.singleSkillJobs = this.entries
+      .filter(({ requiredCount }) => requiredCount === 1)
+      .flatMap(({ job, requirements }) => requirements.map((skill) => ({ job, skill })));
     for (const entry of addedEntries) this.addRanks(entry);
 
-    const updateRanks = (ranks: Rank<Job>[]): Rank<Job>[] =>
+    const updateRanks = (ranks: BestRank<Job>[]): BestRank<Job>[] =>
       ranks.filter(({ entry }) => !removedEntries.has(entry)).sort(compareRanks);
     this.unskilledRanks = updateRanks(this.unskilledRanks);
     for (const requirement of new Set(
@@ -115,13 +126,13 @@ export class JobIndex<Job extends IndexableJob> {
       for (const bestRank of bestRanks) {
         if (!topRanks.accepts(bestRank)) break;
         const { entry } = bestRank;
-        if (!this.visitOnce(entry)) continue;
-        const score = fitScore({
-          required: entry.requirements.length,
-          met: this.countMetRequirements(entry),
-          available: availabilityFit(entry.job, person) === 'in_time',
-          located: locationFit(entry.job, person, entry.cityKey === personCityKey) !== 'elsewhere',
-        });
+        const required = entry.requiredCount;
+        const available = availabilityFit(entry, person) === 'in_time';
+        const located = locationFit(entry, person, entry.city === personCityKey) !== 'elsewhere';
+        const maxScore = fitScore({ required, met: bestRank.met, available, located });
+        if (!topRanks.accepts({ score: maxScore, entry }) || !this.visitOnce(entry)) continue;
+        const met = bestRank.met === 0 ? 0 : this.countMetRequirements(entry);
+        const score = fitScore({ required, met, available, located });
         const rank = { score, entry };
         if (topRanks.accepts(rank) && isEligible(entry.job, score)) topRanks.add(rank);
       }
@@ -131,23 +142,20 @@ export class JobIndex<Job extends IndexableJob> {
 
   /** The jobs with exactly one required skill that `skillIndex` does not meet, in no order. */
   findJobsMissingOneSkill(skillIndex: SkillIndex): JobWithMissingSkill<Job>[] {
-    const results: JobWithMissingSkill<Job>[] = [];
-    const checkEntry = (entry: Entry<Job>): void => {
-      if (!this.visitOnce(entry) || this.countMetRequirements(entry) !== entry.requirements.length - 1)
-        return;
-      for (const { key, minLevel, lastMetInQuery } of entry.requirements) {
-        if (lastMetInQuery !== this.queryNumber) results.push({ job: entry.job, key, minLevel });
-      }
-    };
+    const rankLists = this.startQuery(skillIndex);
+    const results = this.singleSkillJobs.filter(({ skill }) => !this.isMet(skill));
     // With two or more skills, such a job allows at least the score for one of two.
     const minScore = getMaxScore(2, 1);
-    for (const bestRanks of this.startQuery(skillIndex)) {
-      for (const { score, entry } of bestRanks) {
+    for (const bestRanks of rankLists) {
+      for (const { score, entry, met } of bestRanks) {
         if (score < minScore) break;
-        checkEntry(entry);
+        const expectedCount = entry.requiredCount - 1;
+        if (expectedCount === 0 || met < expectedCount || !this.visitOnce(entry)) continue;
+        if (this.countMetRequirements(entry) !== expectedCount) continue;
+        const skill = entry.requirements.find((requirement) => !this.isMet(requirement));
+        if (skill) results.push({ job: entry.job, skill });
       }
     }
-    this.singleSkillEntries.forEach(checkEntry);
     return results;
   }
 
@@ -164,11 +172,25 @@ export class JobIndex<Job extends IndexableJob> {
 
   private createEntry(job: Job): Entry<Job> {
     const requirements = job.skills.map((skill) => this.addRequirement(skill));
-    return { job, cityKey: matchKey(job.city), requirements, age: 0, lastVisitedInQuery: 0 };
+    return {
+      start_date: this.shareString(job.start_date),
+      city: this.shareString(matchKey(job.city)),
+      remote: job.remote,
+      requiredCount: requirements.length,
+      age: 0,
+      lastVisitedInQuery: 0,
+      requirements,
+      job,
+    };
+  }
+
+  private shareString(text: string): string {
+    if (!this.sharedStrings.has(text)) this.sharedStrings.set(text, text);
+    return this.sharedStrings.get(text) ?? text;
   }
 
   private addRequirement({ name, min_level: minLevel }: RequiredSkill): Requirement<Job> {
-    const key = matchKey(name);
+    const key = this.shareString(matchKey(name));
     const requirementsOfKey = this.requirementsByKey.get(key) ?? [];
     let requirement = requirementsOfKey.find((existing) => existing.minLevel === minLevel);
     if (!requirement) {
@@ -184,15 +206,16 @@ export class JobIndex<Job extends IndexableJob> {
     const required = entry.requirements.length;
     entry.requirements.sort((first, second) => first.jobCount - second.jobCount);
     for (const [rarerCount, { bestRanks }] of entry.requirements.entries()) {
-      bestRanks.push({ score: getMaxScore(required, required - rarerCount), entry });
+      const met = required - rarerCount;
+      bestRanks.push({ score: getMaxScore(required, met), entry, met });
     }
-    this.unskilledRanks.push({ score: getMaxScore(required, 0), entry });
+    this.unskilledRanks.push({ score: getMaxScore(required, 0), entry, met: 0 });
   }
 
   /** Marks the requirements that `skillIndex` meets, and returns the `bestRanks` of each. */
-  private startQuery(skillIndex: SkillIndex): Rank<Job>[][] {
+  private startQuery(skillIndex: SkillIndex): BestRank<Job>[][] {
     this.queryNumber += 1;
-    const rankLists: Rank<Job>[][] = [];
+    const rankLists: BestRank<Job>[][] = [];
     for (const key of [...skillIndex.levels.keys(), ...skillIndex.certifiedKeys]) {
       for (const requirement of this.requirementsByKey.get(key) ?? []) {
         if (!isSkillMet(skillIndex, key, requirement.minLevel)) continue;
@@ -210,9 +233,13 @@ export class JobIndex<Job extends IndexableJob> {
     return isFirstVisit;
   }
 
+  private isMet(requirement: Requirement<Job>): boolean {
+    return requirement.lastMetInQuery === this.queryNumber;
+  }
+
   private countMetRequirements({ requirements }: Entry<Job>): number {
     let metCount = 0;
-    for (const { lastMetInQuery } of requirements) if (lastMetInQuery === this.queryNumber) metCount++;
+    for (const requirement of requirements) if (this.isMet(requirement)) metCount++;
     return metCount;
   }
 }

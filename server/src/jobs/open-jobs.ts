@@ -1,4 +1,5 @@
 import type { Job } from '@shoal/core/contract/jobs';
+import { groupBy } from '@shoal/core/rules/groups';
 import { type IndexableJob, JobIndex } from '@shoal/core/rules/job-index';
 import { matchKey } from '@shoal/core/rules/text';
 import { and, eq, sql } from 'drizzle-orm';
@@ -28,6 +29,12 @@ const queryOpenJobs = definePreparedQuery(
       ),
 );
 
+/** Jobs with the same pools share one `pool_ids` array, which stays in the CPU's cache while thousands are filtered. */
+async function loadOpenJobs(db: Db, companyId: string, ids?: string[]): Promise<OpenJob[]> {
+  const rowsByPools = groupBy(await queryOpenJobs(db, { companyId, ids }), ({ pool_ids }) => pool_ids.join());
+  return [...rowsByPools.values()].flatMap((rows) => rows.map((row) => ({ ...row, pool_ids: rows[0].pool_ids })));
+}
+
 /** Includes the last change of `version` itself, so no rows means that `version` is no longer in the log. */
 const queryChangedJobs = definePreparedQuery(
   ({ companyId, version }: Placeholders<{ companyId: string; version: string }>) => sql<{ job_id: string }>`
@@ -45,7 +52,7 @@ async function updateIndex(
   const changes = await queryChangedJobs(db, { companyId, version: previous.version });
   if (changes.length === 0) return undefined;
   const ids = changes.map(({ job_id }) => job_id);
-  index.replaceJobs(ids, await queryOpenJobs(db, { companyId, ids }));
+  index.replaceJobs(ids, await loadOpenJobs(db, companyId, ids));
   return index;
 }
 
@@ -53,7 +60,7 @@ async function updateIndex(
 export function getOpenJobIndex(db: Db, companyId: string, version: string): Promise<JobIndex<OpenJob>> {
   return cache.getOrLoad(companyId, version, async (previous) => {
     const updatedIndex = previous && (await updateIndex(db, companyId, previous));
-    return updatedIndex ?? new JobIndex(await queryOpenJobs(db, { companyId }));
+    return updatedIndex ?? new JobIndex(await loadOpenJobs(db, companyId));
   });
 }
 

@@ -10,6 +10,7 @@ import type { Db } from '../platform/db/connect';
 import { decodeCursor, toPageBy } from '../platform/db/keyset';
 import { isAnyOf } from '../platform/db/sql';
 import { type EmployerJobs, findJobCandidate, type JobCandidate, loadEmployerJobs } from './candidate';
+import type { OpenJob } from './open-jobs';
 import { matching, publishedTo } from './queries';
 import { jobs } from './schema';
 import { findJobIdsCompletedBy } from './skill-gaps';
@@ -18,8 +19,8 @@ const positionSchema = z.object({ score: z.number(), sortKey: z.string() });
 type Position = z.output<typeof positionSchema>;
 
 /** Higher scores come first, then newer jobs. */
-function isRankedBefore(first: Position, second: Position): boolean {
-  return first.score === second.score ? first.sortKey > second.sortKey : first.score > second.score;
+function isRankedBefore(position: Position, score: number, job: OpenJob): boolean {
+  return position.score === score ? position.sortKey > job.sortKey : position.score > score;
 }
 
 /** Applies the text, city, remote and pool filters in SQL. Returns undefined when none of them is set. */
@@ -74,13 +75,13 @@ export async function listJobsByFit(
           employer.skillIndex,
           limit + 1,
           (job, score) =>
-            isRankedBefore(lastPosition, { score, sortKey: job.sortKey }) &&
+            isRankedBefore(lastPosition, score, job) &&
             employer.isVisible(job) &&
             passesFilters(job.id),
         )
         .map(({ job, score }) => ({ job, employer, position: { score, sortKey: job.sortKey } })),
     )
-    .sort((first, second) => (isRankedBefore(first.position, second.position) ? -1 : 1));
+    .sort((first, second) => (isRankedBefore(first.position, second.position.score, second.job) ? -1 : 1));
 
   const page = toPageBy(rankedJobs, limit, ({ position }) => position);
   const items = page.items.map(({ job, employer }) => {

@@ -24,7 +24,7 @@ export function findJobIdsCompletedBy(
   if (gap_skill === undefined) return undefined;
   const gapKey = matchKey(gap_skill);
   const completedJobs = findVisibleJobsMissingOneSkill(employers).filter(
-    ({ minLevel, key }) => minLevel <= gap_level && key === gapKey,
+    ({ skill }) => skill.minLevel <= gap_level && skill.key === gapKey,
   );
   return new Set(completedJobs.map(({ job }) => job.id));
 }
@@ -45,12 +45,12 @@ export const listSkillGaps: Handler<typeof jobRoutes.skillGaps> = async (
   const lastPosition = cursor ? decodeCursor(cursor, positionSchema) : undefined;
   const candidate = await findJobCandidate(db, caller);
   const employers = await loadEmployerJobs(db, candidate, now);
-  const jobsByKey = groupBy(findVisibleJobsMissingOneSkill(employers), ({ key }) => key);
+  const jobsByKey = groupBy(findVisibleJobsMissingOneSkill(employers), ({ skill }) => skill.key);
 
   const topGaps = new TopList<Position>(limit + 1, isListedBefore);
   for (const [key, jobsOfKey] of jobsByKey) {
     if (jobsOfKey.length < (topGaps.cutoff?.jobs ?? 0)) continue;
-    const levels = jobsOfKey.map(({ minLevel }) => minLevel);
+    const levels = jobsOfKey.map(({ skill }) => skill.minLevel);
     for (const min_level of new Set(levels)) {
       // A level also completes the jobs that require a lower one.
       const jobs = levels.filter((level) => level <= min_level).length;
