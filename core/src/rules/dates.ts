@@ -28,9 +28,21 @@ export const MILLISECONDS_PER_DAY = 86_400_000;
 /** 1 January 1970 was a Thursday. */
 const EPOCH_WEEKDAY = 4;
 
+// A report parses each of its few dates thousands of times.
+const epochDaysByDate = new Map<string, number>();
+
+function getEpochDay(date: string): number {
+  let epochDay = epochDaysByDate.get(date);
+  if (epochDay === undefined) {
+    epochDay = Date.parse(date) / MILLISECONDS_PER_DAY;
+    epochDaysByDate.set(date, epochDay);
+  }
+  return epochDay;
+}
+
 /** Equal for two dates that have the same `weekStart`, and cheap enough to call for every day of a large report. */
 export function getWeekIndex(date: string, firstDay: number): number {
-  return Math.floor((Date.parse(date) / MILLISECONDS_PER_DAY + EPOCH_WEEKDAY - firstDay) / 7);
+  return Math.floor((getEpochDay(date) + EPOCH_WEEKDAY - firstDay) / 7);
 }
 
 export function weekDays(date: string, firstDay: number): string[] {

@@ -7,8 +7,10 @@ import { eq } from 'drizzle-orm';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { cityColumns } from '../platform/db/match-keys';
+import type { Placeholders } from '../platform/db/placeholders';
+import { aliasFields, definePreparedQuery } from '../platform/db/prepared';
 import { only } from '../platform/db/sql';
-import { enqueue } from '../platform/tasks/task';
+import { buildEnqueueColumn, enqueue } from '../platform/tasks/task';
 import { findOwnPool } from '../pools/access';
 import { announceChange, announceEvent } from './announcing';
 import { EVENT_COLUMNS, type EventRow, findEvent, type SeenEvent } from './queries';
@@ -39,18 +41,18 @@ async function revise(tx: Db, event: SeenEvent, changes: Partial<EventRow>): Pro
   return { ...event, ...revised };
 }
 
-export const createEvent: Handler<typeof eventRoutes.create> = ({ db, caller }, { pool_id, ...fields }) =>
-  db.transaction(async (tx) => {
-    const pool = await findOwnPool(tx, caller, pool_id);
-    const event = only(
-      await tx
-        .insert(events)
-        .values({ ...toColumns(fields, caller.company_zone), company_id: pool.company_id, pool_id })
-        .returning(EVENT_COLUMNS),
-    );
-    await enqueue(tx, announceEvent, { id: event.id });
-    return { ...event, answer: null };
-  });
+const insertEvent = definePreparedQuery(
+  (event: Placeholders<Columns & Pick<EventRow, 'company_id' | 'pool_id'>>, db) => {
+    const announcement_id = buildEnqueueColumn(announceEvent, sql`json_build_object('id', ${events.id})`);
+    return db.insert(events).values(event).returning(aliasFields({ ...EVENT_COLUMNS, announcement_id }));
+  },
+);
+
+export const createEvent: Handler<typeof eventRoutes.create> = async ({ db, caller }, { pool_id, ...fields }) => {
+  const { company_id } = await findOwnPool(db, caller, pool_id);
+  const event = only(await insertEvent(db, { company_id, pool_id, ...toColumns(fields, caller.company_zone) }));
+  return { answer: null, ...event };
+};
 
 export const updateEvent: Handler<typeof eventRoutes.update> = (
   { db, caller },

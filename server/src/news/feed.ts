@@ -1,23 +1,16 @@
 import type { newsRoutes } from '@shoal/core/contract/news';
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Handler } from '../platform/area';
 import { toPage } from '../platform/db/keyset';
-import { poolsOf } from '../pools/access';
-import { buildPoolFilter, feedOrder, findPost, selectPosts } from './queries';
-import { newsPosts, newsReads } from './schema';
-
-const HAS_STATUS = { draft: isNull(newsPosts.published_at), published: isNotNull(newsPosts.published_at) };
+import { findPost, queryPosts } from './queries';
+import { newsReads } from './schema';
 
 export const listPosts: Handler<typeof newsRoutes.list> = async (
   { db, caller },
   { pool_id, status, cursor, limit },
 ) => {
-  const where = and(
-    pool_id ? buildPoolFilter(sql`(${poolsOf(caller)} intersect select ${pool_id}::uuid)`) : undefined,
-    status && HAS_STATUS[status],
-    feedOrder.after(cursor),
-  );
-  return toPage(await selectPosts(db, caller, where, limit + 1), limit);
+  const isDraft = status && status === 'draft';
+  return toPage(await queryPosts(db, { caller, poolId: pool_id, isDraft, cursor, limit: limit + 1 }), limit);
 };
 
 export const readPost: Handler<typeof newsRoutes.get> = ({ db, caller }, { id }) => findPost(db, caller, id);

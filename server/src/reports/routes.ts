@@ -3,6 +3,7 @@ import { type Area, implement } from '../platform/area';
 import { exportEntries, exportLines } from './exports';
 import { listLines } from './lines';
 import { getSummary } from './summary';
+import { compactDailyHours } from './weekly-hours';
 
 export const reportsArea: Area = {
   endpoints: implement(reportRoutes, {
@@ -11,4 +12,5 @@ export const reportsArea: Area = {
     linesCsv: exportLines,
     entriesCsv: exportEntries,
   }),
+  daily: [compactDailyHours],
 };

@@ -17,6 +17,10 @@ function buildOptionalFilter({ name, ...filter }: ReportFilter): SQL | undefined
   return buildAssignmentFilter({ nameQuery: toNameQuery(name), ...filter });
 }
 
+export function isCompanyWide(filter: ReportFilter): boolean {
+  return !buildOptionalFilter(filter);
+}
+
 export function assignmentsIn(caller: Staff, filter: ReportFilter): SQL | undefined {
   return and(
     eq(assignments.company_id, caller.company_id),
@@ -28,7 +32,7 @@ export function assignmentsIn(caller: Staff, filter: ReportFilter): SQL | undefi
 
 /** Matches the entries of the filter's assignments. As an array, their ids are selected once per statement. */
 export function buildEntryScope(table: EntryTable, caller: Staff, filter: ReportFilter): SQL {
-  if (!buildOptionalFilter(filter)) return eq(table.company_id, caller.company_id);
+  if (isCompanyWide(filter)) return eq(table.company_id, caller.company_id);
   return sql`${table.assignment_id} = any(array(select id from assignments where ${assignmentsIn(caller, filter)}))`;
 }
 

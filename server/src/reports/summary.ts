@@ -1,19 +1,16 @@
 import type { ReportFilter, reportRoutes, ReportSummary } from '@shoal/core/contract/reports';
-import { weekStart } from '@shoal/core/rules/dates';
-import { sumHours } from '@shoal/core/rules/hours';
 import { totalsByCurrency } from '@shoal/core/rules/money';
 import { computeGroupPay, type FlatRateGroup, payOf, type PayTerms } from '@shoal/core/rules/pay';
 import { addTotals, type Totals, totalsOf } from '@shoal/core/rules/totals';
 import { and, desc, sql } from 'drizzle-orm';
 import type { Staff } from '../accounts/caller';
-import { isApproved, isWaiting } from '../approvals/states';
 import { expenses, timeEntries } from '../entries/schema';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { forEachBatch } from '../platform/db/cursor';
-import { only } from '../platform/db/sql';
 import { approvedIn, assignmentsIn, buildEntryScope, selectApprovedWork } from './scope';
 import { HAS_FLAT_RATE, type PackedWork, unpackWork } from './sums';
+import { sumHoursByWeek } from './weekly-hours';
 
 /**
  * Most assignments have a flat rate. Grouping them leaves at most 100 rows per rate. `order by id` makes the
@@ -53,39 +50,6 @@ async function sumVariableRatePay(db: Db, caller: Staff, filter: ReportFilter): 
     totals = addTotals([totals, totalsOf(lines)]);
   });
   return totals;
-}
-
-/** One index range scan per week, which costs half as much as grouping all entries by date. */
-async function sumHoursByWeek(
-  db: Db,
-  caller: Staff,
-  filter: ReportFilter,
-): Promise<Pick<ReportSummary, 'weeks' | 'submitted_hours'>> {
-  const dateSpans = await db.execute<{
-    first_date: string | null;
-    last_date: string | null;
-    week_starts_on: number;
-  }>(sql`
-    select min(work_date) as first_date, max(work_date) as last_date,
-      (select week_starts_on from companies where id = ${caller.company_id})
-    from time_entries where company_id = ${caller.company_id} and work_date between ${filter.from} and ${filter.to}`);
-  const { first_date, last_date, week_starts_on } = only(dateSpans.rows);
-  if (!first_date) return { weeks: [], submitted_hours: sumHours([]) };
-
-  const { rows } = await db.execute<{ week_start: string; hours: string; submitted_hours: string }>(sql`
-    select week::date as week_start, totals.*
-    from generate_series(${weekStart(first_date, week_starts_on)}::timestamp, ${last_date}, '7 days') week, lateral (
-      select coalesce(sum(hours) filter (where ${isApproved(timeEntries)}), 0) as hours,
-        coalesce(sum(hours) filter (where ${isWaiting(timeEntries)}), 0) as submitted_hours
-      from time_entries
-      where ${buildEntryScope(timeEntries, caller, filter)}
-        and work_date between greatest(week::date, ${filter.from}) and least(week::date + 6, ${filter.to})
-    ) totals
-    order by week`);
-  return {
-    weeks: rows.filter(({ hours }) => Number(hours) > 0),
-    submitted_hours: sumHours(rows.map((week) => week.submitted_hours)),
-  };
 }
 
 export function sumExpensesByCategory(

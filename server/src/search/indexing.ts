@@ -79,7 +79,7 @@ export async function refreshIndex(db: Db): Promise<void> {
   }
 }
 
-/** For changes that no trigger reports: a trigger on `time_entries` would slow every bulk update of that table. */
+/** For changes that no trigger reports, such as the approval of a person's first hours. */
 export async function addToBacklog(db: Db, userIds: string[]): Promise<void> {
   await db.execute(
     sql`insert into search_backlog (user_id) select distinct unnest(${sql.param(userIds)}::uuid[])`,

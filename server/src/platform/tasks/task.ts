@@ -66,6 +66,11 @@ export async function enqueue<Payload>(
   });
 }
 
+/** `enqueue` as a column, for a cause that is a single statement. `payload` is a JSON expression. */
+export function buildEnqueueColumn(task: Task<never>, payload: SQL): SQL {
+  return sql`(graphile_worker.add_job(${task.name}::text, ${payload})).id`;
+}
+
 /** Removes the pending job that was enqueued with `key`, if any. */
 export async function dequeue(db: Db, task: Task<never>, key: string): Promise<void> {
   await db.execute(sql`select from graphile_worker.remove_job(${buildJobKey(task, key)}::text)`);

@@ -35,3 +35,46 @@ END $$;
 --> statement-breakpoint
 CREATE CONSTRAINT TRIGGER record_job_change AFTER INSERT OR UPDATE OR DELETE ON jobs
 DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION record_job_change();
+--> statement-breakpoint
+CREATE TABLE "daily_hours" (
+	"company_id" uuid NOT NULL,
+	"work_date" date NOT NULL,
+	"status" "entry_status" NOT NULL,
+	"hours" numeric NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX "daily_hours_company_id_work_date_index" ON "daily_hours" USING btree ("company_id","work_date");
+--> statement-breakpoint
+CREATE FUNCTION record_daily_hours() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  changes daily_hours[] := '{}';
+BEGIN
+  IF TG_OP <> 'DELETE' THEN
+    changes := changes || array(
+      SELECT (company_id, work_date, status, sum(hours))::daily_hours FROM new_entries
+      WHERE status IN ('submitted', 'approved') GROUP BY company_id, work_date, status);
+  END IF;
+  IF TG_OP <> 'INSERT' THEN
+    changes := changes || array(
+      SELECT (company_id, work_date, status, -sum(hours))::daily_hours FROM old_entries
+      WHERE status IN ('submitted', 'approved') GROUP BY company_id, work_date, status);
+  END IF;
+  IF cardinality(changes) > 0 THEN
+    INSERT INTO daily_hours (company_id, work_date, status, hours)
+    SELECT company_id, work_date, status, sum(hours) FROM unnest(changes) GROUP BY 1, 2, 3 HAVING sum(hours) <> 0;
+  END IF;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER record_inserted_hours AFTER INSERT ON time_entries
+REFERENCING NEW TABLE AS new_entries EXECUTE FUNCTION record_daily_hours();
+--> statement-breakpoint
+CREATE TRIGGER record_updated_hours AFTER UPDATE ON time_entries
+REFERENCING OLD TABLE AS old_entries NEW TABLE AS new_entries EXECUTE FUNCTION record_daily_hours();
+--> statement-breakpoint
+CREATE TRIGGER record_deleted_hours AFTER DELETE ON time_entries
+REFERENCING OLD TABLE AS old_entries EXECUTE FUNCTION record_daily_hours();
+--> statement-breakpoint
+INSERT INTO daily_hours (company_id, work_date, status, hours)
+SELECT company_id, work_date, status, sum(hours) FROM time_entries
+WHERE status IN ('submitted', 'approved') GROUP BY 1, 2, 3;
