@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { findCaller } from '@shoal/server/accounts/caller';
+import dayjs from 'dayjs';
 import { describe, expect, test } from 'vitest';
 import { startShoal } from '../support/server';
 
@@ -65,5 +67,22 @@ describe('signed-in devices', () => {
     const user = await shoal.signIn();
     await shoal.query('update sessions set user_agent = $1 where user_id = $2', [userAgent, user.id]);
     expect(await getCurrentDevice(user)).toMatchObject(expected);
+  });
+});
+
+describe('tokens that are checked in one batch', () => {
+  const findCallers = (tokens, now) =>
+    Promise.all(tokens.map((token) => findCaller(shoal.runtime.db, token, now)));
+
+  test('each give their own user', async () => {
+    const [talent, admin] = [await shoal.talent(), await shoal.admin()];
+    const callers = await findCallers([admin.token, 'unknown', talent.token, admin.token], new Date());
+    expect(callers.map((caller) => caller?.id)).toEqual([admin.id, undefined, talent.id, admin.id]);
+  });
+
+  test('each have their use recorded', async () => {
+    const tokens = [(await shoal.talent()).token, (await shoal.talent()).token];
+    await findCallers(tokens, dayjs().add(20, 'day').toDate());
+    expect(await findCallers(tokens, dayjs().add(40, 'day').toDate())).not.toContain(null);
   });
 });

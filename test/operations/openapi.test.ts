@@ -32,6 +32,14 @@ test('a request body omits the path parameters', () => {
   expect(Object.keys(schema.properties)).toEqual(['stage', 'from_stage']);
 });
 
+test('every id in a request has its format validated', () => {
+  const idSchemas = operations.flatMap(
+    ({ parameters, requestBody }) =>
+      JSON.stringify([parameters, requestBody]).match(/"format":"uuid".{10}/g) ?? [],
+  );
+  expect(new Set(idSchemas)).toEqual(new Set(['"format":"uuid","pattern"']));
+});
+
 test('an upload is described as multipart data', () => {
   expect(paths['/files'].post.requestBody.content['multipart/form-data'].schema.required).toEqual(['file']);
 });

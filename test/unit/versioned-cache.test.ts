@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { VersionedCache } from '@shoal/server/platform/db/versioned-cache';
 import { expect, test, vi } from 'vitest';
 
@@ -12,6 +13,13 @@ test('a new version is loaded even while the load of an older one is pending', a
   const cache = new VersionedCache(10);
   void cache.getOrLoad('company', '1', () => new Promise(() => {}));
   expect(await cache.getOrLoad('company', '2', async () => 'new')).toBe('new');
+});
+
+test('a slow load does not replace the entry of a later one', async () => {
+  const cache = new VersionedCache(10);
+  const slowLoad = cache.getOrLoad('company', '1', () => setImmediate('old'));
+  await Promise.all([slowLoad, cache.getOrLoad('company', '2', async () => 'new')]);
+  expect(await cache.getOrLoad('company', '3', async (previous) => previous.version)).toBe('2');
 });
 
 test('companies with the same version do not share a value', async () => {

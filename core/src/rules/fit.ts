@@ -85,13 +85,20 @@ export function isExpired(certification: { expires_on: string | null }, today: s
   return certification.expires_on !== null && certification.expires_on < today;
 }
 
-export function availabilityFit(job: Pick<Requirements, 'start_date'>, person: Candidate): Fit['availability'] {
+export function availabilityFit(
+  job: Pick<Requirements, 'start_date'>,
+  person: Candidate,
+): Fit['availability'] {
   if (person.available_from === null) return 'unknown';
   return person.available_from <= job.start_date ? 'in_time' : 'late';
 }
 
 /** `hasSameCityKey` is a parameter so that a caller that scores many jobs can compute the match keys once. */
-export function locationFit(job: Pick<Requirements, 'city' | 'remote'>, person: Candidate, hasSameCityKey: boolean): Fit['location'] {
+export function locationFit(
+  job: Pick<Requirements, 'city' | 'remote'>,
+  person: Candidate,
+  hasSameCityKey: boolean,
+): Fit['location'] {
   if (job.city === null) return 'anywhere';
   if (person.city !== '' && hasSameCityKey) return 'same_city';
   return job.remote && person.remote_ok ? 'remote' : 'elsewhere';

@@ -29,7 +29,9 @@ export async function todayByZone(db: Db, now: Date): Promise<ZoneDate[]> {
 
 /** For a query on `assignments`: the date that `zoneDates` has for each row's `time_zone`. */
 export function selectLocalDate(zoneDates: Bindable<ZoneDate[]>): SQL<string> {
-  const datesByZone = deriveParameter(zoneDates, (entries: ZoneDate[]) => JSON.stringify(Object.fromEntries(entries)));
+  const datesByZone = deriveParameter(zoneDates, (entries: ZoneDate[]) =>
+    JSON.stringify(Object.fromEntries(entries)),
+  );
   return sql`(${datesByZone}::jsonb ->> ${assignments.time_zone})::date`;
 }
 

@@ -3,7 +3,7 @@ import type { Parsed } from '@shoal/core/contract/route';
 import { invalid } from '@shoal/core/errors';
 import { daysOf } from '@shoal/core/rules/events';
 import { validateRevision } from '@shoal/core/rules/revisions';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
 import { cityColumns } from '../platform/db/match-keys';
@@ -44,13 +44,21 @@ async function revise(tx: Db, event: SeenEvent, changes: Partial<EventRow>): Pro
 const insertEvent = definePreparedQuery(
   (event: Placeholders<Columns & Pick<EventRow, 'company_id' | 'pool_id'>>, db) => {
     const announcement_id = buildEnqueueColumn(announceEvent, sql`json_build_object('id', ${events.id})`);
-    return db.insert(events).values(event).returning(aliasFields({ ...EVENT_COLUMNS, announcement_id }));
+    return db
+      .insert(events)
+      .values(event)
+      .returning(aliasFields({ ...EVENT_COLUMNS, announcement_id }));
   },
 );
 
-export const createEvent: Handler<typeof eventRoutes.create> = async ({ db, caller }, { pool_id, ...fields }) => {
+export const createEvent: Handler<typeof eventRoutes.create> = async (
+  { db, caller },
+  { pool_id, ...fields },
+) => {
   const { company_id } = await findOwnPool(db, caller, pool_id);
-  const event = only(await insertEvent(db, { company_id, pool_id, ...toColumns(fields, caller.company_zone) }));
+  const event = only(
+    await insertEvent(db, { company_id, pool_id, ...toColumns(fields, caller.company_zone) }),
+  );
   return { answer: null, ...event };
 };
 

@@ -32,7 +32,9 @@ const queryOpenJobs = definePreparedQuery(
 /** Jobs with the same pools share one `pool_ids` array, which stays in the CPU's cache while thousands are filtered. */
 async function loadOpenJobs(db: Db, companyId: string, ids?: string[]): Promise<OpenJob[]> {
   const rowsByPools = groupBy(await queryOpenJobs(db, { companyId, ids }), ({ pool_ids }) => pool_ids.join());
-  return [...rowsByPools.values()].flatMap((rows) => rows.map((row) => ({ ...row, pool_ids: rows[0].pool_ids })));
+  return [...rowsByPools.values()].flatMap((rows) =>
+    rows.map((row) => ({ ...row, pool_ids: rows[0].pool_ids })),
+  );
 }
 
 /** Includes the last change of `version` itself, so no rows means that `version` is no longer in the log. */

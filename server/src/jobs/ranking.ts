@@ -75,9 +75,7 @@ export async function listJobsByFit(
           employer.skillIndex,
           limit + 1,
           (job, score) =>
-            isRankedBefore(lastPosition, score, job) &&
-            employer.isVisible(job) &&
-            passesFilters(job.id),
+            isRankedBefore(lastPosition, score, job) && employer.isVisible(job) && passesFilters(job.id),
         )
         .map(({ job, score }) => ({ job, employer, position: { score, sortKey: job.sortKey } })),
     )

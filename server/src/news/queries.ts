@@ -32,13 +32,14 @@ interface PostQuery extends Paging {
   isDraft?: boolean;
 }
 
-export const queryPosts = definePreparedQuery(({ caller, id, poolId, isDraft, cursor, limit }: Placeholders<PostQuery>) => {
-  const itsPools = sql`
+export const queryPosts = definePreparedQuery(
+  ({ caller, id, poolId, isDraft, cursor, limit }: Placeholders<PostQuery>) => {
+    const itsPools = sql`
     from news_pools join pools on pools.id = news_pools.pool_id
     where post_id = ${newsPosts.id} and pools.id in ${poolsOf(caller)} order by pools.name, pools.id`;
-  const unread = sql`not exists (select from news_reads where user_id = ${caller.id} and post_id = ${newsPosts.id})`;
-  const hasStatus = isDraft ? isNull(newsPosts.published_at) : isNotNull(newsPosts.published_at);
-  return select({
+    const unread = sql`not exists (select from news_reads where user_id = ${caller.id} and post_id = ${newsPosts.id})`;
+    const hasStatus = isDraft ? isNull(newsPosts.published_at) : isNotNull(newsPosts.published_at);
+    return select({
       ...getTableColumns(newsPosts),
       company_name: subquery<string>(sql`select name from companies where id = ${newsPosts.company_id}`),
       pool_ids: subquery<string[]>(sql`to_json(array(select pools.id ${itsPools}))`),
@@ -46,19 +47,20 @@ export const queryPosts = definePreparedQuery(({ caller, id, poolId, isDraft, cu
       unread: subquery<boolean>(caller.role === 'talent' ? unread : sql`false`),
       position: feedOrder.position,
     })
-    .from(newsPosts)
-    .where(
-      and(
-        postVisibleTo(caller),
-        id && eq(newsPosts.id, id),
-        poolId && buildPoolFilter(sql`(${poolsOf(caller)} intersect select ${poolId}::uuid)`),
-        hasStatus.if(isDraft !== undefined),
-        feedOrder.after(cursor),
-      ),
-    )
-    .orderBy(...feedOrder.order)
-    .limit(limit);
-});
+      .from(newsPosts)
+      .where(
+        and(
+          postVisibleTo(caller),
+          id && eq(newsPosts.id, id),
+          poolId && buildPoolFilter(sql`(${poolsOf(caller)} intersect select ${poolId}::uuid)`),
+          hasStatus.if(isDraft !== undefined),
+          feedOrder.after(cursor),
+        ),
+      )
+      .orderBy(...feedOrder.order)
+      .limit(limit);
+  },
+);
 
 export async function findPost(db: Db, caller: Talent | Staff, id: string): Promise<SeenPost> {
   const [post] = await queryPosts(db, { caller, id, limit: 1 });

@@ -25,7 +25,10 @@ export function buildEndDateFilter(
   // The earliest and the latest of the dates give constant bounds, which can use the index.
   function buildBound(sortedIndex: number, dayOffset: number): SQL {
     const bound = deriveParameter(zoneDates, (entries: ZoneDate[]) => {
-      const date = entries.map(([, zoneDate]) => zoneDate).sort().at(sortedIndex);
+      const date = entries
+        .map(([, zoneDate]) => zoneDate)
+        .sort()
+        .at(sortedIndex);
       return date ? addDays(date, dayOffset) : null;
     });
     return hideFromPlanner(bound, 'date');
@@ -40,6 +43,9 @@ export function buildEndDateFilter(
   );
 }
 
-export function buildRollOffFilter(caller: Bindable<Staff>, zoneDates: Bindable<ZoneDate[]>): SQL | undefined {
+export function buildRollOffFilter(
+  caller: Bindable<Staff>,
+  zoneDates: Bindable<ZoneDate[]>,
+): SQL | undefined {
   return and(buildEndDateFilter(caller, [0, ROLL_OFF_DAYS], zoneDates), not(isFollowed));
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../db/connect';
 import type { Placeholders } from '../db/placeholders';
 import { definePreparedQuery } from '../db/prepared';
@@ -68,7 +68,7 @@ export async function enqueue<Payload>(
 
 /** `enqueue` as a column, for a cause that is a single statement. `payload` is a JSON expression. */
 export function buildEnqueueColumn(task: Task<never>, payload: SQL): SQL {
-  return sql`(graphile_worker.add_job(${task.name}::text, ${payload})).id`;
+  return sql`(graphile_worker.add_job(${task.name}::text, ${payload}, priority => ${task.priority ?? 0}::int)).id`;
 }
 
 /** Removes the pending job that was enqueued with `key`, if any. */
