@@ -22,6 +22,8 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 180_000;
 const TCP_KEEPALIVE_DELAY_MS = 10_000;
 /** A new connection has to prepare and plan every statement again. */
 const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
+/** Frees the statements and plans that a connection has accumulated. */
+const MAX_CONNECTION_AGE_SECONDS = 1800;
 /** Socket.IO and each lane hold one connection for LISTEN, and need another for queries. */
 const BACKGROUND_POOL_SIZE = LANES.work + 2 * (1 + Object.keys(LANES).length);
 
@@ -39,6 +41,7 @@ function openPool({ settings, log }: Parts, poolSize: number, statementTimeoutMs
       connectionString: settings.DATABASE_URL,
       max: poolSize,
       idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+      maxLifetimeSeconds: MAX_CONNECTION_AGE_SECONDS,
       statement_timeout: statementTimeoutMs,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
       keepAlive: true,

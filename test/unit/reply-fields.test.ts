@@ -12,3 +12,7 @@ test.each([
 ])('the instant %s is sent as %s', (value, expected) => {
   expect(instant.parse(value)).toBe(expected);
 });
+
+test('an invalid instant is a validation issue, not an exception', () => {
+  expect(instant.safeParse('soon').success).toBe(false);
+});

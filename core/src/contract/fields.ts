@@ -52,10 +52,11 @@ export const sentInstant = z.iso
 
 const POSTGRES_UTC_TIMESTAMP = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d{0,3})\d*\+00$/;
 
-function toIsoInstant(value: Date | string): string {
+/** Null for an invalid date. */
+function toIsoInstant(value: Date | string): string | null {
   // Four times as fast as a round trip through `Date`, for the form in which a list's rows have their instants.
   const match = typeof value === 'string' && POSTGRES_UTC_TIMESTAMP.exec(value);
-  return match ? `${match[1]}T${match[2]}.${match[3]?.padEnd(3, '0')}Z` : new Date(value).toISOString();
+  return match ? `${match[1]}T${match[2]}.${match[3]?.padEnd(3, '0')}Z` : new Date(value).toJSON();
 }
 
 /** An instant in a reply: whatever the database driver gave becomes ISO 8601. */

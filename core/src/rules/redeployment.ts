@@ -1,5 +1,6 @@
 import { assessIndexedFit, type Candidate, type Fit, indexSkills } from './fit';
-import type { IndexableJob, JobIndex } from './job-index';
+import type { JobIndex } from './job-index';
+import type { IndexableJob } from './job-postings';
 
 /** Someone is rolling off once their last assignment ends within this many days. */
 export const ROLL_OFF_DAYS = 30;

@@ -1,6 +1,7 @@
 import type { Job } from '@shoal/core/contract/jobs';
 import { groupBy } from '@shoal/core/rules/groups';
-import { type IndexableJob, JobIndex } from '@shoal/core/rules/job-index';
+import { JobIndex } from '@shoal/core/rules/job-index';
+import type { IndexableJob } from '@shoal/core/rules/job-postings';
 import { matchKey } from '@shoal/core/rules/text';
 import { and, eq, sql } from 'drizzle-orm';
 import type { DailyStep } from '../platform/area';

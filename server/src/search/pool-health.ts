@@ -1,6 +1,6 @@
 import type { searchRoutes } from '@shoal/core/contract/search';
 import { dateIn } from '@shoal/core/rules/dates';
-import type { SkillWithJobs } from '@shoal/core/rules/job-index';
+import type { SkillWithJobs } from '@shoal/core/rules/job-postings';
 import { TopList } from '@shoal/core/rules/top-list';
 import { findNewestSpelling, getOpenJobIndex, type OpenJob } from '../jobs/open-jobs';
 import { jobs } from '../jobs/schema';

@@ -12,24 +12,31 @@ export interface Database {
 }
 
 const MAX_PREPARED_STATEMENTS = 1000;
-const statementNames = new Map<string, string>();
 
-/** Undefined once the process has named `MAX_PREPARED_STATEMENTS`. An unnamed statement is parsed at every execution. */
-export function getStatementName(text: string): string | undefined {
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-    statementNames.set(text, `shoal_${statementNames.size}`);
-  }
-  return statementNames.get(text);
-}
+/** As a statement's name, this has it prepared even if it has no parameters. */
+export const AUTOMATIC_NAME = 'automatic';
 
 /** Names each statement that has parameters, so that PostgreSQL parses it once a connection and can keep its plan. */
 class PreparingClient extends pg.Client {
+  private readonly statementNames = new Map<string, string>();
+
   override query = ((...args: [query: string | pg.QueryConfig, values?: unknown[]]): unknown => {
     const [query, values] = args;
     const hasParameters = Array.isArray(values) && values.length > 0;
-    if (typeof query === 'object' && hasParameters) query.name ??= getStatementName(query.text);
+    if (typeof query === 'object' && (query.name ? query.name === AUTOMATIC_NAME : hasParameters)) {
+      args[0] = { ...query, name: this.getStatementName(query.text) };
+    }
     return super.query(...args);
   }) as pg.Client['query'];
+
+  /** Undefined beyond `MAX_PREPARED_STATEMENTS`. An unnamed statement is parsed at every execution. */
+  private getStatementName(text: string): string | undefined {
+    const { statementNames } = this;
+    if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+      statementNames.set(text, `shoal_${statementNames.size}`);
+    }
+    return statementNames.get(text);
+  }
 }
 
 export function connectDatabase(config: pg.PoolConfig, log: Logger): Database {

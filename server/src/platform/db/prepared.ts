@@ -1,7 +1,7 @@
 import { type Query, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { type PgColumn, PgDialect, type PgSelectBuilder, QueryBuilder } from 'drizzle-orm/pg-core';
 import { LRUCache } from 'lru-cache';
-import { type Db, getStatementName } from './connect';
+import { AUTOMATIC_NAME, type Db } from './connect';
 import { createPlaceholders, type Placeholders, splitInput } from './placeholders';
 
 const MAX_SHAPES_PER_QUERY = 64;
@@ -45,7 +45,7 @@ export function definePreparedQuery<Input extends object, Row>(
     const { shape, valuesByName } = splitInput(input);
     const query = queriesByShape.memo(shape, { context: db });
     // A builder's own `prepare` is bound to one `db`, and each transaction is a new one.
-    const statement = db._.session.prepareQuery(query, undefined, getStatementName(query.sql), false);
+    const statement = db._.session.prepareQuery(query, undefined, AUTOMATIC_NAME, false);
     const result = await statement.execute(valuesByName);
     return (result as { rows: RawRow<Row>[] }).rows;
   };

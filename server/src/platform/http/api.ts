@@ -61,8 +61,12 @@ function createRequestHandler(runtime: Runtime, endpoint: Endpoint): RequestHand
     response.setHeader('Cache-Control', 'no-store');
     if (isDownload(route.output)) return sendFile(response, result as FileReply, route.output.contentType);
     // `response.json` would parse and format the content type twice.
-    const body = JSON.stringify(route.output.parse(result));
-    response.setHeader('Content-Type', 'application/json; charset=utf-8').end(Buffer.from(body));
+    const body = Buffer.from(JSON.stringify(route.output.parse(result)));
+    response.writeHead(200, {
+      'Content-Type': 'application/json; charset=utf-8',
+      'Content-Length': body.length,
+    });
+    response.end(body);
   };
 }
 
