@@ -16,8 +16,8 @@ export const EMPTY_SET: Bitmap = new Int32Array(WORD_COUNT);
 const getWordIndex = (offset: number): number => offset >> 5;
 export const getBitMask = (offset: number): number => 1 << (31 - (offset & 31));
 
-export function hasOffset(bitmap: Bitmap, offset: number): boolean {
-  return ((bitmap[getWordIndex(offset)] ?? 0) & getBitMask(offset)) !== 0;
+export function isInAny(bitmaps: Bitmap[], offset: number): boolean {
+  return bitmaps.some((bitmap) => ((bitmap[getWordIndex(offset)] ?? 0) & getBitMask(offset)) !== 0);
 }
 
 function addOffsets(bitmap: Bitmap, offsets: Uint16Array): Bitmap {

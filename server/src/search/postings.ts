@@ -12,7 +12,7 @@ import type { Criterion } from './terms';
 /** Who meets one criterion, by the version of their block. A changed block has a new version, so its set is not found. */
 type SetsByVersion = Map<string, PersonSet>;
 
-const MAX_CACHE_BYTES = 16 * MB;
+const MAX_CACHE_BYTES = 24 * MB;
 const SET_OVERHEAD_BYTES = 250;
 
 function measureBytes(sets: SetsByVersion, key: string): number {

@@ -3,7 +3,7 @@ import { TopList } from '@shoal/core/rules/top-list';
 import type { Db } from '../platform/db/connect';
 import { readMemberBlocks, type Scope } from './blocks';
 import { scanByCount, type Selection } from './counting';
-import { EMPTY_SET, groupIntoSets, hasOffset, type PersonSet, withBitmaps } from './person-sets';
+import { EMPTY_SET, groupIntoSets, isInAny, type PersonSet, withBitmaps } from './person-sets';
 import { readSets } from './postings';
 import { BLOCK_SIZE } from './schema';
 import { ACCEPTS_REMOTE_WORK, hasSkill, hasWorkedFor, isAvailableBy, livesIn } from './terms';
@@ -24,7 +24,8 @@ interface FitBlock {
   candidates: Selection;
   /** One for each required skill. */
   skilled: PersonSet[];
-  available: PersonSet;
+  /** A person in any of these is available in time. */
+  available: PersonSet[];
   /** A person in any of these is in the right place. Null if no city is required. */
   located: PersonSet[] | null;
 }
@@ -45,7 +46,7 @@ export async function readFitBlocks(
 ): Promise<FitBlock[]> {
   const blocks = await readSets(db, await readMemberBlocks(db, scope), [
     workedWithUs ? hasWorkedFor(scope.company_id) : [],
-    isAvailableBy(start_date),
+    ...isAvailableBy(start_date),
     city === null ? [] : livesIn(city),
     remote ? ACCEPTS_REMOTE_WORK : [],
     ...skills.map((skill) => hasSkill(skill, today)),
@@ -54,7 +55,8 @@ export async function readFitBlocks(
   return blocks.map(({ block, members, sets }) => {
     const [
       formerHires = EMPTY_SET,
-      available = EMPTY_SET,
+      availableEarlier = EMPTY_SET,
+      availableInMonth = EMPTY_SET,
       residents = EMPTY_SET,
       remoteWorkers = EMPTY_SET,
       ...skilled
@@ -67,7 +69,7 @@ export async function readFitBlocks(
       block,
       candidates,
       skilled,
-      available,
+      available: [availableEarlier, availableInMonth],
       located: city === null ? null : [residents, remoteWorkers],
     };
   });
@@ -93,14 +95,14 @@ export function scanByScore(
   let minMetCount = getMinMetCount(required, minScore);
   if (minMetCount > required) return;
   withBitmaps((toBitmap) => {
-    const availableBitmap = toBitmap(available);
+    const availableBitmaps = available.map(toBitmap);
     const locatedBitmaps = located?.map(toBitmap);
     scanByCount(candidates, skilled, minMetCount, (offset, met) => {
       const score = fitScore({
         required,
         met,
-        available: hasOffset(availableBitmap, offset),
-        located: locatedBitmaps?.some((bitmap) => hasOffset(bitmap, offset)) ?? true,
+        available: isInAny(availableBitmaps, offset),
+        located: !locatedBitmaps || isInAny(locatedBitmaps, offset),
       });
       if (score >= minScore) {
         minScore = visit({ score, seq: block * BLOCK_SIZE + offset });

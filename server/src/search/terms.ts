@@ -78,9 +78,10 @@ export function hasWorkedFor(companyId: string): Criterion {
   return [range('employer', companyId)];
 }
 
-export function isAvailableBy(date: string): Criterion {
+/** A person is available by `date` if they meet either criterion. The first is large, and the same for a whole month. */
+export function isAvailableBy(date: string): [earlierMonths: Criterion, sameMonth: Criterion] {
   const tooLate = addDays(date, 1);
-  return DATE_PRECISIONS.map((digits, index) =>
+  const ranges = DATE_PRECISIONS.map((digits, index) =>
     range(
       'available',
       String(digits),
@@ -88,6 +89,7 @@ export function isAvailableBy(date: string): Criterion {
       tooLate.slice(0, digits),
     ),
   );
+  return [ranges.slice(0, -1), ranges.slice(-1)];
 }
 
 export function livesIn(city: string): Criterion {
