@@ -14,6 +14,12 @@ export interface Selection {
   excluded: PersonSet;
 }
 
+function selectWord(included: Bitmap[], excluded: Bitmap, wordIndex: number): number {
+  let word = ~(excluded[wordIndex] ?? 0);
+  for (const bitmap of included) word &= bitmap[wordIndex] ?? 0;
+  return word;
+}
+
 /**
  * For one word of people, sets `wordsByCount[n]` to those who are in at least n of `bitmaps`. Returns the highest
  * such n. Stops early, with a result below `minCount`, once nobody can reach `minCount`.
@@ -60,8 +66,7 @@ export function scanByCount(
     for (let wordIndex = 0; wordIndex < WORD_COUNT; wordIndex++) {
       const maxCount = countInWord(bitmaps, wordIndex, minCount, wordsByCount);
       if (maxCount < minCount) continue;
-      let remainingWord = (wordsByCount[minCount] ?? 0) & ~(excluded[wordIndex] ?? 0);
-      for (const bitmap of included) remainingWord &= bitmap[wordIndex] ?? 0;
+      let remainingWord = (wordsByCount[minCount] ?? 0) & selectWord(included, excluded, wordIndex);
       while (remainingWord !== 0) {
         const offset = wordIndex * WORD_BITS + Math.clz32(remainingWord);
         let count = maxCount;
@@ -73,12 +78,20 @@ export function scanByCount(
   });
 }
 
+/** The number of set bits in each byte value. */
+const BIT_COUNTS = Uint8Array.from({ length: 256 }, (_, byte) => byte.toString(2).replaceAll('0', '').length);
+
 /** The number of people of `selection` who are in all of `sets`. */
 export function countPeople(selection: Selection, sets: PersonSet[] = []): number {
   let peopleCount = 0;
-  scanByCount(selection, sets, sets.length, () => {
-    peopleCount += 1;
-    return sets.length;
+  withBitmaps((toBitmap) => {
+    const included = [...selection.included, ...sets].map(toBitmap);
+    const excluded = toBitmap(selection.excluded);
+    for (let wordIndex = 0; wordIndex < WORD_COUNT; wordIndex++) {
+      for (let word = selectWord(included, excluded, wordIndex); word !== 0; word >>>= 8) {
+        peopleCount += BIT_COUNTS[word & 0xff] ?? 0;
+      }
+    }
   });
   return peopleCount;
 }
