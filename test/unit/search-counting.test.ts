@@ -15,9 +15,10 @@ test('scanByCount visits each selected person who is in enough sets, with their 
   fc.assert(
     fc.property(selection, fc.array(personSet), fc.nat(5), ({ included, excluded }, sets, minCount) => {
       const visits = [];
-      scanByCount({ included, excluded }, sets, minCount, (offset, count) => {
+      const thresholds = [{ included: [], minCount }];
+      scanByCount({ included, excluded }, sets, thresholds, (offset, count) => {
         visits.push({ offset, count });
-        return minCount;
+        return thresholds;
       });
 
       const expected = OFFSETS.filter(

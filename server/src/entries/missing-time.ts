@@ -7,6 +7,7 @@ import { assignmentVisibleTo, nextEndFirst } from '../assignments/queries';
 import { assignments } from '../assignments/schema';
 import { selectLocalToday } from '../assignments/zones';
 import { companies } from '../companies/schema';
+import { jobs } from '../jobs/schema';
 import { notifyFrom } from '../notices/notify';
 import type { DailyStep, Handler } from '../platform/area';
 import type { Db } from '../platform/db/connect';
@@ -16,7 +17,7 @@ import { isAnyOf, subquery } from '../platform/db/sql';
 // The SQL fragments in this file require `assignments` joined to `companies`.
 
 function getWeekStart(date: SQL): SQL {
-  return sql`(${date} - (date_part('dow', ${date})::int - companies.week_starts_on + 7) % 7)`;
+  return sql`(${date} - (extract(dow from ${date})::int - companies.week_starts_on + 7) % 7)`;
 }
 
 /** True if the week has no submitted or approved hours. A "not worked" mark exempts it, unless it has draft hours. */
@@ -50,8 +51,6 @@ export function selectMissingWeeks(filter: SQL, fromDate: string, throughDate: s
 
 /** SQL expressions for each assignment's previous week, in its own time zone. */
 interface PreviousWeek {
-  /** A lateral `from` item that the other expressions refer to. */
-  source: SQL;
   start: SQL<string>;
   isMissing: SQL;
   /** Notice deduplication keys: one reminder per week, one nudge per day. */
@@ -64,11 +63,9 @@ const MAX_LOOKBACK_DAYS = 14;
 
 async function getPreviousWeek(db: Db, now: Date): Promise<PreviousWeek> {
   const today = await selectLocalToday(db, now);
-  const start = sql<string>`previous_week.start`;
+  const start = sql<string>`(${getWeekStart(today)} - 7)`;
   const earliestStart = addDays(dateIn('UTC', now), -MAX_LOOKBACK_DAYS);
   return {
-    // `offset 0` computes the date once per assignment, instead of once per use.
-    source: sql`lateral (select ${getWeekStart(today)} - 7 as start offset 0) previous_week`,
     start,
     // The constant bound lets an index skip assignments that ended earlier.
     isMissing: sql`assignments.end_date >= ${earliestStart} and ${isWeekMissing(start)}`,
@@ -92,7 +89,7 @@ function sendNotices(db: Db, week: PreviousWeek, filter: SQL, notice: MissingTim
       format('/work?assignment=%s&week=%s', assignments.id, ${week.start}) as link
     from assignments
     join companies on companies.id = assignments.company_id
-    join jobs on jobs.id = assignments.job_id, ${week.source}
+    join jobs on jobs.id = assignments.job_id
     where ${filter} and ${week.isMissing}`;
   return db.transaction((tx) => notifyFrom(tx, notices));
 }
@@ -108,7 +105,7 @@ export const listMissingTime: Handler<typeof missingTimeRoutes.list> = async (
       week_start: week.start,
       talent_id: assignments.talent_id,
       talent_name: nameOf(assignments.talent_id),
-      job_title: subquery<string>(sql`select title from jobs where jobs.id = assignments.job_id`),
+      job_title: jobs.title,
       nudged_today: subquery<boolean>(
         sql`exists (select from notices where once = ${week.nudgeKey} and user_id = assignments.talent_id)`,
       ),
@@ -116,7 +113,7 @@ export const listMissingTime: Handler<typeof missingTimeRoutes.list> = async (
     })
     .from(assignments)
     .innerJoin(companies, eq(companies.id, assignments.company_id))
-    .crossJoin(week.source)
+    .innerJoin(jobs, eq(jobs.id, assignments.job_id))
     .where(and(assignmentVisibleTo(caller), week.isMissing, nextEndFirst.after(cursor)))
     .orderBy(...nextEndFirst.order)
     .limit(limit + 1);

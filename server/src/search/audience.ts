@@ -2,7 +2,8 @@ import { GOOD_FIT, type Requirements } from '@shoal/core/rules/fit';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../platform/db/connect';
 import type { Scope } from './blocks';
-import { readFitBlocks, scanByScore } from './ranking';
+import { readFitBlocks } from './fit-blocks';
+import { scanByScore } from './ranking';
 
 /** Imported people have no `email`, and no inbox. */
 function selectRecipients(userSeqs: number[]): SQL {

@@ -14,9 +14,9 @@ export interface Selection {
   excluded: PersonSet;
 }
 
-function selectWord(included: Bitmap[], excluded: Bitmap, wordIndex: number): number {
-  let word = ~(excluded[wordIndex] ?? 0);
-  for (const bitmap of included) word &= bitmap[wordIndex] ?? 0;
+function intersectWords(bitmaps: Bitmap[], wordIndex: number): number {
+  let word = ~0;
+  for (const bitmap of bitmaps) word &= bitmap[wordIndex] ?? 0;
   return word;
 }
 
@@ -43,37 +43,55 @@ function countInWord(
   return maxCount;
 }
 
+/** Selects the people who are in all of `included`, and in at least `minCount` of the counted sets. */
+export interface Threshold {
+  included: Bitmap[];
+  minCount: number;
+}
+
+const getLowestCount = (thresholds: Threshold[]): number =>
+  Math.min(...thresholds.map(({ minCount }) => minCount));
+
 /**
- * Calls `visit` for each person of `selection` who is in at least `minCount` of `sets`, in ascending order. `visit`
- * returns the new `minCount`, which applies from the next word of people.
+ * Counts how many of `sets` each person of `selection` is in, and calls `visit` for those who pass any of `thresholds`,
+ * in ascending order. `visit` returns the new thresholds, which apply from the next word of people.
  */
 export function scanByCount(
   selection: Selection,
   sets: PersonSet[],
-  minCount: number,
-  visit: (offset: number, count: number) => number,
+  thresholds: Threshold[],
+  visit: (offset: number, count: number) => Threshold[],
 ): void {
   // The smallest first, because they rule out the most words.
   const sortedSets = sets
     .filter((set) => set !== EMPTY_SET)
     .sort((first, second) => first.byteLength - second.byteLength);
-  if (minCount > sortedSets.length) return;
+  let lowestCount = getLowestCount(thresholds);
+  if (lowestCount > sortedSets.length) return;
   withBitmaps((toBitmap) => {
-    const bitmaps = sortedSets.map(toBitmap);
-    const included = selection.included.map(toBitmap);
-    const excluded = toBitmap(selection.excluded);
+    const bitmaps = sortedSets.map((set) => toBitmap([set]));
+    const included = selection.included.map((set) => toBitmap([set]));
+    const excluded = toBitmap([selection.excluded]);
     const wordsByCount = new Int32Array(bitmaps.length + 1).fill(~0);
     for (let wordIndex = 0; wordIndex < WORD_COUNT; wordIndex++) {
-      const maxCount = countInWord(bitmaps, wordIndex, minCount, wordsByCount);
-      if (maxCount < minCount) continue;
-      let remainingWord = (wordsByCount[minCount] ?? 0) & selectWord(included, excluded, wordIndex);
+      const maxCount = countInWord(bitmaps, wordIndex, lowestCount, wordsByCount);
+      if (maxCount < lowestCount) continue;
+      let remainingWord = 0;
+      for (const threshold of thresholds) {
+        if (threshold.minCount > maxCount) continue;
+        remainingWord |=
+          (wordsByCount[threshold.minCount] ?? 0) & intersectWords(threshold.included, wordIndex);
+      }
+      remainingWord &= intersectWords(included, wordIndex) & ~(excluded[wordIndex] ?? 0);
+      if (remainingWord === 0) continue;
       while (remainingWord !== 0) {
         const offset = wordIndex * WORD_BITS + Math.clz32(remainingWord);
         let count = maxCount;
         while (((wordsByCount[count] ?? 0) & getBitMask(offset)) === 0) count--;
-        minCount = visit(offset, count);
+        thresholds = visit(offset, count);
         remainingWord ^= getBitMask(offset);
       }
+      lowestCount = getLowestCount(thresholds);
     }
   });
 }
@@ -85,10 +103,11 @@ const BIT_COUNTS = Uint8Array.from({ length: 256 }, (_, byte) => byte.toString(2
 export function countPeople(selection: Selection, sets: PersonSet[] = []): number {
   let peopleCount = 0;
   withBitmaps((toBitmap) => {
-    const included = [...selection.included, ...sets].map(toBitmap);
-    const excluded = toBitmap(selection.excluded);
+    const included = [...selection.included, ...sets].map((set) => toBitmap([set]));
+    const excluded = toBitmap([selection.excluded]);
     for (let wordIndex = 0; wordIndex < WORD_COUNT; wordIndex++) {
-      for (let word = selectWord(included, excluded, wordIndex); word !== 0; word >>>= 8) {
+      const selectedWord = intersectWords(included, wordIndex) & ~(excluded[wordIndex] ?? 0);
+      for (let word = selectedWord; word !== 0; word >>>= 8) {
         peopleCount += BIT_COUNTS[word & 0xff] ?? 0;
       }
     }

@@ -12,12 +12,13 @@ export const WORD_BITS = 32;
 export const WORD_COUNT = BLOCK_SIZE / WORD_BITS;
 
 export const EMPTY_SET: Bitmap = new Int32Array(WORD_COUNT);
+export const FULL_SET: Bitmap = new Int32Array(WORD_COUNT).fill(~0);
 
 const getWordIndex = (offset: number): number => offset >> 5;
 export const getBitMask = (offset: number): number => 1 << (31 - (offset & 31));
 
-export function isInAny(bitmaps: Bitmap[], offset: number): boolean {
-  return bitmaps.some((bitmap) => ((bitmap[getWordIndex(offset)] ?? 0) & getBitMask(offset)) !== 0);
+export function hasOffset(bitmap: Bitmap, offset: number): boolean {
+  return ((bitmap[getWordIndex(offset)] ?? 0) & getBitMask(offset)) !== 0;
 }
 
 function addOffsets(bitmap: Bitmap, offsets: Uint16Array): Bitmap {
@@ -58,14 +59,21 @@ export function groupIntoSets(seqs: number[]): Map<number, PersonSet> {
 
 const freeBitmaps: Bitmap[] = [];
 
-/** The bitmaps from `toBitmap` reuse their memory, so they are valid only until the synchronous `read` returns. */
-export function withBitmaps(read: (toBitmap: (set: PersonSet) => Bitmap) => void): void {
+function addSet(bitmap: Bitmap, set: PersonSet): Bitmap {
+  if (set instanceof Uint16Array) return addOffsets(bitmap, set);
+  for (let index = 0; index < WORD_COUNT; index++) bitmap[index] = (bitmap[index] ?? 0) | (set[index] ?? 0);
+  return bitmap;
+}
+
+/** `toBitmap` returns the union of `sets`. It reuses memory, so its results are valid only until the synchronous `read` returns. */
+export function withBitmaps(read: (toBitmap: (sets: PersonSet[]) => Bitmap) => void): void {
   const borrowedBitmaps: Bitmap[] = [];
-  read((set) => {
-    if (set instanceof Int32Array) return set;
+  read((sets) => {
+    const [firstSet = EMPTY_SET, ...otherSets] = sets.filter((set) => set !== EMPTY_SET);
+    if (firstSet instanceof Int32Array && otherSets.length === 0) return firstSet;
     const bitmap = freeBitmaps.pop()?.fill(0) ?? new Int32Array(WORD_COUNT);
     borrowedBitmaps.push(bitmap);
-    return addOffsets(bitmap, set);
+    return [firstSet, ...otherSets].reduce(addSet, bitmap);
   });
   freeBitmaps.push(...borrowedBitmaps);
 }

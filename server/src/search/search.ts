@@ -22,7 +22,8 @@ import { workedWithUs } from '../profiles/work-record';
 import { readMemberBlocks } from './blocks';
 import { countPeople } from './counting';
 import { readSets } from './postings';
-import { readFitBlocks, selectTopRanks } from './ranking';
+import { readFitBlocks } from './fit-blocks';
+import { selectTopRanks } from './ranking';
 import { hasSkill } from './terms';
 
 type Search = Parsed<typeof searchRoutes.search>;
