@@ -1,8 +1,8 @@
-import { accountRoutes } from '@shoal/core/contract/accounts';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { AddressStep } from '@/components/accounts/AddressStep';
 import { CodeStep } from '@/components/accounts/CodeStep';
+import { clearCodeRequest, startCodeRequest, useCodeRequest } from '@/stores/code-request';
 import { useSession } from '@/stores/session';
 
 /** Only talent can join a pool, so a new user who came from an invite link skips the role choice. */
@@ -12,19 +12,18 @@ function getSignUpPath(destination: string): string {
 
 export default function SignIn(): ReactElement {
   const { session, destination } = useSession();
-  // Kept in the URL, because a mobile browser may reload the page while the user reads the code in their mail app.
-  const codeRecipient = accountRoutes.requestCode.input.safeParse(useLocalSearchParams()).data?.email;
+  const { recipient } = useCodeRequest();
   const [initialEmail, setInitialEmail] = useState('');
 
   function returnToAddressStep(email: string): void {
     setInitialEmail(email);
-    router.setParams({ email: undefined });
+    clearCodeRequest();
   }
 
   if (session) return <Redirect href={session.user.role ? destination : getSignUpPath(destination)} />;
-  return codeRecipient ? (
-    <CodeStep email={codeRecipient} onBack={() => returnToAddressStep(codeRecipient)} />
+  return recipient ? (
+    <CodeStep email={recipient} onBack={() => returnToAddressStep(recipient)} />
   ) : (
-    <AddressStep email={initialEmail} onSent={(email) => router.setParams({ email })} />
+    <AddressStep email={initialEmail} onSent={startCodeRequest} />
   );
 }

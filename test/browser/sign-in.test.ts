@@ -1,3 +1,4 @@
+import { CODE_MINUTES } from '@shoal/core/contract/accounts';
 import { keyedHash } from '@shoal/server/platform/secrets';
 import { test } from 'vitest';
 import { expect, expectAccessible, openShoal, PHONE } from '../support/browser';
@@ -57,6 +58,20 @@ test('the code step survives a reload', async () => {
   await page.reload();
   await getCodeField(page).fill('012345');
   await expectHeading(page, 'What brings you here?');
+});
+
+test('the code step keeps the address out of the URL', async () => {
+  const { page } = await openCodeStep();
+  await getCodeField(page).waitFor();
+  await expect(page).toHaveURL('/sign-in');
+});
+
+test('a reload after the code has expired returns to the address step', async () => {
+  const { page } = await openCodeStep();
+  await getCodeField(page).waitFor();
+  await page.clock.setSystemTime(Date.now() + (CODE_MINUTES + 1) * 60_000);
+  await page.reload();
+  await expectHeading(page, 'Welcome to Shoal');
 });
 
 test('a code stays valid when its address is submitted again within the resend cooldown', async () => {

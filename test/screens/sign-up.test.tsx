@@ -31,6 +31,16 @@ async function signIn(email) {
   await enterText('Code', await server.getSignInCode(email));
 }
 
+test('the code step survives a restart', async () => {
+  const { email } = await createTalent(server);
+  await renderApp(server, null);
+  await requestCode(email);
+  await restartApp(server);
+  await enterText('Code', await server.getSignInCode(email));
+
+  expect(useSession.getState().session.user.email).toBe(email);
+});
+
 describe('a session', () => {
   let token;
 

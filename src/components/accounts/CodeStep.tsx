@@ -7,6 +7,7 @@ import { useCheckedForm } from '@/hooks/form';
 import { useAndroidBack } from '@/hooks/ui/android-back';
 import { useBusyPress } from '@/hooks/ui/busy-press';
 import { useWrite } from '@/hooks/writes';
+import { clearCodeRequest, extendCodeRequest } from '@/stores/code-request';
 import { startSession } from '@/stores/session';
 import { CodeField } from './CodeField';
 import { ResendCode } from './ResendCode';
@@ -21,8 +22,19 @@ const completeCodeSchema = accountRoutes.verifyCode.input.refine(({ code }) => c
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
   const verifyCode = useWrite(accountRoutes.verifyCode);
   const form = useCheckedForm(completeCodeSchema, { email, code: '' }, { hasRootError: true });
-  const [busy, signIn] = useBusyPress(form.submit(async (values) => startSession(await verifyCode(values))));
+  const [busy, signIn] = useBusyPress(
+    form.submit(async (values) => {
+      startSession(await verifyCode(values));
+      clearCodeRequest();
+    }),
+  );
   useAndroidBack(onBack);
+
+  function handleCodeResent(): void {
+    extendCodeRequest();
+    form.reset();
+  }
+
   return (
     <AuthFrame
       title="Check your mail"
@@ -32,7 +44,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       <SubmitError error={form.formState.errors.root} onRetry={signIn} />
       <Button label="Sign in" onPress={signIn} busy={busy} />
       <View>
-        <ResendCode email={email} onSent={() => form.reset()} />
+        <ResendCode email={email} onSent={handleCodeResent} />
         <Button variant="ghost" small label="Use another address" onPress={onBack} />
       </View>
     </AuthFrame>

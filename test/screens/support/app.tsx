@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { PartsProvider } from '@/lib/parts';
 import { createUnreachableError } from '@/services/api-error';
+import { clearCodeRequest, useCodeRequest } from '@/stores/code-request';
 import { startSession, useSession } from '@/stores/session';
 import { device } from './device';
 import { flushUpdates } from './interactions';
@@ -37,7 +38,9 @@ export async function restartApp(server) {
   screen.unmount();
   const persistedSecrets = new Map(device.secureStore);
   useSession.setState({ session: null, restored: false });
+  clearCodeRequest();
   device.secureStore = persistedSecrets;
   await useSession.persist.rehydrate();
+  await useCodeRequest.persist.rehydrate();
   await renderApp(server, null);
 }

@@ -5,6 +5,7 @@ import 'expo-router/testing-library';
 import { AppState, Dimensions } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { useQuestion } from '@/stores/confirm';
+import { clearCodeRequest } from '@/stores/code-request';
 import { useSession } from '@/stores/session';
 import { useToasts } from '@/stores/toast';
 import { device, resetDevice } from './device';
@@ -33,6 +34,7 @@ beforeEach(async () => {
   useQuestion.setState({ open: null });
   useToasts.setState({ shown: [] });
   useSession.setState({ session: null, destination: '/', isExpired: false });
+  clearCodeRequest();
   await AsyncStorage.clear();
   resetDevice();
   setupAllComponents();
