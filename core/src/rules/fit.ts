@@ -44,7 +44,7 @@ export interface Fit {
 }
 
 /** All that a score depends on. */
-export interface FitFacts {
+interface FitFacts {
   required: number;
   met: number;
   available: boolean;

@@ -10,12 +10,12 @@ import {
 import {
   type BestRank,
   compareRanks,
-  type Entry,
+  type JobEntry,
   type IndexableJob,
   JobPostings,
   type KeyedSkill,
   type Rank,
-  type Requirement,
+  type SkillRequirement,
 } from './job-postings';
 import { matchKey } from './text';
 import { TopList } from './top-list';
@@ -50,6 +50,7 @@ export class JobIndex<Job extends IndexableJob> extends JobPostings<Job> {
         const located = locationFit(entry, person, entry.city === personCityKey) !== 'elsewhere';
         const maxScore = fitScore({ required, met: bestRank.met, available, located });
         if (!topRanks.accepts({ score: maxScore, entry }) || !this.visitOnce(entry)) continue;
+        // `unskilledRanks` comes last, so a job with a met skill that can still enter has been visited.
         const met = bestRank.met === 0 ? 0 : this.countMetRequirements(entry);
         const score = fitScore({ required, met, available, located });
         const rank = { score, entry };
@@ -93,17 +94,17 @@ export class JobIndex<Job extends IndexableJob> extends JobPostings<Job> {
   }
 
   /** False if the current query has already visited `entry`. */
-  private visitOnce(entry: Entry<Job>): boolean {
+  private visitOnce(entry: JobEntry<Job>): boolean {
     const isFirstVisit = entry.lastVisitedInQuery !== this.queryNumber;
     entry.lastVisitedInQuery = this.queryNumber;
     return isFirstVisit;
   }
 
-  private isMet(requirement: Requirement<Job>): boolean {
+  private isMet(requirement: SkillRequirement<Job>): boolean {
     return requirement.lastMetInQuery === this.queryNumber;
   }
 
-  private countMetRequirements({ requirements }: Entry<Job>): number {
+  private countMetRequirements({ requirements }: JobEntry<Job>): number {
     let metCount = 0;
     for (const requirement of requirements) if (this.isMet(requirement)) metCount++;
     return metCount;

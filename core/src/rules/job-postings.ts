@@ -17,20 +17,19 @@ export interface KeyedSkill {
 export type SkillWithJobs<Job> = KeyedSkill & { jobs: Job[] };
 
 /** Repeats some fields of `job`, with interned strings: a query's time is mostly the CPU's cache misses. */
-export interface Entry<Job> extends Pick<IndexableJob, 'start_date' | 'remote'> {
+export interface JobEntry<Job> extends Pick<IndexableJob, 'start_date' | 'remote'> {
   job: Job;
   /** The match key. */
   city: string;
   requiredCount: number;
-  requirements: Requirement<Job>[];
-  /** The number of newer jobs. */
-  age: number;
+  requirements: SkillRequirement<Job>[];
+  newerJobCount: number;
   lastVisitedInQuery: number;
 }
 
 export interface Rank<Job> {
   score: number;
-  entry: Entry<Job>;
+  entry: JobEntry<Job>;
 }
 
 /** The highest rank that a person who meets `met` of the job's skills can give it. */
@@ -38,7 +37,7 @@ export interface BestRank<Job> extends Rank<Job> {
   met: number;
 }
 
-export interface Requirement<Job> extends KeyedSkill {
+export interface SkillRequirement<Job> extends KeyedSkill {
   jobCount: number;
   /** Its jobs, best first, for a person who meets none of a job's rarer requirements. */
   bestRanks: BestRank<Job>[];
@@ -46,7 +45,7 @@ export interface Requirement<Job> extends KeyedSkill {
 }
 
 export function compareRanks<Job>(first: Rank<Job>, second: Rank<Job>): number {
-  return second.score - first.score || first.entry.age - second.entry.age;
+  return second.score - first.score || first.entry.newerJobCount - second.entry.newerJobCount;
 }
 
 /** Returns a function that gives equal strings one instance. */
@@ -60,11 +59,11 @@ function createInterner(): (text: string) => string {
 
 /** An inverted index from skills to the jobs that require them. `JobIndex` adds the queries for a candidate. */
 export class JobPostings<Job extends IndexableJob> {
-  private entries: Entry<Job>[] = [];
-  protected singleSkillJobs: { job: Job; skill: Requirement<Job> }[] = [];
-  /** Like `Requirement.bestRanks`, for a person who meets none of a job's requirements. */
+  private entries: JobEntry<Job>[] = [];
+  protected singleSkillJobs: { job: Job; skill: SkillRequirement<Job> }[] = [];
+  /** Like `SkillRequirement.bestRanks`, for a person who meets none of a job's requirements. */
   protected unskilledRanks: BestRank<Job>[] = [];
-  protected readonly requirementsByKey = new Map<string, Requirement<Job>[]>();
+  protected readonly requirementsByKey = new Map<string, SkillRequirement<Job>[]>();
 
   constructor(jobs: readonly Job[]) {
     this.replaceJobs([], jobs);
@@ -82,7 +81,7 @@ export class JobPostings<Job extends IndexableJob> {
     const addedEntries = addedJobs.map((job) => this.createEntry(job, intern));
     this.entries = [...this.entries.filter((entry) => !removedEntries.has(entry)), ...addedEntries];
     this.entries.sort((first, second) => (first.job.sortKey > second.job.sortKey ? -1 : 1));
-    this.entries.forEach((entry, index) => (entry.age = index));
+    this.entries.forEach((entry, index) => (entry.newerJobCount = index));
     this.singleSkillJobs = this.entries
       .filter(({ requiredCount }) => requiredCount === 1)
       .flatMap(({ job, requirements }) => requirements.map((skill) => ({ job, skill })));
@@ -114,7 +113,7 @@ export class JobPostings<Job extends IndexableJob> {
     return skills;
   }
 
-  private createEntry(job: Job, intern: (text: string) => string): Entry<Job> {
+  private createEntry(job: Job, intern: (text: string) => string): JobEntry<Job> {
     const requirements = job.skills.map(({ name, min_level }) =>
       this.addRequirement(intern(matchKey(name)), min_level),
     );
@@ -123,14 +122,14 @@ export class JobPostings<Job extends IndexableJob> {
       city: intern(matchKey(job.city)),
       remote: job.remote,
       requiredCount: requirements.length,
-      age: 0,
+      newerJobCount: 0,
       lastVisitedInQuery: 0,
       requirements,
       job,
     };
   }
 
-  private addRequirement(key: string, minLevel: number): Requirement<Job> {
+  private addRequirement(key: string, minLevel: number): SkillRequirement<Job> {
     const requirementsOfKey = this.requirementsByKey.get(key) ?? [];
     let requirement = requirementsOfKey.find((existing) => existing.minLevel === minLevel);
     if (!requirement) {
@@ -142,7 +141,7 @@ export class JobPostings<Job extends IndexableJob> {
   }
 
   /** Any order of a job's requirements gives the right results, so it is not revised when the counts change. */
-  private addRanks(entry: Entry<Job>): void {
+  private addRanks(entry: JobEntry<Job>): void {
     const required = entry.requirements.length;
     entry.requirements.sort((first, second) => first.jobCount - second.jobCount);
     for (const [rarerCount, { bestRanks }] of entry.requirements.entries()) {

@@ -43,11 +43,12 @@ async function revise(tx: Db, event: SeenEvent, changes: Partial<EventRow>): Pro
 
 const insertEvent = definePreparedQuery(
   (event: Placeholders<Columns & Pick<EventRow, 'company_id' | 'pool_id'>>, db) => {
-    const announcement_id = buildEnqueueColumn(announceEvent, sql`json_build_object('id', ${events.id})`);
+    // Returning this column is what enqueues the job.
+    const announcement_job_id = buildEnqueueColumn(announceEvent, sql`json_build_object('id', ${events.id})`);
     return db
       .insert(events)
       .values(event)
-      .returning(aliasFields({ ...EVENT_COLUMNS, announcement_id }));
+      .returning(aliasFields({ ...EVENT_COLUMNS, announcement_job_id }));
   },
 );
 

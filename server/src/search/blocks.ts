@@ -16,7 +16,7 @@ export interface Scope {
   pool_ids: string[];
 }
 
-export interface MemberBlock extends IndexBlock {
+interface MemberBlock extends IndexBlock {
   members: Selection;
 }
 

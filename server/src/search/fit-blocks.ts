@@ -14,7 +14,7 @@ export interface FitBlock {
   skilled: PersonSet[];
   /** A person in any of these is available in time. */
   available: PersonSet[];
-  /** A person in any of these is in the right place. */
+  /** A person in any of these matches the job's location. */
   located: PersonSet[];
 }
 

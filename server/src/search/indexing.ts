@@ -71,7 +71,7 @@ async function oldestAndNewest(
   return ends;
 }
 
-/** Takes in every change that was committed before the call. Each search begins with this, so none is ever stale. */
+/** Takes in every change that was committed before the call. A search that finds a backlog waits for this. */
 export async function refreshIndex(db: Db): Promise<void> {
   let ends = await oldestAndNewest(db);
   const last = ends?.newest ?? 0;

@@ -23,10 +23,10 @@ export function buildPostingUpdate(changes: SQL): SQL {
     select bitmap, offsets || changed.offsets as all_offsets from search_postings
     where term = changed.term and block = changed.block limit 1`;
   const symmetricDifference = sql`
-    select coalesce(string_agg(element, ''), '') as offsets, count(*) as people from (
+    select coalesce(string_agg(element, ''), '') as offsets, count(*) as person_count from (
       select element from ${splitOffsets(sql`coalesce(stored.all_offsets, changed.offsets)`)}
       group by element having count(*) = 1) unpaired`;
-  const isBitmap = sql`(stored.bitmap is not null or merged.people > ${toLiteral(MAX_POSTING_OFFSETS)})`;
+  const isBitmap = sql`(stored.bitmap is not null or merged.person_count > ${toLiteral(MAX_POSTING_OFFSETS)})`;
   const mergedAsBitmap = sql`
     select bit_or(set_bit(${EMPTY_BITMAP}, get_byte(element, 0) * 256 + get_byte(element, 1), 1))
     from ${splitOffsets(sql`merged.offsets`)}`;

@@ -9,19 +9,20 @@ import { decodeSet, EMPTY_SET, type PersonSet } from './person-sets';
 import type { IndexBlock } from './schema';
 import type { Criterion } from './terms';
 
-/** Who meets one criterion, by the version of their block. A changed block has a new version, so its set is not found. */
-type SetsByVersion = Map<string, PersonSet>;
+/** Who meets one criterion in each block, as of the block's `version`. */
+type SetsByBlock = ReadonlyMap<number, { version: string; set: PersonSet }>;
 
 const MAX_CACHE_BYTES = 24 * MB;
 const SET_OVERHEAD_BYTES = 250;
 
-function measureBytes(sets: SetsByVersion, key: string): number {
+function measureBytes(sets: SetsByBlock, key: string): number {
   let byteCount = key.length;
-  for (const set of sets.values()) byteCount += SET_OVERHEAD_BYTES + (set === EMPTY_SET ? 0 : set.byteLength);
+  for (const { set } of sets.values())
+    byteCount += SET_OVERHEAD_BYTES + (set === EMPTY_SET ? 0 : set.byteLength);
   return byteCount;
 }
 
-const cache = new LRUCache<string, SetsByVersion>({
+const cache = new LRUCache<string, SetsByBlock>({
   maxSize: MAX_CACHE_BYTES,
   sizeCalculation: measureBytes,
 });
@@ -29,7 +30,7 @@ const cache = new LRUCache<string, SetsByVersion>({
 interface Lookup {
   criterion: Criterion;
   cacheKey: string;
-  sets: SetsByVersion;
+  sets: SetsByBlock;
   missingBlocks: IndexBlock[];
 }
 
@@ -60,27 +61,25 @@ async function loadMissingSets(db: Db, lookups: Lookup[]): Promise<void> {
   });
   const rows = ranges.length > 0 ? await querySets(db, { rangesJson: JSON.stringify(ranges) }) : [];
   const rowsByLookup = groupBy(rows, (row) => row.lookup_index);
-  for (const [lookupIndex, { cacheKey, sets, missingBlocks }] of lookups.entries()) {
+  for (const [lookupIndex, lookup] of lookups.entries()) {
+    // A copy, because a concurrent search may be relying on the versions in the cached map.
+    const sets = new Map(lookup.sets);
     const rowsByBlock = new Map(rowsByLookup.get(lookupIndex)?.map((row) => [row.block, row]));
-    for (const { block, version } of missingBlocks) {
+    for (const { block, version } of lookup.missingBlocks) {
       const row = rowsByBlock.get(block);
-      sets.set(version, row ? decodeSet(row.bitmap_hex ?? '', row.offsets_hex ?? '') : EMPTY_SET);
+      const set = row ? decodeSet(row.bitmap_hex ?? '', row.offsets_hex ?? '') : EMPTY_SET;
+      sets.set(block, { version, set });
     }
-    cache.set(cacheKey, sets);
+    lookup.sets = sets;
+    cache.set(lookup.cacheKey, sets);
   }
 }
 
 function lookUpCriterion(criterion: Criterion, blocks: IndexBlock[]): Lookup {
   const cacheKey = JSON.stringify(criterion);
-  const cachedSets = cache.get(cacheKey);
-  // A new map, so that the sets of outdated versions are dropped when it replaces the cached one.
-  const lookup: Lookup = { criterion, cacheKey, sets: new Map(), missingBlocks: [] };
-  for (const block of blocks) {
-    const set = cachedSets?.get(block.version);
-    if (set) lookup.sets.set(block.version, set);
-    else lookup.missingBlocks.push(block);
-  }
-  return lookup;
+  const sets: SetsByBlock = cache.get(cacheKey) ?? new Map();
+  const missingBlocks = blocks.filter(({ block, version }) => sets.get(block)?.version !== version);
+  return { criterion, cacheKey, sets, missingBlocks };
 }
 
 /** Adds `sets` to each of the ascending `blocks`: for each of `criteria`, the people in any company who meet it. */
@@ -95,7 +94,7 @@ export async function readSets<Block extends IndexBlock>(
     lookups.filter(({ missingBlocks }) => missingBlocks.length > 0),
   );
   return blocks.map((block) => ({
-    sets: lookups.map(({ sets }) => sets.get(block.version) ?? EMPTY_SET),
+    sets: lookups.map(({ sets }) => sets.get(block.block)?.set ?? EMPTY_SET),
     ...block,
   }));
 }

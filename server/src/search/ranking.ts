@@ -68,7 +68,7 @@ export function scanByScore(
 /** The first `limit` ranks after `lastRank`. */
 export function selectTopRanks(blocks: FitBlock[], limit: number, lastRank?: Rank): Rank[] {
   const topRanks = new TopList(limit, isRankedBefore);
-  // People come in the order of `seq`, so an equal score cannot displace the cutoff.
+  // People come in the order of `seq`, so an equal score cannot displace the cutoff. Scores are integers.
   const getMinScore = (): number => (topRanks.cutoff?.score ?? -1) + 1;
   for (const block of blocks) {
     scanByScore(block, getMinScore(), (rank) => {

@@ -16,7 +16,7 @@ const MAX_PREPARED_STATEMENTS = 1000;
 /** As a statement's name, this has it prepared even if it has no parameters. */
 export const AUTOMATIC_NAME = 'automatic';
 
-/** Names each statement that has parameters, so that PostgreSQL parses it once a connection and can keep its plan. */
+/** Names each of Drizzle's statements that has parameters, so that PostgreSQL parses it once a connection and can keep its plan. */
 class PreparingClient extends pg.Client {
   private readonly statementNames = new Map<string, string>();
 
@@ -26,6 +26,7 @@ class PreparingClient extends pg.Client {
     if (typeof query === 'object' && (query.name ? query.name === AUTOMATIC_NAME : hasParameters)) {
       args[0] = { ...query, name: this.getStatementName(query.text) };
     }
+    // `args` can also hold the pool's callback.
     return super.query(...args);
   }) as pg.Client['query'];
 
