@@ -78,3 +78,5 @@ REFERENCING OLD TABLE AS old_entries EXECUTE FUNCTION record_daily_hours();
 INSERT INTO daily_hours (company_id, work_date, status, hours)
 SELECT company_id, work_date, status, sum(hours) FROM time_entries
 WHERE status IN ('submitted', 'approved') GROUP BY 1, 2, 3;
+--> statement-breakpoint
+CREATE INDEX "events_pool_id_starts_at_id_index" ON "events" USING btree ("pool_id","starts_at","id");

@@ -25,6 +25,27 @@ test("an event is listed under its date in the company's time zone", async () =>
   expect(await worker.all('/events', { from: '2031-04-01', to: '2031-04-30' })).toEqual([]);
 });
 
+test.each([
+  ['Pacific/Kiritimati', '2031-03-31T00:00:00+14:00'],
+  ['Etc/GMT+12', '2031-03-31T23:59:00-12:00'],
+])('in %s, an event that starts at %s is listed on its local date', async (time_zone, starts_at) => {
+  const { worker } = await createEventFixture(shoal, {
+    time_zone,
+    starts_at,
+    ends_at: '2031-04-03T00:00:00Z',
+  });
+  expect(await worker.all('/events', { from: '2031-03-31', to: '2031-03-31' })).toHaveLength(1);
+});
+
+test("the list merges the events of the caller's pools by start time", async () => {
+  const { employer, createEvent } = await createEventFixture(shoal, buildTimes('2031-05-02'));
+  const { id: pool_id } = await shoal.pool(employer, { name: 'Nights' });
+  await createEvent({ pool_id, ...buildTimes('2031-05-01') });
+  await createEvent({ pool_id, ...buildTimes('2031-05-03') });
+  const events = await employer.all('/events', { from: '2031-05-01', limit: 1 });
+  expect(events.map(({ starts_on }) => starts_on)).toEqual(['2031-05-01', '2031-05-02', '2031-05-03']);
+});
+
 test('a multi-day event counts on each of its days within the month', async () => {
   const { worker } = await createMonthFixture();
   const { days } = await worker.get('/events/days', { month_of: '2031-05-17' });

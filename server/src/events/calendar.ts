@@ -2,13 +2,14 @@ import type { eventRoutes } from '@shoal/core/contract/events';
 import type { Parsed } from '@shoal/core/contract/route';
 import { addDays, dateIn } from '@shoal/core/rules/dates';
 import { and, eq, gt, gte, isNull, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import ical, { ICalEventStatus } from 'ical-generator';
 import type { Staff, Talent } from '../accounts/caller';
 import { users } from '../accounts/schema';
 import type { Handler } from '../platform/area';
 import { keyset, toPage } from '../platform/db/keyset';
-import { type Bindable, deriveParameter, type Placeholders } from '../platform/db/placeholders';
+import { type Bindable, type Placeholders } from '../platform/db/placeholders';
 import { definePreparedQuery, select } from '../platform/db/prepared';
+import { hideFromPlanner } from '../platform/db/sql';
+import { poolsOf } from '../pools/access';
 import { answerOf, EVENT_COLUMNS, eventVisibleTo, findEvent } from './queries';
 import { buildRadiusFilter } from './radius';
 import { events } from './schema';
@@ -24,37 +25,52 @@ function buildCalendarFilter(caller: Bindable<Talent | Staff>, everywhere: boole
   return sql`((${events.cancelled_at} is null and ${isNear}) or ${mayAttend})`;
 }
 
-function buildUpcomingFilter(now: Bindable<Date>): SQL | undefined {
-  // This bound is for the index: no zone is more than a day behind UTC.
-  const earliestDate = deriveParameter(now, (instant: Date) => addDays(dateIn('UTC', instant), -1));
-  return and(gte(events.ends_on, earliestDate), gt(events.ends_at, now), isNull(events.cancelled_at));
-}
-
 const soonestFirst = keyset('asc', events.starts_at, events.id);
 
-type EventQuery = Parsed<typeof eventRoutes.list> & { caller: Talent | Staff; now: Date };
+interface EventQuery extends Parsed<typeof eventRoutes.list> {
+  caller: Talent | Staff;
+  from: string;
+  /** Restricts the list to the events that have not ended or been cancelled by then. */
+  upcomingAt?: Date;
+}
 
-const queryEvents = definePreparedQuery(
-  ({ caller, now, from, to, pool_id, everywhere, answer, cursor, limit }: Placeholders<EventQuery>) =>
-    select({ ...EVENT_COLUMNS, answer: answerOf(caller), position: soonestFirst.position })
-      .from(events)
-      .where(
-        and(
-          eventVisibleTo(caller),
-          buildCalendarFilter(caller, everywhere),
-          from ? gte(events.ends_on, from) : buildUpcomingFilter(now),
-          to && lte(events.starts_on, to),
-          pool_id && eq(events.pool_id, pool_id),
-          answer && eq(answerOf(caller), answer),
-          soonestFirst.after(cursor),
-        ),
-      )
-      .orderBy(...soonestFirst.order)
-      .limit(limit + 1),
+/** The first rows of the pool `pool.visible_id`, read in index order however many events its dates have. */
+function selectPoolEvents(input: Placeholders<EventQuery>): SQL {
+  const { caller, from, to, upcomingAt, everywhere, answer, cursor, limit } = input;
+  const isInRange = and(
+    eq(events.pool_id, sql`pool.visible_id`),
+    gte(events.ends_on, from),
+    to && lte(events.starts_on, to),
+  );
+  const condition = and(
+    isInRange,
+    // These two bound the index scan. A local date is within one day of the UTC date.
+    sql`starts_at >= (select min(starts_on) - 1 from events where ${isInRange})`,
+    to && sql`starts_at < ${hideFromPlanner(to, 'date')} + 2`,
+    upcomingAt && and(gt(events.ends_at, upcomingAt), isNull(events.cancelled_at)),
+    buildCalendarFilter(caller, everywhere),
+    answer && eq(answerOf(caller), answer),
+    soonestFirst.after(cursor),
+  );
+  return sql`select * from events where ${condition} order by ${sql.join(soonestFirst.order, sql`, `)} limit ${limit + 1}`;
+}
+
+const queryEvents = definePreparedQuery((input: Placeholders<EventQuery>) =>
+  select({ ...EVENT_COLUMNS, answer: answerOf(input.caller), position: soonestFirst.position })
+    .from(sql`${poolsOf(input.caller)} pool(visible_id), lateral (${selectPoolEvents(input)}) events`)
+    .where(input.pool_id && sql`pool.visible_id = ${input.pool_id}`)
+    .orderBy(...soonestFirst.order)
+    .limit(input.limit + 1),
 );
 
-export const listEvents: Handler<typeof eventRoutes.list> = async ({ db, caller, now }, input) =>
-  toPage(await queryEvents(db, { caller, now, ...input }), input.limit);
+export const listEvents: Handler<typeof eventRoutes.list> = async (
+  { db, caller, now },
+  { from, ...input },
+) => {
+  // No zone is more than a day behind UTC.
+  const period = from ? { from } : { from: addDays(dateIn('UTC', now), -1), upcomingAt: now };
+  return toPage(await queryEvents(db, { caller, ...period, ...input }), input.limit);
+};
 
 export const countByDay: Handler<typeof eventRoutes.days> = async (
   { db, caller },
@@ -77,26 +93,3 @@ export const countByDay: Handler<typeof eventRoutes.days> = async (
 
 export const readEvent: Handler<typeof eventRoutes.get> = ({ db, caller }, { id }) =>
   findEvent(db, caller, id);
-
-/** RFC 5545 forbids control characters other than tabs. ical-generator escapes only line breaks. */
-const CONTROL_CHARACTERS = /(?![\t\r\n])\p{Cc}/gu;
-
-export const writeCalendarFile: Handler<typeof eventRoutes.calendarFile> = async (
-  { db, caller, now },
-  { id },
-) => {
-  const event = await findEvent(db, caller, id);
-  const calendar = ical({ prodId: { company: 'Shoal', product: 'Shoal' } });
-  calendar.createEvent({
-    id,
-    sequence: event.revision,
-    stamp: now,
-    start: event.starts_at,
-    end: event.ends_at,
-    summary: event.title,
-    description: event.description || null,
-    location: { title: `${event.venue}, ${event.city}`, geo: { lat: event.lat, lon: event.lng } },
-    status: event.cancelled_at ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-  });
-  return { name: 'event.ics', body: `${calendar.toString().replace(CONTROL_CHARACTERS, '')}\r\n` };
-};

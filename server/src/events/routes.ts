@@ -3,7 +3,8 @@ import { type Area, implement } from '../platform/area';
 import { announceChange, announceEvent } from './announcing';
 import { answerEvent, countTurnout, exportAttendees, listAttendees } from './answers';
 import { listAssignmentDates } from './assignment-dates';
-import { countByDay, listEvents, readEvent, writeCalendarFile } from './calendar';
+import { countByDay, listEvents, readEvent } from './calendar';
+import { writeCalendarFile } from './calendar-file';
 import { cancelEvent, createEvent, updateEvent } from './editing';
 import { estimateReach } from './radius';
 

@@ -44,6 +44,7 @@ export const events = pgTable(
   },
   (table) => [
     index().on(table.pool_id, table.ends_on, table.starts_on),
+    index().on(table.pool_id, table.starts_at, table.id),
     index().on(table.company_id),
     check('ends_after_start', sql`ends_at > starts_at`),
     check('radius_in_range', sql`radius_km between 1 and 200`),
