@@ -12,7 +12,7 @@ import type { Criterion } from './terms';
 /** Who meets one criterion in each block, as of the block's `version`. */
 type SetsByBlock = ReadonlyMap<number, { version: string; set: PersonSet }>;
 
-const MAX_CACHE_BYTES = 24 * MB;
+const MAX_CACHE_BYTES = 12 * MB;
 const SET_OVERHEAD_BYTES = 250;
 
 function measureBytes(sets: SetsByBlock, key: string): number {
