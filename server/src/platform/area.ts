@@ -58,7 +58,7 @@ export type EventHandler<Name extends ClientEventName> = (
   input: z.output<EventContract<Name>['input']>,
 ) => Promise<z.input<EventContract<Name>['output']>>;
 
-/** A step of the daily job. It may run at any time, any number of times, and in two processes at once. */
+/** A step of the daily job. It may run at any time, any number of times, and concurrently with any step. */
 export type DailyStep = (runtime: Runtime) => Promise<void>;
 
 /** All that one area of the product adds to the server. */

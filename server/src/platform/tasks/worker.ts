@@ -7,6 +7,7 @@ import {
   type RunnerOptions,
   type WorkerEvents,
 } from 'graphile-worker';
+import pMap from 'p-map';
 import type { Logger } from 'pino';
 import type { Area } from '../area';
 import { redactError } from '../failures';
@@ -20,12 +21,15 @@ export function createWorkerLogger(log: Logger): WorkerLogger {
   });
 }
 
+const DAILY_STEP_CONCURRENCY = 2;
+
 /** Runs every step even if one fails, then throws the first error. */
 export async function runDailySteps(runtime: Runtime, areas: Area[]): Promise<void> {
   const errors: unknown[] = [];
-  for (const step of areas.flatMap((area) => area.daily ?? [])) {
-    await step(runtime).catch((error: unknown) => errors.push(error));
-  }
+  const steps = areas.flatMap((area) => area.daily ?? []);
+  await pMap(steps, (step) => step(runtime).catch((error: unknown) => errors.push(error)), {
+    concurrency: DAILY_STEP_CONCURRENCY,
+  });
   if (errors.length > 0) throw errors[0];
 }
 
