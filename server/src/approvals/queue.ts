@@ -11,7 +11,7 @@ import type { Handler } from '../platform/area';
 import { keyset, type Paging, toPage } from '../platform/db/keyset';
 import type { Placeholders } from '../platform/db/placeholders';
 import { definePreparedQuery } from '../platform/db/prepared';
-import { subquery } from '../platform/db/sql';
+import { buildCappedCount } from '../platform/db/sql';
 import { selectApproverIds } from './deciders';
 import { isUnpaid, isWaiting } from './states';
 
@@ -78,7 +78,7 @@ export function selectWaitingCount(
     { caller, today, isSubmitted: true },
     (table, condition) => sql`(select from ${table} where ${condition} limit ${maxCount})`,
   );
-  return subquery(sql`select count(*)::int from (select from ${entries} limit ${maxCount}) capped_rows`);
+  return buildCappedCount(sql`select from ${entries}`, maxCount);
 }
 
 const TIME_COLUMNS = sql`'time' as kind, work_date, hours, null::date as spent_on, null::numeric as amount,

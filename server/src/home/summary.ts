@@ -6,11 +6,7 @@ import { selectWaitingCount } from '../approvals/queue';
 import type { Handler } from '../platform/area';
 import type { Placeholders } from '../platform/db/placeholders';
 import { definePreparedQuery } from '../platform/db/prepared';
-import { only } from '../platform/db/sql';
-
-function buildCappedCount(rows: SQL): SQL {
-  return sql`(select count(*)::int from (${rows} limit ${MAX_PENDING_COUNT}) capped_rows)`;
-}
+import { buildCappedCount, only } from '../platform/db/sql';
 
 const queryHome = definePreparedQuery(({ caller, today }: Placeholders<{ caller: Staff; today: string }>) => {
   const isOwnCompany = sql`company_id = ${caller.company_id}`;
@@ -21,9 +17,9 @@ const queryHome = definePreparedQuery(({ caller, today }: Placeholders<{ caller:
   // `max` always uses an index. For `exists`, the planner scans the table when one company owns most of its rows.
   return sql<Home>`
     select
-      ${buildCappedCount(sql`select from pools join pool_members on pool_id = pools.id where ${isOwnCompany} and status = 'requested'`)} as requests,
+      ${buildCappedCount(sql`select from pools join pool_members on pool_id = pools.id where ${isOwnCompany} and status = 'requested'`, MAX_PENDING_COUNT)} as requests,
       (${selectEarliestMembers(sql`status = 'requested'`)} order by joined_at limit 1) as requests_pool_id,
-      ${buildCappedCount(sql`select from jobs join pipeline_entries on job_id = jobs.id where ${isOwnCompany} and status = 'open' and stage = 'interested'`)} as applicants,
+      ${buildCappedCount(sql`select from jobs join pipeline_entries on job_id = jobs.id where ${isOwnCompany} and status = 'open' and stage = 'interested'`, MAX_PENDING_COUNT)} as applicants,
       ${selectWaitingCount(caller, today, MAX_PENDING_COUNT)} as approvals,
       json_build_object(
         'pool', exists (select from pools where ${isOwnCompany}),

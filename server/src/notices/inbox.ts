@@ -1,4 +1,4 @@
-import type { noticeRoutes } from '@shoal/core/contract/notices';
+import { type noticeRoutes, notice as noticeSchema } from '@shoal/core/contract/notices';
 import { found } from '@shoal/core/errors';
 import { LIMITS } from '@shoal/core/limits';
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
@@ -7,16 +7,14 @@ import type { Db } from '../platform/db/connect';
 import { keyset, type Paging, toPage } from '../platform/db/keyset';
 import type { Bindable, Placeholders } from '../platform/db/placeholders';
 import { definePreparedQuery, select } from '../platform/db/prepared';
-import { only } from '../platform/db/sql';
+import { buildCappedCount, only, pickColumns } from '../platform/db/sql';
 import { notices } from './schema';
 
 const newestFirst = keyset('desc', notices.seq);
 
-const { id, topic, title, body, link, created_at, read_at } = notices;
-
 const queryNotices = definePreparedQuery(
   ({ userId, cursor, limit }: Placeholders<{ userId: string } & Paging>) =>
-    select({ id, topic, title, body, link, created_at, read_at, position: newestFirst.position })
+    select({ ...pickColumns(notices, noticeSchema), position: newestFirst.position })
       .from(notices)
       .where(and(eq(notices.user_id, userId), newestFirst.after(cursor)))
       .orderBy(...newestFirst.order)
@@ -31,7 +29,7 @@ const unreadBy = (userId: Bindable): SQL | undefined =>
 
 const queryUnreadCount = definePreparedQuery(
   ({ userId }: Placeholders<{ userId: string }>) => sql<{ count: number }>`
-    select count(*)::int from (select from notices where ${unreadBy(userId)} limit ${LIMITS.unreadCounted}) unread`,
+    select ${buildCappedCount(sql`select from notices where ${unreadBy(userId)}`, LIMITS.unreadCounted)} as count`,
 );
 
 export const countUnreadNotices: Handler<typeof noticeRoutes.countUnread> = async ({ db, caller }) =>

@@ -41,6 +41,11 @@ export function subquery<Value>(query: SQL): SQL<Value> {
   return sql<Value>`(${query})`;
 }
 
+/** The number of `rows` as a column. Counts no further than `maxCount`. */
+export function buildCappedCount(rows: SQL, maxCount: number): SQL<number> {
+  return subquery(sql`select count(*)::int from (${rows} limit ${maxCount}) capped_rows`);
+}
+
 /** The rows of a subquery as a column that holds an array of objects. */
 export function rowsOf<Row>(query: SQL): SQL<Row[]> {
   return subquery(sql`select coalesce(json_agg(item), '[]') from (${query}) item`);
